@@ -1,0 +1,103 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A layer may import only the layers after it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'redux',
+  'domain',
+  'services',
+  'theme',
+  'i18n',
+];
+const APP_PATHS = ['./src', './App.js', './index.js'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+}));
+
+const HERMES_MESSAGE = 'Node supports this API but Hermes does not.';
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'toRelative' },
+  { property: 'toRelativeCalendar' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/'] },
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: APP_PATHS, from: ['./dev', './test', './bench'] },
+            {
+              target: ['./App.js', './src/!(services)/**', './src/services/*.js'],
+              from: './src/services/device',
+              message: 'Only the root index.js imports the device services.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**', 'App.js', 'index.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto'].map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+        { property: 'localeCompare', message: 'Use compareText, which reuses one Collator.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression > SpreadElement[argument.name!="args"]',
+          message: 'Spreading a large array into arguments overflows the Hermes stack.',
+        },
+        {
+          selector: 'Property[key.name="fontWeight"][value.value!="normal"]',
+          message: 'Each weight is a separate font family on Android. Set fontFamily.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@reduxjs/*'] }],
+    },
+  },
+  {
+    files: [
+      '*.config.js',
+      'plugins/**',
+      'dev/*.config.js',
+      'dev/scripts/**',
+      'test/**',
+      'bench/**',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
+]);
