@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+/** Returns a hook that gives `getStyles(colors)` for the current theme, built once per theme. */
+export function createStyleHook(getStyles) {
+  const stylesByThemeId = {};
+
+  function getCachedStyles(theme) {
+    stylesByThemeId[theme.id] ??= StyleSheet.create(getStyles(theme.colors));
+    return stylesByThemeId[theme.id];
+  }
+
+  return function useStyles() {
+    return getCachedStyles(useTheme());
+  };
+}
