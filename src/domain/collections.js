@@ -1,0 +1,33 @@
+/** Returns a Map from each key to its items, in input order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function indexBy(items, getKey) {
+  const index = new Map();
+  for (const item of items) index.set(getKey(item), item);
+  return index;
+}
+
+export const indexById = (rows) => indexBy(rows, (row) => row.id);
+
+export const buildObject = (keys, getValue) =>
+  Object.fromEntries(keys.map((key) => [key, getValue(key)]));
+
+export const listUnique = (values) => [...new Set(values)];
+
+export const sumValues = (values) => values.reduce((total, value) => total + value, 0);
+
+/** Removes `value` from `values` if present, and appends it otherwise. */
+export const toggleValue = (values, value) =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+/** Returns undefined unless there is exactly one item. */
+export const getOnlyItem = (items) => (items.length === 1 ? items[0] : undefined);

@@ -1,0 +1,38 @@
+import { DateTime } from 'luxon';
+
+// A meet date is a calendar day ("2027-01-09"). Luxon parses it in the local zone, whereas
+// `new Date` parses it as UTC and shifts it by a day in the Americas.
+
+const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export const isIsoDate = (value) =>
+  typeof value === 'string' && ISO_DATE_PATTERN.test(value) && DateTime.fromISO(value).isValid;
+
+export const toIsoDate = (timestamp) => DateTime.fromMillis(timestamp).toISODate();
+
+export const toJsDate = (isoDate) => DateTime.fromISO(isoDate).toJSDate();
+
+export const getToday = () => DateTime.now().toISODate();
+
+export const getCurrentYear = () => DateTime.now().year;
+
+export const getYear = (isoDate) => isoDate.slice(0, 4);
+
+/** The result is absolute, so a clock that was set back cannot postpone a deadline. */
+export const getMinutesBetween = (startTimestamp, endTimestamp) =>
+  Math.abs(
+    DateTime.fromMillis(endTimestamp).diff(DateTime.fromMillis(startTimestamp)).as('minutes'),
+  );
+
+const createDateFormatter = (format) => (isoDate, locale) =>
+  DateTime.fromISO(isoDate).toLocaleString(format, { locale });
+
+export const formatDate = createDateFormatter(DateTime.DATE_MED);
+export const formatLongDate = createDateFormatter(DateTime.DATE_HUGE);
+export const formatMonthAndDay = createDateFormatter({ month: 'short', day: 'numeric' });
+export const formatMonthAndYear = createDateFormatter({ month: 'short', year: 'numeric' });
+export const formatMonth = createDateFormatter({ month: 'short' });
+export const formatDay = createDateFormatter({ day: 'numeric' });
+
+export const formatTimestamp = (timestamp, locale) =>
+  DateTime.fromMillis(timestamp).toLocaleString(DateTime.DATETIME_MED, { locale });

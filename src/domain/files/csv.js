@@ -1,0 +1,52 @@
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK_PATTERN = /\r\n|\r|\n/g;
+// Leading apostrophes are matched too, so that text such as "'=1" survives a round trip.
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+const escapeFormula = (text) => (FORMULA_PATTERN.test(text) ? `'${text}` : text);
+
+const unescapeFormula = (text) =>
+  text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+
+function formatField(text) {
+  const escaped = escapeFormula(text);
+  return /[",;\r\n]/.test(escaped) ? `"${escaped.replaceAll('"', '""')}"` : escaped;
+}
+
+/** `rows` is an array of string arrays. The byte-order mark makes Excel read UTF-8. */
+export const formatCsv = (rows) =>
+  BYTE_ORDER_MARK + rows.map((fields) => `${fields.map(formatField).join(',')}\r\n`).join('');
+
+/** Captures one field as (quoted content | unquoted content), then its terminator. */
+function createFieldPattern(delimiter) {
+  const quoted = ' *"([^"]*(?:""[^"]*)*)" *';
+  const unquoted = `([^${delimiter}\\r\\n]*)`;
+  const terminator = `(${delimiter}|\\r\\n|\\r|\\n|$)`;
+  return new RegExp(`(?:${quoted}|${unquoted})${terminator}`, 'y');
+}
+
+/**
+ * Returns the non-blank records as `{ line, fields, hasUnmatchedQuote }`, where `line` is the
+ * 1-based line of `text` on which the record starts.
+ */
+export function parseCsv(text, delimiter) {
+  const fieldPattern = createFieldPattern(delimiter);
+  const records = [];
+  let line = 1;
+
+  while (fieldPattern.lastIndex < text.length) {
+    const record = { line, fields: [], hasUnmatchedQuote: false };
+    let hasMoreFields = true;
+    while (hasMoreFields) {
+      const [, quoted, unquoted, terminator] = fieldPattern.exec(text);
+      const field = quoted?.replaceAll('""', '"') ?? unquoted;
+      record.fields.push(unescapeFormula(field.trim()));
+      if (unquoted?.trimStart().startsWith('"')) record.hasUnmatchedQuote = true;
+      line += quoted?.match(LINE_BREAK_PATTERN)?.length ?? 0;
+      hasMoreFields = terminator === delimiter;
+    }
+    if (record.fields.some((field) => field !== '')) records.push(record);
+    line += 1;
+  }
+  return records;
+}

@@ -1,0 +1,2 @@
+export { formatCsv, parseCsv } from './csv';
+export { assertFileSize, createTextFile, decodeUtf8 } from './textFiles';

@@ -1,0 +1,69 @@
+// Display names shared by screens and exports. `t` is i18next's translate function: built-in rows
+// are translated by id, and custom rows keep the name that the user typed.
+
+export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');
+
+export const formatGymnastName = (gymnast) => `${gymnast.firstName} ${gymnast.lastName}`;
+
+export const formatTeamName = (team, tables) =>
+  `${tables.schools[team.schoolId].name} ${team.name}`;
+
+/** `item` is an event, a level or a meet type. */
+export const formatItemName = (item, t) =>
+  item.builtIn ? t(`builtIn.names.${item.id}`) : item.name;
+
+/** `item` is an event ("UB") or a level ("L7"). */
+export const formatItemCode = (item, t) =>
+  item.builtIn ? t(`builtIn.codes.${item.id}`) : item.name;
+
+export const formatEventShortName = (event, t) =>
+  event.builtIn ? t(`builtIn.shortNames.${event.id}`) : event.name;
+
+export const appendGender = (label, gender, t) => `${label} (${t(`genders.${gender}`)})`;
+
+/** The short name, with the gender appended if another of `events` has the same short name. */
+export function formatDistinctEventName(event, events, t) {
+  const name = formatEventShortName(event, t);
+  const isAmbiguous = events.some(
+    (other) => other.id !== event.id && formatEventShortName(other, t) === name,
+  );
+  return isAmbiguous ? appendGender(name, event.gender, t) : name;
+}
+
+/** Accepts a gymnast or a meet entry. */
+export const formatTeamAndLevel = ({ teamId, levelId }, tables, t) =>
+  joinDetails([
+    formatTeamName(tables.teams[teamId], tables),
+    formatItemName(tables.levels[levelId], t),
+  ]);
+
+export function formatRowName(tableName, row, tables) {
+  if (tableName === 'gymnasts') return formatGymnastName(row);
+  if (tableName === 'teams') return formatTeamName(row, tables);
+  return row.name;
+}
+
+/** `{ teams: 2, gymnasts: 14, scores: 0 }` becomes "2 teams, 14 gymnasts". */
+export const formatRowCounts = (rowCounts, t) =>
+  Object.entries(rowCounts)
+    .filter(([, count]) => count > 0)
+    .map(([tableName, count]) => t(`counts.${tableName}`, { count }))
+    .join(', ');
+
+/** `school` is a node of the roster tree. */
+export const formatSchoolSummary = (school, t) =>
+  joinDetails([
+    t('counts.teams', { count: school.teams.length }),
+    t('counts.gymnasts', { count: school.gymnastCount }),
+  ]);
+
+/** `team` is a node of the roster tree. */
+export const formatTeamSummary = (team, t) =>
+  joinDetails([t(`genders.${team.gender}`), t('counts.gymnasts', { count: team.gymnasts.length })]);
+
+/** "Maya, Tessa and 3 more", with `maxCount` names written out. */
+export function formatNameList(names, maxCount, t) {
+  const listedNames = names.slice(0, maxCount).join(', ');
+  const otherCount = names.length - maxCount;
+  return otherCount > 0 ? t('common.andMore', { names: listedNames, otherCount }) : listedNames;
+}

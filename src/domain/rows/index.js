@@ -1,0 +1,6 @@
+export * from './builtIns';
+export * from './names';
+export * from './ordering';
+export * from './rows';
+export * from './schema';
+export * from './scoreIndex';
