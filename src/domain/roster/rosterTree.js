@@ -1,0 +1,38 @@
+import { groupBy, listUnique, sumValues } from '../collections';
+import { listLiveRows } from '../rows';
+
+/** Nests rows as `[{ ...school, gymnastCount, teams: [{ ...team, gymnasts }] }]`, in input order. */
+export function buildRosterTree(schools, teams, gymnasts) {
+  const gymnastsByTeam = groupBy(gymnasts, (gymnast) => gymnast.teamId);
+  const teamNodes = teams.map((team) => ({ ...team, gymnasts: gymnastsByTeam.get(team.id) ?? [] }));
+  const teamsBySchool = groupBy(teamNodes, (team) => team.schoolId);
+  return schools.map((school) => {
+    const schoolTeams = teamsBySchool.get(school.id) ?? [];
+    const gymnastCount = sumValues(schoolTeams.map((team) => team.gymnasts.length));
+    return { ...school, teams: schoolTeams, gymnastCount };
+  });
+}
+
+export const listTeamGymnasts = (teamId, tables) =>
+  listLiveRows(tables.gymnasts).filter((gymnast) => gymnast.teamId === teamId);
+
+/** Keeps `declaredGender` if it admits all `gymnasts`, and follows their genders otherwise. */
+export function resolveTeamGender(declaredGender, gymnasts) {
+  const genders = listUnique(gymnasts.map((gymnast) => gymnast.gender));
+  if (declaredGender === 'Mixed' || genders.length > 1) return 'Mixed';
+  return genders[0] ?? declaredGender ?? 'Mixed';
+}
+
+/** The gender that the team of `gymnast` has once she is saved. */
+export function predictTeamGender(gymnast, tables) {
+  const teammates = listTeamGymnasts(gymnast.teamId, tables).filter(({ id }) => id !== gymnast.id);
+  return resolveTeamGender(tables.teams[gymnast.teamId].gender, [...teammates, gymnast]);
+}
+
+/** Keeps the teams in `selectedIds`, and the schools that have such a team or are in it themselves. */
+export function filterRosterTree(schools, selectedIds) {
+  const selection = new Set(selectedIds);
+  return schools
+    .map((school) => ({ ...school, teams: school.teams.filter((team) => selection.has(team.id)) }))
+    .filter((school) => school.teams.length > 0 || selection.has(school.id));
+}

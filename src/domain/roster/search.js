@@ -1,0 +1,72 @@
+import { formatRowName } from '../labels';
+import { mapTables } from '../rows';
+
+// Letters that Unicode decomposition leaves intact, and the apostrophe that iOS keyboards insert.
+const CHARACTER_FOLDS = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+};
+const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_FOLDS).join('')}]`, 'g');
+
+/** Removes case and accents. */
+const foldText = (text) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => CHARACTER_FOLDS[character]);
+
+const splitQuery = (query) =>
+  foldText(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+
+/** Keeps the items whose folded text contains every word of `query`, in any order. */
+function filterByFoldedText(items, query, getFoldedText) {
+  const words = splitQuery(query);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const foldedText = getFoldedText(item);
+    return words.every((word) => foldedText.includes(word));
+  });
+}
+
+export const filterByQuery = (items, query, getText) =>
+  filterByFoldedText(items, query, (item) => foldText(getText(item)));
+
+/** Splits `text` into `{ text, isMatch }` segments that mark the words of `query`. */
+export function splitByMatches(text, query) {
+  const foldedText = foldText(text);
+  const ranges = splitQuery(query)
+    .map((word) => ({ start: foldedText.indexOf(word), length: word.length }))
+    .filter(({ start }) => start >= 0);
+
+  const segments = [];
+  let offset = 0;
+  for (const character of text) {
+    const isMatch = ranges.some(({ start, length }) => offset >= start && offset < start + length);
+    if (segments.at(-1)?.isMatch === isMatch) segments.at(-1).text += character;
+    else segments.push({ text: character, isMatch });
+    offset += foldText(character).length;
+  }
+  return segments;
+}
+
+/** Folds each name once, so that a query over a large roster only compares strings. */
+export const buildSearchIndex = (rowsByTable, tables) =>
+  mapTables(rowsByTable, (rows, tableName) =>
+    rows.map((row) => {
+      const name = formatRowName(tableName, row, tables);
+      return { id: row.id, row, name, foldedName: foldText(name) };
+    }),
+  );
+
+export const querySearchIndex = (searchIndex, query) =>
+  mapTables(searchIndex, (items) => filterByFoldedText(items, query, (item) => item.foldedName));
