@@ -1,0 +1,4 @@
+export * from './reportCaptions';
+export * from './reportEmail';
+export * from './reportModel';
+export * from './plainText';

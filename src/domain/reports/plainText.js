@@ -1,0 +1,106 @@
+import { formatDate } from '../dates';
+import {
+  formatEventShortName,
+  formatGymnastName,
+  formatItemName,
+  formatTeamAndLevel,
+  joinDetails,
+} from '../labels';
+import { ALL_AROUND, formatRank, formatScore } from '../scoring';
+import { formatDivisionTitle, formatMeetAndDate, formatSectionCaption } from './reportCaptions';
+
+const joinLines = (lines) => lines.filter(Boolean).join('\n');
+const joinParagraphs = (paragraphs) => paragraphs.join('\n\n');
+
+const appendNote = (text, note) => (note ? `${text} (${note})` : text);
+
+const prependRank = (row, text) => (row.rank === null ? text : `${formatRank(row)}. ${text}`);
+
+const formatMeetHeading = (meet, { locale }) =>
+  joinLines([meet.name, joinDetails([formatDate(meet.date, locale), meet.location])]);
+
+function formatAllAroundLine({ total, isPartial }, t) {
+  if (total === null) return null;
+  return appendNote(
+    `${t('scores.allAround')} ${formatScore(total)}`,
+    isPartial && t('scores.partial'),
+  );
+}
+
+const listEventScores = (entry, events, formatName, t) =>
+  events
+    .filter((event) => event.id in entry.values)
+    .map((event) => `${formatName(event, t)} ${formatScore(entry.values[event.id])}`);
+
+/** One gymnast's scores at one meet, short enough for a text message. */
+export function formatEntryText(entry, meet, events, display) {
+  return joinLines([
+    formatGymnastName(entry.gymnast),
+    formatMeetAndDate(meet, display),
+    ...listEventScores(entry, events, formatItemName, display.t),
+    formatAllAroundLine(entry.allAround, display.t),
+  ]);
+}
+
+export function formatReportRow(row, events, { tables, t }) {
+  return joinLines([
+    prependRank(
+      row,
+      appendNote(formatGymnastName(row.gymnast), formatTeamAndLevel(row, tables, t)),
+    ),
+    joinDetails(listEventScores(row, events, formatEventShortName, t)),
+    formatAllAroundLine(row.allAround, t),
+  ]);
+}
+
+const formatSectionHeading = (section, report, display) =>
+  joinLines([
+    formatDivisionTitle(section, display),
+    formatSectionCaption(section, report, display),
+  ]);
+
+export function formatReportsText(reports, display) {
+  return joinParagraphs(
+    reports.flatMap((report) => [
+      formatMeetHeading(report.meet, display),
+      ...report.sections.flatMap((section) => [
+        formatSectionHeading(section, report, display),
+        ...section.rows.map((row) => formatReportRow(row, section.events, display)),
+      ]),
+    ]),
+  );
+}
+
+/** The headings of `report` without its rows. */
+export const formatReportSummary = (report, display) =>
+  joinParagraphs([
+    formatMeetHeading(report.meet, display),
+    ...report.sections.map((section) => formatSectionHeading(section, report, display)),
+  ]);
+
+function formatTeamResult(team, events, t) {
+  const formatTotal = (label, { total, isIncomplete }) =>
+    appendNote(`${label} ${formatScore(total)}`, isIncomplete && t('teamResults.incomplete'));
+  return joinLines([
+    prependRank(team, team.name),
+    formatTotal(t('teamResults.teamTotal'), team),
+    joinDetails(
+      events.map((event) => formatTotal(formatEventShortName(event, t), team.columns[event.id])),
+    ),
+    formatTotal(t('scores.allAround'), team.columns[ALL_AROUND]),
+  ]);
+}
+
+export function formatStandingsText(divisions, meet, display) {
+  const { t } = display;
+  return joinParagraphs([
+    joinLines([
+      formatMeetHeading(meet, display),
+      t('teamResults.shareHeading', { count: meet.topN }),
+    ]),
+    ...divisions.flatMap((division) => [
+      formatDivisionTitle(division, display),
+      ...division.teams.map((team) => formatTeamResult(team, division.events, t)),
+    ]),
+  ]);
+}

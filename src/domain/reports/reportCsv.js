@@ -1,0 +1,58 @@
+import { listUnique } from '../collections';
+import { formatCsv } from '../files';
+import { appendGender, formatItemName } from '../labels';
+import { GYMNAST_GENDERS, sortRows } from '../rows';
+import { formatRank, formatScore } from '../scoring';
+
+// A column is `{ header, getText(row, meet) }`.
+
+function listEventColumns(sections, hasBothGenders, t) {
+  const events = GYMNAST_GENDERS.flatMap((gender) => {
+    const genderSections = sections.filter((section) => section.gender === gender);
+    return sortRows('events', listUnique(genderSections.flatMap((section) => section.events)));
+  });
+  return listUnique(events).map((event) => {
+    const name = formatItemName(event, t);
+    return {
+      header:
+        hasBothGenders && event.gender !== 'Both' ? appendGender(name, event.gender, t) : name,
+      getText: (row) => formatScore(row.values[event.id], ''),
+    };
+  });
+}
+
+function listColumns(reports, { tables, t }) {
+  const sections = reports.flatMap((report) => report.sections);
+  const hasSeveralMeets = reports.length > 1;
+  const hasBothGenders = sections.some((section) => section.gender !== sections[0].gender);
+  const hasMixedLevels = sections.some((section) => section.hasMixedLevels);
+  const createColumn = (headerKey, getText) => ({ header: t(headerKey), getText });
+  const getTeam = (row) => tables.teams[row.teamId];
+
+  return [
+    hasSeveralMeets && createColumn('common.meet', (_row, meet) => meet.name),
+    hasSeveralMeets && createColumn('common.date', (_row, meet) => meet.date),
+    createColumn(hasMixedLevels ? 'report.rankAcrossLevels' : 'report.rank', formatRank),
+    createColumn('common.firstName', (row) => row.gymnast.firstName),
+    createColumn('common.lastName', (row) => row.gymnast.lastName),
+    hasBothGenders && createColumn('common.gender', (row) => t(`genders.${row.gymnast.gender}`)),
+    createColumn('common.school', (row) => tables.schools[getTeam(row).schoolId].name),
+    createColumn('common.team', (row) => getTeam(row).name),
+    createColumn('common.level', (row) => formatItemName(tables.levels[row.levelId], t)),
+    ...listEventColumns(sections, hasBothGenders, t),
+    createColumn('scores.allAround', (row) => formatScore(row.allAround.total, '')),
+    createColumn('report.partialColumn', (row) =>
+      row.allAround.isPartial ? t('scores.partial') : '',
+    ),
+  ].filter(Boolean);
+}
+
+export function formatReportsCsv(reports, display) {
+  const columns = listColumns(reports, display);
+  const rows = reports.flatMap(({ meet, sections }) =>
+    sections.flatMap((section) =>
+      section.rows.map((row) => columns.map((column) => column.getText(row, meet))),
+    ),
+  );
+  return formatCsv([columns.map((column) => column.header), ...rows]);
+}

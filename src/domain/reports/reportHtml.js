@@ -1,0 +1,100 @@
+import { formatLongDate } from '../dates';
+import {
+  formatGymnastName,
+  formatItemCode,
+  formatItemName,
+  formatTeamAndLevel,
+  joinDetails,
+} from '../labels';
+import { ALL_AROUND, formatRank, formatScore, getMedal } from '../scoring';
+import { formatDivisionTitle, formatReportsTitle, formatSectionCaption } from './reportCaptions';
+import { REPORT_STYLESHEET } from './reportStylesheet';
+
+const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+const escapeHtml = (text) => text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character]);
+
+const getColumnClass = (section, columnId) =>
+  section.rankColumnId === columnId ? 'ranked' : 'score';
+
+/** Narrow screens show `code` instead of `name`. */
+const renderHeaderCell = (className, name, code) =>
+  `<th scope="col" class="${className}"><span class="full">${escapeHtml(name)}</span>` +
+  `<span class="code">${escapeHtml(code)}</span></th>`;
+
+function renderHeaderRow(section, { t }) {
+  const cells = [
+    renderHeaderCell('rank', t('report.rank'), '#'),
+    `<th scope="col" class="name">${escapeHtml(t('common.gymnast'))}</th>`,
+    ...section.events.map((event) =>
+      renderHeaderCell(
+        getColumnClass(section, event.id),
+        formatItemName(event, t),
+        formatItemCode(event, t),
+      ),
+    ),
+    renderHeaderCell(
+      `total ${getColumnClass(section, ALL_AROUND)}`,
+      t('scores.allAround'),
+      t('scores.allAroundCode'),
+    ),
+  ];
+  return `<tr>${cells.join('')}</tr>`;
+}
+
+function renderRow(row, section, { tables, t }) {
+  const name = escapeHtml(formatGymnastName(row.gymnast));
+  const teamAndLevel = escapeHtml(formatTeamAndLevel(row, tables, t));
+  const total = formatScore(row.allAround.total);
+  const partialNote = row.allAround.isPartial
+    ? `<small>${escapeHtml(t('scores.partial'))}</small>`
+    : '';
+  const cells = [
+    `<td class="rank"><span class="${getMedal(row.rank) ?? ''}">${formatRank(row)}</span></td>`,
+    `<th scope="row" class="name">${name}<small>${teamAndLevel}</small></th>`,
+    ...section.events.map(
+      ({ id }) => `<td class="${getColumnClass(section, id)}">${formatScore(row.values[id])}</td>`,
+    ),
+    `<td class="total ${getColumnClass(section, ALL_AROUND)}">${total}${partialNote}</td>`,
+  ];
+  return `<tr>${cells.join('')}</tr>`;
+}
+
+const renderSection = (section, report, display) => `<section>
+<h2>${escapeHtml(formatDivisionTitle(section, display))}</h2>
+<p>${escapeHtml(formatSectionCaption(section, report, display))}</p>
+<div class="scroll"><table>
+<thead>${renderHeaderRow(section, display)}</thead>
+<tbody>
+${section.rows.map((row) => renderRow(row, section, display)).join('\n')}
+</tbody>
+</table></div>
+</section>`;
+
+function renderReport(report, display) {
+  const { meet } = report;
+  const details = joinDetails([
+    formatLongDate(meet.date, display.locale),
+    meet.location,
+    formatItemName(display.tables.meetTypes[meet.meetTypeId], display.t),
+  ]);
+  return `<article>
+<header><h1>${escapeHtml(meet.name)}</h1><p>${escapeHtml(details)}</p></header>
+${report.sections.map((section) => renderSection(section, report, display)).join('\n')}
+</article>`;
+}
+
+export const formatReportsHtml = (reports, display) => `<!doctype html>
+<html lang="${escapeHtml(display.locale)}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(formatReportsTitle(reports, display))}</title>
+<style>${REPORT_STYLESHEET}</style>
+</head>
+<body>
+${reports.map((report) => renderReport(report, display)).join('\n')}
+<footer>${escapeHtml(display.t('report.footer'))}</footer>
+</body>
+</html>
+`;
