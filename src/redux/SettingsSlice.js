@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_PREFERENCES } from '../domain';
+import { backupRestored } from './actions';
+
+const initialState = {
+  ...DEFAULT_PREFERENCES,
+  deviceId: null,
+  passwordEnabled: false,
+  themeChangedAt: 0,
+  lastBackupAt: null,
+  progressGymnastId: null,
+  // { fileName, createdAt } of the copy of the data that the last restore replaced.
+  restorePoint: null,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged(state, { payload }) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(backupRestored, (state, { payload }) => {
+      Object.assign(state, payload.preferences, { restorePoint: payload.restorePoint });
+    }),
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+
+export const selectSettings = (state) => state.settings;

@@ -1,0 +1,49 @@
+import {
+  buildFreeEditionChanges,
+  diffDatasets,
+  MAX_BACKUP_MEGABYTES,
+  mergeDatasets,
+  readBackup,
+  readFreeEdition,
+} from '../../domain';
+import { fileMerged } from '../actions';
+import { selectDataset, selectScoreIndex, selectTables } from '../selectors/tableSelectors';
+import { createWriteContext } from './commitChanges';
+import { showNoticeWhenStored } from './noticeThunks';
+import { pickFileBytes } from './pickFileBytes';
+
+// A merge plan is `{ dataset, diff, exportedAt? }`. Nothing changes until it is applied. Both
+// pickers resolve to null if the user cancels.
+
+function planMerge(state, incoming) {
+  const current = selectDataset(state);
+  const dataset = mergeDatasets(current, incoming);
+  return { dataset, diff: diffDatasets(current, dataset) };
+}
+
+export const pickSyncFile = () => async (dispatch, getState) => {
+  const bytes = await dispatch(pickFileBytes(MAX_BACKUP_MEGABYTES));
+  if (!bytes) return null;
+  const { dataset, exportedAt } = readBackup(bytes);
+  return { ...planMerge(getState(), dataset), exportedAt };
+};
+
+export const pickFreeEditionFile = () => async (dispatch, getState, services) => {
+  const bytes = await dispatch(pickFileBytes(MAX_BACKUP_MEGABYTES));
+  if (!bytes) return null;
+  const state = getState();
+  const changes = buildFreeEditionChanges(
+    readFreeEdition(bytes),
+    selectTables(state),
+    selectScoreIndex(state),
+    createWriteContext(services),
+  );
+  return planMerge(state, changes);
+};
+
+export const applyMergePlan =
+  ({ dataset }, messageKey) =>
+  async (dispatch) => {
+    dispatch(fileMerged({ dataset }));
+    await dispatch(showNoticeWhenStored({ messageKey }));
+  };

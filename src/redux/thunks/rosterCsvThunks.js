@@ -1,0 +1,33 @@
+import {
+  buildRosterImportChanges,
+  formatRosterCsv,
+  MAX_CSV_MEGABYTES,
+  readRosterCsv,
+} from '../../domain';
+import { selectTables } from '../selectors/tableSelectors';
+import { commitChanges } from './commitChanges';
+import { showNoticeWhenStored } from './noticeThunks';
+import { pickFileBytes } from './pickFileBytes';
+import { writeAndShareFile } from './sharingThunks';
+
+/** `schools` is the part of the roster tree to export. */
+export const shareRosterCsv = (title, schools) => (dispatch, getState) =>
+  dispatch(
+    writeAndShareFile(title, 'csv', formatRosterCsv(schools, selectTables(getState()).levels)),
+  );
+
+/** Resolves to the result of readRosterCsv, or to null if the user cancels. */
+export const pickRosterCsv = () => async (dispatch) => {
+  const bytes = await dispatch(pickFileBytes(MAX_CSV_MEGABYTES));
+  return bytes && readRosterCsv(bytes);
+};
+
+export const importRoster = (schools) => async (dispatch) => {
+  const changes = dispatch(
+    commitChanges((state, context) =>
+      buildRosterImportChanges(schools, selectTables(state), context),
+    ),
+  );
+  const params = { count: changes.gymnasts.length };
+  await dispatch(showNoticeWhenStored({ messageKey: 'notices.rosterImported', params }));
+};
