@@ -1,0 +1,1 @@
+export { ServicesContext, useServices } from './ServicesContext';
