@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
+import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, GAP, MARGIN } from '../../theme';
+
+const DURATION_MS = 4000;
+const UNDO_DURATION_MS = 10000;
+
+export default function NoticeSnackbar() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const notice = useSelector(selectNotice);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  // Paper's own timer does not restart when one notice replaces another.
+  useEffect(() => {
+    if (!notice) return undefined;
+    const timer = setTimeout(
+      () => dispatch(noticeDismissed()),
+      notice.deletedRows ? UNDO_DURATION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [notice, dispatch]);
+
+  if (!notice) return null;
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      action={
+        notice.deletedRows && { label: t('notices.undo'), onPress: () => dispatch(undoDeletion()) }
+      }
+      wrapperStyle={[CENTERED_COLUMN, { bottom: BOTTOM_BAR_HEIGHT + keyboardHeight }]}
+      style={styles.snackbar}
+      onDismiss={() => dispatch(noticeDismissed())}
+    >
+      {t(notice.messageKey, notice.params)}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: { marginHorizontal: MARGIN, borderRadius: GAP },
+});

@@ -1,0 +1,11 @@
+import { compareText, formatItemName, formatTeamName } from '../../domain';
+
+// An option is `{ value, label, description? }`.
+
+export const buildItemOptions = (items, t) =>
+  items.map((item) => ({ value: item.id, label: formatItemName(item, t) }));
+
+export const buildTeamOptions = (teams, tables) =>
+  teams
+    .map((team) => ({ value: team.id, label: formatTeamName(team, tables) }))
+    .sort((left, right) => compareText(left.label, right.label));

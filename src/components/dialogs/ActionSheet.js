@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, GAP, MARGIN } from '../../theme';
+import ListRow from '../lists/ListRow';
+import Caption from '../text/Caption';
+
+/** A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
+export default function ActionSheet({ title, actions, onDismiss }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function runAction(action) {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.overlay}
+        contentContainerStyle={[styles.sheet, { paddingBottom: GAP + bottom }]}
+        onDismiss={onDismiss}
+      >
+        <Caption
+          role="heading"
+          aria-level={2}
+          variant="titleSmall"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Caption>
+        <View role="menu" aria-label={title}>
+          {actions.map((action) => (
+            <ListRow
+              key={action.label}
+              isDense
+              role="menuitem"
+              icon={action.icon}
+              title={action.label}
+              color={action.isDestructive ? 'error' : undefined}
+              onPress={() => runAction(action)}
+            />
+          ))}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  overlay: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    paddingHorizontal: 8,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.surface,
+  },
+  title: { margin: MARGIN, marginTop: 24, marginBottom: 8 },
+}));

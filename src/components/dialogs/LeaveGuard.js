@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppDialog from './AppDialog';
+
+/** Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time. */
+export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  const handleRemoval = useEffectEvent((event) => {
+    if (!shouldConfirm()) return;
+    event.preventDefault();
+    setBlockedAction(event.data.action);
+  });
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => handleRemoval(event)),
+    [navigation],
+  );
+
+  function leaveScreen() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  function stayOnScreen() {
+    setBlockedAction(null);
+    onStay?.();
+  }
+
+  if (!blockedAction) return null;
+  return (
+    <AppDialog
+      title={title}
+      message={message}
+      dismissLabel={t('leave.keepEditing')}
+      confirmAction={{ label: t('leave.discard'), onPress: leaveScreen }}
+      onDismiss={stayOnScreen}
+    />
+  );
+}

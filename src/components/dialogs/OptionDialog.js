@@ -1,0 +1,95 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { filterByQuery } from '../../domain';
+import { MARGIN } from '../../theme';
+import SearchField from '../controls/SearchField';
+import AddRow from '../lists/AddRow';
+import CheckRow from '../lists/CheckRow';
+import Caption from '../text/Caption';
+import AppDialog from './AppDialog';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 20;
+
+// The query lives inside the portal, which updates a frame after its parent and would drop keys.
+function OptionList({ options, value, isSearchable, onSelect }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      {isSearchable && (
+        <View style={styles.control}>
+          <SearchField label={t('search.title')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={filterByQuery(options, query, (option) => option.label)}
+        keyExtractor={(option) => String(option.value)}
+        initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        ListEmptyComponent={
+          query !== '' && (
+            <Caption style={styles.control}>{t('search.noMatches', { query })}</Caption>
+          )
+        }
+        renderItem={({ item }) => (
+          <CheckRow
+            isDense
+            role="radio"
+            title={item.label}
+            description={item.description}
+            isChecked={item.value === value}
+            onPress={() => onSelect(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+/** Picks one of `options`. `addAction` (`{ label, onPress }`) offers to create a missing one. */
+export default function OptionDialog({
+  title,
+  options,
+  value,
+  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+  addAction,
+  onChange,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function selectOption(selectedValue) {
+    onDismiss();
+    onChange(selectedValue);
+  }
+
+  function addOption() {
+    onDismiss();
+    addAction.onPress();
+  }
+
+  return (
+    <AppDialog title={title} dismissLabel={t('common.close')} onDismiss={onDismiss}>
+      {children && <View style={styles.control}>{children}</View>}
+      <OptionList
+        options={options}
+        value={value}
+        isSearchable={isSearchable}
+        onSelect={selectOption}
+      />
+      {addAction && <AddRow label={addAction.label} onPress={addOption} />}
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { paddingHorizontal: MARGIN, paddingVertical: 8 },
+  list: { flexGrow: 0 },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { shareExport } from '../../redux';
+import AppDialog from '../dialogs/AppDialog';
+import useAsyncAction from '../hooks/useAsyncAction';
+import ListRow from '../lists/ListRow';
+
+const getFormatName = (fileName) => fileName.split('.').at(-1).toUpperCase();
+
+export default function ShareFilesDialog({ files, onDismiss }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const share = useAsyncAction((file) => dispatch(shareExport(file)));
+
+  return (
+    <AppDialog
+      title={t('email.noMailApp')}
+      message={t('email.shareInstead')}
+      dismissLabel={t('common.done')}
+      onDismiss={onDismiss}
+    >
+      {files.map((file) => (
+        <ListRow
+          key={file.name}
+          icon="share-variant"
+          title={t('email.shareFile', { format: getFormatName(file.name) })}
+          description={file.name}
+          onPress={() => share.run(file)}
+        />
+      ))}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../controls/ActionButton';
+import ErrorMessage from '../layout/ErrorMessage';
+import Screen from '../layout/Screen';
+import ScrollBody from '../layout/ScrollBody';
+
+/** Instructions above a "Choose file" button. `file` comes from useFilePreview. */
+export default function FilePickerScreen({ title, file, children }) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={title}
+      footer={
+        <ActionButton
+          grows
+          icon="folder-open-outline"
+          label={t('common.chooseFile')}
+          loading={file.isRunning}
+          onPress={file.run}
+        />
+      }
+    >
+      <ErrorMessage isBanner message={file.errorMessage} />
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

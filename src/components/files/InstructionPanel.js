@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../theme';
+import ActionButton from '../controls/ActionButton';
+import Panel from '../layout/Panel';
+import Row from '../layout/Row';
+import CircleBadge from '../lists/CircleBadge';
+import AppIcon from '../text/AppIcon';
+import AppText from '../text/AppText';
+import Caption from '../text/Caption';
+
+/** Explains one step of a file transfer. It is marked by `icon` or by `stepNumber`. */
+export default function InstructionPanel({ icon, stepNumber, title, message, action, children }) {
+  return (
+    <Panel>
+      <Row style={styles.heading}>
+        {icon ? <AppIcon name={icon} /> : <CircleBadge label={String(stepNumber)} />}
+        <AppText role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+          {title}
+        </AppText>
+      </Row>
+      <Caption variant="bodyLarge">{message}</Caption>
+      {children}
+      {action && <ActionButton compact {...action} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: GAP },
+  title: { flex: 1 },
+});

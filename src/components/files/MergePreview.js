@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import EmptyState from '../layout/EmptyState';
+import Panel from '../layout/Panel';
+import Row from '../layout/Row';
+import StatRow from '../layout/StatRow';
+import CardList from '../lists/CardList';
+import ListRow from '../lists/ListRow';
+import ScoreText from '../scores/ScoreText';
+import AppText from '../text/AppText';
+import { buildMergeSections } from './mergeSections';
+
+function ScoreChange({ values: [previousValue, value] }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      {previousValue !== value && (
+        <ScoreText
+          value={previousValue}
+          variant="scoreCell"
+          color="onSurfaceVariant"
+          style={styles.replaced}
+        />
+      )}
+      {value === null ? (
+        <AppText isCompact variant="scoreMedium">
+          {t('merge.cleared')}
+        </AppText>
+      ) : (
+        <ScoreText value={value} />
+      )}
+    </Row>
+  );
+}
+
+export default function MergePreview({ plan }) {
+  const { t } = useTranslation();
+  const sections = useMemo(() => buildMergeSections(plan, t), [plan, t]);
+  const hasVisibleChanges = sections.some((section) => section.items.length > 0);
+  const stats = Object.entries(plan.diff.totals).map(([kind, count]) => ({
+    label: t(`merge.totals.${kind}`),
+    text: String(count),
+  }));
+
+  return (
+    <CardList
+      sections={sections}
+      header={
+        hasVisibleChanges && (
+          <Panel>
+            <StatRow stats={stats} color="primary" />
+          </Panel>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="check-circle-outline"
+          title={t('merge.upToDate')}
+          message={t(plan.diff.isIdentical ? 'merge.nothingToDo' : 'merge.onlyMatching')}
+        />
+      }
+      renderItem={({ icon, title, description, values }) => (
+        <ListRow
+          wraps
+          icon={icon}
+          title={title}
+          description={description}
+          trailing={values && <ScoreChange values={values} />}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  replaced: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../controls/ActionButton';
+import useAsyncAction from '../hooks/useAsyncAction';
+
+/** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
+export default function PreviewFooter({ confirmLabel, isDisabled = false, onConfirm, onCancel }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useAsyncAction(async () => {
+    if (!navigation.isFocused()) return;
+    await onConfirm();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <>
+      <ActionButton
+        grows
+        emphasis="tonal"
+        label={t('common.cancel')}
+        disabled={confirm.isRunning}
+        onPress={onCancel}
+      />
+      <ActionButton
+        grows
+        label={confirmLabel}
+        disabled={isDisabled}
+        loading={confirm.isRunning}
+        onPress={confirm.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../controls/ActionButton';
+import LeaveGuard from '../dialogs/LeaveGuard';
+import Screen from '../layout/Screen';
+
+/** `form` comes from useRowForm. `secondaryAction` is the props of a button beside Save. */
+export default function FormScreen({
+  form,
+  onSave = form.saveAndClose,
+  secondaryAction,
+  children,
+}) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {secondaryAction && <ActionButton grows emphasis="tonal" {...secondaryAction} />}
+      <ActionButton grows label={t('common.save')} onPress={onSave} />
+    </>
+  );
+  return (
+    <Screen title={form.title} footer={footer}>
+      {children}
+      <LeaveGuard
+        title={t('leave.formTitle')}
+        message={t('leave.formMessage')}
+        shouldConfirm={form.hasUnsavedChanges}
+      />
+    </Screen>
+  );
+}

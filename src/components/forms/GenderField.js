@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import Segments from '../controls/Segments';
+import Field from './Field';
+
+export default function GenderField({ genders, error, hint, value, onChange }) {
+  const { t } = useTranslation();
+  const label = t('common.gender');
+  const options = genders.map((gender) => ({ value: gender, label: t(`genders.${gender}`) }));
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <Segments label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}

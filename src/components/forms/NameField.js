@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import TextField from './TextField';
+
+/** The `name` field of `form`. It takes the focus when the row is new. */
+export default function NameField({ form, ...fieldProps }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('common.name')}
+      autoFocus={form.isNew}
+      {...form.getFieldProps('name')}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { listUnique } from '../../domain';
+import { selectLiveRows } from '../../redux';
+import { buildItemOptions, buildTeamOptions } from '../controls/options';
+import useDisplay from '../hooks/useDisplay';
+import useNewRowListener from '../hooks/useNewRowListener';
+import { FORM_ROUTES } from '../rowRoutes';
+import SelectField from './SelectField';
+
+/**
+ * Picks a row of `tableName`, or creates one and then selects it. A hidden or deleted row
+ * is listed only while it is the selected one.
+ */
+export default function RowSelectField({ tableName, value, onChange, ...fieldProps }) {
+  const { tables, t } = useDisplay();
+  const navigation = useNavigation();
+  const liveRows = useSelector((state) => selectLiveRows(state, tableName));
+
+  const options = useMemo(() => {
+    const visibleRows = liveRows.filter((row) => !row.hidden);
+    const rows = value ? listUnique([...visibleRows, tables[tableName][value]]) : visibleRows;
+    return tableName === 'teams' ? buildTeamOptions(rows, tables) : buildItemOptions(rows, t);
+  }, [liveRows, value, tableName, tables, t]);
+
+  useNewRowListener(tableName, (row) => onChange(row.id));
+
+  const addAction = {
+    label: t(`add.${tableName}`),
+    onPress: () => navigation.push(FORM_ROUTES[tableName], { tableName }),
+  };
+  return (
+    <SelectField
+      options={options}
+      value={value}
+      addAction={addAction}
+      onChange={onChange}
+      {...fieldProps}
+    />
+  );
+}

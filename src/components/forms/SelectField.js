@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import OptionDialog from '../dialogs/OptionDialog';
+import Field from './Field';
+import FieldButton from './FieldButton';
+
+/** With no `options` yet, the field runs `addAction` (`{ label, onPress }`) directly. */
+export default function SelectField({ label, error, hint, options, value, addAction, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isAddOnly = options.length === 0 && Boolean(addAction);
+
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <FieldButton
+        label={label}
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={isAddOnly ? addAction.label : t('forms.choose')}
+        icon={isAddOnly ? 'plus' : 'menu-down'}
+        hasError={Boolean(error)}
+        onPress={isAddOnly ? addAction.onPress : () => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionDialog
+          title={label}
+          options={options}
+          value={value}
+          addAction={addAction}
+          onChange={onChange}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
+import { saveForm } from '../../redux';
+import useDisplay from '../hooks/useDisplay';
+import useFocusRegistry from '../hooks/useFocusRegistry';
+
+// Text inputs hold strings, so a stored number or null is converted for its field.
+const pickFormValues = (row, defaults) =>
+  Object.fromEntries(
+    Object.entries(defaults).map(([field, defaultValue]) => [
+      field,
+      typeof defaultValue === 'string' ? String(row[field] ?? '') : row[field],
+    ]),
+  );
+
+/**
+ * The state of a form that edits the row `id` of `tableName`, or creates one from `defaults` if
+ * `id` is undefined. Errors appear after the first failed submit, and then follow the input.
+ */
+export default function useRowForm(tableName, id, defaults) {
+  const { tables, t } = useDisplay();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const focusRegistry = useFocusRegistry();
+  const [values, setValues] = useState(
+    id ? { id, ...pickFormValues(tables[tableName][id], defaults) } : defaults,
+  );
+  const [showsErrors, setShowsErrors] = useState(false);
+  const savedValuesRef = useRef(values);
+  const errors = showsErrors ? validateForm(tableName, values, tables) : {};
+
+  const setFields = (fields) => setValues((current) => ({ ...current, ...fields }));
+
+  const getFieldProps = (field) => ({
+    value: values[field],
+    error: errors[field] && t(errors[field], { maxLength: MAX_NAME_LENGTHS[tableName] }),
+    inputRef: (input) => focusRegistry.registerInput(field, input),
+    onChange: (value) => setFields({ [field]: value }),
+  });
+
+  /** Returns true if the form is valid, and otherwise shows its errors. */
+  function validateValues() {
+    const [invalidField] = Object.keys(validateForm(tableName, values, tables));
+    setShowsErrors(Boolean(invalidField));
+    // If the field is not a text input, the keyboard could be covering its error.
+    if (invalidField && !focusRegistry.focusInput(invalidField)) Keyboard.dismiss();
+    return !invalidField;
+  }
+
+  /** Returns the id of the saved row, or null if nothing was saved. */
+  function saveValues() {
+    // The second tap of a double tap arrives while the screen is closing.
+    if (!navigation.isFocused() || !validateValues()) return null;
+    savedValuesRef.current = values;
+    const changes = dispatch(saveForm(tableName, values));
+    return id ?? changes[tableName][0].id;
+  }
+
+  function saveAndClose() {
+    if (saveValues()) navigation.goBack();
+  }
+
+  /** Sets `fields` without making the form unsaved. */
+  function resetFields(fields) {
+    savedValuesRef.current = { ...values, ...fields };
+    setFields(fields);
+  }
+
+  return {
+    title: id ? t(`forms.edit.${tableName}`) : t(`forms.new.${tableName}`),
+    isNew: !id,
+    values,
+    setFields,
+    resetFields,
+    getFieldProps,
+    focusField: focusRegistry.focusInput,
+    validateValues,
+    saveValues,
+    saveAndClose,
+    hasUnsavedChanges: () => !matchesFields(savedValuesRef.current, values),
+  };
+}

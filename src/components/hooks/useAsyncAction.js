@@ -1,0 +1,34 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserFacingError } from '../../domain';
+
+// Parsing or formatting a large file blocks the JavaScript thread, so the spinner must draw first.
+const waitForPaint = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/**
+ * Runs `action` at most once at a time, which absorbs double taps. A UserFacingError becomes
+ * `errorMessage`, and any other error is rethrown to the error boundary.
+ */
+export default function useAsyncAction(action) {
+  const { t } = useTranslation();
+  const [{ isRunning, error }, setStatus] = useState({ isRunning: false });
+  const isRunningRef = useRef(false);
+
+  async function run(...args) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setStatus({ isRunning: true });
+    await waitForPaint();
+    try {
+      await action(...args);
+      setStatus({ isRunning: false });
+    } catch (actionError) {
+      setStatus({ isRunning: false, error: actionError });
+    }
+    isRunningRef.current = false;
+  }
+
+  if (error && !(error instanceof UserFacingError)) throw error;
+  return { run, isRunning, errorMessage: error && t(error.messageKey, error.params) };
+}

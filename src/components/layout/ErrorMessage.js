@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { CARD_RADIUS, createStyleHook, GAP, MARGIN } from '../../theme';
+import AppIcon from '../text/AppIcon';
+import AppText from '../text/AppText';
+
+/** Renders nothing without a `message`. A banner spans the screen under the app bar. */
+export default function ErrorMessage({ message, isBanner = false }) {
+  const styles = useStyles();
+  if (!message) return null;
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="assertive"
+      style={[styles.container, isBanner && styles.banner]}
+    >
+      <AppIcon name="alert-circle-outline" color="onErrorContainer" />
+      <AppText variant="labelLarge" color="onErrorContainer" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    padding: MARGIN,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.errorContainer,
+  },
+  banner: { borderRadius: 0, paddingVertical: 10 },
+  message: { flex: 1 },
+}));

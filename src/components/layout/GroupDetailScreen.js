@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { filterParticipation, listParticipantIds } from '../../domain';
+import { selectParticipation } from '../../redux';
+import ActionButton from '../controls/ActionButton';
+import Segments from '../controls/Segments';
+import RowMenu from '../dialogs/RowMenu';
+import CardList from '../lists/CardList';
+import TeamScoresList from '../lists/TeamScoresList';
+import Screen from './Screen';
+
+/**
+ * The detail screen of a team or a school: the scores earned for `teamIds`, and a second view of
+ * its `members` (`{ label, items, renderItem, addAction }`).
+ */
+export default function GroupDetailScreen({ tableName, row, subtitle, teamIds, members }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const participation = filterParticipation(useSelector(selectParticipation), ({ teamId }) =>
+    teamIds.includes(teamId),
+  );
+  const [view, setView] = useState(participation.length > 0 ? 'scores' : 'members');
+
+  const openEmail = () =>
+    navigation.navigate('EmailScores', {
+      gymnastIds: listParticipantIds(participation),
+      meetIds: participation.map(({ meet }) => meet.id),
+    });
+
+  const viewOptions = [
+    { value: 'scores', label: t('details.scores') },
+    { value: 'members', label: members.label },
+  ];
+  const header = (
+    <Segments label={t('common.show')} options={viewOptions} value={view} onChange={setView} />
+  );
+
+  return (
+    <Screen
+      title={row.name}
+      subtitle={subtitle}
+      actions={<RowMenu isInHeader tableName={tableName} row={row} />}
+      footer={
+        participation.length > 0 && (
+          <ActionButton grows icon="email-outline" label={t('email.action')} onPress={openEmail} />
+        )
+      }
+    >
+      {view === 'scores' ? (
+        <TeamScoresList participation={participation} header={header} />
+      ) : (
+        <CardList
+          sections={[{ id: 'members', items: members.items }]}
+          header={header}
+          footer={<ActionButton emphasis="tonal" icon="plus" {...members.addAction} />}
+          renderItem={members.renderItem}
+        />
+      )}
+    </Screen>
+  );
+}

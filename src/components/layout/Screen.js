@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import SaveFailureBanner from './SaveFailureBanner';
+import ScreenFooter from './ScreenFooter';
+import ScreenHeader from './ScreenHeader';
+
+/** `headerContent` extends the app bar downwards. `footer` stays above the keyboard. */
+export default function Screen({ title, subtitle, actions, headerContent, footer, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={title} subtitle={subtitle} actions={actions}>
+        {headerContent}
+      </ScreenHeader>
+      <SaveFailureBanner />
+      <View style={styles.body}>{children}</View>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { CENTERED_COLUMN, createStyleHook, GAP } from '../../theme';
+import AppText from '../text/AppText';
+import HeaderAction from './HeaderAction';
+
+export default function ScreenHeader({ title, subtitle, actions, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isTab = navigation.getState().type === 'tab';
+
+  return (
+    <View style={styles.background}>
+      <Appbar.Header mode="small" style={styles.bar}>
+        {!isTab && (
+          <HeaderAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+        )}
+        <View style={[styles.titles, isTab && styles.tabTitles]}>
+          <AppText isCompact role="heading" variant="titleLarge" color="onHeader" numberOfLines={1}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText isCompact color="onHeaderMuted" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </Appbar.Header>
+      <View style={CENTERED_COLUMN}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  background: { backgroundColor: colors.header },
+  bar: { ...CENTERED_COLUMN, backgroundColor: colors.header },
+  titles: { flex: 1, paddingRight: 4 },
+  tabTitles: { paddingLeft: GAP },
+  actions: { flexDirection: 'row' },
+}));

@@ -1,0 +1,19 @@
+import { formatGymnastName, formatTeamAndLevel } from '../../domain';
+import useDisplay from '../hooks/useDisplay';
+import CircleBadge from './CircleBadge';
+import ListRow from './ListRow';
+
+const getInitial = (name) => [...name][0].toUpperCase();
+
+/** `affiliation` is the team and level to show, if not her current ones. */
+export default function GymnastRow({ gymnast, affiliation = gymnast, ...rowProps }) {
+  const { tables, t } = useDisplay();
+  return (
+    <ListRow
+      leading={<CircleBadge label={getInitial(gymnast.firstName) + getInitial(gymnast.lastName)} />}
+      title={formatGymnastName(gymnast)}
+      description={formatTeamAndLevel(affiliation, tables, t)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../layout/EmptyState';
+import { TABLE_ICONS } from '../tableIcons';
+
+export default function NoMeetsYet() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={TABLE_ICONS.meets}
+      title={t('meets.emptyTitle')}
+      message={t('meets.emptyMessage')}
+      action={{ label: t('meets.createFirst'), onPress: () => navigation.navigate('MeetForm') }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../controls/ActionButton';
+import EmptyState from '../layout/EmptyState';
+import { TABLE_ICONS } from '../tableIcons';
+
+export default function NoRosterYet() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={TABLE_ICONS.schools}
+      title={t('roster.emptyTitle')}
+      message={t('roster.emptyMessage')}
+      action={{ label: t('home.steps.schools'), onPress: () => navigation.navigate('SchoolForm') }}
+    >
+      <ActionButton
+        emphasis="text"
+        label={t('csv.importTitle')}
+        onPress={() => navigation.navigate('ImportCsv')}
+      />
+    </EmptyState>
+  );
+}

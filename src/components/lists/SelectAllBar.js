@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ActionButton from '../controls/ActionButton';
+import Row from '../layout/Row';
+import Caption from '../text/Caption';
+
+export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
+  const { t } = useTranslation();
+  const isAllSelected = selectedIds.length === allIds.length;
+  return (
+    <Row style={styles.bar}>
+      <Caption role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+        {title}
+      </Caption>
+      <ActionButton
+        emphasis="text"
+        label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
+        onPress={() => onChange(isAllSelected ? [] : allIds)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginVertical: -10 },
+  title: { flex: 1, paddingLeft: 4 },
+});

@@ -1,0 +1,20 @@
+/** Flattens `sections` (`[{ id, items }]`) into one FlatList cell per item. */
+export const listCells = (sections) =>
+  sections.flatMap((section) =>
+    section.items.map((item, index) => ({
+      key: `${section.id}/${item.id}`,
+      section,
+      item,
+      isFirst: index === 0,
+      isLast: index === section.items.length - 1,
+    })),
+  );
+
+export const VIRTUALIZATION_PROPS = {
+  initialNumToRender: 12,
+  maxToRenderPerBatch: 8,
+  // Two screens of rows on either side of the visible ones, instead of the default ten.
+  windowSize: 5,
+  // On Android, clipping takes the focus from off-screen inputs and ignores transforms.
+  removeClippedSubviews: false,
+};

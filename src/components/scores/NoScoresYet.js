@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../layout/EmptyState';
+import { TABLE_ICONS } from '../tableIcons';
+
+/** The empty state of a list of results. It leads back to `meetId`, or else to the Meets tab. */
+export default function NoScoresYet({ meetId, ...emptyStateProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action = meetId
+    ? {
+        label: t('scores.enterScores'),
+        onPress: () => navigation.popTo('MeetDetail', { id: meetId }),
+      }
+    : {
+        label: t('scores.goToMeets'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Meets' }, { pop: true }),
+      };
+  return (
+    <EmptyState
+      icon={TABLE_ICONS.scores}
+      message={t('scores.noneYet')}
+      action={action}
+      {...emptyStateProps}
+    />
+  );
+}

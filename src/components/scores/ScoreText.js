@@ -1,0 +1,10 @@
+import { formatScore } from '../../domain';
+import AppText from '../text/AppText';
+
+export default function ScoreText({ value, variant = 'scoreMedium', ...textProps }) {
+  return (
+    <AppText isCompact variant={variant} {...textProps}>
+      {formatScore(value)}
+    </AppText>
+  );
+}

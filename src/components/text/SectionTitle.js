@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import Caption from './Caption';
+
+export default function SectionTitle({ children }) {
+  return (
+    <Caption role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+      {children}
+    </Caption>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 4, paddingTop: 4, paddingBottom: 8 },
+});
