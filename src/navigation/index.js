@@ -1,0 +1,3 @@
+export { default as LockGate } from './LockGate';
+export { default as RootNavigator } from './RootNavigator';
+export { default as StartupGate } from './StartupGate';

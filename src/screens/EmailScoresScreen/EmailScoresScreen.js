@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+import {
+  ActionButton,
+  AppText,
+  Caption,
+  Field,
+  HeaderAction,
+  NoScoresYet,
+  Screen,
+  ScrollBody,
+  Segments,
+  useDisplay,
+  useReportEmail,
+} from '../../components';
+import {
+  buildGymnastReport,
+  filterParticipation,
+  formatGymnastName,
+  formatNameList,
+  REPORT_FORMATS,
+  sumValues,
+} from '../../domain';
+import { selectMeetSheet, selectParticipation } from '../../redux';
+import GymnastPicker from './GymnastPicker';
+import MeetPicker from './MeetPicker';
+
+export default function EmailScoresScreen({ route: { params = {} } }) {
+  const { tables, t } = useDisplay();
+  const store = useStore();
+  const participation = useSelector(selectParticipation);
+  const [gymnastIds, setGymnastIds] = useState(params.gymnastIds ?? []);
+  const [meetIds, setMeetIds] = useState(
+    params.meetIds ?? participation.slice(0, 1).map(({ meet }) => meet.id),
+  );
+  const [format, setFormat] = useState(REPORT_FORMATS[0]);
+  const [picker, setPicker] = useState('gymnasts');
+
+  const gymnastIdSet = new Set(gymnastIds);
+  const selectedMeets = participation.filter(({ meet }) => meetIds.includes(meet.id));
+  const results = filterParticipation(selectedMeets, ({ id }) => gymnastIdSet.has(id));
+  const resultCount = sumValues(results.map(({ gymnasts }) => gymnasts.length));
+
+  const email = useReportEmail(() =>
+    results.map(({ meet }) =>
+      buildGymnastReport(selectMeetSheet(store.getState(), meet.id), gymnastIdSet, tables),
+    ),
+  );
+
+  if (participation.length === 0) {
+    return (
+      <Screen title={t('emailScores.title')}>
+        <ScrollBody>
+          <NoScoresYet />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const formatOptions = REPORT_FORMATS.map((value) => ({
+    value,
+    label: t(`email.formats.${value}`),
+  }));
+  const pickerOptions = [
+    { value: 'gymnasts', label: `${t('tables.gymnasts')} ${gymnastIds.length}` },
+    { value: 'meets', label: `${t('tables.meets')} ${selectedMeets.length}` },
+  ];
+  const header = (
+    <>
+      <Field label={t('emailScores.format')}>
+        <Segments
+          label={t('emailScores.format')}
+          options={formatOptions}
+          value={format}
+          onChange={setFormat}
+        />
+      </Field>
+      <Field label={t('emailScores.include')}>
+        <Segments
+          label={t('emailScores.include')}
+          options={pickerOptions}
+          value={picker}
+          onChange={setPicker}
+        />
+      </Field>
+    </>
+  );
+
+  // A filter can hide selected gymnasts, so the footer names whose scores will go.
+  const footer = (
+    <>
+      <View accessible role="status" aria-live="polite" style={styles.summary}>
+        <AppText isCompact variant="titleMedium">
+          {t('emailScores.resultCount', { count: resultCount })}
+        </AppText>
+        <Caption isCompact variant="bodySmall" numberOfLines={2}>
+          {resultCount > 0
+            ? formatNameList(
+                gymnastIds.map((id) => formatGymnastName(tables.gymnasts[id])),
+                1,
+                t,
+              )
+            : t('emailScores.nothingSelected')}
+        </Caption>
+      </View>
+      <ActionButton
+        label={t('email.open')}
+        disabled={resultCount === 0}
+        loading={email.isRunning}
+        onPress={() => email.run([format])}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('emailScores.title')}
+      actions={
+        gymnastIds.length > 0 && (
+          <HeaderAction
+            icon="account-multiple-remove-outline"
+            label={t('emailScores.clearGymnasts')}
+            onPress={() => setGymnastIds([])}
+          />
+        )
+      }
+      footer={footer}
+    >
+      {picker === 'gymnasts' ? (
+        <GymnastPicker header={header} selectedIds={gymnastIds} onChange={setGymnastIds} />
+      ) : (
+        <MeetPicker header={header} selectedIds={meetIds} onChange={setMeetIds} />
+      )}
+      {email.fallbackDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  EmptyState,
+  GroupedChecklist,
+  Row,
+  SearchField,
+  TeamFilter,
+  useDisplay,
+} from '../../components';
+import {
+  filterByQuery,
+  filterEntries,
+  formatGymnastName,
+  formatTeamAndLevel,
+  listParticipantIds,
+} from '../../domain';
+import { selectGymnasts, selectParticipation } from '../../redux';
+
+const NO_FILTERS = { teamId: null, query: '' };
+
+/** Lists the gymnasts who have a score in any meet. */
+export default function GymnastPicker({ header, ...checklistProps }) {
+  const { tables, t } = useDisplay();
+  const allGymnasts = useSelector(selectGymnasts);
+  const participation = useSelector(selectParticipation);
+  const [filters, setFilters] = useState(NO_FILTERS);
+
+  const gymnasts = useMemo(() => {
+    const participantIds = new Set(listParticipantIds(participation));
+    return allGymnasts
+      .filter((gymnast) => participantIds.has(gymnast.id))
+      .map((gymnast) => ({
+        id: gymnast.id,
+        teamId: gymnast.teamId,
+        title: formatGymnastName(gymnast),
+        description: formatTeamAndLevel(gymnast, tables, t),
+      }));
+  }, [allGymnasts, participation, tables, t]);
+  const items = filterByQuery(
+    filterEntries(gymnasts, filters),
+    filters.query,
+    (item) => item.title,
+  );
+
+  return (
+    <GroupedChecklist
+      {...checklistProps}
+      hasInputs
+      groups={items.length > 0 ? [{ id: ':all', title: t('common.selectAll'), items }] : []}
+      header={
+        <>
+          {header}
+          <Row>
+            <View style={styles.search}>
+              <SearchField
+                label={t('search.title')}
+                value={filters.query}
+                onChange={(query) => setFilters({ ...filters, query })}
+              />
+            </View>
+            <TeamFilter
+              entries={gymnasts}
+              value={filters.teamId}
+              onChange={(teamId) => setFilters({ ...filters, teamId })}
+            />
+          </Row>
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="account-search-outline"
+          message={t('filters.noMatches')}
+          action={{
+            emphasis: 'tonal',
+            label: t('filters.showAll'),
+            onPress: () => setFilters(NO_FILTERS),
+          }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1, minWidth: 150 },
+});

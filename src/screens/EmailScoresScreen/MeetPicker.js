@@ -1,0 +1,25 @@
+import { useSelector } from 'react-redux';
+import { GroupedChecklist, useDisplay } from '../../components';
+import { formatDate } from '../../domain';
+import { selectParticipation } from '../../redux';
+
+// A component, so that only the dates of visible rows are formatted.
+function MeetDate({ date }) {
+  return formatDate(date, useDisplay().locale);
+}
+
+/** Lists the meets that have a score. */
+export default function MeetPicker(checklistProps) {
+  const { t } = useDisplay();
+  const items = useSelector(selectParticipation).map(({ meet }) => ({
+    id: meet.id,
+    title: meet.name,
+    description: <MeetDate date={meet.date} />,
+  }));
+  return (
+    <GroupedChecklist
+      {...checklistProps}
+      groups={[{ id: ':all', title: t('common.selectAll'), items }]}
+    />
+  );
+}

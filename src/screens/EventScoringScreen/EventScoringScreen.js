@@ -1,0 +1,163 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  ActionButton,
+  Caption,
+  ChipTabs,
+  IconAction,
+  LeaveGuard,
+  listCells,
+  Screen,
+  useAppStateListener,
+  useDisplay,
+  useScoreFields,
+} from '../../components';
+import {
+  filterEntries,
+  formatDistinctEventName,
+  formatItemName,
+  joinDetails,
+  listEventEntries,
+  listEventProgress,
+} from '../../domain';
+import { draftsDiscarded, saveAllDrafts, selectEvents, selectMeetSheet } from '../../redux';
+import { CENTERED_COLUMN, MARGIN } from '../../theme';
+import ScoringList from './ScoringList';
+import { buildTeamSections } from './teamSections';
+import useStableCallback from './useStableCallback';
+
+export default function EventScoringScreen({ navigation, route }) {
+  const { meetId, eventId, teamId, levelId } = route.params;
+  const display = useDisplay();
+  const { tables, t } = display;
+  const dispatch = useDispatch();
+  const listRef = useRef(null);
+  const [isOnLastField, setIsOnLastField] = useState(false);
+
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const allEvents = useSelector(selectEvents);
+  // The rows are fixed on opening, so that clearing a score cannot remove the row being edited.
+  const [entries] = useState(() => filterEntries(sheet.entries, { teamId, levelId }));
+  const event = tables.events[eventId];
+  const events = useMemo(
+    () => listEventProgress(entries, allEvents).map((progress) => progress.event),
+    [entries, allEvents],
+  );
+  const cells = useMemo(
+    () => listCells(buildTeamSections(listEventEntries(entries, event), display)),
+    [entries, event, display],
+  );
+  const nextEvent = events[events.indexOf(event) + 1];
+
+  const fields = cells.map(({ item }, index) => ({
+    key: item.id,
+    gymnastId: item.id,
+    eventId,
+    index,
+  }));
+  const { focusRegistry, initialField, moveFocus, validateFields, validateFocusedField } =
+    useScoreFields({
+      meetId,
+      fields,
+      pageKey: eventId,
+      scrollToField: ({ index }) => listRef.current.scrollToIndex({ index, animated: false }),
+    });
+
+  /** Saves every valid draft. Returns false, and focuses the field, if an invalid one remains. */
+  function saveDrafts() {
+    dispatch(saveAllDrafts(meetId));
+    return validateFields();
+  }
+
+  function switchEvent(nextEventId) {
+    if (!saveDrafts()) return;
+    dispatch(draftsDiscarded());
+    navigation.setParams({ eventId: nextEventId });
+  }
+
+  const advanceFocus = useStableCallback(() => {
+    if (!validateFocusedField() || moveFocus(1)) return;
+    if (nextEvent) switchEvent(nextEvent.id);
+    else if (navigation.isFocused() && saveDrafts()) navigation.goBack();
+  });
+
+  const handleFocus = useStableCallback((key) => setIsOnLastField(key === fields.at(-1).key));
+
+  useAppStateListener((appState) => {
+    if (appState !== 'active') dispatch(saveAllDrafts(meetId));
+  });
+
+  const listedIds = new Set(fields.map((field) => field.gymnastId));
+  const scoredCount = sheet.entries.filter(
+    (entry) => listedIds.has(entry.id) && eventId in entry.values,
+  ).length;
+  const finalLabel = nextEvent ? t('eventScoring.nextEvent') : t('common.done');
+
+  const footer = (
+    <>
+      <View style={styles.previous}>
+        <IconAction
+          icon="chevron-up"
+          color="primary"
+          label={t('scores.previousField')}
+          onPress={() => moveFocus(-1)}
+        />
+      </View>
+      <Caption isCompact numberOfLines={2} style={styles.hint}>
+        {t('eventScoring.autoSave')}
+      </Caption>
+      <ActionButton
+        compact
+        label={isOnLastField ? finalLabel : t('eventScoring.next')}
+        style={styles.next}
+        onPress={advanceFocus}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={formatItemName(event, t)}
+      subtitle={joinDetails([
+        t('eventScoring.progress', { scoredCount, expectedCount: fields.length }),
+        sheet.meet.name,
+      ])}
+      footer={footer}
+    >
+      <View style={styles.tabs}>
+        <ChipTabs
+          options={events.map((option) => ({
+            value: option.id,
+            label: formatDistinctEventName(option, events, t),
+          }))}
+          value={eventId}
+          onChange={switchEvent}
+        />
+      </View>
+      <ScoringList
+        ref={listRef}
+        meet={sheet.meet}
+        eventId={eventId}
+        cells={cells}
+        initialIndex={initialField.eventId === eventId ? initialField.index : 0}
+        focusRegistry={focusRegistry}
+        onFocus={handleFocus}
+        onSubmit={advanceFocus}
+      />
+      <LeaveGuard
+        title={t('leave.invalidTitle')}
+        message={t('leave.invalidMessage')}
+        shouldConfirm={() => !saveDrafts()}
+        onStay={validateFields}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { ...CENTERED_COLUMN, paddingHorizontal: MARGIN, paddingTop: 8 },
+  previous: { marginLeft: -12, marginRight: -4 },
+  hint: { flex: 1 },
+  next: { minWidth: 152 },
+});

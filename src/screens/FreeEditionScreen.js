@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { FilePickerScreen, InstructionPanel, MergeScreen, useFilePreview } from '../components';
+import { pickFreeEditionFile } from '../redux';
+
+export default function FreeEditionScreen() {
+  const { t } = useTranslation();
+  const file = useFilePreview(pickFreeEditionFile);
+  const title = t('freeEdition.title');
+
+  if (file.preview) {
+    return (
+      <MergeScreen
+        title={title}
+        plan={file.preview}
+        confirmLabel={t('common.import')}
+        successKey="notices.imported"
+        onCancel={file.discardPreview}
+      />
+    );
+  }
+  return (
+    <FilePickerScreen title={title} file={file}>
+      <InstructionPanel
+        stepNumber={1}
+        title={t('freeEdition.exportTitle')}
+        message={t('freeEdition.exportMessage')}
+      />
+      <InstructionPanel
+        stepNumber={2}
+        title={t('freeEdition.chooseTitle')}
+        message={t('freeEdition.chooseMessage')}
+      />
+    </FilePickerScreen>
+  );
+}

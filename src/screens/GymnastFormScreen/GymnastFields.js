@@ -1,0 +1,48 @@
+import { GenderField, RowSelectField, TextField, useDisplay } from '../../components';
+import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
+
+export default function GymnastFields({ form }) {
+  const { tables, t } = useDisplay();
+  const team = tables.teams[form.values.teamId];
+  const teamGender = team && predictTeamGender(form.values, tables);
+  const genderHint =
+    team &&
+    teamGender !== team.gender &&
+    t('forms.teamGenderChange', { team: team.name, gender: t(`genders.${teamGender}`) });
+
+  function selectTeam(teamId) {
+    const { gender } = tables.teams[teamId];
+    form.setFields(form.isNew && gender !== 'Mixed' ? { teamId, gender } : { teamId });
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('common.firstName')}
+        autoFocus={form.isNew}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmit={() => form.focusField('lastName')}
+        {...form.getFieldProps('firstName')}
+      />
+      <TextField label={t('common.lastName')} {...form.getFieldProps('lastName')} />
+      <RowSelectField
+        tableName="teams"
+        label={t('common.team')}
+        {...form.getFieldProps('teamId')}
+        onChange={selectTeam}
+      />
+      <RowSelectField
+        tableName="levels"
+        label={t('common.level')}
+        {...form.getFieldProps('levelId')}
+      />
+      <GenderField genders={GYMNAST_GENDERS} hint={genderHint} {...form.getFieldProps('gender')} />
+      <TextField
+        label={t('forms.birthYear')}
+        inputMode="numeric"
+        {...form.getFieldProps('birthYear')}
+      />
+    </>
+  );
+}

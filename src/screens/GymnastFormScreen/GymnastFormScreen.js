@@ -1,0 +1,99 @@
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppDialog, FormScreen, ScrollBody, useDisplay, useRowForm } from '../../components';
+import {
+  formatGymnastName,
+  formatTeamAndLevel,
+  getOnlyItem,
+  getToday,
+  matchesFields,
+} from '../../domain';
+import { saveScores, selectGymnastHistory, selectTeams, showNoticeWhenStored } from '../../redux';
+import GymnastFields from './GymnastFields';
+
+const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
+
+export default function GymnastFormScreen({ navigation, route: { params = {} } }) {
+  const { tables, t } = useDisplay();
+  const dispatch = useDispatch();
+  const onlyTeam = getOnlyItem(useSelector(selectTeams));
+  const history = useSelector((state) => params.id && selectGymnastHistory(state, params.id));
+  const [outdatedMeets, setOutdatedMeets] = useState([]);
+  const hasAddedRef = useRef(false);
+
+  const team = tables.teams[params.teamId] ?? onlyTeam;
+  const form = useRowForm('gymnasts', params.id, {
+    ...PERSONAL_FIELDS,
+    teamId: team?.id,
+    levelId: undefined,
+    gender: team?.gender === 'M' ? 'M' : 'F',
+  });
+  const affiliation = { teamId: form.values.teamId, levelId: form.values.levelId };
+
+  const isBlankAfterAdding = () =>
+    hasAddedRef.current && matchesFields(form.values, PERSONAL_FIELDS);
+
+  /** Her meets from today on whose scores record another team or level. */
+  function listOutdatedMeets() {
+    if (form.isNew || matchesFields(tables.gymnasts[params.id], affiliation)) return [];
+    return history
+      .filter((entry) => entry.meet.date >= getToday() && !matchesFields(entry, affiliation))
+      .map((entry) => entry.meet);
+  }
+
+  function saveGymnast() {
+    if (!navigation.isFocused()) return;
+    const meets = listOutdatedMeets();
+    if (!isBlankAfterAdding() && !form.saveValues()) return;
+    if (meets.length > 0) setOutdatedMeets(meets);
+    else navigation.goBack();
+  }
+
+  function saveAndAddAnother() {
+    if (isBlankAfterAdding() || !form.saveValues()) return;
+    hasAddedRef.current = true;
+    dispatch(
+      showNoticeWhenStored({
+        messageKey: 'notices.added',
+        params: { name: formatGymnastName(form.values) },
+      }),
+    );
+    form.resetFields(PERSONAL_FIELDS);
+    form.focusField('firstName');
+  }
+
+  function closeDialog() {
+    setOutdatedMeets([]);
+    navigation.goBack();
+  }
+
+  function updateOutdatedMeets() {
+    for (const meet of outdatedMeets) dispatch(saveScores(meet.id, params.id, { affiliation }));
+    closeDialog();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      secondaryAction={form.isNew && { label: t('forms.saveAndAdd'), onPress: saveAndAddAnother }}
+      onSave={saveGymnast}
+    >
+      <ScrollBody hasInputs>
+        <GymnastFields form={form} />
+      </ScrollBody>
+      {outdatedMeets.length > 0 && (
+        <AppDialog
+          title={t('forms.updateMeetsTitle', {
+            meets: outdatedMeets.map((meet) => meet.name).join(', '),
+          })}
+          message={t('forms.updateMeetsMessage', {
+            affiliation: formatTeamAndLevel(affiliation, tables, t),
+          })}
+          dismissLabel={t('forms.leaveMeets')}
+          confirmAction={{ label: t('forms.updateMeets'), onPress: updateOutdatedMeets }}
+          onDismiss={closeDialog}
+        />
+      )}
+    </FormScreen>
+  );
+}

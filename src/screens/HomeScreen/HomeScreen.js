@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import {
+  CardGroup,
+  MeetRow,
+  NoMeetsYet,
+  Screen,
+  ScrollBody,
+  useAppStateListener,
+} from '../../components';
+import { getToday } from '../../domain';
+import { selectGymnasts, selectMeets } from '../../redux';
+import FirstSteps from './FirstSteps';
+import Shortcuts from './Shortcuts';
+import TodayCard from './TodayCard';
+
+const RECENT_MEET_COUNT = 5;
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const meets = useSelector(selectMeets);
+  const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
+  const [today, setToday] = useState(getToday);
+  useAppStateListener(() => setToday(getToday()));
+
+  const openMeet = (meet) => navigation.navigate('MeetDetail', { id: meet.id });
+
+  return (
+    <Screen title={t('common.appName')}>
+      <ScrollBody>
+        {!hasGymnasts && <FirstSteps />}
+        {hasGymnasts && meets.length === 0 && <NoMeetsYet />}
+        {meets
+          .filter((meet) => meet.date === today)
+          .map((meet, index) => (
+            <TodayCard
+              key={meet.id}
+              meet={meet}
+              isPrimary={index === 0}
+              onPress={() => openMeet(meet)}
+            />
+          ))}
+        <Shortcuts />
+        {meets.length > 0 && (
+          <CardGroup title={t('home.recentMeets')}>
+            {meets.slice(0, RECENT_MEET_COUNT).map((meet) => (
+              <MeetRow key={meet.id} hasChevron meet={meet} onPress={() => openMeet(meet)} />
+            ))}
+          </CardGroup>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

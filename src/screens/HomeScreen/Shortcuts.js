@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, AppText, Tile } from '../../components';
+
+const SHORTCUTS = [
+  { routeName: 'MeetForm', icon: 'calendar-plus', labelKey: 'forms.new.meets' },
+  { routeName: 'GymnastForm', icon: 'account-plus', labelKey: 'forms.new.gymnasts' },
+  { routeName: 'Search', icon: 'magnify', labelKey: 'search.title' },
+];
+
+export default function Shortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {SHORTCUTS.map(({ routeName, icon, labelKey }) => (
+        <Tile
+          key={routeName}
+          label={t(labelKey)}
+          style={styles.tile}
+          contentStyle={styles.content}
+          onPress={() => navigation.navigate(routeName)}
+        >
+          <AppIcon name={icon} />
+          <AppText isCompact variant="titleSmall" style={styles.label}>
+            {t(labelKey)}
+          </AppText>
+        </Tile>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  tile: { flex: 1 },
+  content: { alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 14 },
+  label: { textAlign: 'center' },
+});

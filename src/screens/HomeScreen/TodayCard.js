@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  AppText,
+  Caption,
+  CompletionBar,
+  Panel,
+  Row,
+  Tag,
+  useDisplay,
+} from '../../components';
+import { formatItemName, joinDetails } from '../../domain';
+import { selectMeetProgress } from '../../redux';
+
+function getActionKey({ scoredCount, expectedCount }) {
+  if (scoredCount === 0) return 'home.startScoring';
+  return scoredCount < expectedCount ? 'home.continueScoring' : 'home.openMeet';
+}
+
+export default function TodayCard({ meet, isPrimary, onPress }) {
+  const { tables, t } = useDisplay();
+  const progress = useSelector((state) => selectMeetProgress(state, meet.id));
+
+  return (
+    <Panel style={styles.panel}>
+      <Row>
+        <Tag tone="success" label={t('home.today')} />
+      </Row>
+      <View>
+        <AppText role="heading" aria-level={2} variant="headlineMedium" numberOfLines={2}>
+          {meet.name}
+        </AppText>
+        <Caption numberOfLines={1}>
+          {joinDetails([formatItemName(tables.meetTypes[meet.meetTypeId], t), meet.location])}
+        </Caption>
+      </View>
+      <CompletionBar {...progress} />
+      <Caption>{t('home.routinesScored', { ...progress })}</Caption>
+      <ActionButton
+        emphasis={isPrimary ? 'filled' : 'tonal'}
+        icon="pencil"
+        label={t(getActionKey(progress))}
+        onPress={onPress}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 9 },
+});

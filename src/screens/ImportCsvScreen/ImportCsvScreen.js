@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import {
+  ActionButton,
+  AppText,
+  Caption,
+  FilePickerScreen,
+  InstructionPanel,
+  Row,
+  useAsyncAction,
+  useFilePreview,
+} from '../../components';
+import { ROSTER_CSV_COLUMNS } from '../../domain';
+import { pickRosterCsv, shareRosterCsv } from '../../redux';
+import ImportPreview from './ImportPreview';
+
+export default function ImportCsvScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const file = useFilePreview(pickRosterCsv);
+  const template = useAsyncAction(() => dispatch(shareRosterCsv(t('csv.templateTitle'), [])));
+
+  if (file.preview) return <ImportPreview roster={file.preview} onCancel={file.discardPreview} />;
+  return (
+    <FilePickerScreen title={t('csv.importTitle')} file={file}>
+      <InstructionPanel
+        icon="table-large"
+        title={t('csv.columnsTitle')}
+        message={t('csv.columnsMessage')}
+      >
+        {ROSTER_CSV_COLUMNS.map((column) => (
+          <Row key={column} accessible style={styles.column}>
+            <AppText variant="titleSmall" color="primary" style={styles.columnName}>
+              {column}
+            </AppText>
+            <Caption style={styles.example}>{t(`csv.examples.${column}`)}</Caption>
+          </Row>
+        ))}
+      </InstructionPanel>
+      <ActionButton
+        emphasis="tonal"
+        icon="file-download-outline"
+        label={t('csv.getTemplate')}
+        onPress={template.run}
+      />
+    </FilePickerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'baseline' },
+  columnName: { minWidth: 96 },
+  example: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import {
+  Caption,
+  listRosterSelectionIds,
+  Panel,
+  PreviewFooter,
+  RosterChecklist,
+  Screen,
+  SelectAllBar,
+  StatRow,
+  useDisplay,
+} from '../../components';
+import {
+  filterRosterTree,
+  formatNameList,
+  joinDetails,
+  markExistingRows,
+  previewRosterImport,
+} from '../../domain';
+import { importRoster } from '../../redux';
+import SkippedRows from './SkippedRows';
+
+const COUNTED_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
+const MAX_LISTED_LEVELS = 12;
+
+export default function ImportPreview({ roster, onCancel }) {
+  const { tables, t } = useDisplay();
+  const dispatch = useDispatch();
+  // The preview keeps describing the data before the import while its screen closes.
+  const [initialTables] = useState(tables);
+  const schools = useMemo(
+    () => markExistingRows(roster.schools, initialTables),
+    [roster, initialTables],
+  );
+  const allIds = listRosterSelectionIds(schools);
+  const [selectedIds, setSelectedIds] = useState(allIds);
+  const selectedSchools = useMemo(
+    () => filterRosterTree(schools, selectedIds),
+    [schools, selectedIds],
+  );
+  const newRows = useMemo(
+    () => previewRosterImport(selectedSchools, initialTables),
+    [selectedSchools, initialTables],
+  );
+  const hasNewRows = COUNTED_TABLE_NAMES.some((tableName) => newRows[tableName].length > 0);
+
+  const describeTeam = ({ isNew, gymnasts, existingCount }) =>
+    joinDetails([
+      isNew && t('csv.newTeam'),
+      t('csv.newGymnastCount', { count: gymnasts.length - existingCount }),
+      existingCount > 0 && t('csv.existingCount', { count: existingCount }),
+    ]);
+
+  const header = (
+    <>
+      <Panel>
+        <StatRow
+          color="primary"
+          stats={COUNTED_TABLE_NAMES.map((tableName) => ({
+            label: t(`csv.newRows.${tableName}`),
+            text: String(newRows[tableName].length),
+          }))}
+        />
+        {newRows.levels.length > 0 && (
+          <Caption variant="bodyLarge">
+            {t('csv.newLevels', {
+              count: newRows.levels.length,
+              names: formatNameList(
+                newRows.levels.map((level) => level.name),
+                MAX_LISTED_LEVELS,
+                t,
+              ),
+            })}
+          </Caption>
+        )}
+        {!hasNewRows && <Caption variant="bodyLarge">{t('csv.nothingNew')}</Caption>}
+      </Panel>
+      {roster.skippedRows.length > 0 && <SkippedRows rows={roster.skippedRows} />}
+      {schools.length > 0 && (
+        <SelectAllBar
+          title={t('csv.schoolsAndTeams')}
+          allIds={allIds}
+          selectedIds={selectedIds}
+          onChange={setSelectedIds}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('csv.importTitle')}
+      footer={
+        <PreviewFooter
+          confirmLabel={t('common.import')}
+          isDisabled={!hasNewRows}
+          onConfirm={() => dispatch(importRoster(selectedSchools))}
+          onCancel={onCancel}
+        />
+      }
+    >
+      <RosterChecklist
+        schools={schools}
+        describeSchool={(school) => t(school.isNew ? 'csv.newSchool' : 'csv.existingSchool')}
+        describeTeam={describeTeam}
+        selectedIds={selectedIds}
+        header={header}
+        onChange={setSelectedIds}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppIcon, CardGroup, ListRow } from '../../components';
+
+const FIRST_PAGE_SIZE = 10;
+const PAGE_SIZE = 50;
+
+export default function SkippedRows({ rows }) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
+  return (
+    <CardGroup title={t('csv.skippedCount', { count: rows.length })}>
+      {rows.slice(0, visibleCount).map(({ line, reasonKey, params }) => (
+        <ListRow
+          key={line}
+          wraps
+          leading={<AppIcon name="alert-outline" color="warning" />}
+          title={t('csv.line', { line })}
+          description={t(reasonKey, params)}
+        />
+      ))}
+      {rows.length > visibleCount && (
+        <ListRow
+          isDense
+          icon="chevron-down"
+          color="primary"
+          title={t('csv.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </CardGroup>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Caption, LevelFilter, Row, SearchField, Segments, TeamFilter } from '../../components';
+
+const MIN_SEARCHABLE_ENTRY_COUNT = 16;
+
+/** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
+export default function EntryFilters({ entries, entriesByStatus, filters, onChange }) {
+  const { t } = useTranslation();
+  const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
+    value: status,
+    label: `${t(`meetDetail.statuses.${status}`)} ${length}`,
+  }));
+
+  return (
+    <>
+      <Row style={styles.chips}>
+        <Caption
+          role="heading"
+          aria-level={2}
+          variant="titleSmall"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {t('tables.gymnasts')}
+        </Caption>
+        <TeamFilter
+          entries={entries}
+          value={filters.teamId}
+          onChange={(teamId) => onChange({ teamId })}
+        />
+        <LevelFilter
+          entries={entries}
+          value={filters.levelId}
+          onChange={(levelId) => onChange({ levelId })}
+        />
+      </Row>
+      {(entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || filters.query !== '') && (
+        <SearchField
+          label={t('filters.byName')}
+          value={filters.query}
+          onChange={(query) => onChange({ query })}
+        />
+      )}
+      <Segments
+        label={t('common.show')}
+        options={statusOptions}
+        value={filters.status}
+        onChange={(status) => onChange({ status })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginVertical: -4, gap: 6 },
+  title: { flexGrow: 1, flexShrink: 0, paddingLeft: 4 },
+});

@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  AppIcon,
+  CardList,
+  EmptyState,
+  GymnastRow,
+  Row,
+  RowMenu,
+  Screen,
+  TotalScore,
+  useDisplay,
+} from '../../components';
+import {
+  filterByQuery,
+  filterEntries,
+  formatDate,
+  formatGymnastName,
+  groupEntriesByStatus,
+  joinDetails,
+} from '../../domain';
+import { selectMeetSheet } from '../../redux';
+import EntryFilters from './EntryFilters';
+import EventTiles from './EventTiles';
+import LateEntryDialog from './LateEntryDialog';
+
+const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
+
+function getEmptyMessageKey(sheet, matchingEntries, status) {
+  if (sheet.entries.length === 0) return 'meetDetail.noGymnasts';
+  if (matchingEntries.length === 0) return 'filters.noMatches';
+  return status === 'unscored' ? 'meetDetail.noneUnscored' : 'meetDetail.nonePartial';
+}
+
+export default function MeetDetailScreen({ navigation, route }) {
+  const { t, locale } = useDisplay();
+  const meetId = route.params.id;
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const { meet } = sheet;
+  // A meet in which everyone has a score would otherwise open on an empty list.
+  const isEveryoneScored =
+    sheet.entries.length > 0 && sheet.scoredEntries.length === sheet.entries.length;
+  const [filters, setFilters] = useState({
+    ...NO_FILTERS,
+    status: isEveryoneScored ? 'all' : 'unscored',
+  });
+  const [isAddingEntry, setIsAddingEntry] = useState(false);
+
+  const { status, teamId, levelId, query } = filters;
+  const filteredEntries = filterEntries(sheet.entries, filters);
+  const entriesByStatus = groupEntriesByStatus(
+    filterByQuery(filteredEntries, query, (entry) => formatGymnastName(entry.gymnast)),
+  );
+  const listedEntries = entriesByStatus[status];
+
+  const openScoreEntry = (gymnastId) =>
+    navigation.navigate('ScoreEntry', {
+      meetId,
+      gymnastId,
+      gymnastIds: listedEntries.map(({ id }) => id),
+    });
+
+  const lateEntryAction = {
+    icon: 'account-plus-outline',
+    label: t('meetDetail.addLateEntry'),
+    onPress: () => setIsAddingEntry(true),
+  };
+  const emailAction = {
+    icon: 'email-outline',
+    label: t('emailScores.title'),
+    onPress: () => navigation.navigate('EmailScores', { meetIds: [meetId] }),
+  };
+
+  const header = (
+    <>
+      <Row wraps>
+        <ActionButton
+          grows
+          emphasis="tonal"
+          icon="table"
+          label={t('report.title')}
+          onPress={() => navigation.navigate('MeetReport', { meetId })}
+        />
+        <ActionButton
+          grows
+          emphasis="tonal"
+          icon="trophy-outline"
+          label={t('teamResults.title')}
+          onPress={() => navigation.navigate('TeamResults', { meetId })}
+        />
+      </Row>
+      <EventTiles
+        entries={filteredEntries}
+        onSelect={(eventId) =>
+          navigation.navigate('EventScoring', { meetId, eventId, teamId, levelId })
+        }
+      />
+      <EntryFilters
+        entries={sheet.entries}
+        entriesByStatus={entriesByStatus}
+        filters={filters}
+        onChange={(changed) => setFilters({ ...filters, ...changed })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={meet.name}
+      subtitle={joinDetails([formatDate(meet.date, locale), meet.location])}
+      actions={
+        <RowMenu
+          isInHeader
+          tableName="meets"
+          row={meet}
+          extraActions={[lateEntryAction, emailAction]}
+        />
+      }
+    >
+      <CardList
+        hasInputs
+        sections={[{ id: 'entries', items: listedEntries }]}
+        header={header}
+        footer={<ActionButton emphasis="text" {...lateEntryAction} />}
+        empty={
+          <EmptyState
+            icon={entriesByStatus.all.length > 0 ? 'check-all' : 'account-search-outline'}
+            message={t(getEmptyMessageKey(sheet, entriesByStatus.all, status))}
+            action={
+              sheet.entries.length > 0 && {
+                emphasis: 'tonal',
+                label: t('filters.showAll'),
+                onPress: () => setFilters(NO_FILTERS),
+              }
+            }
+          />
+        }
+        renderItem={(entry) => (
+          <GymnastRow
+            gymnast={entry.gymnast}
+            affiliation={entry}
+            trailing={
+              entry.hasScores ? (
+                <TotalScore {...entry.allAround} />
+              ) : (
+                <AppIcon name="plus-circle-outline" />
+              )
+            }
+            onPress={() => openScoreEntry(entry.id)}
+          />
+        )}
+      />
+      {isAddingEntry && <LateEntryDialog meet={meet} onDismiss={() => setIsAddingEntry(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppDialog, AppText, CheckRow, useDisplay } from '../../components';
+import { formatDivisionTitle, formatSectionCaption, toggleValue } from '../../domain';
+import { MARGIN } from '../../theme';
+
+const ATTACHMENT_FORMATS = ['html', 'csv'];
+
+export default function EmailReportDialog({ report, isOpening, onConfirm, onDismiss }) {
+  const display = useDisplay();
+  const { t } = display;
+  const [selectedFormats, setSelectedFormats] = useState(ATTACHMENT_FORMATS);
+  const formats = ATTACHMENT_FORMATS.filter((format) => selectedFormats.includes(format));
+  const summary = report.sections
+    .map(
+      (section) =>
+        `${formatDivisionTitle(section, display)}: ${formatSectionCaption(section, report, display)}`,
+    )
+    .join('\n');
+
+  return (
+    <AppDialog
+      title={t('email.reportTitle')}
+      message={summary}
+      confirmAction={{
+        label: t('email.open'),
+        disabled: formats.length === 0,
+        loading: isOpening,
+        onPress: () => onConfirm(formats),
+      }}
+      onDismiss={onDismiss}
+    >
+      {ATTACHMENT_FORMATS.map((format) => (
+        <CheckRow
+          key={format}
+          title={t(`email.formats.${format}`)}
+          description={t(`email.formatHints.${format}`)}
+          isChecked={formats.includes(format)}
+          onPress={() => setSelectedFormats(toggleValue(formats, format))}
+        />
+      ))}
+      {formats.length === 0 && (
+        <AppText role="alert" color="error" style={styles.error}>
+          {t('email.formatRequired')}
+        </AppText>
+      )}
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: MARGIN },
+});

@@ -1,0 +1,124 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  EmptyState,
+  LevelFilter,
+  NoScoresYet,
+  Row,
+  Screen,
+  ScrollBody,
+  TeamFilter,
+  useDisplay,
+  useReportEmail,
+} from '../../components';
+import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
+import { selectMeetSheet } from '../../redux';
+import { CENTERED_COLUMN, MARGIN } from '../../theme';
+import EmailReportDialog from './EmailReportDialog';
+import ReportTable from './ReportTable';
+import SortChip from './SortChip';
+
+const NO_FILTERS = { levelId: null, teamId: null };
+
+export default function MeetReportScreen({ navigation, route }) {
+  const { meetId } = route.params;
+  const display = useDisplay();
+  const { t } = display;
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const [options, setOptions] = useState({ sort: DEFAULT_SORT, ...NO_FILTERS });
+  const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
+  const report = useMemo(() => buildMeetReport(sheet, options), [sheet, options]);
+  const email = useReportEmail(() => [report]);
+
+  const updateOptions = (changed) => setOptions({ ...options, ...changed });
+
+  const openScoreEntry = (gymnastId) =>
+    navigation.navigate('ScoreEntry', {
+      meetId,
+      gymnastId,
+      gymnastIds: listReportRows(report).map(({ id }) => id),
+    });
+
+  async function openEmail(formats) {
+    await email.run(formats);
+    setIsEmailDialogOpen(false);
+  }
+
+  const headerProps = {
+    title: t('report.title'),
+    subtitle: formatMeetAndDate(sheet.meet, display),
+  };
+  if (sheet.scoredEntries.length === 0) {
+    return (
+      <Screen {...headerProps}>
+        <ScrollBody>
+          <NoScoresYet meetId={meetId} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const hasRows = report.sections.length > 0;
+  return (
+    <Screen
+      {...headerProps}
+      footer={
+        hasRows && (
+          <ActionButton
+            grows
+            icon="email-outline"
+            label={t('email.action')}
+            onPress={() => setIsEmailDialogOpen(true)}
+          />
+        )
+      }
+    >
+      <Row wraps style={styles.chips}>
+        <SortChip
+          report={report}
+          sort={options.sort}
+          onChange={(sort) => updateOptions({ sort })}
+        />
+        <LevelFilter
+          entries={sheet.scoredEntries}
+          value={options.levelId}
+          onChange={(levelId) => updateOptions({ levelId })}
+        />
+        <TeamFilter
+          entries={sheet.scoredEntries}
+          value={options.teamId}
+          onChange={(teamId) => updateOptions({ teamId })}
+        />
+      </Row>
+      {hasRows ? (
+        <ReportTable
+          report={report}
+          listKey={JSON.stringify(options)}
+          onSortChange={(sort) => updateOptions({ sort })}
+          onRowPress={openScoreEntry}
+        />
+      ) : (
+        <EmptyState
+          icon="filter-off-outline"
+          message={t('filters.noMatches')}
+          action={{ label: t('filters.showAll'), onPress: () => updateOptions(NO_FILTERS) }}
+        />
+      )}
+      {isEmailDialogOpen && (
+        <EmailReportDialog
+          report={report}
+          isOpening={email.isRunning}
+          onConfirm={openEmail}
+          onDismiss={() => setIsEmailDialogOpen(false)}
+        />
+      )}
+      {email.fallbackDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { ...CENTERED_COLUMN, rowGap: 0, columnGap: 6, paddingHorizontal: MARGIN, paddingTop: 8 },
+});

@@ -1,0 +1,50 @@
+import { Segments, SelectChip, useDisplay } from '../../components';
+import {
+  ALL_AROUND,
+  createSort,
+  formatColumnName,
+  formatDistinctEventName,
+  listUnique,
+  NAME_COLUMN,
+} from '../../domain';
+
+export default function SortChip({ report, sort, onChange }) {
+  const display = useDisplay();
+  const { t } = display;
+  const events = listUnique(report.sections.flatMap((section) => section.events));
+  const options = [
+    ...[ALL_AROUND, NAME_COLUMN].map((value) => ({
+      value,
+      label: formatColumnName(value, display),
+    })),
+    ...events.map((event) => ({
+      value: event.id,
+      label: formatDistinctEventName(event, events, t),
+    })),
+  ];
+  const directionOptions = [
+    { value: true, label: t('report.descending') },
+    { value: false, label: t('report.ascending') },
+  ];
+  // A filter can remove the sorted event, in which case the report falls back to All Around.
+  const columnId = options.some(({ value }) => value === sort.columnId)
+    ? sort.columnId
+    : ALL_AROUND;
+
+  return (
+    <SelectChip
+      title={t('report.sortBy')}
+      icon={sort.isDescending ? 'sort-variant' : 'sort-reverse-variant'}
+      options={options}
+      value={columnId}
+      onChange={(value) => onChange(value === sort.columnId ? sort : createSort(value))}
+    >
+      <Segments
+        label={t('report.direction')}
+        options={directionOptions}
+        value={sort.isDescending}
+        onChange={(isDescending) => onChange({ columnId, isDescending })}
+      />
+    </SelectChip>
+  );
+}

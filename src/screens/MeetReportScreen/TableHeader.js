@@ -1,0 +1,129 @@
+import { Animated, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { AppIcon, AppText, Caption, useDisplay } from '../../components';
+import {
+  ALL_AROUND,
+  formatColumnName,
+  formatDivisionTitle,
+  formatItemCode,
+  formatSortDirection,
+  NAME_COLUMN,
+  toggleSort,
+} from '../../domain';
+import { createStyleHook, MARGIN, TOUCH_TARGET } from '../../theme';
+import TableLine from './TableLine';
+
+function ColumnButton({ columnId, label, sort, style, onSortChange }) {
+  const display = useDisplay();
+  const styles = useStyles();
+  const { t } = display;
+  const isSorted = sort.columnId === columnId;
+  const color = isSorted ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const column = formatColumnName(columnId, display);
+  const hint = isSorted
+    ? t('report.sortedBy', { column, direction: formatSortDirection(sort, t) })
+    : t('report.sortByColumn', { column });
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={`${label}, ${hint}`}
+      onPress={() => onSortChange(toggleSort(sort, columnId))}
+    >
+      <View style={[styles.button, style]}>
+        <AppText
+          isCompact
+          variant="labelMedium"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {isSorted && (
+          <AppIcon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} color={color} size={13} />
+        )}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export default function TableHeader({ table, onSortChange }) {
+  const display = useDisplay();
+  const { tables, t } = display;
+  const styles = useStyles();
+  const { section, layout, pinnedStyle } = table;
+  const buttonProps = { sort: section.sort, onSortChange };
+
+  const renderCell = (columnId) =>
+    columnId === ALL_AROUND ? (
+      <ColumnButton
+        {...buttonProps}
+        columnId={columnId}
+        label={t('scores.allAroundCode')}
+        style={styles.total}
+      />
+    ) : (
+      <ColumnButton
+        {...buttonProps}
+        columnId={columnId}
+        label={formatItemCode(tables.events[columnId], t)}
+      />
+    );
+
+  return (
+    <View style={styles.header}>
+      <Animated.View style={[styles.titleLine, { width: layout.tableWidth }, pinnedStyle]}>
+        <Caption isCompact role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+          {formatDivisionTitle(section, display)}
+        </Caption>
+        {layout.overflowWidth > 0 && (
+          <View accessible role="img" aria-label={t('report.scrollHint')}>
+            <AppIcon name="gesture-swipe-horizontal" color="onSurfaceVariant" size={20} />
+          </View>
+        )}
+      </Animated.View>
+      <View style={styles.columns}>
+        <TableLine
+          table={table}
+          name={
+            <ColumnButton
+              {...buttonProps}
+              columnId={NAME_COLUMN}
+              label={t('common.gymnast')}
+              style={styles.name}
+            />
+          }
+          renderCell={renderCell}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  header: { backgroundColor: colors.background },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: MARGIN,
+    paddingVertical: 8,
+  },
+  title: { flex: 1 },
+  columns: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  button: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: 2,
+    paddingRight: 4,
+  },
+  label: { flexShrink: 1 },
+  name: { justifyContent: 'flex-start', paddingLeft: 0 },
+  total: { paddingRight: 10 },
+}));

@@ -1,0 +1,44 @@
+import { Animated, View } from 'react-native';
+import { ALL_AROUND } from '../../domain';
+import { createStyleHook } from '../../theme';
+
+/**
+ * The columns of one header or body line. The whole table scrolls sideways as one view, so each
+ * line cancels that movement (`table.pinnedStyle`) and applies it to its events alone
+ * (`table.eventsStyle`). Both run on the native driver.
+ */
+export default function TableLine({ table, rank, name, renderCell }) {
+  const styles = useStyles();
+  const { layout, section, pinnedStyle, eventsStyle } = table;
+
+  const renderColumn = (columnId, width) => (
+    <View
+      key={columnId}
+      style={[styles.cell, { width }, columnId === section.rankColumnId && styles.ranked]}
+    >
+      {renderCell(columnId)}
+    </View>
+  );
+
+  return (
+    <Animated.View style={[styles.line, { width: layout.tableWidth }, pinnedStyle]}>
+      <View style={[styles.rank, { width: layout.rankWidth }]}>{rank}</View>
+      <View style={styles.name}>{name}</View>
+      <View style={[styles.events, { width: layout.eventsWidth }]}>
+        <Animated.View style={[styles.line, eventsStyle]}>
+          {section.events.map((event) => renderColumn(event.id, layout.eventWidth))}
+        </Animated.View>
+      </View>
+      {renderColumn(ALL_AROUND, layout.totalWidth)}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  line: { flexDirection: 'row' },
+  rank: { alignItems: 'center', justifyContent: 'center' },
+  name: { flex: 1, justifyContent: 'center' },
+  events: { flexDirection: 'row', overflow: 'hidden' },
+  cell: { justifyContent: 'center' },
+  ranked: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { CardList, HeaderAction, MeetRow, NoMeetsYet, RowMenu, Screen } from '../components';
+import { getYear, groupBy } from '../domain';
+import { selectMeets } from '../redux';
+
+export default function MeetsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const meetsByYear = groupBy(useSelector(selectMeets), (meet) => getYear(meet.date));
+  const sections = [...meetsByYear].map(([year, items]) => ({ id: year, title: year, items }));
+
+  const actions = (
+    <>
+      <HeaderAction
+        icon="email-outline"
+        label={t('emailScores.title')}
+        onPress={() => navigation.navigate('EmailScores')}
+      />
+      <HeaderAction
+        icon="plus"
+        label={t('forms.new.meets')}
+        onPress={() => navigation.navigate('MeetForm')}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('tabs.meets')} actions={actions}>
+      <CardList
+        sections={sections}
+        empty={<NoMeetsYet />}
+        renderItem={(meet) => (
+          <MeetRow
+            meet={meet}
+            showsYear={false}
+            action={<RowMenu tableName="meets" row={meet} />}
+            onPress={() => navigation.navigate('MeetDetail', { id: meet.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

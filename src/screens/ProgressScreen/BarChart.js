@@ -1,0 +1,55 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { VictoryAxis, VictoryBar } from 'victory-native';
+import { formatScore } from '../../domain';
+import { FONT_FAMILIES } from '../../theme';
+import ChartFrame from './ChartFrame';
+import useChartAxis, { DATE_LABEL_WIDTH } from './useChartAxis';
+
+/** Every bar carries its value, so a long series scrolls sideways, starting at the latest meet. */
+export default function BarChart({ points, bestValue, width }) {
+  const { colors } = useTheme();
+  const scrollViewRef = useRef(null);
+  const chartWidth = Math.max(width, points.length * DATE_LABEL_WIDTH);
+  const { labelStyle, xDomain, dateAxisProps } = useChartAxis(points, chartWidth);
+  const maxValue = points.reduce((max, point) => Math.max(max, point.value), 1);
+
+  function getFill({ datum }) {
+    if (datum.isPartial) return colors.surface;
+    return datum.y === bestValue ? colors.gold : colors.primary;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      tabIndex={0}
+      onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
+    >
+      <ChartFrame width={chartWidth} domain={{ x: xDomain, y: [0, maxValue] }}>
+        <VictoryAxis {...dateAxisProps} />
+        <VictoryBar
+          data={points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial }))}
+          barWidth={30}
+          cornerRadius={{ top: 6 }}
+          labels={({ datum }) => formatScore(datum.y)}
+          style={{
+            data: {
+              fill: getFill,
+              stroke: ({ datum }) => (datum.isPartial ? colors.warning : colors.primary),
+              strokeWidth: 2,
+            },
+            labels: {
+              ...labelStyle,
+              fontFamily: FONT_FAMILIES.scoreSemiBold,
+              fontSize: 13,
+              fill: colors.onSurface,
+              padding: 4,
+            },
+          }}
+        />
+      </ChartFrame>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppIcon,
+  AppText,
+  Caption,
+  Panel,
+  Row,
+  Segments,
+  StatRow,
+  useMeasuredWidth,
+} from '../../components';
+import { formatScore, summarizeSeries } from '../../domain';
+import { MARGIN } from '../../theme';
+import BarChart from './BarChart';
+import LineChart from './LineChart';
+
+const CHARTS = { line: LineChart, bar: BarChart };
+
+function formatTrend({ change, meetCount }, t) {
+  if (meetCount < 2) return t('progress.noTrend');
+  if (change === 0) return t('progress.unchanged', { meetCount });
+  return t(change > 0 ? 'progress.up' : 'progress.down', {
+    change: formatScore(Math.abs(change)),
+    meetCount,
+  });
+}
+
+export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
+  const { t } = useTranslation();
+  const [width, handleLayout] = useMeasuredWidth(4 * MARGIN);
+  const summary = summarizeSeries(points);
+  const trend = formatTrend(summary, t);
+  const stats = ['best', 'average', 'latest'].map((stat) => ({
+    label: t(`progress.stats.${stat}`),
+    text: formatScore(summary[stat]),
+  }));
+  const typeOptions = Object.keys(CHARTS).map((value) => ({
+    value,
+    label: t(`progress.chartTypes.${value}`),
+    icon: `chart-${value}`,
+  }));
+  const spokenSummary = t('progress.spokenSummary', {
+    title,
+    meetCount: points.length,
+    trend,
+    stats: stats.map(({ label, text }) => `${label} ${text}`).join(', '),
+  });
+  const Chart = CHARTS[chartType];
+
+  return (
+    <Panel>
+      <Row>
+        <View style={styles.titles}>
+          <AppText role="heading" aria-level={2} variant="titleMedium" numberOfLines={1}>
+            {title}
+          </AppText>
+          <Caption>{trend}</Caption>
+        </View>
+        <Segments
+          label={t('progress.chartType')}
+          options={typeOptions}
+          value={chartType}
+          onChange={onChartTypeChange}
+        />
+      </Row>
+      <View accessible role="figure" aria-label={spokenSummary} onLayout={handleLayout}>
+        <Chart points={points} bestValue={summary.best} width={width} />
+      </View>
+      {points.some((point) => point.isPartial) && (
+        <Row>
+          <AppIcon name="circle-outline" color="warning" size={14} />
+          <Caption style={styles.titles}>{t('progress.partialLegend')}</Caption>
+        </Row>
+      )}
+      <StatRow stats={stats} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+});

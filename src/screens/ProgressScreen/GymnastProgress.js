@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import {
+  CardList,
+  ChipTabs,
+  LevelFilter,
+  MeetRow,
+  NoScoresYet,
+  Row,
+  TotalScore,
+  useDisplay,
+} from '../../components';
+import {
+  ALL_AROUND,
+  buildSeries,
+  filterEntries,
+  formatColumnName,
+  formatItemName,
+  isOnScoreSheet,
+  listEntryLevels,
+  listScoreColumns,
+} from '../../domain';
+import { selectEvents, selectGymnastHistory } from '../../redux';
+import ChartPanel from './ChartPanel';
+import GymnastSelector from './GymnastSelector';
+
+const MIN_CHART_POINT_COUNT = 2;
+
+const isSameEntry = (left, right) =>
+  left.meet === right.meet &&
+  left.levelId === right.levelId &&
+  shallowEqual(left.values, right.values) &&
+  shallowEqual(left.allAround, right.allAround);
+
+// The tab stays mounted during a meet, and saving another gymnast's score must not redraw the chart.
+const isSameHistory = (left, right) =>
+  left === right ||
+  (left.length === right.length && left.every((entry, index) => isSameEntry(entry, right[index])));
+
+export default function GymnastProgress({ gymnast }) {
+  const display = useDisplay();
+  const { tables, t } = display;
+  const navigation = useNavigation();
+  const history = useSelector((state) => selectGymnastHistory(state, gymnast.id), isSameHistory);
+  const [selection, setSelection] = useState({
+    columnId: ALL_AROUND,
+    levelId: null,
+    chartType: 'line',
+  });
+  const updateSelection = (changed) => setSelection({ ...selection, ...changed });
+
+  const scoredValues = history.reduce((values, entry) => Object.assign(values, entry.values), {});
+  const events = useSelector(selectEvents).filter((event) =>
+    isOnScoreSheet(event, gymnast.gender, scoredValues),
+  );
+  const columns = listScoreColumns(events, t);
+  const levels = listEntryLevels(history, tables);
+  // A selection that does not apply to this gymnast falls back to the default.
+  const columnId = columns.some(({ value }) => value === selection.columnId)
+    ? selection.columnId
+    : ALL_AROUND;
+  const levelId = levels.some(({ id }) => id === selection.levelId) ? selection.levelId : null;
+  const points = buildSeries(filterEntries(history, { levelId }), columnId);
+
+  const header = (
+    <>
+      <GymnastSelector gymnast={gymnast} />
+      <View style={styles.chips}>
+        <ChipTabs
+          options={[columns.at(-1), ...columns.slice(0, -1)]}
+          value={columnId}
+          onChange={(value) => updateSelection({ columnId: value })}
+        />
+        {levels.length > 1 && (
+          <Row>
+            <LevelFilter
+              entries={history}
+              value={levelId}
+              onChange={(value) => updateSelection({ levelId: value })}
+            />
+          </Row>
+        )}
+      </View>
+      {points.length < MIN_CHART_POINT_COUNT ? (
+        <NoScoresYet icon="chart-line" message={t('progress.tooFewScores')} />
+      ) : (
+        <ChartPanel
+          title={formatColumnName(columnId, display)}
+          points={points}
+          chartType={selection.chartType}
+          onChartTypeChange={(chartType) => updateSelection({ chartType })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <CardList
+      sections={[{ id: 'meets', items: [...points].reverse() }]}
+      header={header}
+      renderItem={(point) => (
+        <MeetRow
+          meet={point.meet}
+          details={[formatItemName(tables.levels[point.levelId], t)]}
+          trailing={<TotalScore total={point.value} isPartial={point.isPartial} />}
+          onPress={() =>
+            navigation.navigate('ScoreEntry', { meetId: point.meet.id, gymnastId: gymnast.id })
+          }
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginVertical: -5 },
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  AddRow,
+  AppIcon,
+  DETAIL_ROUTES,
+  GymnastRow,
+  ListRow,
+  RowMenu,
+  TABLE_ICONS,
+  useDisplay,
+} from '../../components';
+import { formatItemName, formatSchoolSummary, formatTeamSummary } from '../../domain';
+
+export default function RosterItem({ item: { type, row, isExpanded }, onToggle }) {
+  const { tables, t } = useDisplay();
+  const navigation = useNavigation();
+
+  const openDetail = (tableName) => navigation.navigate(DETAIL_ROUTES[tableName], { id: row.id });
+  const addTeamAction = {
+    label: t('add.teams'),
+    onPress: () => navigation.navigate('TeamForm', { schoolId: row.id }),
+  };
+  const addGymnastAction = {
+    label: t('add.gymnasts'),
+    onPress: () => navigation.navigate('GymnastForm', { teamId: row.id }),
+  };
+
+  function renderBranch({ tableName, description, addAction, style }) {
+    const extraActions = [
+      {
+        icon: TABLE_ICONS.scores,
+        label: t('roster.viewScores'),
+        onPress: () => openDetail(tableName),
+      },
+      { icon: 'plus', ...addAction },
+    ];
+    return (
+      <ListRow
+        aria-expanded={isExpanded}
+        leading={
+          <AppIcon
+            name={isExpanded ? 'chevron-down' : 'chevron-right'}
+            color={isExpanded ? 'primary' : 'onSurfaceVariant'}
+          />
+        }
+        title={row.name}
+        description={description}
+        action={<RowMenu tableName={tableName} row={row} extraActions={extraActions} />}
+        style={style}
+        onPress={() => onToggle(row.id)}
+      />
+    );
+  }
+
+  switch (type) {
+    case 'school':
+      return renderBranch({
+        tableName: 'schools',
+        description: formatSchoolSummary(row, t),
+        addAction: addTeamAction,
+      });
+    case 'team':
+      return renderBranch({
+        tableName: 'teams',
+        description: formatTeamSummary(row, t),
+        addAction: addGymnastAction,
+        style: styles.team,
+      });
+    case 'addTeam':
+      return <AddRow {...addTeamAction} style={styles.team} />;
+    case 'addGymnast':
+      return <AddRow {...addGymnastAction} style={styles.addGymnast} />;
+    default:
+      return (
+        <GymnastRow
+          gymnast={row}
+          description={formatItemName(tables.levels[row.levelId], t)}
+          action={<RowMenu tableName="gymnasts" row={row} />}
+          style={styles.gymnast}
+          onPress={() => openDetail('gymnasts')}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  team: { paddingLeft: 32 },
+  gymnast: { paddingLeft: 56 },
+  addGymnast: { paddingLeft: 64, gap: 20 },
+});

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  CardList,
+  HeaderAction,
+  NoRosterYet,
+  OverflowMenu,
+  Screen,
+  useDisplay,
+  useNewRowListener,
+} from '../../components';
+import { listUnique, toggleValue } from '../../domain';
+import { selectRosterTree } from '../../redux';
+import RosterItem from './RosterItem';
+import { buildRosterSections } from './rosterSections';
+
+/** A lone school starts expanded, and so does its lone team. */
+function listInitiallyExpandedIds(schools) {
+  if (schools.length !== 1) return [];
+  const [{ id, teams }] = schools;
+  return teams.length === 1 ? [id, teams[0].id] : [id];
+}
+
+export default function RosterScreen({ navigation }) {
+  const { tables, t } = useDisplay();
+  const schools = useSelector(selectRosterTree);
+  const [expandedIds, setExpandedIds] = useState(() => listInitiallyExpandedIds(schools));
+
+  const toggleRow = (id) => setExpandedIds((ids) => toggleValue(ids, id));
+  const expandRows = (newIds) => setExpandedIds((ids) => listUnique([...ids, ...newIds]));
+  useNewRowListener('schools', (school) => expandRows([school.id]));
+  useNewRowListener('teams', (team) => expandRows([team.schoolId, team.id]));
+  useNewRowListener('gymnasts', ({ teamId }) =>
+    expandRows([tables.teams[teamId].schoolId, teamId]),
+  );
+
+  const csvActions = [
+    {
+      icon: 'file-import-outline',
+      label: t('csv.importTitle'),
+      onPress: () => navigation.navigate('ImportCsv'),
+    },
+    {
+      icon: 'file-export-outline',
+      label: t('csv.exportTitle'),
+      onPress: () => navigation.navigate('ExportCsv'),
+    },
+  ];
+  const actions = (
+    <>
+      <HeaderAction
+        icon="magnify"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <HeaderAction
+        icon="plus"
+        label={t('add.schools')}
+        onPress={() => navigation.navigate('SchoolForm')}
+      />
+      <OverflowMenu title={t('tabs.roster')} color="onHeader" actions={csvActions} />
+    </>
+  );
+
+  return (
+    <Screen title={t('tabs.roster')} actions={actions}>
+      <CardList
+        sections={buildRosterSections(schools, expandedIds)}
+        empty={<NoRosterYet />}
+        renderItem={(item) => <RosterItem item={item} onToggle={toggleRow} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { AppText, ScoreText, Tag } from '../../components';
+import { selectDraftEntry } from '../../redux';
+import { MARGIN } from '../../theme';
+
+export default function AllAroundPanel({ meetId, gymnastId }) {
+  const { t } = useTranslation();
+  const { total, isPartial, scoredCount, expectedCount } = useSelector(
+    (state) => selectDraftEntry(state, meetId, gymnastId).allAround,
+    shallowEqual,
+  );
+
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.panel}>
+      <View>
+        <AppText isCompact color="onHeaderMuted">
+          {t('scores.allAround')}
+        </AppText>
+        <ScoreText
+          value={total}
+          variant="scoreDisplay"
+          color={total === null ? 'onHeaderMuted' : 'accent'}
+        />
+      </View>
+      <View style={styles.status}>
+        {isPartial && <Tag tone="warning" label={t('scores.partial')} />}
+        <AppText isCompact color="onHeaderMuted" style={styles.eventCount}>
+          {t('scoreEntry.eventsIn', { scoredCount, count: expectedCount })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: MARGIN,
+    paddingBottom: 8,
+  },
+  status: { flex: 1, alignItems: 'flex-end', gap: 4, paddingBottom: 6 },
+  eventCount: { textAlign: 'right' },
+});

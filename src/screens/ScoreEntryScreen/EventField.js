@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ScoreField, Tag } from '../../components';
+import { formatItemName, formatScore, joinDetails } from '../../domain';
+import { selectFieldState } from '../../redux';
+
+/** `bestValue` is her earlier best at this level, or null. Other props go to ScoreField. */
+export default function EventField({ meetId, gymnast, event, bestValue, ...fieldProps }) {
+  const { t } = useTranslation();
+  const hasBest = bestValue !== null;
+  const isNewBest = useSelector(
+    (state) => hasBest && selectFieldState(state, meetId, gymnast.id, event.id).value > bestValue,
+  );
+
+  return (
+    <ScoreField
+      meetId={meetId}
+      gymnast={gymnast}
+      eventId={event.id}
+      label={formatItemName(event, t)}
+      caption={joinDetails([
+        !event.inAllAround && t('scores.outsideAllAround'),
+        hasBest && t('scoreEntry.best', { score: formatScore(bestValue) }),
+      ])}
+      tag={isNewBest && <Tag tone="success" label={t('scoreEntry.newBest')} />}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppDialog, TextField } from '../../components';
+import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
+import { MARGIN } from '../../theme';
+
+export default function IntervalDialog({ minutes, onChange, onDismiss }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(String(minutes));
+  const [hasError, setHasError] = useState(false);
+  const rangeMessage = t('settings.intervalRange', RANDOM_INTERVAL_RANGE);
+
+  function saveInterval() {
+    if (!isValidRandomInterval(Number(text))) {
+      setHasError(true);
+      return;
+    }
+    onChange(Number(text));
+    onDismiss();
+  }
+
+  return (
+    <AppDialog
+      title={t('settings.interval')}
+      confirmAction={{ label: t('common.save'), onPress: saveInterval }}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.field}>
+        {/* Uncontrolled, because a dialog's portal updates after its parent and would drop keys. */}
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          inputMode="numeric"
+          label={t('settings.minutes')}
+          defaultValue={String(minutes)}
+          hint={rangeMessage}
+          error={hasError && rangeMessage}
+          onChange={setText}
+          onSubmit={saveInterval}
+        />
+      </View>
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: MARGIN, paddingTop: 8 },
+});

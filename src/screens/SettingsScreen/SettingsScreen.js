@@ -1,0 +1,123 @@
+import { ActivityIndicator } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  AppIcon,
+  CardGroup,
+  ListRow,
+  Screen,
+  ScrollBody,
+  SwitchRow,
+  TABLE_ICONS,
+  useAsyncAction,
+  useDisplay,
+} from '../../components';
+import { formatTimestamp, LIST_TABLE_NAMES } from '../../domain';
+import { openHelp, selectSettings, shareBackup } from '../../redux';
+import { useServices } from '../../services';
+import AppearanceSettings from './AppearanceSettings';
+
+/** A row that runs `action` (from useAsyncAction) and shows a spinner meanwhile. */
+function AsyncRow({ action, trailingIcon, ...rowProps }) {
+  const trailing = action.isRunning ? (
+    <ActivityIndicator aria-label={rowProps.title} />
+  ) : (
+    <AppIcon name={trailingIcon} color="onSurfaceVariant" size={20} />
+  );
+  return <ListRow wraps trailing={trailing} onPress={action.run} {...rowProps} />;
+}
+
+export default function SettingsScreen({ navigation }) {
+  const { t, locale } = useDisplay();
+  const dispatch = useDispatch();
+  const { appInfo } = useServices();
+  const { passwordEnabled, lastBackupAt } = useSelector(selectSettings);
+  const backup = useAsyncAction(() => dispatch(shareBackup()));
+  const help = useAsyncAction(() => dispatch(openHelp()));
+
+  const getLinkProps = (routeName, params) => ({
+    hasChevron: true,
+    wraps: true,
+    onPress: () => navigation.navigate(routeName, params),
+  });
+
+  return (
+    <Screen title={t('tabs.settings')}>
+      <ScrollBody>
+        <AppearanceSettings />
+        <CardGroup title={t('settings.security')}>
+          <SwitchRow
+            icon="lock-outline"
+            title={t('settings.password')}
+            description={t(passwordEnabled ? 'settings.passwordOn' : 'settings.passwordOff')}
+            value={passwordEnabled}
+            onChange={(isEnabled) =>
+              navigation.navigate('Password', { mode: isEnabled ? 'enable' : 'disable' })
+            }
+          />
+          {passwordEnabled && (
+            <ListRow
+              icon="key-outline"
+              title={t('password.titles.change')}
+              {...getLinkProps('Password', { mode: 'change' })}
+            />
+          )}
+        </CardGroup>
+        <CardGroup title={t('settings.yourData')}>
+          <AsyncRow
+            icon="content-save-outline"
+            trailingIcon="share-variant"
+            title={t('settings.backup')}
+            description={
+              lastBackupAt
+                ? t('settings.lastBackup', { date: formatTimestamp(lastBackupAt, locale) })
+                : t('settings.neverBackedUp')
+            }
+            action={backup}
+          />
+          <ListRow
+            icon="backup-restore"
+            title={t('restore.title')}
+            description={t('restore.summary')}
+            {...getLinkProps('Restore')}
+          />
+          <ListRow
+            icon="sync"
+            title={t('sync.title')}
+            description={t('sync.summary')}
+            {...getLinkProps('Sync')}
+          />
+          <ListRow
+            icon="import"
+            title={t('settings.freeEdition')}
+            {...getLinkProps('FreeEdition')}
+          />
+        </CardGroup>
+        <CardGroup title={t('settings.customLists')}>
+          {LIST_TABLE_NAMES.map((tableName) => (
+            <ListRow
+              key={tableName}
+              icon={TABLE_ICONS[tableName]}
+              title={t(`tables.${tableName}`)}
+              {...getLinkProps('CustomList', { tableName })}
+            />
+          ))}
+        </CardGroup>
+        <CardGroup title={t('settings.about')}>
+          <AsyncRow
+            icon="help-circle-outline"
+            trailingIcon="open-in-new"
+            title={t('settings.help')}
+            description={t('settings.helpHint')}
+            action={help}
+          />
+          <ListRow
+            wraps
+            icon="information-outline"
+            title={`${t('common.appName')} ${appInfo.version}`}
+            description={t('settings.privacy')}
+          />
+        </CardGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+import { GroupDetailScreen, GymnastRow, useDisplay } from '../components';
+import { formatItemName, joinDetails } from '../domain';
+import { selectGymnasts } from '../redux';
+
+export default function TeamDetailScreen({ navigation, route }) {
+  const { tables, t } = useDisplay();
+  const team = tables.teams[route.params.id];
+
+  const members = {
+    label: t('tables.gymnasts'),
+    items: useSelector(selectGymnasts).filter((gymnast) => gymnast.teamId === team.id),
+    addAction: {
+      label: t('add.gymnasts'),
+      onPress: () => navigation.navigate('GymnastForm', { teamId: team.id }),
+    },
+    renderItem: (gymnast) => (
+      <GymnastRow
+        hasChevron
+        gymnast={gymnast}
+        description={formatItemName(tables.levels[gymnast.levelId], t)}
+        onPress={() => navigation.navigate('GymnastDetail', { id: gymnast.id })}
+      />
+    ),
+  };
+
+  return (
+    <GroupDetailScreen
+      tableName="teams"
+      row={team}
+      subtitle={joinDetails([tables.schools[team.schoolId].name, t(`genders.${team.gender}`)])}
+      teamIds={[team.id]}
+      members={members}
+    />
+  );
+}

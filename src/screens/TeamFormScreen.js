@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import {
+  FormScreen,
+  GenderField,
+  NameField,
+  RowSelectField,
+  ScrollBody,
+  useRowForm,
+} from '../components';
+import { getOnlyItem, TEAM_GENDERS } from '../domain';
+import { selectSchools } from '../redux';
+
+export default function TeamFormScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const onlySchool = getOnlyItem(useSelector(selectSchools));
+  const form = useRowForm('teams', params.id, {
+    name: '',
+    schoolId: params.schoolId ?? onlySchool?.id,
+    gender: 'F',
+  });
+
+  return (
+    <FormScreen form={form}>
+      <ScrollBody hasInputs>
+        <NameField form={form} hint={t('home.stepHints.teams')} />
+        <RowSelectField
+          tableName="schools"
+          label={t('common.school')}
+          {...form.getFieldProps('schoolId')}
+        />
+        <GenderField genders={TEAM_GENDERS} {...form.getFieldProps('gender')} />
+      </ScrollBody>
+    </FormScreen>
+  );
+}

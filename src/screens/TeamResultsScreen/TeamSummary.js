@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Caption, ListRow, RankBadge, ScoreText, StatRow } from '../../components';
+import { formatScore, listScoreColumns } from '../../domain';
+
+export default function TeamSummary({ team, events, isExpanded, onPress }) {
+  const { t } = useTranslation();
+  const stats = listScoreColumns(events, t).map(({ value: columnId, label }) => {
+    const { total, isIncomplete } = team.columns[columnId];
+    return { label, text: formatScore(total), note: isIncomplete && t('teamResults.incomplete') };
+  });
+
+  return (
+    <ListRow
+      wraps
+      aria-expanded={isExpanded}
+      leading={<RankBadge row={team} />}
+      title={team.name}
+      description={t('counts.gymnasts', { count: team.entries.length })}
+      trailing={
+        <View style={styles.total}>
+          <ScoreText value={team.total} variant="scoreLarge" color="primary" />
+          <Caption isCompact variant="bodySmall">
+            {t('teamResults.teamTotal')}
+          </Caption>
+        </View>
+      }
+      style={styles.heading}
+      onPress={onPress}
+    >
+      <StatRow stats={stats} variant="scoreSmall" />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 14 },
+  total: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, CardGroup, IconAction, ListRow, Row } from '../../components';
+import { TOP_N_RANGE } from '../../domain';
+
+export default function TopNStepper({ value, onChange }) {
+  const { t } = useTranslation();
+  const buttonProps = { mode: 'contained-tonal', color: 'onPrimaryContainer' };
+  const stepper = (
+    <Row style={styles.stepper}>
+      <IconAction
+        {...buttonProps}
+        icon="minus"
+        label={t('teamResults.countFewer')}
+        disabled={value === TOP_N_RANGE.min}
+        onPress={() => onChange(value - 1)}
+      />
+      <AppText isCompact role="status" aria-live="polite" variant="scoreLarge" style={styles.value}>
+        {value}
+      </AppText>
+      <IconAction
+        {...buttonProps}
+        icon="plus"
+        label={t('teamResults.countMore')}
+        disabled={value === TOP_N_RANGE.max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+
+  return (
+    <CardGroup>
+      <ListRow
+        wraps
+        title={t('teamResults.topScores')}
+        description={t('teamResults.topScoresHint')}
+        action={stepper}
+      />
+    </CardGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { gap: 0, paddingHorizontal: 4 },
+  value: { minWidth: 36, textAlign: 'center' },
+});
