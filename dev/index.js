@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import Preview from './preview/Preview';
+
+registerRootComponent(Preview);

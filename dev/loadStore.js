@@ -1,0 +1,13 @@
+import { createAppStore, selectLoadStatus } from '../src/redux';
+
+/** Resolves to the app's store, without any screens, once its load has succeeded or failed. */
+export function loadStore(services) {
+  const store = createAppStore(services);
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      if (selectLoadStatus(store.getState()) === 'loading') return;
+      unsubscribe();
+      resolve(store);
+    });
+  });
+}
