@@ -84,3 +84,4 @@ export { default as AppText } from './text/AppText';
 export { default as Caption } from './text/Caption';
 export { default as SectionTitle } from './text/SectionTitle';
 export { default as Tag } from './text/Tag';
+export { default as TeamCaption } from './text/TeamCaption';

@@ -10,6 +10,8 @@ import AppText from '../text/AppText';
  */
 export default function Segments({ label, options, value, onChange }) {
   const styles = useStyles();
+  // Segments are of equal width until a label needs more than its share.
+  const minWidth = `${85 / options.length}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {
@@ -21,7 +23,12 @@ export default function Segments({ label, options, value, onChange }) {
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            style={[styles.segment, index > 0 && styles.divided, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              index > 0 && styles.divided,
+              isSelected && styles.selected,
+              { minWidth },
+            ]}
             onPress={() => onChange(option.value)}
           >
             <View style={styles.content}>

@@ -36,6 +36,7 @@ function OptionList({ options, value, isSearchable, onSelect }) {
         renderItem={({ item }) => (
           <CheckRow
             isDense
+            wraps
             role="radio"
             title={item.label}
             description={item.description}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../theme';
+import { FONT_FAMILIES, GAP } from '../../theme';
 import AppText from '../text/AppText';
 import Caption from '../text/Caption';
 
@@ -24,7 +24,7 @@ export default function StatRow({
             {text}
           </AppText>
           {note && (
-            <AppText isCompact variant="bodySmall" color="warning">
+            <AppText isCompact variant="bodySmall" color="warning" style={styles.note}>
               {note}
             </AppText>
           )}
@@ -36,7 +36,9 @@ export default function StatRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, marginRight: -4 },
-  lineCell: { flexGrow: 1, maxWidth: '34%', paddingRight: 4 },
+  lineCell: { flexGrow: 1, minWidth: 50, maxWidth: '34%', paddingRight: 4 },
   gridCell: { minWidth: '25%', paddingRight: 4 },
-  label: { maxWidth: 76 },
+  label: { maxWidth: 96 },
+  // As narrow as a score, so that a note does not shift the columns.
+  note: { fontFamily: FONT_FAMILIES.scoreMedium, fontSize: 11 },
 });

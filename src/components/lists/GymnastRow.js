@@ -1,5 +1,6 @@
-import { formatGymnastName, formatTeamAndLevel } from '../../domain';
+import { formatGymnastName, formatItemName } from '../../domain';
 import useDisplay from '../hooks/useDisplay';
+import TeamCaption from '../text/TeamCaption';
 import CircleBadge from './CircleBadge';
 import ListRow from './ListRow';
 
@@ -12,7 +13,12 @@ export default function GymnastRow({ gymnast, affiliation = gymnast, ...rowProps
     <ListRow
       leading={<CircleBadge label={getInitial(gymnast.firstName) + getInitial(gymnast.lastName)} />}
       title={formatGymnastName(gymnast)}
-      description={formatTeamAndLevel(affiliation, tables, t)}
+      description={
+        <TeamCaption
+          teamId={affiliation.teamId}
+          detail={formatItemName(tables.levels[affiliation.levelId], t)}
+        />
+      }
       {...rowProps}
     />
   );

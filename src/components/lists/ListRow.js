@@ -1,3 +1,4 @@
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { GAP, MARGIN } from '../../theme';
@@ -34,7 +35,12 @@ export default function ListRow({
           <AppText variant="titleMedium" color={color} numberOfLines={lineCount}>
             {title}
           </AppText>
-          {Boolean(description) && <Caption numberOfLines={lineCount}>{description}</Caption>}
+          {Boolean(description) &&
+            (isValidElement(description) ? (
+              description
+            ) : (
+              <Caption numberOfLines={lineCount}>{description}</Caption>
+            ))}
         </View>
         {trailing}
         {hasChevron && <AppIcon name="chevron-right" color="onSurfaceVariant" />}

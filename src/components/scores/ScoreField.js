@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { formatScore, isUnusuallyHigh, joinDetails } from '../../domain';
+import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
 import { MARGIN } from '../../theme';
 import Row from '../layout/Row';
@@ -13,7 +13,8 @@ export const SCORE_FIELD_HEIGHT = 72;
 function getNote(field, { gender, levelId, caption }, t) {
   const reading = field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) });
   if (isUnusuallyHigh(field.value, gender, levelId)) {
-    return { text: joinDetails([reading, t('scores.overTen')]), color: 'warning' };
+    const hint = t('scores.overTen');
+    return { text: reading ? `${reading}\n${hint}` : hint, color: 'warning' };
   }
   return reading
     ? { text: reading, color: 'primary' }
@@ -108,7 +109,12 @@ export default function ScoreField({
 }
 
 const styles = StyleSheet.create({
-  container: { minHeight: SCORE_FIELD_HEIGHT, justifyContent: 'center', paddingHorizontal: MARGIN },
+  container: {
+    minHeight: SCORE_FIELD_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN,
+    paddingVertical: 6,
+  },
   texts: { flex: 1 },
   notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   note: { flexShrink: 1 },

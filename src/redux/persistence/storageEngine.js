@@ -16,6 +16,7 @@ export function createStorageEngine(storage, { isWritable, onSuccess, onFailure 
   let retryTimer;
 
   async function writeLatestState() {
+    if (!isWritable()) return false;
     clearTimeout(retryTimer);
     const state = latestState;
     if (state === storedState) return true;
@@ -45,7 +46,6 @@ export function createStorageEngine(storage, { isWritable, onSuccess, onFailure 
     },
 
     async setItem(_key, state) {
-      if (!isWritable()) return;
       // redux-persist reuses and mutates the `state` object.
       latestState = { ...state };
       await enqueueWrite();

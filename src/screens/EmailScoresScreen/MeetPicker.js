@@ -1,11 +1,12 @@
 import { useSelector } from 'react-redux';
-import { GroupedChecklist, useDisplay } from '../../components';
+import { Caption, GroupedChecklist, useDisplay } from '../../components';
 import { formatDate } from '../../domain';
 import { selectParticipation } from '../../redux';
 
 // A component, so that only the dates of visible rows are formatted.
 function MeetDate({ date }) {
-  return formatDate(date, useDisplay().locale);
+  const { locale } = useDisplay();
+  return <Caption>{formatDate(date, locale)}</Caption>;
 }
 
 /** Lists the meets that have a score. */

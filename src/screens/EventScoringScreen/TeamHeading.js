@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Caption, Row, ScoreText } from '../../components';
+import { Caption, Row, ScoreText, TeamCaption } from '../../components';
 import { sumTopScores } from '../../domain';
 import { selectFieldState } from '../../redux';
 
@@ -16,9 +16,14 @@ export default function TeamHeading({ meet, eventId, section, height }) {
 
   return (
     <Row accessible role="heading" aria-level={2} style={[styles.heading, { height }]}>
-      <Caption isCompact variant="titleSmall" numberOfLines={1} style={styles.title}>
-        {section.title}
-      </Caption>
+      <View style={styles.title}>
+        <TeamCaption
+          isCompact
+          variant="titleSmall"
+          teamId={section.teamId}
+          detail={section.detail}
+        />
+      </View>
       <Caption isCompact variant="titleSmall">
         {t('eventScoring.topN', { topN: meet.topN })}
       </Caption>

@@ -15,13 +15,11 @@ export function buildTeamSections(entries, { tables, t }) {
     .map(([id, items]) => {
       const team = tables.teams[items[0].teamId];
       const onlyLevel = getOnlyItem(listEntryLevels(items, tables));
-      const levelName = onlyLevel && formatItemName(onlyLevel, t);
-      const title = joinDetails([
-        formatTeamName(team, tables),
+      const detail = joinDetails([
         team.gender === 'Mixed' && t(`genders.${items[0].gymnast.gender}`),
-        levelName !== team.name && levelName,
+        onlyLevel && formatItemName(onlyLevel, t),
       ]);
-      return { id, title, items };
+      return { id, teamId: team.id, name: formatTeamName(team, tables), detail, items };
     })
-    .sort((left, right) => compareText(left.title, right.title));
+    .sort((left, right) => compareText(left.name, right.name) || compareText(left.id, right.id));
 }

@@ -7,7 +7,7 @@ import { createStyleHook } from '../../theme';
  * line cancels that movement (`table.pinnedStyle`) and applies it to its events alone
  * (`table.eventsStyle`). Both run on the native driver.
  */
-export default function TableLine({ table, rank, name, renderCell }) {
+export default function TableLine({ table, rank, name, caption, renderCell }) {
   const styles = useStyles();
   const { layout, section, pinnedStyle, eventsStyle } = table;
 
@@ -30,6 +30,11 @@ export default function TableLine({ table, rank, name, renderCell }) {
         </Animated.View>
       </View>
       {renderColumn(ALL_AROUND, layout.totalWidth)}
+      {caption && (
+        <View style={[styles.caption, { left: layout.rankWidth, right: layout.totalWidth }]}>
+          {caption}
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -40,5 +45,7 @@ const useStyles = createStyleHook((colors) => ({
   name: { flex: 1, justifyContent: 'center' },
   events: { flexDirection: 'row', overflow: 'hidden' },
   cell: { justifyContent: 'center' },
+  // Runs on under the event scores, because the name column alone would cut off the team.
+  caption: { position: 'absolute', bottom: 7, paddingRight: 4 },
   ranked: { backgroundColor: colors.primaryContainer },
 }));

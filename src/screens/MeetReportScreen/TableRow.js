@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppText, Caption, RankBadge, ScoreText, useDisplay } from '../../components';
+import { AppText, RankBadge, ScoreText, TeamCaption, useDisplay } from '../../components';
 import {
   ALL_AROUND,
   formatGymnastName,
   formatItemCode,
   formatReportRow,
-  formatTeamName,
   getEntryValue,
-  joinDetails,
 } from '../../domain';
 import { createStyleHook } from '../../theme';
 import TableLine from './TableLine';
+
+const CAPTION_HEIGHT = 16;
 
 export default function TableRow({ table, row, onPress }) {
   const display = useDisplay();
@@ -20,17 +20,17 @@ export default function TableRow({ table, row, onPress }) {
   const { section } = table;
 
   const name = (
-    <View style={styles.name}>
-      <AppText isCompact variant="titleSmall" numberOfLines={2} style={styles.nameText}>
-        {formatGymnastName(row.gymnast)}
-      </AppText>
-      <Caption isCompact variant="bodySmall" numberOfLines={1}>
-        {joinDetails([
-          section.hasMixedLevels && formatItemCode(tables.levels[row.levelId], t),
-          formatTeamName(tables.teams[row.teamId], tables),
-        ])}
-      </Caption>
-    </View>
+    <AppText isCompact variant="titleSmall" numberOfLines={2} style={styles.name}>
+      {formatGymnastName(row.gymnast)}
+    </AppText>
+  );
+  const caption = (
+    <TeamCaption
+      isCompact
+      variant="bodySmall"
+      teamId={row.teamId}
+      detail={formatItemCode(tables.levels[row.levelId], t)}
+    />
   );
 
   function renderCell(columnId) {
@@ -57,7 +57,13 @@ export default function TableRow({ table, row, onPress }) {
       style={styles.row}
       onPress={() => onPress(row.id)}
     >
-      <TableLine table={table} rank={<RankBadge row={row} />} name={name} renderCell={renderCell} />
+      <TableLine
+        table={table}
+        rank={<RankBadge row={row} />}
+        name={name}
+        caption={caption}
+        renderCell={renderCell}
+      />
     </TouchableRipple>
   );
 }
@@ -68,8 +74,7 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  name: { paddingVertical: 8, paddingRight: 2 },
-  nameText: { lineHeight: 18 },
-  score: { paddingRight: 4, textAlign: 'right' },
+  name: { paddingTop: 9, paddingBottom: 9 + CAPTION_HEIGHT, paddingRight: 2, lineHeight: 18 },
+  score: { paddingBottom: CAPTION_HEIGHT, paddingRight: 4, textAlign: 'right' },
   total: { alignItems: 'flex-end', paddingRight: 10 },
 }));
