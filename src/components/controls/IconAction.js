@@ -10,7 +10,7 @@ export default function IconAction({ label, color = 'onSurfaceVariant', onPress,
       accessibilityLabel={label}
       iconColor={colors[color]}
       hitSlop={0}
-      style={styles.button}
+      style={[styles.button, buttonProps.disabled && styles.disabled]}
       onPress={() => onPress()}
       {...buttonProps}
     />
@@ -19,4 +19,5 @@ export default function IconAction({ label, color = 'onSurfaceVariant', onPress,
 
 const styles = StyleSheet.create({
   button: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+  disabled: { opacity: 0.4 },
 });

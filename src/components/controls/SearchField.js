@@ -49,7 +49,7 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
 const useStyles = createStyleHook((colors) => ({
   container: { justifyContent: 'center' },
   input: { height: TOUCH_TARGET, backgroundColor: colors.surface },
-  text: { paddingLeft: 44, paddingRight: TOUCH_TARGET },
+  text: { marginHorizontal: 28 },
   outline: { borderRadius: TOUCH_TARGET / 2 },
   icon: { position: 'absolute', left: GAP, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },

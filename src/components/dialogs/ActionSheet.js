@@ -2,16 +2,19 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, GAP, MARGIN } from '../../theme';
 import ListRow from '../lists/ListRow';
 import Caption from '../text/Caption';
+
+const MAX_WIDTH = 520;
 
 /** A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
 export default function ActionSheet({ title, actions, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -28,7 +31,7 @@ export default function ActionSheet({ title, actions, onDismiss }) {
         visible
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.overlay}
-        contentContainerStyle={[styles.sheet, { paddingBottom: GAP + bottom }]}
+        contentContainerStyle={[styles.sheet, { width, paddingBottom: GAP + bottom }]}
         onDismiss={onDismiss}
       >
         <Caption
@@ -61,8 +64,6 @@ export default function ActionSheet({ title, actions, onDismiss }) {
 const useStyles = createStyleHook((colors) => ({
   overlay: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    width: '100%',
-    maxWidth: 520,
     paddingHorizontal: 8,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,

@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MARGIN } from '../../theme';
 import ActionButton from '../controls/ActionButton';
 import AppText from '../text/AppText';
 import Caption from '../text/Caption';
 
+const MAX_WIDTH = 420;
+
 /**
  * Visible while mounted. It always has a dismiss button, and `confirmAction` is the props of a
- * second, filled one.
+ * second, filled one. `list` is content that scrolls by itself, below `children`.
  */
 export default function AppDialog({
   title,
   message,
+  list,
   dismissLabel,
   confirmAction,
   onDismiss,
@@ -22,6 +26,13 @@ export default function AppDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // Absolute sizes, because on iOS Paper splits a surface's style between two nested views.
+  const size = {
+    width: Math.min(MAX_WIDTH, frame.width - 2 * MARGIN),
+    maxHeight: frame.height - insets.top - insets.bottom - keyboardHeight - 2 * MARGIN,
+  };
 
   return (
     <Portal>
@@ -32,14 +43,20 @@ export default function AppDialog({
         contentContainerStyle={styles.surface}
         onDismiss={onDismiss}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <View style={styles.heading}>
-            <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
-              {title}
-            </AppText>
-            {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
-          </View>
-          <View style={styles.content}>{children}</View>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, size]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[styles.body, list && styles.fixed]}
+          >
+            <View style={styles.heading}>
+              <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
+                {title}
+              </AppText>
+              {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
+            </View>
+            {children}
+          </ScrollView>
+          {list}
           <View style={styles.actions}>
             <ActionButton
               emphasis="text"
@@ -57,21 +74,18 @@ export default function AppDialog({
 const useStyles = createStyleHook((colors) => ({
   overlay: { alignItems: 'center', padding: MARGIN },
   surface: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: 420,
     borderRadius: 28,
     backgroundColor: colors.surface,
   },
-  dialog: { flexShrink: 1 },
-  heading: { gap: 8, padding: 24, paddingBottom: 8 },
-  content: { flexShrink: 1, paddingHorizontal: 8 },
+  dialog: { padding: 8 },
+  body: { flexGrow: 0 },
+  fixed: { flexShrink: 0 },
+  heading: { gap: 8, padding: MARGIN, paddingBottom: 8 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: 8,
-    padding: MARGIN,
-    paddingTop: 8,
+    padding: 8,
   },
 }));

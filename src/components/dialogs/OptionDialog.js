@@ -76,9 +76,8 @@ export default function OptionDialog({
     addAction.onPress();
   }
 
-  return (
-    <AppDialog title={title} dismissLabel={t('common.close')} onDismiss={onDismiss}>
-      {children && <View style={styles.control}>{children}</View>}
+  const list = (
+    <>
       <OptionList
         options={options}
         value={value}
@@ -86,6 +85,12 @@ export default function OptionDialog({
         onSelect={selectOption}
       />
       {addAction && <AddRow label={addAction.label} onPress={addOption} />}
+    </>
+  );
+
+  return (
+    <AppDialog title={title} list={list} dismissLabel={t('common.close')} onDismiss={onDismiss}>
+      {children && <View style={styles.control}>{children}</View>}
     </AppDialog>
   );
 }

@@ -14,30 +14,38 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
 
   return (
     <View style={styles.background}>
-      <Appbar.Header mode="small" style={styles.bar}>
-        {!isTab && (
-          <HeaderAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-        )}
-        <View style={[styles.titles, isTab && styles.tabTitles]}>
-          <AppText isCompact role="heading" variant="titleLarge" color="onHeader" numberOfLines={1}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText isCompact color="onHeaderMuted" numberOfLines={1}>
-              {subtitle}
-            </AppText>
+      <View style={CENTERED_COLUMN}>
+        <Appbar.Header mode="small" style={styles.bar}>
+          {!isTab && (
+            <HeaderAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
           )}
-        </View>
-        <View style={styles.actions}>{actions}</View>
-      </Appbar.Header>
-      <View style={CENTERED_COLUMN}>{children}</View>
+          <View style={[styles.titles, isTab && styles.tabTitles]}>
+            <AppText
+              isCompact
+              role="heading"
+              variant="titleLarge"
+              color="onHeader"
+              numberOfLines={1}
+            >
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText isCompact color="onHeaderMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </Appbar.Header>
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   background: { backgroundColor: colors.header },
-  bar: { ...CENTERED_COLUMN, backgroundColor: colors.header },
+  bar: { backgroundColor: colors.header },
   titles: { flex: 1, paddingRight: 4 },
   tabTitles: { paddingLeft: GAP },
   actions: { flexDirection: 'row' },

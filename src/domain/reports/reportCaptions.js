@@ -40,6 +40,7 @@ export function formatSectionCaption(section, report, display) {
     report.teamId && formatTeamName(tables.teams[report.teamId], tables),
     t('report.caption', {
       count: section.rows.length,
+      entryCount: section.entries.length,
       column: formatColumnName(section.sort.columnId, display),
       direction: formatSortDirection(section.sort, t),
     }),

@@ -1,18 +1,19 @@
 import { isLive } from '../rows';
 import { ALL_AROUND, computeAllAround, isEventForGender } from './allAround';
 
+// The id breaks a tie, so that the result does not depend on the order of a device's array.
+const pickNewerScore = (left, right) =>
+  left.updatedAt > right.updatedAt || (left.updatedAt === right.updatedAt && left.id > right.id)
+    ? left
+    : right;
+
 /**
  * The team and level that `gymnast` competed for in a meet: those of the newest live score in
  * `scores`, or her current ones if there is none.
  */
 export function getAffiliation(gymnast, scores) {
-  let newestScore = null;
-  for (const score of scores) {
-    if (isLive(score) && (!newestScore || score.updatedAt > newestScore.updatedAt)) {
-      newestScore = score;
-    }
-  }
-  const { teamId, levelId } = newestScore ?? gymnast;
+  const liveScores = scores.filter(isLive);
+  const { teamId, levelId } = liveScores.length > 0 ? liveScores.reduce(pickNewerScore) : gymnast;
   return { teamId, levelId };
 }
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
   AppText,
   Caption,
   Field,
-  HeaderAction,
   NoScoresYet,
   Screen,
   ScrollBody,
@@ -28,6 +28,7 @@ import MeetPicker from './MeetPicker';
 
 export default function EmailScoresScreen({ route: { params = {} } }) {
   const { tables, t } = useDisplay();
+  const { colors } = useTheme();
   const store = useStore();
   const participation = useSelector(selectParticipation);
   const [gymnastIds, setGymnastIds] = useState(params.gymnastIds ?? []);
@@ -35,7 +36,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
     params.meetIds ?? participation.slice(0, 1).map(({ meet }) => meet.id),
   );
   const [format, setFormat] = useState(REPORT_FORMATS[0]);
-  const [picker, setPicker] = useState('gymnasts');
+  const [picker, setPicker] = useState(params.gymnastIds ? 'meets' : 'gymnasts');
 
   const gymnastIdSet = new Set(gymnastIds);
   const selectedMeets = participation.filter(({ meet }) => meetIds.includes(meet.id));
@@ -117,9 +118,11 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
     <Screen
       title={t('emailScores.title')}
       actions={
+        picker === 'gymnasts' &&
         gymnastIds.length > 0 && (
-          <HeaderAction
-            icon="account-multiple-remove-outline"
+          <ActionButton
+            emphasis="text"
+            textColor={colors.onHeader}
             label={t('emailScores.clearGymnasts')}
             onPress={() => setGymnastIds([])}
           />

@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
   EmptyState,
   LevelFilter,
   NoScoresYet,
-  Row,
   Screen,
   ScrollBody,
   TeamFilter,
@@ -75,7 +74,12 @@ export default function MeetReportScreen({ navigation, route }) {
         )
       }
     >
-      <Row wraps style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipBar}
+        contentContainerStyle={styles.chips}
+      >
         <SortChip
           report={report}
           sort={options.sort}
@@ -91,7 +95,7 @@ export default function MeetReportScreen({ navigation, route }) {
           value={options.teamId}
           onChange={(teamId) => updateOptions({ teamId })}
         />
-      </Row>
+      </ScrollView>
       {hasRows ? (
         <ReportTable
           report={report}
@@ -120,5 +124,6 @@ export default function MeetReportScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { ...CENTERED_COLUMN, rowGap: 0, columnGap: 6, paddingHorizontal: MARGIN, paddingTop: 8 },
+  chipBar: { ...CENTERED_COLUMN, flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: MARGIN, paddingTop: 8 },
 });

@@ -40,7 +40,7 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
   const tables = useMemo(
     () =>
       report.sections.map((section) =>
-        buildTable(section, computeTableLayout(width, section.events.length, fontScale), scrollX),
+        buildTable(section, computeTableLayout(section, width, fontScale), scrollX),
       ),
     [report, width, fontScale, scrollX],
   );

@@ -77,10 +77,10 @@ export default function TableHeader({ table, onSortChange }) {
         <Caption isCompact role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
           {formatDivisionTitle(section, display)}
         </Caption>
-        {layout.overflowWidth > 0 && (
-          <View accessible role="img" aria-label={t('report.scrollHint')}>
-            <AppIcon name="gesture-swipe-horizontal" color="onSurfaceVariant" size={20} />
-          </View>
+        {layout.hiddenEventCount > 0 && (
+          <AppText isCompact variant="labelSmall" color="primary">
+            {t('report.scrollHint', { hiddenCount: layout.hiddenEventCount })}
+          </AppText>
         )}
       </Animated.View>
       <View style={styles.columns}>

@@ -1,28 +1,41 @@
+import { THOUSANDTHS_PER_POINT } from '../../domain';
+
 const RANK_WIDTH = 42;
-const MIN_NAME_WIDTH = 96;
-const MIN_EVENT_WIDTH = 46;
-const MAX_EVENT_WIDTH = 72;
+const MIN_NAME_WIDTH = 84;
 const TOTAL_WIDTH = 68;
+// The first fits "9.500", and the second "14.566".
+const NARROW_EVENT_WIDTH = 41;
+const WIDE_EVENT_WIDTH = 49;
+const MAX_EVENT_WIDTH = 72;
+// Spare width is shared as if the name were this many events.
+const NAME_SHARE = 2.3;
+
+const hasTwoDigitScore = (row) =>
+  Object.values(row.values).some((value) => value >= 10 * THOUSANDTHS_PER_POINT);
 
 /**
- * Returns the column widths of a table with `eventCount` events. `overflowWidth` is how far its
- * events scroll sideways, or 0 if they fit.
+ * Returns the column widths for a report section. Only whole event columns are visible at rest, so
+ * that no score is cut off. `overflowWidth` is how far the other `hiddenEventCount` scroll.
  */
-export function computeTableLayout(tableWidth, eventCount, fontScale) {
+export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
   const totalWidth = TOTAL_WIDTH * fontScale;
   const flexibleWidth = tableWidth - RANK_WIDTH - totalWidth;
-  // On a wide screen the name takes the width of three events.
+  const minEventWidth =
+    (rows.some(hasTwoDigitScore) ? WIDE_EVENT_WIDTH : NARROW_EVENT_WIDTH) * fontScale;
+  const fittingCount = Math.max(1, Math.floor((flexibleWidth - MIN_NAME_WIDTH) / minEventWidth));
+  const visibleCount = Math.min(events.length, fittingCount);
   const eventWidth = Math.max(
-    MIN_EVENT_WIDTH * fontScale,
-    Math.min(MAX_EVENT_WIDTH, flexibleWidth / (eventCount + 3)),
+    minEventWidth,
+    Math.min(MAX_EVENT_WIDTH, flexibleWidth / (visibleCount + NAME_SHARE)),
   );
-  const eventsWidth = Math.min(eventCount * eventWidth, flexibleWidth - MIN_NAME_WIDTH);
+  const hiddenEventCount = events.length - visibleCount;
   return {
     tableWidth,
     rankWidth: RANK_WIDTH,
     eventWidth,
-    eventsWidth,
+    eventsWidth: visibleCount * eventWidth,
     totalWidth,
-    overflowWidth: eventCount * eventWidth - eventsWidth,
+    hiddenEventCount,
+    overflowWidth: hiddenEventCount * eventWidth,
   };
 }

@@ -140,5 +140,5 @@ export default function ScoreEntryScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   arrows: { flexDirection: 'row', marginLeft: -14, marginRight: -6 },
-  meet: { marginBottom: -8, textAlign: 'center' },
+  meet: { textAlign: 'center' },
 });

@@ -5,6 +5,27 @@ import { AppDialog, TextField } from '../../components';
 import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
 import { MARGIN } from '../../theme';
 
+// The text also lives inside the portal, which updates a frame after its parent and would drop keys.
+function MinutesField({ initialText, onChange, ...fieldProps }) {
+  const [text, setText] = useState(initialText);
+
+  function changeText(nextText) {
+    setText(nextText);
+    onChange(nextText);
+  }
+
+  return (
+    <TextField
+      autoFocus
+      selectTextOnFocus
+      inputMode="numeric"
+      value={text}
+      onChange={changeText}
+      {...fieldProps}
+    />
+  );
+}
+
 export default function IntervalDialog({ minutes, onChange, onDismiss }) {
   const { t } = useTranslation();
   const [text, setText] = useState(String(minutes));
@@ -27,13 +48,9 @@ export default function IntervalDialog({ minutes, onChange, onDismiss }) {
       onDismiss={onDismiss}
     >
       <View style={styles.field}>
-        {/* Uncontrolled, because a dialog's portal updates after its parent and would drop keys. */}
-        <TextField
-          autoFocus
-          selectTextOnFocus
-          inputMode="numeric"
+        <MinutesField
           label={t('settings.minutes')}
-          defaultValue={String(minutes)}
+          initialText={String(minutes)}
           hint={rangeMessage}
           error={hasError && rangeMessage}
           onChange={setText}

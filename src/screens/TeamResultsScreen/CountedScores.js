@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import { createStyleHook, FONT_FAMILIES, GAP, MARGIN } from '../../theme';
 
-const MIN_CELL_WIDTH = 42;
+const MIN_CELL_WIDTH = 43;
 const PREFERRED_CELL_WIDTH = 52;
 
 /** If the cells do not fit beside the name, they move to a line of their own. */
@@ -99,7 +99,7 @@ const useStyles = createStyleHook((colors) => ({
   name: { flexGrow: 100, flexBasis: 110, minWidth: 0, paddingLeft: MARGIN - GAP },
   cells: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, rowGap: 2 },
   cell: { flexGrow: 1, maxWidth: 72, alignItems: 'center', paddingHorizontal: 1 },
-  score: { width: '100%', maxWidth: 60, paddingVertical: 2, textAlign: 'center' },
+  score: { width: '100%', maxWidth: 60, fontSize: 14, paddingVertical: 2, textAlign: 'center' },
   counted: {
     overflow: 'hidden',
     borderRadius: 6,
