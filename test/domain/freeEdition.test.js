@@ -1,0 +1,98 @@
+import {
+  buildFreeEditionChanges,
+  buildScoreIndex,
+  indexTables,
+  INITIAL_DATASET,
+  mergeDatasets,
+  readFreeEdition,
+} from '../../src/domain';
+import { BARS_ID, buildMeetDataset, toBackupText, VAULT_ID } from '../support/buildDataset';
+import { captureErrorMessage, createContext } from '../support/domainHelpers';
+
+const createScore = (event, value) => ({ meetId: 1, gymnastId: 'g1', event, value });
+
+const FILE = {
+  format: 'gsk-free-backup',
+  version: 1,
+  gymnasts: [
+    {
+      id: 'g1',
+      firstName: 'Maya',
+      lastName: 'Alvarez',
+      gender: 'F',
+      level: '4',
+      team: 'Varsity',
+      school: 'Northgate',
+    },
+  ],
+  meets: [{ id: 1, name: 'Winter Classic', date: '2027-01-09', type: 'State' }],
+  scores: [createScore('Vault', 8.075), createScore('bars', 9.2)],
+};
+
+function importFile(file, dataset = INITIAL_DATASET) {
+  const source = readFreeEdition(Buffer.from(JSON.stringify(file)));
+  return mergeDatasets(
+    dataset,
+    buildFreeEditionChanges(
+      source,
+      indexTables(dataset),
+      buildScoreIndex(dataset.scores),
+      createContext(),
+    ),
+  );
+}
+
+test('maps names onto built-in levels, events and meet types', () => {
+  const dataset = importFile(FILE);
+  expect(dataset).toMatchObject({
+    gymnasts: [{ firstName: 'Maya', levelId: 'level-4' }],
+    meets: [{ meetTypeId: 'meet-type-state', teamIds: [dataset.teams[0].id] }],
+    scores: [
+      { eventId: VAULT_ID, value: 8075 },
+      { eventId: BARS_ID, value: 9200 },
+    ],
+  });
+});
+
+test('gives a gymnast without a school or team default ones', () => {
+  const gymnasts = [{ ...FILE.gymnasts[0], team: undefined, school: undefined }];
+  expect(importFile({ ...FILE, gymnasts })).toMatchObject({
+    schools: [{ name: 'My Gym' }],
+    teams: [{ name: 'Team' }],
+  });
+});
+
+test('creates an unknown event outside the All Around', () => {
+  expect(importFile({ ...FILE, scores: [createScore('Tumbling', 9)] }).events.at(-1)).toMatchObject(
+    { name: 'Tumbling', inAllAround: false },
+  );
+});
+
+test('never overwrites a score', () => {
+  const { scores } = importFile(FILE, buildMeetDataset({ 'Maya Alvarez': [9.5] }));
+  expect(scores.map((score) => score.value)).toEqual([9500, 9200]);
+});
+
+test('records the file’s level for a gymnast who has moved up since', () => {
+  expect(importFile(FILE, buildMeetDataset({ 'Maya Alvarez': [] }))).toMatchObject({
+    gymnasts: [{ levelId: 'level-7' }],
+    scores: [{ levelId: 'level-4' }, { levelId: 'level-4' }],
+  });
+});
+
+test('adds nothing the second time', () => {
+  const dataset = importFile(FILE);
+  expect(importFile(FILE, dataset)).toEqual(dataset);
+});
+
+test.each([
+  ['a full backup', JSON.parse(toBackupText(INITIAL_DATASET)), 'Open it with Restore or Sync'],
+  ['a score of an unknown gymnast', { ...FILE, gymnasts: [] }, '“gymnastId” of entry 1'],
+  [
+    'two values for one routine',
+    { ...FILE, scores: [createScore('Vault', 9), createScore('vault', 8)] },
+    'two different scores',
+  ],
+])('rejects %s', (_description, file, expectedMessage) => {
+  expect(captureErrorMessage(() => importFile(file))).toContain(expectedMessage);
+});

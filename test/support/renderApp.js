@@ -1,0 +1,73 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, TextInput } from 'react-native';
+import App from '../../App';
+import { createSeededStore } from './storeHelpers';
+
+// Longer than any navigation transition, and shorter than a snackbar.
+const TRANSITION_MS = 800;
+
+export const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Effects run when `act` exits, so timers that they start need a second pass. */
+async function finishTransitions() {
+  await advanceTime(50);
+  await advanceTime(TRANSITION_MS);
+}
+
+const appStateListeners = new Set();
+
+export async function renderApp(services) {
+  AppState.addEventListener.mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  render(<App services={services} />);
+  await finishTransitions();
+  return services;
+}
+
+/** Launches the real app on fake services whose storage holds `dataset`, and returns the services. */
+export const launchApp = async (dataset) => renderApp((await createSeededStore(dataset)).services);
+
+export async function relaunchApp(services) {
+  screen.unmount();
+  await renderApp(services);
+}
+
+export async function setAppState(appState) {
+  act(() => [...appStateListeners].forEach((listener) => listener(appState)));
+  await finishTransitions();
+}
+
+/** Presses the last match, which is the one in a dialog if a dialog is open. */
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await finishTransitions();
+}
+
+export const pressButton = (name) => pressControl('button', name);
+
+// React Navigation gives a tab the role "button" on iOS.
+export const openTab = (name) => pressControl(/^(tab|button)$/, name);
+
+/** Focuses the input and replaces its text, without leaving it. */
+export function typeText(label, text) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function blurInput(label) {
+  fireEvent(screen.getByLabelText(label), 'blur');
+  await advanceTime(0);
+}
+
+/** The label of the input on which the app last called focus(). */
+export const getFocusedLabel = () =>
+  TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
+
+export const openMeet = (name = /Winter Classic/) => pressButton(name);
+
+export async function pickFile(services, content) {
+  services.behavior.pickedFile = { content };
+  await pressButton('Choose file');
+}

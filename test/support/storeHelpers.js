@@ -1,0 +1,23 @@
+import { loadStore } from '../../dev/loadStore';
+import { isLive } from '../../src/domain';
+import { restoreBackup, selectDataset } from '../../src/redux';
+import { createFakeServices } from './fakeServices';
+
+/** Resolves to whether everything dispatched so far was stored. */
+export const waitForWrites = (store) =>
+  store.dispatch((_dispatch, _getState, { storageEngine }) => storageEngine.waitForWrites());
+
+/** Resolves to a loaded store whose storage holds `dataset`, or a fresh install without one. */
+export async function createSeededStore(dataset, services = createFakeServices()) {
+  const store = await loadStore(services);
+  if (dataset) await store.dispatch(restoreBackup({ dataset }));
+  await waitForWrites(store);
+  return { store, services };
+}
+
+/** Resolves to the dataset that a relaunch would load. */
+export const loadStoredDataset = async (services) =>
+  selectDataset((await loadStore(services)).getState());
+
+export const loadStoredValues = async (services) =>
+  (await loadStoredDataset(services)).scores.filter(isLive).map((score) => score.value);
