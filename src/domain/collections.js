@@ -10,13 +10,13 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
-export function indexBy(items, getKey) {
+export function buildMap(items, getKey) {
   const index = new Map();
   for (const item of items) index.set(getKey(item), item);
   return index;
 }
 
-export const indexById = (rows) => indexBy(rows, (row) => row.id);
+export const buildMapById = (rows) => buildMap(rows, (row) => row.id);
 
 export const buildObject = (keys, getValue) =>
   Object.fromEntries(keys.map((key) => [key, getValue(key)]));

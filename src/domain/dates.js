@@ -30,7 +30,7 @@ const createDateFormatter = (format) => (isoDate, locale) =>
 export const formatDate = createDateFormatter(DateTime.DATE_MED);
 export const formatLongDate = createDateFormatter(DateTime.DATE_HUGE);
 export const formatMonthAndDay = createDateFormatter({ month: 'short', day: 'numeric' });
-export const formatMonthAndYear = createDateFormatter({ month: 'short', year: 'numeric' });
+
 export const formatMonth = createDateFormatter({ month: 'short' });
 export const formatDay = createDateFormatter({ day: 'numeric' });
 

@@ -6,7 +6,13 @@ import {
   mergeDatasets,
   readFreeEdition,
 } from '../../src/domain';
-import { BARS_ID, buildMeetDataset, toBackupText, VAULT_ID } from '../support/buildDataset';
+import {
+  BARS_ID,
+  buildMeetDataset,
+  patchDataset,
+  toBackupText,
+  VAULT_ID,
+} from '../support/buildDataset';
 import { captureErrorMessage, createContext } from '../support/domainHelpers';
 
 const createScore = (event, value) => ({ meetId: 1, gymnastId: 'g1', event, value });
@@ -78,6 +84,12 @@ test('records the file’s level for a gymnast who has moved up since', () => {
     gymnasts: [{ levelId: 'level-7' }],
     scores: [{ levelId: 'level-4' }, { levelId: 'level-4' }],
   });
+});
+
+test('does not bring back a cleared score', () => {
+  const dataset = importFile(FILE);
+  const cleared = patchDataset(dataset, 'scores', dataset.scores[0].id, { deleted: true });
+  expect(importFile(FILE, cleared)).toEqual(cleared);
 });
 
 test('adds nothing the second time', () => {

@@ -98,6 +98,22 @@ describe('rows with the same name', () => {
     expect(mergeLiveRows(vaultDevice, mensDevice).teams).toMatchObject([{ gender: 'Mixed' }]);
   });
 
+  test('a meet keeps a top N and a location that a newer duplicate never set', () => {
+    const fields = { topN: 5, location: 'Fieldhouse' };
+    expect(
+      mergeLiveRows(patchDataset(vaultDevice, 'meets', 'a-winter-classic', fields), barsDevice)
+        .meets,
+    ).toMatchObject([fields]);
+  });
+
+  test('a curly and a straight apostrophe are the same name', () => {
+    const merged = mergeLiveRows(
+      buildMeetDataset({ 'Jo O’Neill': [9] }, DEVICE_A),
+      buildMeetDataset({ "Jo O'Neill": [] }, DEVICE_B),
+    );
+    expect(merged.gymnasts).toHaveLength(1);
+  });
+
   test('meets pool their teams', () => {
     const jvDevice = buildMeetDataset({}, { ...DEVICE_B, gymnasts: { 'Ann Lee': { team: 'JV' } } });
     expect(mergeLiveRows(vaultDevice, jvDevice).meets).toMatchObject([

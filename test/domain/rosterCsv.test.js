@@ -42,6 +42,7 @@ test.each([
     'reordered, respelled and extra columns',
     'Level,Notes,Last Name,FIRST NAME,Gender,Team,School,Team Gender\n4,x,Núñez,Zoë,F,Varsity,Northgate,F',
   ],
+  ['a quoted word in an extra column', `${HEADER},notes\n${ROW},"best" vaulter`],
   ['gender words', `${HEADER}\nNorthgate,Varsity,Girls,Zoë,Núñez,female,4`],
   ['a blank team gender', `${HEADER}\nNorthgate,Varsity,,Zoë,Núñez,F,4`],
   ['a conflicting team gender', `${HEADER}\nNorthgate,Varsity,M,Zoë,Núñez,F,4`],
@@ -77,6 +78,13 @@ test.each([
   [ROW, 'skipReasons.duplicate'],
 ])('skips the row %j with %s', (row, reasonKey) => {
   expect(readLines(HEADER, ROW, row).skippedRows).toMatchObject([{ line: 3, reasonKey }]);
+});
+
+test('reports the rows that two ditto marks enclose', () => {
+  const { skippedRows } = readLines(`${HEADER},notes`, 'N,V,F,A,A,F,4,"', 'N,V,F,B,B,F,4,"', ROW);
+  expect(skippedRows).toEqual([
+    { line: 2, reasonKey: 'skipReasons.enclosedRows', params: { lastLine: 3 } },
+  ]);
 });
 
 test('line numbers count quoted line breaks and blank lines', () => {

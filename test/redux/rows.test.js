@@ -11,12 +11,14 @@ import {
   saveForm,
   selectDataset,
   selectDependents,
+  selectEvents,
   selectLevels,
   selectMeetSheet,
   selectNotice,
   selectRowCounts,
   selectSearchIndex,
   selectTeams,
+  swapListItems,
   undoDeletion,
 } from '../../src/redux';
 import { buildDataset, MAYA_ID, MEET_ID, patchDataset } from '../support/buildDataset';
@@ -114,6 +116,15 @@ test('search never finds a deleted row', () => {
   expect(countMatches()).toBe(1);
   store.dispatch(deleteRow('gymnasts', MAYA_ID));
   expect(countMatches()).toBe(0);
+});
+
+test('reordering two events writes no other event', () => {
+  store.dispatch(saveForm('events', { name: 'Tumbling', gender: 'Both', inAllAround: false }));
+  const womensEvents = selectEvents(store.getState()).filter((event) => event.gender !== 'M');
+  expect(store.dispatch(swapListItems('events', womensEvents, 0, 1)).events).toMatchObject([
+    { name: 'Uneven Bars', sortOrder: 0 },
+    { name: 'Vault', sortOrder: 1 },
+  ]);
 });
 
 test('the Xcel divisions are added once, in order', () => {

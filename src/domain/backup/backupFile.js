@@ -1,4 +1,4 @@
-import { indexById } from '../collections';
+import { buildMapById } from '../collections';
 import { ENTITY_TABLE_NAMES, findBuiltInRow, FOREIGN_KEYS, LIST_TABLE_NAMES } from '../rows';
 import { toPoints } from '../scoring';
 import { pickPreferences } from '../settings';
@@ -31,7 +31,7 @@ function protectBuiltInItem(tableName, item) {
 
 /** `mergedInto` must point at a row of higher priority, which rules out cycles. */
 function assertMergeTargets(tableName, rows) {
-  const rowsById = indexById(rows);
+  const rowsById = buildMapById(rows);
   const index = rows.findIndex((row) => {
     if (!row.mergedInto) return false;
     const survivor = rowsById.get(row.mergedInto);
@@ -41,7 +41,7 @@ function assertMergeTargets(tableName, rows) {
 }
 
 function fillMissingAffiliations({ gymnasts, scores }) {
-  const gymnastsById = indexById(gymnasts);
+  const gymnastsById = buildMapById(gymnasts);
   for (const score of scores) {
     score.teamId ??= gymnastsById.get(score.gymnastId).teamId;
     score.levelId ??= gymnastsById.get(score.gymnastId).levelId;

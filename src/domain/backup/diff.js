@@ -1,4 +1,4 @@
-import { buildObject, indexBy, sumValues } from '../collections';
+import { buildObject, buildMap, sumValues } from '../collections';
 import { getUniqueKey, isLive, matchesFields, TABLE_NAMES } from '../rows';
 import { buildRedirects, redirectForeignKeys } from './redirects';
 
@@ -19,7 +19,7 @@ function diffTable(tableName, before, after) {
     tableName === 'scores' ? getUniqueKey(tableName, row) : (redirects.get(row.id) ?? row.id);
   const previousRows = redirectForeignKeys(tableName, before[tableName].filter(isLive), after);
   const previousKeys = new Set(previousRows.map(getKey));
-  const rowsByKey = indexBy(after[tableName].filter(isLive), getKey);
+  const rowsByKey = buildMap(after[tableName].filter(isLive), getKey);
 
   const diff = { added: [], changed: [], removed: [] };
   for (const previousRow of previousRows) {

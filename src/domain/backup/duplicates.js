@@ -1,6 +1,5 @@
 import { groupBy, listUnique } from '../collections';
-import { getUniqueKey, isLive, patchRow, toNameKey } from '../rows';
-import { pickNewerRow } from './versions';
+import { DEFAULT_TOP_N, getUniqueKey, isLive, patchRow, pickNewerRow, toNameKey } from '../rows';
 
 /** Among duplicates, a built-in row survives, and otherwise the smallest id. */
 export function hasSurvivorPriority(row, otherRow) {
@@ -33,17 +32,21 @@ const combineGenders = (rows, combinedGender) => ({
   gender: rows.every((row) => row.gender === rows[0].gender) ? rows[0].gender : combinedGender,
 });
 
+/** A newer duplicate that left `field` at its default must not erase a value that someone set. */
+function keepChosenValue(rows, field, defaultValue) {
+  const rowsWithValue = rows.filter((row) => row[field] !== defaultValue);
+  return rowsWithValue.length > 0 ? { [field]: rowsWithValue.reduce(pickNewerRow)[field] } : {};
+}
+
 const FIELD_COMBINERS = {
   events: (events) => combineGenders(events, 'Both'),
   teams: (teams) => combineGenders(teams, 'Mixed'),
-  meets: (meets) => ({ teamIds: listUnique(meets.flatMap((meet) => meet.teamIds)).sort() }),
-  // The roster CSV has no birth year, so a newer import must not erase one that was typed in.
-  gymnasts(gymnasts) {
-    const withBirthYear = gymnasts.filter((gymnast) => gymnast.birthYear !== null);
-    return withBirthYear.length > 0
-      ? { birthYear: withBirthYear.reduce(pickNewerRow).birthYear }
-      : {};
-  },
+  meets: (meets) => ({
+    teamIds: listUnique(meets.flatMap((meet) => meet.teamIds)).sort(),
+    ...keepChosenValue(meets, 'location', ''),
+    ...keepChosenValue(meets, 'topN', DEFAULT_TOP_N),
+  }),
+  gymnasts: (gymnasts) => keepChosenValue(gymnasts, 'birthYear', null),
 };
 
 function mergeNamedRows(tableName, duplicates) {

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { createImportSession } from '../roster';
 import { GYMNAST_GENDERS, toNameKey } from '../rows';
-import { buildScoreChanges, getScoreValues } from '../scoring';
+import { buildScoreChanges } from '../scoring';
 import { FREE_EDITION_TYPE, parseEnvelope } from './envelope';
 import { createEnumType, createNameType, DATE, makeOptional, POINTS, TEXT } from './fieldTypes';
 import { createRowError, parseSections } from './rowParser';
@@ -107,8 +107,9 @@ export function buildFreeEditionChanges(file, tables, scoreIndex, context) {
   const newScores = [...entries.values()].flatMap((entryScores) => {
     const { meet, gymnast } = entryScores[0];
     const scores = scoreIndex[meet.id]?.[gymnast.id] ?? [];
-    // Stored values take precedence: the import never overwrites a score.
-    const values = { ...collectValues(entryScores), ...getScoreValues(scores) };
+    const values = collectValues(entryScores);
+    // The import neither overwrites a score nor brings back one that was cleared.
+    for (const { eventId } of scores) delete values[eventId];
     return buildScoreChanges({ meet, gymnast, scores, values }, context).scores;
   });
   return { ...session.getChanges(), scores: newScores };

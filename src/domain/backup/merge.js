@@ -1,13 +1,12 @@
-import { buildObject, groupBy, indexById, listUnique } from '../collections';
-import { isLive, mapTables, PARENT_KEYS, patchRow, TABLE_NAMES } from '../rows';
+import { buildObject, groupBy, buildMapById, listUnique } from '../collections';
+import { isLive, mapTables, PARENT_KEYS, patchRow, pickNewerRow, TABLE_NAMES } from '../rows';
 import { resolveDuplicates } from './duplicates';
 import { redirectForeignKeys } from './redirects';
-import { pickNewerRow } from './versions';
 
 // Each repair step keeps the length and order of every table, and the identity of unchanged rows.
 
 function mergeRowsById(localRows, incomingRows = []) {
-  const rowsById = indexById(localRows);
+  const rowsById = buildMapById(localRows);
   for (const incomingRow of incomingRows) {
     const localRow = rowsById.get(incomingRow.id);
     rowsById.set(incomingRow.id, localRow ? pickNewerRow(localRow, incomingRow) : incomingRow);

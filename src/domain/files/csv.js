@@ -25,9 +25,12 @@ function createFieldPattern(delimiter) {
   return new RegExp(`(?:${quoted}|${unquoted})${terminator}`, 'y');
 }
 
+const hasUnmatchedQuote = (field) =>
+  field.trimStart().startsWith('"') && field.match(/"/g).length % 2 === 1;
+
 /**
- * Returns the non-blank records as `{ line, fields, hasUnmatchedQuote }`, where `line` is the
- * 1-based line of `text` on which the record starts.
+ * Returns the non-blank records as `{ line, lastLine, fields, hasUnmatchedQuote }`. The two line
+ * numbers are 1-based, and differ if a quoted field contains a line break.
  */
 export function parseCsv(text, delimiter) {
   const fieldPattern = createFieldPattern(delimiter);
@@ -41,11 +44,11 @@ export function parseCsv(text, delimiter) {
       const [, quoted, unquoted, terminator] = fieldPattern.exec(text);
       const field = quoted?.replaceAll('""', '"') ?? unquoted;
       record.fields.push(unescapeFormula(field.trim()));
-      if (unquoted?.trimStart().startsWith('"')) record.hasUnmatchedQuote = true;
+      if (unquoted && hasUnmatchedQuote(unquoted)) record.hasUnmatchedQuote = true;
       line += quoted?.match(LINE_BREAK_PATTERN)?.length ?? 0;
       hasMoreFields = terminator === delimiter;
     }
-    if (record.fields.some((field) => field !== '')) records.push(record);
+    if (record.fields.some((field) => field !== '')) records.push({ ...record, lastLine: line });
     line += 1;
   }
   return records;

@@ -1,3 +1,4 @@
+import { listUnique } from '../collections';
 import { listLiveRows, toNameKey, updateRow } from '../rows';
 import { createImportSession } from './importSession';
 
@@ -16,10 +17,14 @@ export function buildXcelChanges(tables, context) {
   return session.getChanges();
 }
 
-/** Swaps two of the sorted `items` and renumbers them all, which also separates equal orders. */
+/** Swaps two of the sorted `items`. The others are renumbered only if some have equal sort orders. */
 export function swapItems(items, firstIndex, secondIndex, context) {
   const swapped = [...items];
   swapped[firstIndex] = items[secondIndex];
   swapped[secondIndex] = items[firstIndex];
-  return swapped.map((item, sortOrder) => updateRow(item, { sortOrder }, context));
+  const sortOrders = listUnique(items.map((item) => item.sortOrder));
+  const hasEqualOrders = sortOrders.length < items.length;
+  return swapped.map((item, index) =>
+    updateRow(item, { sortOrder: hasEqualOrders ? index : sortOrders[index] }, context),
+  );
 }

@@ -1,4 +1,4 @@
-import { indexBy } from '../collections';
+import { buildMap } from '../collections';
 import { getUniqueKey, listLiveRows, mapTables, updateRow } from '../rows';
 import { createTableRow } from './rowChanges';
 
@@ -11,7 +11,7 @@ const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(
 export function createImportSession(tables, context) {
   const workingTables = mapTables(tables, (rowsById) => ({ ...rowsById }));
   const rowsByKey = mapTables(tables, (rowsById, tableName) =>
-    indexBy(listLiveRows(rowsById), (row) => getUniqueKey(tableName, row)),
+    buildMap(listLiveRows(rowsById), (row) => getUniqueKey(tableName, row)),
   );
 
   function putRow(tableName, row) {

@@ -32,9 +32,17 @@ const getTeamKey = (cells) => `${getSchoolKey(cells)}\n${toNameKey(cells.team)}`
 const getGymnastKey = (cells) =>
   `${getTeamKey(cells)}\n${toNameKey(`${cells.first_name} ${cells.last_name}`)}`;
 
+/** Two stray quotes, such as ditto marks, enclose the rows between them in one field. */
+const enclosesRow = (field, { delimiter, columns }) =>
+  field.split(delimiter).length >= columns.filter(Boolean).length;
+
 function validateRecord(record, header) {
+  const { line, lastLine, fields } = record;
+  if (lastLine > line && fields.some((field) => enclosesRow(field, header))) {
+    return { reasonKey: 'skipReasons.enclosedRows', params: { lastLine } };
+  }
   if (record.hasUnmatchedQuote) return { reasonKey: 'skipReasons.unmatchedQuote' };
-  const hasExtraFields = record.fields.slice(header.columns.length).some((field) => field !== '');
+  const hasExtraFields = fields.slice(header.columns.length).some((field) => field !== '');
   return hasExtraFields ? { reasonKey: 'skipReasons.extraFields' } : null;
 }
 

@@ -4,3 +4,4 @@ export * from './ordering';
 export * from './rows';
 export * from './schema';
 export * from './scoreIndex';
+export * from './versions';

@@ -8,8 +8,8 @@ export const normalizeName = (text) =>
     .trim()
     .normalize('NFC');
 
-/** The form in which names are compared. */
-export const toNameKey = (text) => normalizeName(text).toLowerCase();
+/** The form in which names are compared. iOS keyboards type ’ where others type '. */
+export const toNameKey = (text) => normalizeName(text).toLowerCase().replace(/[‘’]/g, "'");
 
 const getNameKey = (row) => toNameKey(row.name);
 

@@ -1,19 +1,17 @@
-import { isLive } from '../rows';
+import { isLive, pickNewerRow } from '../rows';
 import { ALL_AROUND, computeAllAround, isEventForGender } from './allAround';
 
-// The id breaks a tie, so that the result does not depend on the order of a device's array.
-const pickNewerScore = (left, right) =>
-  left.updatedAt > right.updatedAt || (left.updatedAt === right.updatedAt && left.id > right.id)
-    ? left
-    : right;
-
 /**
- * The team and level that `gymnast` competed for in a meet: those of the newest live score in
- * `scores`, or her current ones if there is none.
+ * The team and level that `gymnast` competed for in a meet: those of her live `scores`, or her
+ * current ones if there is none. If scores from two devices disagree, the newest decides.
  */
 export function getAffiliation(gymnast, scores) {
   const liveScores = scores.filter(isLive);
-  const { teamId, levelId } = liveScores.length > 0 ? liveScores.reduce(pickNewerScore) : gymnast;
+  const [source = gymnast] = liveScores;
+  const isConsistent = liveScores.every(
+    (score) => score.teamId === source.teamId && score.levelId === source.levelId,
+  );
+  const { teamId, levelId } = isConsistent ? source : liveScores.reduce(pickNewerRow);
   return { teamId, levelId };
 }
 

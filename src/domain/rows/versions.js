@@ -1,4 +1,4 @@
-import { matchesFields } from '../rows';
+import { matchesFields } from './rows';
 
 const toCanonicalJson = (row) => JSON.stringify(row, Object.keys(row).sort());
 
