@@ -401,6 +401,8 @@ export default {
     teamGender: 'team_gender must be F, M, Mixed or blank, not “{{value}}”',
     duplicate: 'Same gymnast as line {{firstLine}}',
     extraFields: 'More values than columns. Put quotes around a name that has a comma.',
+    enclosedRows:
+      'A stray quotation mark runs on to line {{lastLine}}, so those lines are skipped too',
     unmatchedQuote: 'A quotation mark is not closed',
   },
   fileErrors: {
@@ -440,9 +442,8 @@ export default {
     nothing: 'No data',
     replaces: 'It replaces',
     replacedCounts: '{{counts}}. A copy is kept.',
-    copyTitle: 'Undo the last restore',
-    copyMessage: 'The data that was replaced on {{date}} is still on this device.',
-    useCopy: 'Go back to that data',
+    copiesTitle: 'Go back to replaced data',
+    copyTitle: 'Replaced {{date}}',
   },
   sync: {
     title: 'Sync',

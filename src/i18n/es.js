@@ -403,6 +403,8 @@ export default {
     teamGender: 'team_gender debe ser F, M, Mixto o quedar en blanco, no «{{value}}»',
     duplicate: 'Repite al gimnasta de la línea {{firstLine}}',
     extraFields: 'Hay más valores que columnas. Pon entre comillas los nombres con coma.',
+    enclosedRows:
+      'Unas comillas sueltas llegan hasta la línea {{lastLine}}, así que esas líneas también se omiten',
     unmatchedQuote: 'Hay unas comillas sin cerrar',
   },
   fileErrors: {
@@ -445,9 +447,8 @@ export default {
     nothing: 'Ningún dato',
     replaces: 'Sustituye a',
     replacedCounts: '{{counts}}. Se guarda una copia.',
-    copyTitle: 'Deshacer la última restauración',
-    copyMessage: 'Los datos sustituidos el {{date}} siguen en este dispositivo.',
-    useCopy: 'Volver a esos datos',
+    copiesTitle: 'Volver a datos sustituidos',
+    copyTitle: 'Sustituidos el {{date}}',
   },
   sync: {
     title: 'Sincronizar',

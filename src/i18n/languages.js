@@ -1,4 +1,4 @@
-export const SYSTEM_LANGUAGE = 'system';
+const SYSTEM_LANGUAGE = 'system';
 export const FALLBACK_LANGUAGE = 'en';
 const SUPPORTED_LANGUAGES = [FALLBACK_LANGUAGE, 'es'];
 

@@ -9,8 +9,8 @@ const initialState = {
   themeChangedAt: 0,
   lastBackupAt: null,
   progressGymnastId: null,
-  // { fileName, createdAt } of the copy of the data that the last restore replaced.
-  restorePoint: null,
+  // [{ fileName, createdAt, rowCounts }]: copies of the data that restores replaced, newest first.
+  restorePoints: [],
 };
 
 export const settingsSlice = createSlice({
@@ -23,7 +23,7 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(backupRestored, (state, { payload }) => {
-      Object.assign(state, payload.preferences, { restorePoint: payload.restorePoint });
+      Object.assign(state, payload.preferences, { restorePoints: payload.restorePoints });
     }),
 });
 

@@ -8,7 +8,7 @@ export const rowsChanged = createAction('data/rowsChanged');
 /** The payload is `{ dataset }`. */
 export const fileMerged = createAction('data/fileMerged');
 
-/** The payload is `{ dataset, preferences, restorePoint }`. */
+/** The payload is `{ dataset, preferences, restorePoints }`. */
 export const backupRestored = createAction('data/backupRestored');
 
 export const isDatasetReplacement = isAnyOf(fileMerged, backupRestored);

@@ -1,18 +1,21 @@
+import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import {
+  CardGroup,
   ErrorMessage,
   FilePickerScreen,
   InstructionPanel,
+  ListRow,
   RestoreDialog,
   useDisplay,
   useFilePreview,
 } from '../components';
-import { formatTimestamp } from '../domain';
+import { formatRowCounts, formatTimestamp } from '../domain';
 import { pickBackupToRestore, readRestorePoint, selectSettings } from '../redux';
 
 export default function RestoreScreen({ navigation }) {
   const { t, locale } = useDisplay();
-  const { restorePoint } = useSelector(selectSettings);
+  const { restorePoints } = useSelector(selectSettings);
   const pickedFile = useFilePreview(pickBackupToRestore);
   const savedCopy = useFilePreview(readRestorePoint);
   const openFile = [pickedFile, savedCopy].find((file) => file.preview);
@@ -24,23 +27,23 @@ export default function RestoreScreen({ navigation }) {
         title={t('restore.summary')}
         message={t('restore.message')}
       />
-      {restorePoint && (
-        <InstructionPanel
-          icon="undo-variant"
-          title={t('restore.copyTitle')}
-          message={t('restore.copyMessage', {
-            date: formatTimestamp(restorePoint.createdAt, locale),
-          })}
-          action={{
-            emphasis: 'tonal',
-            label: t('restore.useCopy'),
-            loading: savedCopy.isRunning,
-            onPress: savedCopy.run,
-          }}
-        >
-          <ErrorMessage message={savedCopy.errorMessage} />
-        </InstructionPanel>
+      <ErrorMessage message={savedCopy.errorMessage} />
+      {restorePoints.length > 0 && (
+        <CardGroup title={t('restore.copiesTitle')}>
+          {restorePoints.map((point) => (
+            <ListRow
+              key={point.fileName}
+              wraps
+              hasChevron
+              icon="undo-variant"
+              title={t('restore.copyTitle', { date: formatTimestamp(point.createdAt, locale) })}
+              description={formatRowCounts(point.rowCounts, t)}
+              onPress={() => savedCopy.run(point)}
+            />
+          ))}
+        </CardGroup>
       )}
+      {savedCopy.isRunning && <ActivityIndicator aria-label={t('restore.copiesTitle')} />}
       {openFile && (
         <RestoreDialog
           backup={openFile.preview}

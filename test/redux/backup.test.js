@@ -72,16 +72,21 @@ test('a restore adds the built-in rows that the file lacks', async () => {
   expect(selectDataset(device.store.getState())).toEqual(INITIAL_DATASET);
 });
 
-test('the restore point holds the replaced data', async () => {
+test('the original data can be recovered after restoring a wrong file twice', async () => {
   await restoreText(device, toBackupText(OTHER_DATASET));
-  expect((await device.store.dispatch(readRestorePoint())).dataset).toEqual(DATASET);
+  await restoreText(device, toBackupText(OTHER_DATASET));
+  const oldestPoint = selectSettings(device.store.getState()).restorePoints.at(-1);
+  expect((await device.store.dispatch(readRestorePoint(oldestPoint))).dataset).toEqual(DATASET);
 });
 
-test('only the latest restore point is kept', async () => {
-  await restoreText(device, toBackupText(OTHER_DATASET));
-  await restoreText(device, toBackupText(DATASET));
+test('only the latest three restore points are kept', async () => {
+  for (let restoreCount = 0; restoreCount < 5; restoreCount += 1)
+    await restoreText(device, toBackupText(OTHER_DATASET));
+  const [newest, middle, oldest] = selectSettings(device.store.getState()).restorePoints;
   expect([...device.services.files.documents.keys()]).toEqual([
-    selectSettings(device.store.getState()).restorePoint.fileName,
+    oldest.fileName,
+    middle.fileName,
+    newest.fileName,
   ]);
 });
 

@@ -81,6 +81,16 @@ test('saving a score writes only its meet', async () => {
   expect(storage.writtenKeys).toEqual([expect.stringContaining(`scores/${MEET_ID}`)]);
 });
 
+test('an overwritten value stays above the size that iOS inlines in two steps', async () => {
+  const {
+    store,
+    services: { storage },
+  } = await createSeededStore(DATASET);
+  store.dispatch(saveVault(9000));
+  await waitForWrites(store);
+  expect((await storage.getItem(storage.writtenKeys.at(-1))).length).toBeGreaterThan(1024);
+});
+
 test('a launch writes nothing', async () => {
   const { services } = await createSeededStore(DATASET);
   services.storage.writtenKeys.length = 0;

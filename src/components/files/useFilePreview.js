@@ -3,12 +3,12 @@ import { useDispatch } from 'react-redux';
 import useAsyncAction from '../hooks/useAsyncAction';
 
 /**
- * Returns an async action that dispatches `readFile()`. `preview` holds the thunk's result until
+ * Returns an async action that dispatches `readFile`. `preview` holds the thunk's result until
  * the user confirms or discards it.
  */
 export default function useFilePreview(readFile) {
   const dispatch = useDispatch();
   const [preview, setPreview] = useState(null);
-  const action = useAsyncAction(async () => setPreview(await dispatch(readFile())));
+  const action = useAsyncAction(async (...args) => setPreview(await dispatch(readFile(...args))));
   return { ...action, preview, discardPreview: () => setPreview(null) };
 }

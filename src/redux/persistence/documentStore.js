@@ -1,5 +1,5 @@
 /*
- * Stores named text documents in AsyncStorage so that a commit is all or nothing.
+ * Stores named JSON documents in AsyncStorage so that a commit is all or nothing.
  *
  *   chalkbook/<namespace>/index                      { revision, documents }
  *   chalkbook/<namespace>/<name>/<revision>/<part>   one part of a document
@@ -14,6 +14,10 @@ const DEFAULT_NAMESPACE = 'main';
 const EMPTY_INDEX = { revision: 0, documents: {} };
 // Android cannot read a value over 2 MiB. This many UTF-16 units are under 1 MB as UTF-8.
 const MAX_PART_LENGTH = 300000;
+
+// On iOS, a value that shrinks below this length moves from its own file into a shared manifest, in
+// two steps. Documents are JSON, so padding them with spaces is harmless and keeps the write atomic.
+const MIN_OVERWRITE_LENGTH = 1025;
 
 function splitIntoParts(text) {
   const parts = [];
@@ -67,8 +71,10 @@ export function createDocumentStore(storage) {
     );
   }
 
+  const overwriteKey = (key, text) => storage.setItem(key, text.padEnd(MIN_OVERWRITE_LENGTH));
+
   async function writeIndex(nextIndex) {
-    await storage.setItem(getKey('index'), JSON.stringify(nextIndex));
+    await overwriteKey(getKey('index'), JSON.stringify(nextIndex));
     index = nextIndex;
   }
 
@@ -111,7 +117,7 @@ export function createDocumentStore(storage) {
     if (changes.length === 1 && fitsExistingKey(changes[0])) {
       // A single setItem is atomic by itself. Saving a score takes this path.
       const [{ name, text }] = changes;
-      await storage.setItem(listPartKeys(name, index.documents[name])[0], text);
+      await overwriteKey(listPartKeys(name, index.documents[name])[0], text);
     } else if (changes.length > 0) {
       await commitRevision(changes);
     }

@@ -8,13 +8,15 @@ import {
 } from '../../domain';
 import { backupRestored } from '../actions';
 import { noticeShown } from '../NoticeSlice';
-import { selectDataset, selectHasUserData } from '../selectors/tableSelectors';
+import { selectDataset, selectHasUserData, selectRowCounts } from '../selectors/tableSelectors';
 import { selectSettings, settingsChanged } from '../SettingsSlice';
 import { selectLoadStatus } from '../StorageSlice';
 import { pickFileBytes, throwUnreadableFileError } from './pickFileBytes';
 import { writeAndShareFile } from './sharingThunks';
 
 const BACKUP_FILE_TITLE = 'Chalkbook backup';
+// More than one, so that trying a second wrong file does not destroy the original data.
+const MAX_RESTORE_POINTS = 3;
 
 const formatCurrentBackup = (state, now) =>
   formatBackup(selectDataset(state), selectSettings(state), now);
@@ -39,28 +41,20 @@ export const pickBackupToRestore = () => async (dispatch) => {
 };
 
 export const readRestorePoint =
-  () =>
-  async (_dispatch, getState, { files }) => {
-    const { fileName } = selectSettings(getState()).restorePoint;
-    return prepareRestore(await files.readDocument(fileName).catch(throwUnreadableFileError));
-  };
+  ({ fileName }) =>
+  async (_dispatch, _getState, { files }) =>
+    prepareRestore(await files.readDocument(fileName).catch(throwUnreadableFileError));
 
-// The name is unique so that the previous restore point survives until this restore is stored.
 async function writeRestorePoint(state, { files, crypto }) {
-  const restorePoint = {
-    fileName: `restore-point-${crypto.createId()}.json`,
-    createdAt: Date.now(),
-  };
+  const fileName = `restore-point-${crypto.createId()}.json`;
+  const createdAt = Date.now();
   try {
-    await files.writeDocument(
-      restorePoint.fileName,
-      formatCurrentBackup(state, restorePoint.createdAt),
-    );
+    await files.writeDocument(fileName, formatCurrentBackup(state, createdAt));
   } catch {
-    await files.deleteDocument(restorePoint.fileName);
+    await files.deleteDocument(fileName);
     throw new UserFacingError('errors.saveFailed');
   }
-  return restorePoint;
+  return { fileName, createdAt, rowCounts: selectRowCounts(state) };
 }
 
 export const restoreBackup =
@@ -68,16 +62,15 @@ export const restoreBackup =
   async (dispatch, getState, services) => {
     const { crypto, files, storageEngine } = services;
     const state = getState();
-    const previousPoint = selectSettings(state).restorePoint;
-    const restorePoint = selectHasUserData(state)
-      ? await writeRestorePoint(state, services)
-      : previousPoint;
+    const newPoints = selectHasUserData(state) ? [await writeRestorePoint(state, services)] : [];
+    const allPoints = [...newPoints, ...selectSettings(state).restorePoints];
+    const restorePoints = allPoints.slice(0, MAX_RESTORE_POINTS);
 
     if (selectLoadStatus(state) === 'failed') storageEngine.startNamespace(crypto.createId());
-    dispatch(backupRestored({ dataset, preferences, restorePoint }));
+    dispatch(backupRestored({ dataset, preferences, restorePoints }));
     if (!(await storageEngine.waitForWrites())) return;
 
     dispatch(noticeShown({ messageKey: 'notices.restored' }));
-    if (previousPoint && previousPoint !== restorePoint)
-      await files.deleteDocument(previousPoint.fileName);
+    for (const { fileName } of allPoints.slice(MAX_RESTORE_POINTS))
+      await files.deleteDocument(fileName);
   };

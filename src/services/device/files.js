@@ -47,6 +47,7 @@ export const documentPicker = {
     if (result.canceled) return null;
     // The picker's own `size` can be null.
     const file = new File(result.assets[0].uri);
-    return { size: file.size, readBytes: () => file.bytes() };
+    // `file` is the picker's copy in the cache, and every sync would leave one behind.
+    return { size: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
   },
 };
