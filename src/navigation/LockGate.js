@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { BrandedScreen, NoticeSnackbar } from '../components';
+import { BrandedScreen, ModalHost, NoticeSnackbar } from '../components';
 import { LockScreen } from '../screens';
 import useLockState from './useLockState';
 
 /**
  * Shows the lock screen instead of `children`. After a timeout they stay mounted but hidden, which
- * keeps the open screen and its unsaved scores. The portal host is inside, so dialogs hide too.
+ * keeps the open screen and its unsaved scores. The modal host is inside, so dialogs hide too.
  */
 export default function LockGate({ children }) {
   const { lockReason, needsCover, unlock } = useLockState();
@@ -27,7 +26,7 @@ export default function LockGate({ children }) {
     <>
       {lockReason !== 'launch' && (
         <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
-          <Portal.Host>{children}</Portal.Host>
+          <ModalHost>{children}</ModalHost>
           <NoticeSnackbar />
         </View>
       )}

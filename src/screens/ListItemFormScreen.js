@@ -29,8 +29,8 @@ export default function ListItemFormScreen({ route }) {
   function saveOrConfirm() {
     const changesPastTotals =
       scoreCount > 0 && form.values.inAllAround !== tables.events[id].inAllAround;
-    if (changesPastTotals) setIsConfirming(form.validateValues());
-    else form.saveAndClose();
+    if (!changesPastTotals) form.saveAndClose();
+    else if (form.reportValidity()) setIsConfirming(true);
   }
 
   function confirmChange() {

@@ -7,6 +7,7 @@ import { i18n, resolveLocale } from '../../i18n';
 import { changeThemeIfDue, selectSettings } from '../../redux';
 import { useServices } from '../../services';
 import { THEMES } from '../../theme';
+import { ModalHost } from '../dialogs/ModalHost';
 import useAppStateListener from '../hooks/useAppStateListener';
 
 const PAPER_SETTINGS = {
@@ -44,7 +45,7 @@ export default function PreferencesProvider({ children }) {
     <PaperProvider theme={THEMES[themeId]} settings={PAPER_SETTINGS}>
       {/* The status bar is transparent over the app bar, which is dark in every theme. */}
       <StatusBar style="light" />
-      {children}
+      <ModalHost>{children}</ModalHost>
     </PaperProvider>
   );
 }

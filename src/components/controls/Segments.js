@@ -4,14 +4,16 @@ import { createStyleHook, TOUCH_TARGET } from '../../theme';
 import AppIcon from '../text/AppIcon';
 import AppText from '../text/AppText';
 
+// The rest of the width goes to labels that need more than an even share.
+const EVENLY_SHARED_PERCENT = 85;
+
 /**
  * A radio group of `options` (`[{ value, label, icon? }]`). Paper's SegmentedButtons has 40-point
  * targets of equal width, which cut off labels such as "Not scored 120" on a small phone.
  */
 export default function Segments({ label, options, value, onChange }) {
   const styles = useStyles();
-  // Segments are of equal width until a label needs more than its share.
-  const minWidth = `${85 / options.length}%`;
+  const minWidth = `${EVENLY_SHARED_PERCENT / options.length}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {

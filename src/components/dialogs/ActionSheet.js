@@ -1,17 +1,15 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, GAP, MARGIN } from '../../theme';
 import ListRow from '../lists/ListRow';
 import Caption from '../text/Caption';
+import { HostedModal } from './ModalHost';
 
 const MAX_WIDTH = 520;
 
 /** A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
 export default function ActionSheet({ title, actions, onDismiss }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width);
@@ -26,38 +24,34 @@ export default function ActionSheet({ title, actions, onDismiss }) {
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.overlay}
-        contentContainerStyle={[styles.sheet, { width, paddingBottom: GAP + bottom }]}
-        onDismiss={onDismiss}
+    <HostedModal
+      style={styles.overlay}
+      contentContainerStyle={[styles.sheet, { width, paddingBottom: GAP + bottom }]}
+      onDismiss={onDismiss}
+    >
+      <Caption
+        role="heading"
+        aria-level={2}
+        variant="titleSmall"
+        numberOfLines={2}
+        style={styles.title}
       >
-        <Caption
-          role="heading"
-          aria-level={2}
-          variant="titleSmall"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Caption>
-        <View role="menu" aria-label={title}>
-          {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              isDense
-              role="menuitem"
-              icon={action.icon}
-              title={action.label}
-              color={action.isDestructive ? 'error' : undefined}
-              onPress={() => runAction(action)}
-            />
-          ))}
-        </View>
-      </Modal>
-    </Portal>
+        {title}
+      </Caption>
+      <View role="menu" aria-label={title}>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            isDense
+            role="menuitem"
+            icon={action.icon}
+            title={action.label}
+            color={action.isDestructive ? 'error' : undefined}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </HostedModal>
   );
 }
 

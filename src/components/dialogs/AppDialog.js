@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MARGIN } from '../../theme';
 import ActionButton from '../controls/ActionButton';
 import AppText from '../text/AppText';
 import Caption from '../text/Caption';
+import { HostedModal } from './ModalHost';
 
 const MAX_WIDTH = 420;
 
@@ -35,39 +35,32 @@ export default function AppDialog({
   };
 
   return (
-    <Portal>
-      <Modal
-        visible
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={[styles.overlay, { paddingBottom: MARGIN + keyboardHeight }]}
-        contentContainerStyle={styles.surface}
-        onDismiss={onDismiss}
-      >
-        <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, size]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={[styles.body, list && styles.fixed]}
-          >
-            <View style={styles.heading}>
-              <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
-                {title}
-              </AppText>
-              {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
-            </View>
-            {children}
-          </ScrollView>
-          {list}
-          <View style={styles.actions}>
-            <ActionButton
-              emphasis="text"
-              label={dismissLabel ?? t('common.cancel')}
-              onPress={onDismiss}
-            />
-            {confirmAction && <ActionButton {...confirmAction} />}
+    <HostedModal
+      style={[styles.overlay, { paddingBottom: MARGIN + keyboardHeight }]}
+      contentContainerStyle={styles.surface}
+      onDismiss={onDismiss}
+    >
+      <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, size]}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.body, list && styles.fixed]}>
+          <View style={styles.heading}>
+            <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
           </View>
+          {children}
+        </ScrollView>
+        {list}
+        <View style={styles.actions}>
+          <ActionButton
+            emphasis="text"
+            label={dismissLabel ?? t('common.cancel')}
+            onPress={onDismiss}
+          />
+          {confirmAction && <ActionButton {...confirmAction} />}
         </View>
-      </Modal>
-    </Portal>
+      </View>
+    </HostedModal>
   );
 }
 

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
+import useAnnouncement from '../hooks/useAnnouncement';
 import Caption from '../text/Caption';
 
 export const FIELD_HEIGHT = 52;
 
 /** A form control with its label above, and its error or hint below. */
 export default function Field({ label, error, hint, children }) {
+  useAnnouncement(error);
   return (
     <View>
       <Caption aria-hidden variant="titleSmall" style={styles.label}>
@@ -13,7 +15,7 @@ export default function Field({ label, error, hint, children }) {
       </Caption>
       {children}
       {Boolean(error) && (
-        <HelperText type="error" role="alert" aria-live="assertive" style={styles.helper}>
+        <HelperText type="error" role="alert" style={styles.helper}>
           {error}
         </HelperText>
       )}

@@ -42,7 +42,7 @@ export default function useRowForm(tableName, id, defaults) {
   });
 
   /** Returns true if the form is valid, and otherwise shows its errors. */
-  function validateValues() {
+  function reportValidity() {
     const [invalidField] = Object.keys(validateForm(tableName, values, tables));
     setShowsErrors(Boolean(invalidField));
     // If the field is not a text input, the keyboard could be covering its error.
@@ -53,7 +53,7 @@ export default function useRowForm(tableName, id, defaults) {
   /** Returns the id of the saved row, or null if nothing was saved. */
   function saveValues() {
     // The second tap of a double tap arrives while the screen is closing.
-    if (!navigation.isFocused() || !validateValues()) return null;
+    if (!navigation.isFocused() || !reportValidity()) return null;
     savedValuesRef.current = values;
     const changes = dispatch(saveForm(tableName, values));
     return id ?? changes[tableName][0].id;
@@ -77,7 +77,7 @@ export default function useRowForm(tableName, id, defaults) {
     resetFields,
     getFieldProps,
     focusField: focusRegistry.focusInput,
-    validateValues,
+    reportValidity,
     saveValues,
     saveAndClose,
     hasUnsavedChanges: () => !matchesFields(savedValuesRef.current, values),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 function createFocusRegistry() {
   const inputs = new Map();
@@ -10,6 +11,8 @@ function createFocusRegistry() {
     const input = inputs.get(key);
     pendingKey = input ? null : key;
     focusedKey = key;
+    // Android's back button hides the keyboard without a blur, and focus() is then ignored.
+    if (input?.isFocused()) KeyboardController.setFocusTo('current');
     input?.focus();
     return Boolean(input);
   }

@@ -1,19 +1,16 @@
 import { View } from 'react-native';
 import { CARD_RADIUS, createStyleHook, GAP, MARGIN } from '../../theme';
+import useAnnouncement from '../hooks/useAnnouncement';
 import AppIcon from '../text/AppIcon';
 import AppText from '../text/AppText';
 
 /** Renders nothing without a `message`. A banner spans the screen under the app bar. */
 export default function ErrorMessage({ message, isBanner = false }) {
   const styles = useStyles();
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="assertive"
-      style={[styles.container, isBanner && styles.banner]}
-    >
+    <View accessible role="alert" style={[styles.container, isBanner && styles.banner]}>
       <AppIcon name="alert-circle-outline" color="onErrorContainer" />
       <AppText variant="labelLarge" color="onErrorContainer" style={styles.message}>
         {message}

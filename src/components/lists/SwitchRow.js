@@ -13,7 +13,12 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
       tabIndex={-1}
       title={title}
       action={
-        <Switch aria-label={title} value={value} style={styles.switch} onValueChange={onChange} />
+        <Switch
+          accessibilityLabel={title}
+          value={value}
+          style={styles.switch}
+          onValueChange={onChange}
+        />
       }
       onPress={() => onChange(!value)}
       {...rowProps}

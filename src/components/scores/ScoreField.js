@@ -4,6 +4,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
 import { MARGIN } from '../../theme';
+import useAnnouncement from '../hooks/useAnnouncement';
 import Row from '../layout/Row';
 import AppText from '../text/AppText';
 import ScoreInput from './ScoreInput';
@@ -47,6 +48,7 @@ export default function ScoreField({
     shallowEqual,
   );
   const note = getNote(field, { gender: gymnast.gender, levelId, caption }, t);
+  useAnnouncement(field.errorKey && t(field.errorKey));
   const draftId = { gymnastId: gymnast.id, eventId };
 
   function handleFocus() {
@@ -84,6 +86,7 @@ export default function ScoreField({
         <ScoreInput
           ref={(input) => focusRegistry.registerInput(focusKey, input)}
           aria-label={label}
+          scoreKey={`${gymnast.id}/${eventId}`}
           value={field.text}
           hasError={Boolean(field.errorKey)}
           onChangeText={(text) => dispatch(draftEdited({ ...draftId, text }))}
@@ -93,14 +96,7 @@ export default function ScoreField({
         />
       </Row>
       {field.errorKey && (
-        <AppText
-          isCompact
-          role="alert"
-          aria-live="assertive"
-          variant="labelMedium"
-          color="error"
-          style={styles.error}
-        >
+        <AppText isCompact role="alert" variant="labelMedium" color="error" style={styles.error}>
           {t(field.errorKey)}
         </AppText>
       )}

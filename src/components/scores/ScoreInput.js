@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
   createStyleHook,
@@ -12,11 +12,31 @@ import useCompactFontScale from '../hooks/useCompactFontScale';
 
 const INPUT_WIDTH = 100;
 
-export default function ScoreInput({ hasError, onFocus, onBlur, ...inputProps }) {
+/** `scoreKey` changes when the input is reused for another gymnast or event. */
+export default function ScoreInput({
+  ref,
+  scoreKey,
+  value,
+  hasError,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const styles = useStyles();
   const theme = useTheme();
   const width = INPUT_WIDTH * useCompactFontScale();
   const [isFocused, setIsFocused] = useState(false);
+
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // selectTextOnFocus does not act on an input that keeps its focus, so typing would append.
+  const selectText = useEffectEvent(() => {
+    if (isFocused) inputRef.current.setSelection?.(0, value.length);
+  });
+  useEffect(() => {
+    selectText();
+  }, [scoreKey]);
 
   function handleFocus() {
     setIsFocused(true);
@@ -29,23 +49,36 @@ export default function ScoreInput({ hasError, onFocus, onBlur, ...inputProps })
   }
 
   return (
-    <TextInput
-      inputMode="decimal"
-      // Keeps the keyboard open on Android's return key, which moves to the next field.
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      selectTextOnFocus
-      autoComplete="off"
-      autoCorrect={false}
-      aria-invalid={hasError}
-      keyboardAppearance={theme.dark ? 'dark' : 'light'}
-      cursorColor={theme.colors.primary}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, { width }]}
-      onFocus={handleFocus}
-      onBlur={handleBlur}
-      {...inputProps}
-    />
+    <View>
+      <TextInput
+        ref={inputRef}
+        value={value}
+        inputMode="decimal"
+        // Keeps the keyboard open on Android's return key, which moves to the next field.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        selectTextOnFocus
+        autoComplete="off"
+        autoCorrect={false}
+        aria-invalid={hasError}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        cursorColor={theme.colors.primary}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, { width }]}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        {...inputProps}
+      />
+      {/* On Android, a right-aligned input consumes drags and blocks the list from scrolling. */}
+      {Platform.OS === 'android' && !isFocused && (
+        <Pressable
+          accessible={false}
+          focusable={false}
+          style={StyleSheet.absoluteFill}
+          onPress={() => inputRef.current.focus()}
+        />
+      )}
+    </View>
   );
 }
 
@@ -65,6 +98,7 @@ const useStyles = createStyleHook((colors) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
   },
-  focused: { borderWidth: 2, borderColor: colors.primary, paddingHorizontal: GAP - 1 },
-  invalid: { borderColor: colors.error, color: colors.error },
+  // An outline, because a thicker border would trigger a layout, and Android then reselects the text.
+  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
+  invalid: { borderColor: colors.error, outlineColor: colors.error, color: colors.error },
 }));

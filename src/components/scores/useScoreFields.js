@@ -54,7 +54,7 @@ export default function useScoreFields({ meetId, fields, pageKey, scrollToField 
   }
 
   /** Reveals and focuses the first invalid one of `candidates`. Returns true if all are valid. */
-  function validateFields(candidates = fields) {
+  function reportValidity(candidates = fields) {
     const invalidField = candidates.find(({ gymnastId, eventId }) =>
       selectIsDraftInvalid(store.getState(), gymnastId, eventId),
     );
@@ -66,8 +66,8 @@ export default function useScoreFields({ meetId, fields, pageKey, scrollToField 
     return false;
   }
 
-  const validateFocusedField = () =>
-    validateFields(fields.filter((field) => field.key === focusRegistry.getFocusedKey()));
+  const reportFocusedValidity = () =>
+    reportValidity(fields.filter((field) => field.key === focusRegistry.getFocusedKey()));
 
-  return { focusRegistry, initialField, moveFocus, validateFields, validateFocusedField };
+  return { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity };
 }

@@ -27,14 +27,13 @@ export default function CustomListScreen({ navigation, route }) {
 
   function renderItem(item, { items }) {
     const index = items.indexOf(item);
-    const createMoveHandler = (targetIndex) =>
-      targetIndex in items && (() => dispatch(swapListItems(tableName, items, index, targetIndex)));
     return (
       <ListItemRow
         tableName={tableName}
         item={item}
-        onMoveUp={createMoveHandler(index - 1)}
-        onMoveDown={createMoveHandler(index + 1)}
+        isFirst={index === 0}
+        isLast={index === items.length - 1}
+        onMove={(offset) => dispatch(swapListItems(tableName, items, index, index + offset))}
       />
     );
   }

@@ -1,16 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppDialog, DeleteDialog, IconAction, ListRow, OverflowMenu } from '../../components';
+import {
+  AppDialog,
+  DeleteDialog,
+  IconAction,
+  ListRow,
+  OverflowMenu,
+  useRowActions,
+} from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
 import { selectReferenceCount, updateFields } from '../../redux';
 
-/** `onMoveUp` and `onMoveDown` are false at either end of the list. */
-export default function ListItemRow({ tableName, item, onMoveUp, onMoveDown }) {
+/** `onMove` receives -1 for up and 1 for down. */
+export default function ListItemRow({ tableName, item, isFirst, isLast, onMove }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
   const referenceCount = useSelector((state) =>
     item.builtIn ? 0 : selectReferenceCount(state, tableName, item.id),
@@ -26,19 +31,7 @@ export default function ListItemRow({ tableName, item, onMoveUp, onMoveDown }) {
   const visibilityAction = item.hidden
     ? { icon: 'eye-outline', label: t('common.show'), onPress: () => setHidden(false) }
     : { icon: 'eye-off-outline', label: t('lists.hide'), onPress: () => setHidden(true) };
-  const customActions = [
-    {
-      icon: 'pencil-outline',
-      label: t('common.edit'),
-      onPress: () => navigation.navigate('ListItemForm', { tableName, id: item.id }),
-    },
-    {
-      icon: 'trash-can-outline',
-      label: t('common.delete'),
-      isDestructive: true,
-      onPress: () => setIsDeleting(true),
-    },
-  ];
+  const customActions = useRowActions(tableName, item.id, () => setIsDeleting(true));
 
   const controls = (
     <>
@@ -48,15 +41,15 @@ export default function ListItemRow({ tableName, item, onMoveUp, onMoveDown }) {
             icon="arrow-up"
             size={20}
             label={t('lists.moveUp', { name })}
-            disabled={!onMoveUp}
-            onPress={onMoveUp}
+            disabled={isFirst}
+            onPress={() => onMove(-1)}
           />
           <IconAction
             icon="arrow-down"
             size={20}
             label={t('lists.moveDown', { name })}
-            disabled={!onMoveDown}
-            onPress={onMoveDown}
+            disabled={isLast}
+            onPress={() => onMove(1)}
           />
         </>
       )}

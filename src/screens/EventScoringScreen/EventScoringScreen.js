@@ -56,7 +56,7 @@ export default function EventScoringScreen({ navigation, route }) {
     eventId,
     index,
   }));
-  const { focusRegistry, initialField, moveFocus, validateFields, validateFocusedField } =
+  const { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity } =
     useScoreFields({
       meetId,
       fields,
@@ -67,7 +67,7 @@ export default function EventScoringScreen({ navigation, route }) {
   /** Saves every valid draft. Returns false, and focuses the field, if an invalid one remains. */
   function saveDrafts() {
     dispatch(saveAllDrafts(meetId));
-    return validateFields();
+    return reportValidity();
   }
 
   function switchEvent(nextEventId) {
@@ -77,7 +77,7 @@ export default function EventScoringScreen({ navigation, route }) {
   }
 
   const advanceFocus = useStableCallback(() => {
-    if (!validateFocusedField() || moveFocus(1)) return;
+    if (!reportFocusedValidity() || moveFocus(1)) return;
     if (nextEvent) switchEvent(nextEvent.id);
     else if (navigation.isFocused() && saveDrafts()) navigation.goBack();
   });
@@ -149,7 +149,7 @@ export default function EventScoringScreen({ navigation, route }) {
         title={t('leave.invalidTitle')}
         message={t('leave.invalidMessage')}
         shouldConfirm={() => !saveDrafts()}
-        onStay={validateFields}
+        onStay={reportValidity}
       />
     </Screen>
   );

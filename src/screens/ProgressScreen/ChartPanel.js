@@ -8,6 +8,7 @@ import {
   Row,
   Segments,
   StatRow,
+  useCompactFontScale,
   useMeasuredWidth,
 } from '../../components';
 import { formatScore, summarizeSeries } from '../../domain';
@@ -15,6 +16,8 @@ import { MARGIN } from '../../theme';
 import BarChart from './BarChart';
 import LineChart from './LineChart';
 
+// Segments grow, so without a width they would take the whole row on a phone.
+const CHART_TYPE_WIDTH = 168;
 const CHARTS = { line: LineChart, bar: BarChart };
 
 function formatTrend({ change, meetCount }, t) {
@@ -29,6 +32,7 @@ function formatTrend({ change, meetCount }, t) {
 export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
   const { t } = useTranslation();
   const [width, handleLayout] = useMeasuredWidth(4 * MARGIN);
+  const fontScale = useCompactFontScale();
   const summary = summarizeSeries(points);
   const trend = formatTrend(summary, t);
   const stats = ['best', 'average', 'latest'].map((stat) => ({
@@ -57,12 +61,14 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
           </AppText>
           <Caption>{trend}</Caption>
         </View>
-        <Segments
-          label={t('progress.chartType')}
-          options={typeOptions}
-          value={chartType}
-          onChange={onChartTypeChange}
-        />
+        <View style={{ width: CHART_TYPE_WIDTH * fontScale }}>
+          <Segments
+            label={t('progress.chartType')}
+            options={typeOptions}
+            value={chartType}
+            onChange={onChartTypeChange}
+          />
+        </View>
       </Row>
       <View accessible role="figure" aria-label={spokenSummary} onLayout={handleLayout}>
         <Chart points={points} bestValue={summary.best} width={width} />

@@ -38,7 +38,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
   const sheet = useScoreSheet(meetId, gymnastId);
   const { meet, gymnast, events, affiliation } = sheet;
   const fields = events.map((event) => ({ key: event.id, gymnastId, eventId: event.id }));
-  const { focusRegistry, moveFocus, validateFields } = useScoreFields({
+  const { focusRegistry, moveFocus, reportValidity } = useScoreFields({
     meetId,
     fields,
     pageKey: gymnastId,
@@ -47,7 +47,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
   const advancedAtRef = useRef(0);
 
   function saveAndClose() {
-    if (!navigation.isFocused() || !validateFields()) return;
+    if (!navigation.isFocused() || !reportValidity()) return;
     sheet.saveScores();
     navigation.goBack();
   }
@@ -57,14 +57,14 @@ export default function ScoreEntryScreen({ navigation, route }) {
     const isDoubleTap =
       Math.abs(Date.now() - advancedAtRef.current) < DOUBLE_TAP_INTERVAL_MS &&
       !sheet.hasUnsavedChanges();
-    if (isDoubleTap || !validateFields()) return;
+    if (isDoubleTap || !reportValidity()) return;
     sheet.saveScores();
     advancedAtRef.current = Date.now();
     navigation.setParams({ gymnastId: nextGymnastId });
   }
 
   const share = useAsyncAction(async () => {
-    if (!validateFields()) return;
+    if (!reportValidity()) return;
     const entry = selectDraftEntry(store.getState(), meetId, gymnastId);
     if (Object.keys(entry.values).length === 0)
       dispatch(noticeShown({ messageKey: 'scoreEntry.nothingToShare' }));

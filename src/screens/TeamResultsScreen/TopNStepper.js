@@ -15,7 +15,13 @@ export default function TopNStepper({ value, onChange }) {
         disabled={value === TOP_N_RANGE.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText isCompact role="status" aria-live="polite" variant="scoreLarge" style={styles.value}>
+      <AppText
+        isCompact
+        role="status"
+        accessibilityLiveRegion="polite"
+        variant="scoreLarge"
+        style={styles.value}
+      >
         {value}
       </AppText>
       <IconAction
