@@ -10,16 +10,22 @@ import AppText from '../text/AppText';
 import ScoreInput from './ScoreInput';
 
 export const SCORE_FIELD_HEIGHT = 72;
+const MAX_NOTE_LINES = 2;
 
-function getNote(field, { gender, levelId, caption }, t) {
-  const reading = field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) });
-  if (isUnusuallyHigh(field.value, gender, levelId)) {
-    const hint = t('scores.overTen');
-    return { text: reading ? `${reading}\n${hint}` : hint, color: 'warning' };
-  }
-  return reading
-    ? { text: reading, color: 'primary' }
-    : { text: caption, color: 'onSurfaceVariant' };
+/** In order of increasing importance. Only the last MAX_NOTE_LINES fit. */
+function listNotes(field, { gender, levelId, caption }, t) {
+  const notes = [
+    { color: 'onSurfaceVariant', text: caption },
+    {
+      color: 'primary',
+      text: field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) }),
+    },
+    {
+      color: 'warning',
+      text: isUnusuallyHigh(field.value, gender, levelId) && t('scores.overTen'),
+    },
+  ];
+  return notes.filter((note) => note.text).slice(-MAX_NOTE_LINES);
 }
 
 /**
@@ -47,7 +53,7 @@ export default function ScoreField({
     (state) => selectFieldState(state, meetId, gymnast.id, eventId),
     shallowEqual,
   );
-  const note = getNote(field, { gender: gymnast.gender, levelId, caption }, t);
+  const notes = listNotes(field, { gender: gymnast.gender, levelId, caption }, t);
   useAnnouncement(field.errorKey && t(field.errorKey));
   const draftId = { gymnastId: gymnast.id, eventId };
 
@@ -68,19 +74,19 @@ export default function ScoreField({
           <AppText isCompact variant="titleMedium" numberOfLines={1}>
             {label}
           </AppText>
-          <View style={styles.notes}>
-            {Boolean(note.text) && (
+          {notes.map(({ color, text }, index) => (
+            <View key={color} style={styles.noteLine}>
               <AppText
                 isCompact
-                color={note.color}
-                numberOfLines={field.errorKey ? 1 : 2}
+                color={color}
+                numberOfLines={notes.length > 1 || field.errorKey ? 1 : MAX_NOTE_LINES}
                 style={styles.note}
               >
-                {note.text}
+                {text}
               </AppText>
-            )}
-            {tag}
-          </View>
+              {index === 0 && tag}
+            </View>
+          ))}
         </View>
         {status}
         <ScoreInput
@@ -112,7 +118,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1 },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  noteLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   note: { flexShrink: 1 },
   error: { marginTop: 1, textAlign: 'right' },
 });
