@@ -71,3 +71,35 @@ export async function pickFile(services, content) {
   services.behavior.pickedFile = { content };
   await pressButton('Choose file');
 }
+
+export async function toggleSwitch(name) {
+  const control = screen.getByRole('switch', { name });
+  fireEvent(control, 'valueChange', screen.queryByRole('switch', { name, checked: true }) === null);
+  await finishTransitions();
+}
+
+export async function selectMenuItem(rowName, itemName) {
+  await pressButton(`Options for ${rowName}`);
+  await pressControl('menuitem', itemName);
+}
+
+/** Enters the name and picks Level 4. */
+export async function fillGymnastForm(firstName, lastName) {
+  typeText('First name', firstName);
+  typeText('Last name', lastName);
+  await pressButton(/^Level/);
+  await pressControl('radio', 'Level 4');
+}
+
+export async function enablePassword(password) {
+  await openTab('Settings');
+  await toggleSwitch('Password');
+  typeText('New PIN or password', password);
+  typeText('Type it again', password);
+  await pressButton('Turn on');
+}
+
+export async function submitPassword(password) {
+  typeText('PIN or password', password);
+  await pressButton('Unlock');
+}

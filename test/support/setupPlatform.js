@@ -10,3 +10,9 @@ jest.mock(
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
 });
+
+// @react-navigation/stack reads this deprecated API on import, which warns in every test file.
+const logWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) logWarning(message, ...args);
+};

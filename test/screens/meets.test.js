@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { buildDataset, buildMeetDataset } from '../support/buildDataset';
+import {
+  fillGymnastForm,
+  launchApp,
+  openMeet,
+  openTab,
+  pressButton,
+  pressControl,
+  selectMenuItem,
+  typeText,
+} from '../support/renderApp';
+import { loadStoredValues } from '../support/storeHelpers';
+
+const DATASET = buildMeetDataset(
+  { 'Maya Alvarez': [9, 9, 9, 9], 'Tessa Chen': [8], 'Ann Lee': [] },
+  { gymnasts: { 'Ann Lee': { team: 'JV', levelId: 'level-4' } } },
+);
+
+const listTexts = (pattern) => screen.getAllByText(pattern).map((text) => text.props.children);
+const listGymnastNames = () => listTexts(/Alvarez|Chen|Lee/);
+
+test('Home lists the last five meets, newest first', async () => {
+  await launchApp(
+    buildDataset({
+      meets: [3, 1, 6, 2, 5, 4].map((day) => ({ name: `Cup ${day}`, date: `2026-12-0${day}` })),
+    }),
+  );
+  expect(listTexts(/^Cup/)).toEqual(['Cup 6', 'Cup 5', 'Cup 4', 'Cup 3', 'Cup 2']);
+});
+
+test('a new meet opens with the picked date', async () => {
+  const services = await launchApp(DATASET);
+  services.behavior.pickedDate = new Date(2027, 2, 14, 23, 30);
+  await pressButton('New Meet');
+  typeText('Name', 'Spring Cup');
+  await pressButton(/^Date/);
+  await pressControl('checkbox', /JV/);
+  await pressButton('Save');
+  expect(screen.getByText('Mar 14, 2027')).toBeOnTheScreen();
+});
+
+test('a team with scores cannot be taken out of a meet', async () => {
+  await launchApp(DATASET);
+  await openTab('Meets');
+  await selectMenuItem('Winter Classic', 'Edit');
+  expect(
+    screen.getByRole('checkbox', { name: /Has scores in this meet/, checked: true }),
+  ).toBeDisabled();
+});
+
+test('deleting a meet deletes its scores', async () => {
+  const services = await launchApp(DATASET);
+  await openMeet();
+  await selectMenuItem('Winter Classic', 'Delete');
+  await pressButton('Delete');
+  expect(await loadStoredValues(services)).toEqual([]);
+});
+
+describe('Meet detail', () => {
+  beforeEach(async () => {
+    await launchApp(DATASET);
+    await openMeet();
+  });
+
+  test('opens on the gymnasts who are not scored', () => {
+    expect(listGymnastNames()).toEqual(['Ann Lee']);
+  });
+
+  test('lists the partial gymnasts', async () => {
+    await pressControl('radio', 'Partial 1');
+    expect(listGymnastNames()).toEqual(['Tessa Chen']);
+  });
+
+  test('filters by level', async () => {
+    await pressControl('radio', 'All 3');
+    await pressButton(/^All levels/);
+    await pressControl('radio', 'Level 7');
+    expect(listGymnastNames()).toEqual(['Maya Alvarez', 'Tessa Chen']);
+  });
+
+  test('adds a late entry to a team', async () => {
+    await pressButton('Add a late entry');
+    await pressControl('radio', 'Northgate JV');
+    await fillGymnastForm('Bo', 'Lee');
+    await pressButton('Save');
+    expect(listGymnastNames()).toEqual(['Ann Lee', 'Bo Lee']);
+  });
+});
