@@ -34,5 +34,8 @@ export const formatMonthAndDay = createDateFormatter({ month: 'short', day: 'num
 export const formatMonth = createDateFormatter({ month: 'short' });
 export const formatDay = createDateFormatter({ day: 'numeric' });
 
+export const formatFileTimestamp = (timestamp) =>
+  DateTime.fromMillis(timestamp, { locale: 'en' }).toFormat('yyyy-MM-dd-HHmm');
+
 export const formatTimestamp = (timestamp, locale) =>
   DateTime.fromMillis(timestamp).toLocaleString(DateTime.DATETIME_MED, { locale });

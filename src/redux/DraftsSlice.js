@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /*
- * { [gymnastId]: { [eventId]: { text, isFinal } } }
+ * { [gymnastId]: { [eventId]: { text, isFinal, previousValue } } }
  *
  * The text typed on the open scoring screen; not persisted. It lives in the store so that each row
  * subscribes to its own draft and a keystroke re-renders no list.
@@ -11,9 +11,15 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    draftEdited(state, { payload: { gymnastId, eventId, text } }) {
+    draftEdited(state, { payload: { gymnastId, eventId, text, previousValue } }) {
       state[gymnastId] ??= {};
-      state[gymnastId][eventId] = { text, isFinal: false };
+      // Only the first edit sets previousValue.
+      state[gymnastId][eventId] = {
+        previousValue,
+        ...state[gymnastId][eventId],
+        text,
+        isFinal: false,
+      };
     },
     draftFinalized(state, { payload: { gymnastId, eventId } }) {
       const draft = state[gymnastId]?.[eventId];

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { isDatasetReplacement, rowsChanged } from './actions';
+import { datasetReplaced, rowsChanged } from './actions';
 
 /*
  * null | { messageKey, params?, deletedRows? }
@@ -16,7 +16,7 @@ export const noticeSlice = createSlice({
   },
   // After any other change, Undo could restore a duplicate or a row whose parent is deleted.
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(rowsChanged, isDatasetReplacement), (state) =>
+    builder.addMatcher(isAnyOf(rowsChanged, datasetReplaced), (state) =>
       state?.deletedRows ? null : state,
     ),
 });

@@ -1,5 +1,5 @@
 import { rebuildScoreIndex, upsertScores } from '../domain';
-import { isDatasetReplacement, rowsChanged } from './actions';
+import { datasetReplaced, rowsChanged } from './actions';
 
 /*
  * { [meetId]: { [gymnastId]: Score[] } }
@@ -13,7 +13,7 @@ function reduceScores(state = {}, action) {
   if (rowsChanged.match(action) && action.payload.scores?.length > 0) {
     return upsertScores(state, action.payload.scores);
   }
-  if (isDatasetReplacement(action)) return rebuildScoreIndex(state, action.payload.dataset.scores);
+  if (datasetReplaced.match(action)) return rebuildScoreIndex(state, action.payload.dataset.scores);
   return state;
 }
 

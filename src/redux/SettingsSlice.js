@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_PREFERENCES } from '../domain';
-import { backupRestored } from './actions';
+import { datasetReplaced } from './actions';
 
 const initialState = {
   ...DEFAULT_PREFERENCES,
@@ -22,7 +22,7 @@ export const settingsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(backupRestored, (state, { payload }) => {
+    builder.addCase(datasetReplaced, (state, { payload }) => {
       Object.assign(state, payload.preferences, { restorePoints: payload.restorePoints });
     }),
 });

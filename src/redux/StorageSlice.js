@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
-import { backupRestored, rowsChanged } from './actions';
+import { datasetReplaced, rowsChanged } from './actions';
 
 // The outcome of reads and writes; not persisted. `loadStatus` is 'loading', 'ready' or 'failed'.
 const initialState = { loadStatus: 'loading', hasWriteFailed: false, unsavedScoreIds: [] };
@@ -22,7 +22,7 @@ export const storageSlice = createSlice({
       .addCase(REHYDRATE, (state, action) => {
         state.loadStatus = action.err ? 'failed' : 'ready';
       })
-      .addCase(backupRestored, (state) => {
+      .addCase(datasetReplaced, (state) => {
         state.loadStatus = 'ready';
       })
       .addCase(rowsChanged, (state, { payload: { scores = [] } }) => {

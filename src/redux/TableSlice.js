@@ -1,6 +1,6 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import { indexRows, INITIAL_DATASET } from '../domain';
-import { isDatasetReplacement, rowsChanged } from './actions';
+import { datasetReplaced, rowsChanged } from './actions';
 
 /*
  * { ids: string[], entities: { [id]: row } }
@@ -26,7 +26,7 @@ export const createTableSlice = (tableName) =>
         .addCase(rowsChanged, (state, { payload }) => {
           adapter.setMany(state, payload[tableName] ?? []);
         })
-        .addMatcher(isDatasetReplacement, (_state, { payload }) =>
+        .addCase(datasetReplaced, (_state, { payload }) =>
           createTableState(payload.dataset[tableName]),
         ),
   });

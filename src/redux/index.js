@@ -1,4 +1,4 @@
-export { draftEdited, draftFinalized, draftsDiscarded } from './DraftsSlice';
+export { draftEdited, draftFinalized, draftsDiscarded, selectDrafts } from './DraftsSlice';
 export { LOCKOUT_DURATION_MS, lockoutCleared, selectLockoutEndsAt } from './LockoutSlice';
 export { noticeDismissed, noticeShown, selectNotice } from './NoticeSlice';
 export * from './selectors/draftSelectors';

@@ -10,7 +10,13 @@ import {
   SelectAllBar,
   useAsyncAction,
 } from '../components';
-import { filterRosterTree, formatSchoolSummary, formatTeamSummary, getOnlyItem } from '../domain';
+import {
+  filterRosterTree,
+  formatSchoolSummary,
+  formatTeamSummary,
+  getOnlyItem,
+  listRosterGymnasts,
+} from '../domain';
 import { selectRosterTree, shareRosterCsv } from '../redux';
 
 export default function ExportCsvScreen() {
@@ -20,9 +26,7 @@ export default function ExportCsvScreen() {
   const allIds = listRosterSelectionIds(schools);
   const [selectedIds, setSelectedIds] = useState(schools.length === 1 ? allIds : []);
   const selectedSchools = filterRosterTree(schools, selectedIds);
-  const gymnasts = selectedSchools.flatMap((school) =>
-    school.teams.flatMap((team) => team.gymnasts),
-  );
+  const gymnasts = listRosterGymnasts(selectedSchools);
 
   const share = useAsyncAction(() => {
     const name = getOnlyItem(selectedSchools)?.name ?? t('common.appName');

@@ -83,7 +83,7 @@ test.each([
 test('reports the rows that two ditto marks enclose', () => {
   const { skippedRows } = readLines(`${HEADER},notes`, 'N,V,F,A,A,F,4,"', 'N,V,F,B,B,F,4,"', ROW);
   expect(skippedRows).toEqual([
-    { line: 2, reasonKey: 'skipReasons.enclosedRows', params: { lastLine: 3 } },
+    { line: 2, name: 'A A', reasonKey: 'skipReasons.enclosedRows', params: { lastLine: 3 } },
   ]);
 });
 

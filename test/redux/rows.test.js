@@ -6,7 +6,7 @@ import {
   querySearchIndex,
 } from '../../src/domain';
 import {
-  addXcelLevels,
+  addPresetLevels,
   deleteRow,
   saveForm,
   selectDataset,
@@ -128,8 +128,8 @@ test('reordering two events writes no other event', () => {
 });
 
 test('the Xcel divisions are added once, in order', () => {
-  store.dispatch(addXcelLevels());
-  store.dispatch(addXcelLevels());
+  store.dispatch(addPresetLevels('xcel'));
+  store.dispatch(addPresetLevels('xcel'));
   expect(
     selectLevels(store.getState())
       .slice(10)

@@ -78,6 +78,14 @@ describe('the Sync preview', () => {
     ]);
   });
 
+  test('can be undone through Restore once applied', async () => {
+    await pressButton('Sync');
+    await pressButton(/^Restore/);
+    await pressButton(/^Replaced Jan 9/);
+    await pressButton('Restore');
+    expect(await loadStoredValues(services)).toEqual([9250]);
+  });
+
   test('changes nothing when cancelled', async () => {
     await pressButton('Cancel');
     expect(await loadStoredValues(services)).toEqual([9250]);

@@ -50,6 +50,9 @@ export default function MergePreview({ plan }) {
         hasVisibleChanges && (
           <Panel>
             <StatRow stats={stats} color="primary" />
+            {plan.diff.totals.removed > 0 && (
+              <AppText color="warning">{t('merge.removalWarning')}</AppText>
+            )}
           </Panel>
         )
       }

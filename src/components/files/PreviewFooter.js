@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
+import AppDialog from '../dialogs/AppDialog';
 import useAsyncAction from '../hooks/useAsyncAction';
 
 /** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
@@ -15,6 +16,13 @@ export default function PreviewFooter({ confirmLabel, isDisabled = false, onConf
 
   return (
     <>
+      {confirm.errorMessage && (
+        <AppDialog
+          title={confirm.errorMessage}
+          dismissLabel={t('common.close')}
+          onDismiss={onCancel}
+        />
+      )}
       <ActionButton
         grows
         emphasis="tonal"

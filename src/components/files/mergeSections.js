@@ -4,6 +4,7 @@ import {
   formatItemName,
   formatNameList,
   formatRowName,
+  formatTeamName,
   groupBy,
   indexTables,
   joinDetails,
@@ -12,12 +13,20 @@ import { TABLE_ICONS } from '../tableIcons';
 
 const MAX_LISTED_NAMES = 5;
 
+function describeRow(tableName, row, tables, t) {
+  if (row.builtIn) return formatItemName(row, t);
+  const name = formatRowName(tableName, row, tables);
+  return tableName === 'gymnasts'
+    ? `${name} (${formatTeamName(tables.teams[row.teamId], tables)})`
+    : name;
+}
+
 /** One item per table with any `kind` ('added', 'changed' or 'removed') of change. */
 const summarizeTables = (diff, kind, tables, t) =>
   ENTITY_TABLE_NAMES.filter((tableName) => diff.tables[tableName][kind].length > 0).map(
     (tableName) => {
       const names = diff.tables[tableName][kind].map(({ row }) =>
-        row.builtIn ? formatItemName(row, t) : formatRowName(tableName, row, tables),
+        describeRow(tableName, row, tables, t),
       );
       return {
         id: tableName,

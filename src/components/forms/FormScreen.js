@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
 import LeaveGuard from '../dialogs/LeaveGuard';
 import Screen from '../layout/Screen';
+import MergeRowsDialog from './MergeRowsDialog';
 
 /** `form` comes from useRowForm. `secondaryAction` is the props of a button beside Save. */
 export default function FormScreen({
@@ -20,6 +21,7 @@ export default function FormScreen({
   return (
     <Screen title={form.title} footer={footer}>
       {children}
+      {form.isOfferingMerge && <MergeRowsDialog form={form} />}
       <LeaveGuard
         title={t('leave.formTitle')}
         message={t('leave.formMessage')}

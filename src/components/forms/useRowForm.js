@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
-import { saveForm } from '../../redux';
+import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
+import { mergeFormWithDuplicate, saveForm } from '../../redux';
 import useDisplay from '../hooks/useDisplay';
 import useFocusRegistry from '../hooks/useFocusRegistry';
 
@@ -29,6 +29,7 @@ export default function useRowForm(tableName, id, defaults) {
     id ? { id, ...pickFormValues(tables[tableName][id], defaults) } : defaults,
   );
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isOfferingMerge, setIsOfferingMerge] = useState(false);
   const savedValuesRef = useRef(values);
   const errors = showsErrors ? validateForm(tableName, values, tables) : {};
 
@@ -43,7 +44,9 @@ export default function useRowForm(tableName, id, defaults) {
 
   /** Returns true if the form is valid, and otherwise shows its errors. */
   function reportValidity() {
-    const [invalidField] = Object.keys(validateForm(tableName, values, tables));
+    const currentErrors = validateForm(tableName, values, tables);
+    const [invalidField] = Object.keys(currentErrors);
+    setIsOfferingMerge(Boolean(id) && isMergeableConflict(tableName, currentErrors));
     setShowsErrors(Boolean(invalidField));
     // If the field is not a text input, the keyboard could be covering its error.
     if (invalidField && !focusRegistry.focusInput(invalidField)) Keyboard.dismiss();
@@ -63,6 +66,13 @@ export default function useRowForm(tableName, id, defaults) {
     if (saveValues()) navigation.goBack();
   }
 
+  async function mergeWithDuplicate() {
+    await dispatch(mergeFormWithDuplicate(tableName, values));
+    savedValuesRef.current = values;
+    setShowsErrors(false);
+    setIsOfferingMerge(false);
+  }
+
   /** Sets `fields` without making the form unsaved. */
   function resetFields(fields) {
     savedValuesRef.current = { ...values, ...fields };
@@ -80,6 +90,9 @@ export default function useRowForm(tableName, id, defaults) {
     reportValidity,
     saveValues,
     saveAndClose,
+    isOfferingMerge,
+    mergeWithDuplicate,
+    declineMerge: () => setIsOfferingMerge(false),
     hasUnsavedChanges: () => !matchesFields(savedValuesRef.current, values),
   };
 }

@@ -2,18 +2,24 @@ import { listUnique } from '../collections';
 import { listLiveRows, toNameKey, updateRow } from '../rows';
 import { createImportSession } from './importSession';
 
-const XCEL_LEVEL_NAMES = ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Sapphire'].map(
-  (division) => `Xcel ${division}`,
-);
+export const LEVEL_PRESETS = {
+  xcel: ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Sapphire'].map(
+    (division) => `Xcel ${division}`,
+  ),
+  highSchool: ['JV', 'Varsity'],
+};
 
-export function hasAllXcelLevels(tables) {
+/** The ids of the presets that have a level missing from `tables`. */
+export function listMissingPresets(tables) {
   const nameKeys = listLiveRows(tables.levels).map((level) => toNameKey(level.name));
-  return XCEL_LEVEL_NAMES.every((name) => nameKeys.includes(toNameKey(name)));
+  return Object.keys(LEVEL_PRESETS).filter((presetId) =>
+    LEVEL_PRESETS[presetId].some((name) => !nameKeys.includes(toNameKey(name))),
+  );
 }
 
-export function buildXcelChanges(tables, context) {
+export function buildPresetChanges(presetId, tables, context) {
   const session = createImportSession(tables, context);
-  for (const name of XCEL_LEVEL_NAMES) session.findOrCreateRow('levels', { name });
+  for (const name of LEVEL_PRESETS[presetId]) session.findOrCreateRow('levels', { name });
   return session.getChanges();
 }
 

@@ -4,6 +4,8 @@ import { createTableRow } from './rowChanges';
 
 const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/i;
 
+const expandLevelName = (name) => name.replace(NUMBERED_LEVEL_PATTERN, 'Level $1');
+
 /**
  * Collects the rows of an import, matching them by name against `tables` and against the rows
  * that it has already created. `tables` is not modified.
@@ -20,6 +22,8 @@ export function createImportSession(tables, context) {
     return row;
   }
 
+  const editRow = (tableName, row, fields) => putRow(tableName, updateRow(row, fields, context));
+
   const findRow = (tableName, fields) => rowsByKey[tableName].get(getUniqueKey(tableName, fields));
 
   const findOrCreateRow = (tableName, fields) =>
@@ -27,16 +31,18 @@ export function createImportSession(tables, context) {
     putRow(tableName, createTableRow(tableName, fields, workingTables, context));
 
   /** "4", "L4" and "level 4" all mean "Level 4", unless a custom level has that exact name. */
+  const findLevel = (name) =>
+    findRow('levels', { name }) ?? findRow('levels', { name: expandLevelName(name) });
+
   const findOrCreateLevel = (name) =>
-    findRow('levels', { name }) ??
-    findOrCreateRow('levels', { name: name.replace(NUMBERED_LEVEL_PATTERN, 'Level $1') });
+    findLevel(name) ?? findOrCreateRow('levels', { name: expandLevelName(name) });
 
   function findOrCreateGymnast(teamId, { firstName, lastName, gender, level }) {
     const existingGymnast = findRow('gymnasts', { teamId, firstName, lastName });
     if (existingGymnast) return existingGymnast;
 
     const team = workingTables.teams[teamId];
-    if (team.gender !== gender) putRow('teams', updateRow(team, { gender: 'Mixed' }, context));
+    if (team.gender !== gender) editRow('teams', team, { gender: 'Mixed' });
     const levelId = findOrCreateLevel(level).id;
     return findOrCreateRow('gymnasts', { teamId, firstName, lastName, gender, levelId });
   }
@@ -46,5 +52,13 @@ export function createImportSession(tables, context) {
       Object.values(rowsById).filter((row) => row !== tables[tableName][row.id]),
     );
 
-  return { findRow, findOrCreateRow, findOrCreateLevel, findOrCreateGymnast, getChanges };
+  return {
+    editRow,
+    findRow,
+    findLevel,
+    findOrCreateRow,
+    findOrCreateLevel,
+    findOrCreateGymnast,
+    getChanges,
+  };
 }

@@ -3,6 +3,7 @@ export * from './customLists';
 export * from './importSession';
 export * from './rosterCsvExport';
 export * from './rosterCsvImport';
+export * from './rosterCsvPreview';
 export * from './rosterCsvReader';
 export * from './rosterTree';
 export * from './rowChanges';

@@ -29,8 +29,8 @@ const hasGymnast = (cells) => GYMNAST_COLUMNS.some((column) => cells[column] !==
 
 const getSchoolKey = (cells) => toNameKey(cells.school);
 const getTeamKey = (cells) => `${getSchoolKey(cells)}\n${toNameKey(cells.team)}`;
-const getGymnastKey = (cells) =>
-  `${getTeamKey(cells)}\n${toNameKey(`${cells.first_name} ${cells.last_name}`)}`;
+const getFullName = (cells) => `${cells.first_name} ${cells.last_name}`.trim();
+const getGymnastKey = (cells) => `${getTeamKey(cells)}\n${toNameKey(getFullName(cells))}`;
 
 /** Two stray quotes, such as ditto marks, enclose the rows between them in one field. */
 const enclosesRow = (field, { delimiter, columns }) =>
@@ -87,7 +87,8 @@ function partitionRecords(records, header) {
       validateCells(cells) ??
       validateUniqueness(cells, record.line);
     if (!error) validRows.push(cells);
-    else if (!isRepeatedHeader(record, header)) skippedRows.push({ line: record.line, ...error });
+    else if (!isRepeatedHeader(record, header))
+      skippedRows.push({ line: record.line, name: getFullName(cells), ...error });
   }
   return { validRows, skippedRows };
 }
@@ -116,7 +117,7 @@ function buildSchoolNode([id, rows]) {
 
 /**
  * Returns `{ schools, skippedRows }`. `schools` is a roster tree whose ids are derived from names,
- * and each skipped row is `{ line, reasonKey, params }`. Throws a UserFacingError if the file as a
+ * and each skipped row is `{ line, name, reasonKey, params }`. Throws a UserFacingError if the file as a
  * whole is unusable.
  */
 export function readRosterCsv(bytes) {

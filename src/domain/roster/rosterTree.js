@@ -36,3 +36,6 @@ export function filterRosterTree(schools, selectedIds) {
     .map((school) => ({ ...school, teams: school.teams.filter((team) => selection.has(team.id)) }))
     .filter((school) => school.teams.length > 0 || selection.has(school.id));
 }
+
+export const listRosterGymnasts = (schools) =>
+  schools.flatMap((school) => school.teams.flatMap((team) => team.gymnasts));

@@ -1,3 +1,4 @@
+import { getYear } from '../dates';
 import { formatRowName } from '../labels';
 import { mapTables } from '../rows';
 
@@ -64,7 +65,12 @@ export const buildSearchIndex = (rowsByTable, tables) =>
   mapTables(rowsByTable, (rows, tableName) =>
     rows.map((row) => {
       const name = formatRowName(tableName, row, tables);
-      return { id: row.id, row, name, foldedName: foldText(name) };
+      return {
+        id: row.id,
+        row,
+        name,
+        foldedName: foldText(row.date ? `${name} ${getYear(row.date)}` : name),
+      };
     }),
   );
 

@@ -1,6 +1,8 @@
+import { getOnlyItem } from '../collections';
 import { getCurrentYear } from '../dates';
 import {
   getUniqueKey,
+  LIST_TABLE_NAMES,
   listLiveRows,
   MAX_NAME_LENGTHS,
   MIN_BIRTH_YEAR,
@@ -70,6 +72,11 @@ const validateMeet = (values, tables) => ({
 });
 
 const FORM_VALIDATORS = { teams: validateTeam, gymnasts: validateGymnast, meets: validateMeet };
+
+/** True if the only fault in `errors` is a duplicate school, team, gymnast or meet. */
+export const isMergeableConflict = (tableName, errors) =>
+  !LIST_TABLE_NAMES.includes(tableName) &&
+  getOnlyItem(Object.values(errors)) === `errors.nameTaken.${tableName}`;
 
 /** Returns `{ [field]: errorKey }` for the invalid form `values`. `values.id` is set on an edit. */
 export function validateForm(tableName, values, tables) {

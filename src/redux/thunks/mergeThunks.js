@@ -1,4 +1,5 @@
 import {
+  buildFormChanges,
   buildFreeEditionChanges,
   diffDatasets,
   MAX_BACKUP_MEGABYTES,
@@ -6,11 +7,10 @@ import {
   readBackup,
   readFreeEdition,
 } from '../../domain';
-import { fileMerged } from '../actions';
 import { selectDataset, selectScoreIndex, selectTables } from '../selectors/tableSelectors';
 import { createWriteContext } from './commitChanges';
-import { showNoticeWhenStored } from './noticeThunks';
 import { pickFileBytes } from './pickFileBytes';
+import { replaceDataset } from './replaceDataset';
 
 // A merge plan is `{ dataset, diff, exportedAt? }`. Nothing changes until it is applied. Both
 // pickers resolve to null if the user cancels.
@@ -41,9 +41,17 @@ export const pickFreeEditionFile = () => async (dispatch, getState, services) =>
   return planMerge(state, changes);
 };
 
-export const applyMergePlan =
-  ({ dataset }, messageKey) =>
-  async (dispatch) => {
-    dispatch(fileMerged({ dataset }));
-    await dispatch(showNoticeWhenStored({ messageKey }));
-  };
+export const applyMergePlan = ({ dataset, diff }, successKey) =>
+  replaceDataset({ dataset, successKey, keepsCopy: diff.totals.changed + diff.totals.removed > 0 });
+
+/** Saves form `values` that duplicate another row, and joins the two as a sync would. */
+export const mergeFormWithDuplicate = (tableName, values) => (dispatch, getState, services) => {
+  const changes = buildFormChanges(
+    tableName,
+    values,
+    selectTables(getState()),
+    createWriteContext(services),
+  );
+  const dataset = mergeDatasets(selectDataset(getState()), changes);
+  return dispatch(replaceDataset({ dataset, keepsCopy: true, successKey: 'notices.merged' }));
+};

@@ -22,10 +22,10 @@ export const pickRosterCsv = () => async (dispatch) => {
   return bytes && readRosterCsv(bytes);
 };
 
-export const importRoster = (schools) => async (dispatch) => {
+export const importRoster = (schools, updatesLevels) => async (dispatch) => {
   const changes = dispatch(
     commitChanges((state, context) =>
-      buildRosterImportChanges(schools, selectTables(state), context),
+      buildRosterImportChanges(schools, selectTables(state), context, updatesLevels),
     ),
   );
   const params = { count: changes.gymnasts.length };

@@ -1,6 +1,6 @@
 import {
   buildFormChanges,
-  buildXcelChanges,
+  buildPresetChanges,
   setDeletedFlags,
   swapItems,
   updateRow,
@@ -42,5 +42,5 @@ export const swapListItems = (tableName, items, firstIndex, secondIndex) =>
     [tableName]: swapItems(items, firstIndex, secondIndex, context),
   }));
 
-export const addXcelLevels = () =>
-  commitChanges((state, context) => buildXcelChanges(selectTables(state), context));
+export const addPresetLevels = (presetId) =>
+  commitChanges((state, context) => buildPresetChanges(presetId, selectTables(state), context));

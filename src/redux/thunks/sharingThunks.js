@@ -1,4 +1,4 @@
-import { createTextFile, exceedsBodyLimit, getToday } from '../../domain';
+import { createTextFile, exceedsBodyLimit, formatFileTimestamp } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
 
 // The composer and the share sheets report a cancel as success, so no thunk here says "sent".
@@ -37,10 +37,12 @@ const openShareSheet =
 export const shareExport = ({ uri, mimeType }) =>
   openShareSheet((sharing) => sharing.shareFile(uri, mimeType));
 
-/** Writes a file named after `title` and today's date. Resolves to whether its share sheet opened. */
+/** Writes a file named after `title` and the time. Resolves to whether its share sheet opened. */
 export const writeAndShareFile = (title, extension, text) => async (dispatch) => {
   const exportedFiles = await dispatch(
-    writeExports([createTextFile({ title, date: getToday(), extension, text })]),
+    writeExports([
+      createTextFile({ title, date: formatFileTimestamp(Date.now()), extension, text }),
+    ]),
   );
   return exportedFiles !== null && dispatch(shareExport(exportedFiles[0]));
 };

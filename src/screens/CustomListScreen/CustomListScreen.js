@@ -1,7 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, CardGroup, CardList, ListRow, Screen, useDisplay } from '../../components';
-import { GYMNAST_GENDERS, hasAllXcelLevels, isEventForGender } from '../../domain';
-import { addXcelLevels, selectLiveRows, showNoticeWhenStored, swapListItems } from '../../redux';
+import { ActionButton, CardList, Screen, useDisplay } from '../../components';
+import { GYMNAST_GENDERS, isEventForGender, listMissingPresets } from '../../domain';
+import { selectLiveRows, swapListItems } from '../../redux';
+import LevelPresets from './LevelPresets';
 import ListItemRow from './ListItemRow';
 
 /** Events are ordered per gender, and one for both genders appears in each section. */
@@ -20,11 +21,6 @@ export default function CustomListScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const liveItems = useSelector((state) => selectLiveRows(state, tableName));
 
-  function addXcelDivisions() {
-    dispatch(addXcelLevels());
-    dispatch(showNoticeWhenStored({ messageKey: 'notices.xcelAdded' }));
-  }
-
   function renderItem(item, { items }) {
     const index = items.indexOf(item);
     return (
@@ -38,18 +34,7 @@ export default function CustomListScreen({ navigation, route }) {
     );
   }
 
-  const xcelOffer = tableName === 'levels' && !hasAllXcelLevels(tables) && (
-    <CardGroup>
-      <ListRow
-        wraps
-        icon="playlist-plus"
-        color="primary"
-        title={t('lists.addXcel')}
-        description={t('lists.xcelDivisions')}
-        onPress={addXcelDivisions}
-      />
-    </CardGroup>
-  );
+  const presetIds = tableName === 'levels' ? listMissingPresets(tables) : [];
 
   return (
     <Screen
@@ -65,7 +50,7 @@ export default function CustomListScreen({ navigation, route }) {
     >
       <CardList
         sections={buildSections(tableName, liveItems, t)}
-        header={xcelOffer}
+        header={presetIds.length > 0 && <LevelPresets presetIds={presetIds} />}
         renderItem={renderItem}
       />
     </Screen>

@@ -15,10 +15,12 @@ import {
   filterRosterTree,
   formatNameList,
   joinDetails,
+  listRosterGymnasts,
   markExistingRows,
   previewRosterImport,
 } from '../../domain';
 import { importRoster } from '../../redux';
+import RosterDifferences from './RosterDifferences';
 import SkippedRows from './SkippedRows';
 
 const COUNTED_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
@@ -39,18 +41,21 @@ export default function ImportPreview({ roster, onCancel }) {
     () => filterRosterTree(schools, selectedIds),
     [schools, selectedIds],
   );
+  const [updatesLevels, setUpdatesLevels] = useState(false);
   const newRows = useMemo(
-    () => previewRosterImport(selectedSchools, initialTables),
-    [selectedSchools, initialTables],
+    () => previewRosterImport(selectedSchools, initialTables, updatesLevels),
+    [selectedSchools, initialTables, updatesLevels],
   );
   const hasNewRows = COUNTED_TABLE_NAMES.some((tableName) => newRows[tableName].length > 0);
 
-  const describeTeam = ({ isNew, gymnasts, existingCount }) =>
-    joinDetails([
+  function describeTeam({ isNew, gymnasts }) {
+    const newCount = gymnasts.filter((gymnast) => gymnast.isNew).length;
+    return joinDetails([
       isNew && t('csv.newTeam'),
-      t('csv.newGymnastCount', { count: gymnasts.length - existingCount }),
-      existingCount > 0 && t('csv.existingCount', { count: existingCount }),
+      t('csv.newGymnastCount', { count: newCount }),
+      newCount < gymnasts.length && t('csv.existingCount', { count: gymnasts.length - newCount }),
     ]);
+  }
 
   const header = (
     <>
@@ -76,6 +81,11 @@ export default function ImportPreview({ roster, onCancel }) {
         )}
         {!hasNewRows && <Caption variant="bodyLarge">{t('csv.nothingNew')}</Caption>}
       </Panel>
+      <RosterDifferences
+        gymnasts={listRosterGymnasts(selectedSchools)}
+        updatesLevels={updatesLevels}
+        onToggleLevels={() => setUpdatesLevels(!updatesLevels)}
+      />
       {roster.skippedRows.length > 0 && <SkippedRows rows={roster.skippedRows} />}
       {schools.length > 0 && (
         <SelectAllBar
@@ -94,8 +104,8 @@ export default function ImportPreview({ roster, onCancel }) {
       footer={
         <PreviewFooter
           confirmLabel={t('common.import')}
-          isDisabled={!hasNewRows}
-          onConfirm={() => dispatch(importRoster(selectedSchools))}
+          isDisabled={!hasNewRows && !updatesLevels}
+          onConfirm={() => dispatch(importRoster(selectedSchools, updatesLevels))}
           onCancel={onCancel}
         />
       }

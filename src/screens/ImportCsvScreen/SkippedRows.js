@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppIcon, CardGroup, ListRow } from '../../components';
+import { joinDetails } from '../../domain';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 50;
@@ -10,12 +11,12 @@ export default function SkippedRows({ rows }) {
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
     <CardGroup title={t('csv.skippedCount', { count: rows.length })}>
-      {rows.slice(0, visibleCount).map(({ line, reasonKey, params }) => (
+      {rows.slice(0, visibleCount).map(({ line, name, reasonKey, params }) => (
         <ListRow
           key={line}
           wraps
           leading={<AppIcon name="alert-outline" color="warning" />}
-          title={t('csv.line', { line })}
+          title={joinDetails([t('csv.line', { line }), name])}
           description={t(reasonKey, params)}
         />
       ))}

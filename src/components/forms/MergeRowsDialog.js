@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppDialog from '../dialogs/AppDialog';
+import useAsyncAction from '../hooks/useAsyncAction';
+import ErrorMessage from '../layout/ErrorMessage';
+
+/** Joins two rows that were entered under different names, typically on two devices. */
+export default function MergeRowsDialog({ form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const merge = useAsyncAction(async () => {
+    await form.mergeWithDuplicate();
+    // The screens below may show the row that no longer exists.
+    navigation.popToTop();
+  });
+
+  return (
+    <AppDialog
+      title={t('forms.mergeTitle')}
+      message={t('forms.mergeMessage')}
+      confirmAction={{ label: t('forms.merge'), loading: merge.isRunning, onPress: merge.run }}
+      onDismiss={form.declineMerge}
+    >
+      <ErrorMessage message={merge.errorMessage} />
+    </AppDialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { formatGymnastName } from '../labels';
+import { listLiveRows, mapTables, toNameKey } from '../rows';
+import { createImportSession } from './importSession';
+import { buildRosterImportChanges } from './rosterCsvImport';
+
+// `schools` is the roster tree from readRosterCsv.
+
+const getNamesakeKey = (schoolId, gymnast) =>
+  `${schoolId}/${toNameKey(formatGymnastName(gymnast))}`;
+
+/**
+ * Adds `isNew` to each school, team and gymnast. A gymnast also gets `hasOtherLevel` if she exists
+ * at another level, and `hasNamesake` if she is new but another team of her school has that name.
+ */
+export function markExistingRows(schools, tables) {
+  const { findRow, findLevel } = createImportSession(tables);
+  const namesakeKeys = new Set(
+    listLiveRows(tables.gymnasts).map((row) =>
+      getNamesakeKey(tables.teams[row.teamId].schoolId, row),
+    ),
+  );
+
+  function markGymnast(gymnast, teamId, schoolId) {
+    const row = findRow('gymnasts', { ...gymnast, teamId });
+    if (row) return { ...gymnast, hasOtherLevel: row.levelId !== findLevel(gymnast.level)?.id };
+    return {
+      ...gymnast,
+      isNew: true,
+      hasNamesake: namesakeKeys.has(getNamesakeKey(schoolId, gymnast)),
+    };
+  }
+
+  function markTeam(team, schoolId) {
+    const teamId = findRow('teams', { schoolId, name: team.name })?.id;
+    return {
+      ...team,
+      isNew: !teamId,
+      gymnasts: team.gymnasts.map((gymnast) => markGymnast(gymnast, teamId, schoolId)),
+    };
+  }
+
+  return schools.map((school) => {
+    const schoolId = findRow('schools', school)?.id;
+    return {
+      ...school,
+      isNew: !schoolId,
+      teams: school.teams.map((team) => markTeam(team, schoolId)),
+    };
+  });
+}
+
+/** Returns the rows, by table, that the import would create. Their ids are placeholders. */
+export function previewRosterImport(schools, tables, updatesLevels) {
+  let idCount = 0;
+  const context = { now: 0, createId: () => `:preview-${idCount++}` };
+  return mapTables(
+    buildRosterImportChanges(schools, tables, context, updatesLevels),
+    (rows, tableName) => rows.filter((row) => !tables[tableName][row.id]),
+  );
+}
