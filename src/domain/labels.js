@@ -1,6 +1,8 @@
 // Display names shared by screens and exports. `t` is i18next's translate function: built-in rows
 // are translated by id, and custom rows keep the name that the user typed.
 
+const MAX_EVENT_CODE_LENGTH = 4;
+
 export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');
 
 export const formatGymnastName = (gymnast) => `${gymnast.firstName} ${gymnast.lastName}`;
@@ -12,9 +14,16 @@ export const formatTeamName = (team, tables) =>
 export const formatItemName = (item, t) =>
   item.builtIn ? t(`builtIn.names.${item.id}`) : item.name;
 
-/** `item` is an event ("UB") or a level ("L7"). */
-export const formatItemCode = (item, t) =>
-  item.builtIn ? t(`builtIn.codes.${item.id}`) : item.name;
+export const formatLevelCode = (level, t) =>
+  level.builtIn ? t(`builtIn.codes.${level.id}`) : level.name;
+
+/** A column header: "UB", or for custom events "MUSH" (Mushroom) and "DM" (Double Mini). */
+export function formatEventCode(event, t) {
+  if (event.builtIn) return t(`builtIn.codes.${event.id}`);
+  const words = event.name.split(' ').map((word) => [...word]);
+  const characters = words.length > 1 ? words.map(([initial]) => initial) : words[0];
+  return characters.slice(0, MAX_EVENT_CODE_LENGTH).join('').toUpperCase();
+}
 
 export const formatEventShortName = (event, t) =>
   event.builtIn ? t(`builtIn.shortNames.${event.id}`) : event.name;

@@ -132,6 +132,12 @@ export default {
     teamsHint: 'Pick every team that competes.',
     teamHasScores: 'Has scores in this meet, so it cannot be taken out',
     teamGenderChange: 'Saving changes {{team}} to “{{gender}}”.',
+    genderMovesScores:
+      'Scores already entered will be ranked under “{{gender}}”, in past meets too.',
+    mergeTitle: 'That name is taken. Merge the two?',
+    mergeMessage:
+      'Merge only if they are the same. Their scores are combined, and where both have one for a routine, the later stays. Restore in Settings can undo this.',
+    merge: 'Merge',
     saveAndAdd: 'Save & add another',
     updateMeetsTitle: 'Update {{meets}} too?',
     updateMeetsMessage:
@@ -174,7 +180,8 @@ export default {
     restored: 'Backup restored',
     synced: 'Sync complete',
     imported: 'Import complete',
-    xcelAdded: 'Xcel divisions added',
+    levelsAdded: 'Levels added',
+    merged: 'The two are now one',
   },
   deletion: {
     title: 'Delete {{name}}?',
@@ -221,6 +228,7 @@ export default {
     partial: 'partial',
     outsideAllAround: 'Not in All Around',
     readsAs: 'Reads as {{score}}',
+    was: 'Was {{score}}',
     overTen: 'Over 10. Is that right?',
     previousField: 'Previous field',
     nextField: 'Next field',
@@ -262,8 +270,9 @@ export default {
     lowestFirst: 'lowest first',
     aToZ: 'A to Z',
     zToA: 'Z to A',
-    caption_one: 'Placed by {{column}} in a field of {{entryCount}}',
-    caption_other: '{{count}} gymnasts by {{column}}, {{direction}}',
+    caption: '{{rowCount}} gymnasts by {{column}}, {{direction}}',
+    fieldSize: 'Placed among the {{entryCount}} gymnasts recorded',
+    uncountedEvents: 'Not in totals: {{names}}',
     mixedLevels: 'All levels ranked together',
     rank: 'Place',
     rankAcrossLevels: 'Place (all levels together)',
@@ -335,6 +344,7 @@ export default {
     up: 'Up {{change}} over {{meetCount}} meets',
     down: 'Down {{change}} over {{meetCount}} meets',
     unchanged: 'No change over {{meetCount}} meets',
+    scrollHint: 'Swipe for earlier meets',
     noTrend: 'Too few full totals for a trend',
     partialLegend: 'Partial All Around, left out of these figures',
     spokenSummary: 'Chart of {{title}} at {{meetCount}} meets. {{trend}}. {{stats}}.',
@@ -388,6 +398,11 @@ export default {
     existingCount_other: '{{count}} already here',
     newLevels_one: 'This level will be created: {{names}}.',
     newLevels_other: 'These levels will be created: {{names}}.',
+    updateLevels_one: 'Also update {{count}} gymnast’s level',
+    updateLevels_other: 'Also update {{count}} gymnasts’ levels',
+    namesakesTitle: 'Already on another team',
+    namesakesMessage:
+      '{{names}} will be added a second time. If that is a change of team, cancel and make it in the Roster first.',
     nothingNew: 'There is nothing new to import.',
     skippedCount_one: '{{count}} row will be skipped',
     skippedCount_other: '{{count}} rows will be skipped',
@@ -453,7 +468,7 @@ export default {
     send: 'Send file',
     mergeTitle: 'Merge the other device’s file',
     mergeMessage: 'Choose the file that they sent you. You see every change before it is made.',
-    note: 'Do both steps on both devices, as often as you like. Where both changed the same thing, the later change wins.',
+    note: 'Do both steps on both devices, as often as you like. Meets join up when their name and date match. Where both changed the same thing, the later change wins.',
   },
   freeEdition: {
     title: 'Free edition import',
@@ -476,6 +491,8 @@ export default {
     scoreChanges: 'Scores that will change',
     cleared: 'cleared',
     affiliationChanged: 'new team or level',
+    removalWarning:
+      'What is removed was deleted on the other device. Restore in Settings can undo this sync.',
     upToDate: 'Already up to date',
     nothingToDo: 'This device has everything in that file. There is nothing to do.',
     onlyMatching:
@@ -577,8 +594,11 @@ export default {
     inUse_other: 'In use by {{count}} records',
     cannotDelete:
       '{{name}} cannot be deleted while it is in use. Hiding it keeps it out of new entries and changes no result.',
-    addXcel: 'Add the Xcel divisions',
-    xcelDivisions: 'Bronze, Silver, Gold, Platinum, Diamond, Sapphire',
+    presets: { xcel: 'Add the Xcel divisions', highSchool: 'Add Varsity and JV' },
+    presetHints: {
+      xcel: 'All six, from Bronze to Sapphire',
+      highSchool: 'As levels, they can be ranked apart',
+    },
     countsInAllAround: 'Counts in All Around',
     countsHint: 'It then counts in team totals too',
     changeTotalsTitle: 'Change past totals?',

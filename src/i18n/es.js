@@ -132,6 +132,12 @@ export default {
     teamsHint: 'Marca los equipos que compiten.',
     teamHasScores: 'Tiene notas en este torneo, así que no se puede quitar',
     teamGenderChange: 'Al guardar, {{team}} pasará a «{{gender}}».',
+    genderMovesScores:
+      'Las notas ya anotadas se clasificarán en «{{gender}}», también en torneos pasados.',
+    mergeTitle: 'Ese nombre ya existe. ¿Unir los dos?',
+    mergeMessage:
+      'Únelos solo si son el mismo. Sus notas se combinan y, si ambos tienen nota en una rutina, queda la más reciente. Puedes deshacerlo con Restaurar, en Ajustes.',
+    merge: 'Unir',
     saveAndAdd: 'Guardar y añadir',
     updateMeetsTitle: '¿Actualizar también {{meets}}?',
     updateMeetsMessage:
@@ -175,7 +181,8 @@ export default {
     restored: 'Copia restaurada',
     synced: 'Sincronización completada',
     imported: 'Importación completada',
-    xcelAdded: 'Divisiones Xcel añadidas',
+    levelsAdded: 'Niveles añadidos',
+    merged: 'Se han unido',
   },
   deletion: {
     title: '¿Eliminar {{name}}?',
@@ -222,6 +229,7 @@ export default {
     partial: 'parcial',
     outsideAllAround: 'Fuera de la general',
     readsAs: 'Se lee {{score}}',
+    was: 'Antes {{score}}',
     overTen: 'Más de 10. ¿Seguro?',
     previousField: 'Campo anterior',
     nextField: 'Campo siguiente',
@@ -234,7 +242,7 @@ export default {
     eventsIn_other: '{{scoredCount}} de {{count}} aparatos',
     best: 'Mejor {{score}}',
     newBest: 'Récord',
-    saveAndNext: 'Siguiente',
+    saveAndNext: 'Guardar y sig.',
     share: 'Compartir notas',
     nothingToShare: 'Anota una nota para compartirla.',
     changeAffiliation: 'Cambiar equipo o nivel',
@@ -263,8 +271,9 @@ export default {
     lowestFirst: 'de menor a mayor',
     aToZ: 'de la A a la Z',
     zToA: 'de la Z a la A',
-    caption_one: 'Puesto por {{column}} de un total de {{entryCount}}',
-    caption_other: '{{count}} gimnastas por {{column}}, {{direction}}',
+    caption: '{{rowCount}} gimnastas por {{column}}, {{direction}}',
+    fieldSize: 'Puesto entre {{entryCount}} gimnastas con nota',
+    uncountedEvents: 'Fuera de los totales: {{names}}',
     mixedLevels: 'Todos los niveles juntos',
     rank: 'Puesto',
     rankAcrossLevels: 'Puesto (todos los niveles juntos)',
@@ -337,6 +346,7 @@ export default {
     up: 'Sube {{change}} en {{meetCount}} torneos',
     down: 'Baja {{change}} en {{meetCount}} torneos',
     unchanged: 'Sin cambio en {{meetCount}} torneos',
+    scrollHint: 'Desliza para ver torneos anteriores',
     noTrend: 'Faltan totales completos para ver la tendencia',
     partialLegend: 'General parcial, excluida de estas cifras',
     spokenSummary: 'Gráfico de {{title}} en {{meetCount}} torneos. {{trend}}. {{stats}}.',
@@ -390,6 +400,11 @@ export default {
     existingCount_other: '{{count}} ya están',
     newLevels_one: 'Se creará este nivel: {{names}}.',
     newLevels_other: 'Se crearán estos niveles: {{names}}.',
+    updateLevels_one: 'Actualizar el nivel de {{count}} gimnasta',
+    updateLevels_other: 'Actualizar el nivel de {{count}} gimnastas',
+    namesakesTitle: 'Ya está en otro equipo',
+    namesakesMessage:
+      'Se añadirá por segunda vez a {{names}}. Si es un cambio de equipo, cancela y hazlo antes en la plantilla.',
     nothingNew: 'No hay nada nuevo que importar.',
     skippedCount_one: 'Se omitirá {{count}} fila',
     skippedCount_other: 'Se omitirán {{count}} filas',
@@ -458,7 +473,7 @@ export default {
     send: 'Enviar archivo',
     mergeTitle: 'Combina el archivo del otro dispositivo',
     mergeMessage: 'Elige el archivo que te enviaron. Verás cada cambio antes de aplicarlo.',
-    note: 'Haz los dos pasos en ambos dispositivos, tantas veces como quieras. Si los dos cambiaron lo mismo, vale el cambio más reciente.',
+    note: 'Haz los dos pasos en ambos dispositivos, tantas veces como quieras. Los torneos se unen si coinciden nombre y fecha. Si los dos cambiaron lo mismo, vale el cambio más reciente.',
   },
   freeEdition: {
     title: 'Edición gratuita',
@@ -481,6 +496,8 @@ export default {
     scoreChanges: 'Notas que cambiarán',
     cleared: 'borrada',
     affiliationChanged: 'otro equipo o nivel',
+    removalWarning:
+      'Las bajas se eliminaron en el otro dispositivo. Puedes deshacer esta sincronización con Restaurar, en Ajustes.',
     upToDate: 'Todo está al día',
     nothingToDo: 'Este dispositivo ya tiene todo lo de ese archivo. No hay nada que hacer.',
     onlyMatching:
@@ -582,8 +599,11 @@ export default {
     inUse_other: 'En uso en {{count}} registros',
     cannotDelete:
       'No se puede eliminar {{name}} mientras esté en uso. Al ocultarlo deja de ofrecerse y no cambia ningún resultado.',
-    addXcel: 'Añadir las divisiones Xcel',
-    xcelDivisions: 'Bronze, Silver, Gold, Platinum, Diamond, Sapphire',
+    presets: { xcel: 'Añadir las divisiones Xcel', highSchool: 'Añadir Varsity y JV' },
+    presetHints: {
+      xcel: 'Las seis, de Bronze a Sapphire',
+      highSchool: 'Como niveles, se clasifican por separado',
+    },
     countsInAllAround: 'Cuenta en la general',
     countsHint: 'También contará en el total del equipo',
     changeTotalsTitle: '¿Cambiar totales anteriores?',

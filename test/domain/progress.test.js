@@ -82,5 +82,5 @@ test.each([
   [2, [0, 1]],
   [60, [9, 19, 29, 39, 49, 59]],
 ])('%i points in 280 px are labelled at %j', (pointCount, expectedIndexes) => {
-  expect(computeLabelIndexes(pointCount, 280, 46)).toEqual(expectedIndexes);
+  expect(computeLabelIndexes(pointCount, 280 / pointCount, 46)).toEqual(expectedIndexes);
 });

@@ -60,6 +60,16 @@ test('every format states that several levels are ranked together', () => {
   expect(buildFileText(dataset, 'csv')).toContain('Place (all levels together)');
 });
 
+test('every format marks an event outside the All Around', () => {
+  const dataset = buildMeetDataset(
+    { 'Ann A': [9, 9, 9, 9, 7] },
+    { events: [{ name: 'Tumbling', gender: 'F', inAllAround: false }] },
+  );
+  expect(buildEmail(dataset, ['txt']).body).toContain('Tumbling 7.000 (Not in All Around)');
+  expect(buildFileText(dataset, 'html')).toContain('Not in totals: Tumbling');
+  expect(buildFileText(dataset, 'csv')).toContain('Tumbling · Not in All Around');
+});
+
 test('the HTML has no script or external resource', () => {
   expect(buildFileText(TWO_GYMNASTS, 'html')).not.toMatch(/<script|<link|src=|url\(|@import/);
 });

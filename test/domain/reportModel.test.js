@@ -88,6 +88,13 @@ test('a gymnast without scores has no row', () => {
   expect(listRows({ 'Ann A': [], 'Bea B': [9] })).toEqual(['1 Bea']);
 });
 
+test('a gymnast report gives no rank to the only gymnast recorded', () => {
+  const dataset = buildMeetDataset({ 'Ann A': [8] });
+  expect(
+    describeRows(buildGymnastReport(buildSheet(dataset), new Set(['ann-a']), indexTables(dataset))),
+  ).toEqual(['Ann']);
+});
+
 test('a gymnast report has only the selected gymnasts, ranked within their level', () => {
   const dataset = buildMeetDataset(
     { 'Ann A': [8], 'Bea B': [9], 'Cat C': [9.9] },

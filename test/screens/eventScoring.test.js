@@ -34,6 +34,13 @@ test('Next on the last gymnast moves to the next event', async () => {
   expect(screen.getByRole('heading', { name: 'Uneven Bars' })).toBeOnTheScreen();
 });
 
+test('an overwritten score shows its old value', async () => {
+  await openVault();
+  typeText('Tessa Chen', '955');
+  await blurInput('Tessa Chen');
+  expect(screen.getByText('Was 8.000')).toBeOnTheScreen();
+});
+
 test('a keystroke updates her All Around and the team total', async () => {
   await openVault();
   typeText('Maya Alvarez', '925');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDataset, buildMeetDataset } from '../support/buildDataset';
+import { buildDataset, buildMeetDataset, MEET_ID, patchDataset } from '../support/buildDataset';
 import {
   fillGymnastForm,
   launchApp,
@@ -10,7 +10,7 @@ import {
   selectMenuItem,
   typeText,
 } from '../support/renderApp';
-import { loadStoredValues } from '../support/storeHelpers';
+import { loadStoredDataset, loadStoredValues } from '../support/storeHelpers';
 
 const DATASET = buildMeetDataset(
   { 'Maya Alvarez': [9, 9, 9, 9], 'Tessa Chen': [8], 'Ann Lee': [] },
@@ -55,6 +55,37 @@ test('deleting a meet deletes its scores', async () => {
   await selectMenuItem('Winter Classic', 'Delete');
   await pressButton('Delete');
   expect(await loadStoredValues(services)).toEqual([]);
+});
+
+test('renaming a meet to another’s name can merge their scores', async () => {
+  const meets = [
+    { scores: { 'Maya Alvarez': [9] } },
+    { name: 'Dual', scores: { 'Maya Alvarez': [null, 8] } },
+  ];
+  await launchApp(buildDataset({ meets }));
+  await openMeet(/Dual/);
+  await selectMenuItem('Dual', 'Edit');
+  typeText('Name', 'Winter Classic');
+  await pressButton('Save');
+  await pressButton('Merge');
+  expect(listTexts(/routines scored/)).toEqual(['2 of 4 routines scored']);
+});
+
+test('a late entry from the roster scores for the chosen team and keeps her own', async () => {
+  const services = await launchApp(
+    patchDataset(DATASET, 'meets', MEET_ID, { teamIds: ['northgate-varsity'] }),
+  );
+  await openMeet();
+  await pressButton('Add a late entry');
+  await pressControl('radio', 'Northgate Varsity');
+  await pressControl('radio', /Ann Lee/);
+  typeText('Vault', '7');
+  await pressButton('Save');
+  const { scores, gymnasts } = await loadStoredDataset(services);
+  expect([scores.at(-1), gymnasts[0]]).toMatchObject([
+    { gymnastId: 'ann-lee', teamId: 'northgate-varsity' },
+    { id: 'ann-lee', teamId: 'northgate-jv' },
+  ]);
 });
 
 describe('Meet detail', () => {

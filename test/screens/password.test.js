@@ -6,6 +6,7 @@ import { createFakeServices } from '../support/fakeServices';
 import {
   advanceTime,
   enablePassword,
+  isSwitchOn,
   launchApp,
   openMeet,
   openTab,
@@ -31,7 +32,7 @@ test.each(['ignoringWrites', 'locked'])(
     await enablePassword(SAMPLE_PIN);
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     await pressButton('Back');
-    expect(screen.getByRole('switch', { name: 'Password' })).not.toBeChecked();
+    expect(isSwitchOn('Password')).toBe(false);
   },
 );
 

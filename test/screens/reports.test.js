@@ -143,6 +143,14 @@ describe('Email scores', () => {
     expect(JSON.stringify(services.calls.emails)).not.toContain('Maya');
   });
 
+  test('one family’s gymnast is not in the next family’s email', async () => {
+    for (const name of [/Maya Alvarez/, /Tessa Chen/]) {
+      await pressControl('checkbox', name);
+      await pressButton('Open email');
+    }
+    expect(services.calls.emails[1].body).not.toContain('Maya');
+  });
+
   test('a CSV is attached', async () => {
     await pressControl('checkbox', /Tessa Chen/);
     await pressControl('radio', 'CSV');

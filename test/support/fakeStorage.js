@@ -1,12 +1,14 @@
-const MAX_READABLE_BYTES = 2 * 1024 * 1024;
-const ANDROID_CAPACITY_BYTES = 6 * 1024 * 1024;
+const ANDROID_LIMITS = { maxReadableBytes: 2 * 1024 * 1024, capacityBytes: 6 * 1024 * 1024 };
 
 /**
  * An in-memory AsyncStorage with the weaknesses of both platforms: a value over 2 MiB is written
  * but cannot be read, the capacity is limited, values pass through UTF-8, and multiSet is not
  * atomic. Tests inject failures through `faults`.
  */
-export function createFakeStorage(entries = [], capacityBytes = ANDROID_CAPACITY_BYTES) {
+export function createFakeStorage(
+  entries = [],
+  { maxReadableBytes, capacityBytes } = ANDROID_LIMITS,
+) {
   const buffersByKey = new Map();
   const faults = { readError: false, diskFull: false, readDelayMs: 0, writesUntilKill: Infinity };
   const writtenKeys = [];
@@ -38,7 +40,7 @@ export function createFakeStorage(entries = [], capacityBytes = ANDROID_CAPACITY
     if (faults.readError) throw new Error('SQLITE_IOERR');
     return keys.map((key) => {
       const buffer = buffersByKey.get(key);
-      if (buffer?.length > MAX_READABLE_BYTES)
+      if (buffer?.length > maxReadableBytes)
         throw new Error('Row too big to fit into CursorWindow');
       return [key, buffer?.toString() ?? null];
     });

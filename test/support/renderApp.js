@@ -72,9 +72,14 @@ export async function pickFile(services, content) {
   await pressButton('Choose file');
 }
 
+export function isSwitchOn(name) {
+  // The native prop is `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByRole('switch', { name }).props;
+  return value ?? on;
+}
+
 export async function toggleSwitch(name) {
-  const control = screen.getByRole('switch', { name });
-  fireEvent(control, 'valueChange', screen.queryByRole('switch', { name, checked: true }) === null);
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', !isSwitchOn(name));
   await finishTransitions();
 }
 

@@ -6,7 +6,8 @@ import OptionChip from './OptionChip';
 /** A chip that shows the selected option and opens the list of them. `children` go above the list. */
 export default function SelectChip({ title, icon, options, value, onChange, children }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { label } = options.find((option) => option.value === value);
+  const selectedOption = options.find((option) => option.value === value);
+  const label = selectedOption.chipLabel ?? selectedOption.label;
   return (
     <>
       <OptionChip
@@ -16,7 +17,7 @@ export default function SelectChip({ title, icon, options, value, onChange, chil
         icon={icon}
         trailingIcon="menu-down"
         isActive={value !== null}
-        style={styles.chip}
+        style={value !== null && styles.shrinking}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -35,5 +36,5 @@ export default function SelectChip({ title, icon, options, value, onChange, chil
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: 150 },
 });

@@ -1,11 +1,29 @@
-import { compareText, formatItemName, formatTeamName } from '../../domain';
+import {
+  compareText,
+  formatGymnastName,
+  formatItemName,
+  formatTeamName,
+  joinDetails,
+} from '../../domain';
 
-// An option is `{ value, label, description? }`.
+// An option is `{ value, label, description?, chipLabel? }`. A chip cuts off the end of its text,
+// so `chipLabel` starts with the most telling part.
 
 export const buildItemOptions = (items, t) =>
   items.map((item) => ({ value: item.id, label: formatItemName(item, t) }));
 
 export const buildTeamOptions = (teams, tables) =>
   teams
-    .map((team) => ({ value: team.id, label: formatTeamName(team, tables) }))
+    .map((team) => ({
+      value: team.id,
+      label: formatTeamName(team, tables),
+      chipLabel: joinDetails([team.name, tables.schools[team.schoolId].name]),
+    }))
     .sort((left, right) => compareText(left.label, right.label));
+
+export const buildGymnastOptions = (gymnasts, tables) =>
+  gymnasts.map((gymnast) => ({
+    value: gymnast.id,
+    label: formatGymnastName(gymnast),
+    description: formatTeamName(tables.teams[gymnast.teamId], tables),
+  }));

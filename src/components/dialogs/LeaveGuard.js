@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
 import AppDialog from './AppDialog';
 
 /** Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time. */
 export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -36,7 +38,12 @@ export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
       title={title}
       message={message}
       dismissLabel={t('leave.keepEditing')}
-      confirmAction={{ label: t('leave.discard'), onPress: leaveScreen }}
+      confirmAction={{
+        label: t('leave.discard'),
+        emphasis: 'text',
+        textColor: colors.error,
+        onPress: leaveScreen,
+      }}
       onDismiss={stayOnScreen}
     />
   );

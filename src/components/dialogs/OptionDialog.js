@@ -56,6 +56,7 @@ export default function OptionDialog({
   value,
   isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
   addAction,
+  closesOnChange = true,
   onChange,
   onDismiss,
   children,
@@ -67,7 +68,7 @@ export default function OptionDialog({
   }, []);
 
   function selectOption(selectedValue) {
-    onDismiss();
+    if (closesOnChange) onDismiss();
     onChange(selectedValue);
   }
 

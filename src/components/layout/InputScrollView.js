@@ -1,8 +1,8 @@
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BOTTOM_BAR_HEIGHT } from '../../theme';
 
-// The distance from the caret to the keyboard: the footer plus the lower half of a field.
-const DEFAULT_BOTTOM_OFFSET = BOTTOM_BAR_HEIGHT + 28;
+// The distance from the caret to the keyboard: the footer, the rest of the field and its error.
+const DEFAULT_BOTTOM_OFFSET = BOTTOM_BAR_HEIGHT + 38;
 
 /** Scrolls the focused input clear of the keyboard and of the footer above it. */
 export default function InputScrollView({ extraOffset = 0, ...scrollViewProps }) {

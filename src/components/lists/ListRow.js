@@ -26,20 +26,19 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
-  const lineCount = wraps ? undefined : 1;
   const content = (
     <View>
       <View style={[styles.content, isDense && styles.dense, action && styles.beforeAction, style]}>
         {icon ? <AppIcon name={icon} color={color} /> : leading}
         <View style={styles.fill}>
-          <AppText variant="titleMedium" color={color} numberOfLines={lineCount}>
+          <AppText variant="titleMedium" color={color} numberOfLines={wraps ? 3 : 1}>
             {title}
           </AppText>
           {Boolean(description) &&
             (isValidElement(description) ? (
               description
             ) : (
-              <Caption numberOfLines={lineCount}>{description}</Caption>
+              <Caption numberOfLines={wraps ? undefined : 1}>{description}</Caption>
             ))}
         </View>
         {trailing}

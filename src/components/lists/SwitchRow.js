@@ -14,6 +14,7 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
       title={title}
       action={
         <Switch
+          accessible
           accessibilityLabel={title}
           value={value}
           style={styles.switch}

@@ -14,12 +14,13 @@ const MAX_NOTE_LINES = 2;
 
 /** In order of increasing importance. Only the last MAX_NOTE_LINES fit. */
 function listNotes(field, { gender, levelId, caption }, t) {
+  const reading = field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) });
+  const replacement =
+    typeof field.replacedValue === 'number' &&
+    t('scores.was', { score: formatScore(field.replacedValue) });
   const notes = [
     { color: 'onSurfaceVariant', text: caption },
-    {
-      color: 'primary',
-      text: field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) }),
-    },
+    { color: 'primary', text: reading || replacement },
     {
       color: 'warning',
       text: isUnusuallyHigh(field.value, gender, levelId) && t('scores.overTen'),
@@ -92,10 +93,12 @@ export default function ScoreField({
         <ScoreInput
           ref={(input) => focusRegistry.registerInput(focusKey, input)}
           aria-label={label}
-          scoreKey={`${gymnast.id}/${eventId}`}
+
           value={field.text}
           hasError={Boolean(field.errorKey)}
-          onChangeText={(text) => dispatch(draftEdited({ ...draftId, text }))}
+          onChangeText={(text) =>
+            dispatch(draftEdited({ ...draftId, text, previousValue: field.value }))
+          }
           onFocus={handleFocus}
           onBlur={handleBlur}
           onSubmitEditing={() => onSubmit()}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
@@ -12,11 +12,9 @@ import useCompactFontScale from '../hooks/useCompactFontScale';
 
 const INPUT_WIDTH = 100;
 
-/** `scoreKey` changes when the input is reused for another gymnast or event. */
 export default function ScoreInput({
   ref,
-  scoreKey,
-  value,
+
   hasError,
   onFocus,
   onBlur,
@@ -29,14 +27,6 @@ export default function ScoreInput({
 
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current);
-
-  // selectTextOnFocus does not act on an input that keeps its focus, so typing would append.
-  const selectText = useEffectEvent(() => {
-    if (isFocused) inputRef.current.setSelection?.(0, value.length);
-  });
-  useEffect(() => {
-    selectText();
-  }, [scoreKey]);
 
   function handleFocus() {
     setIsFocused(true);
@@ -52,12 +42,13 @@ export default function ScoreInput({
     <View>
       <TextInput
         ref={inputRef}
-        value={value}
+
         inputMode="decimal"
         // Keeps the keyboard open on Android's return key, which moves to the next field.
         submitBehavior="submit"
         blurOnSubmit={false}
-        selectTextOnFocus
+        // The selection is applied a moment after the focus, and could swallow a quick first digit.
+        selectTextOnFocus={!isFocused && inputProps.value !== ''}
         autoComplete="off"
         autoCorrect={false}
         aria-invalid={hasError}

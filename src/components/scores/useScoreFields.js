@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import {
   draftFinalized,
@@ -27,7 +28,7 @@ export default function useScoreFields({ meetId, fields, pageKey, scrollToField 
     fields.find(
       ({ gymnastId, eventId }) =>
         !(eventId in selectStoredValues(store.getState(), meetId, gymnastId)),
-    ) ?? fields[0];
+    );
 
   const [initialField] = useState(findFirstEmptyField);
 
@@ -36,19 +37,25 @@ export default function useScoreFields({ meetId, fields, pageKey, scrollToField 
   }
 
   const focusFirstEmptyField = useEffectEvent(() => {
-    if (fields.length > 0) jumpToField(findFirstEmptyField());
+    const field = findFirstEmptyField();
+    if (field) {
+      jumpToField(field);
+    } else {
+      // Focusing a stored score selects it, and the next key would replace it.
+      focusRegistry.setFocusedKey(null);
+      Keyboard.dismiss();
+    }
   });
 
   useEffect(() => {
     focusFirstEmptyField();
   }, [pageKey]);
 
-  const getFocusedIndex = () =>
-    fields.findIndex((field) => field.key === focusRegistry.getFocusedKey());
+  const isFocused = (field) => field.key === focusRegistry.getFocusedKey();
 
   /** Returns false if there is no field at `offset` from the focused one. */
   function moveFocus(offset) {
-    const target = fields[getFocusedIndex() + offset];
+    const target = fields[fields.findIndex(isFocused) + offset];
     if (target) jumpToField(target);
     return Boolean(target);
   }
@@ -59,15 +66,12 @@ export default function useScoreFields({ meetId, fields, pageKey, scrollToField 
       selectIsDraftInvalid(store.getState(), gymnastId, eventId),
     );
     if (!invalidField) return true;
-    store.dispatch(
-      draftFinalized({ gymnastId: invalidField.gymnastId, eventId: invalidField.eventId }),
-    );
+    store.dispatch(draftFinalized(invalidField));
     jumpToField(invalidField);
     return false;
   }
 
-  const reportFocusedValidity = () =>
-    reportValidity(fields.filter((field) => field.key === focusRegistry.getFocusedKey()));
+  const reportFocusedValidity = () => reportValidity(fields.filter(isFocused));
 
   return { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity };
 }

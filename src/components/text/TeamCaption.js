@@ -22,5 +22,5 @@ export default function TeamCaption({ teamId, detail, ...textProps }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 3 },
   school: { flexShrink: 1 },
-  team: { flexShrink: 0, maxWidth: '62%' },
+  team: { flexShrink: 0, maxWidth: '72%' },
 });

@@ -30,7 +30,12 @@ function formatAllAroundLine({ total, isPartial }, t) {
 const listEventScores = (entry, events, formatName, t) =>
   events
     .filter((event) => event.id in entry.values)
-    .map((event) => `${formatName(event, t)} ${formatScore(entry.values[event.id])}`);
+    .map((event) =>
+      appendNote(
+        `${formatName(event, t)} ${formatScore(entry.values[event.id])}`,
+        !event.inAllAround && t('scores.outsideAllAround'),
+      ),
+    );
 
 /** One gymnast's scores at one meet, short enough for a text message. */
 export function formatEntryText(entry, meet, events, display) {

@@ -1,3 +1,4 @@
+import { getOnlyItem, listUnique } from '../collections';
 import { formatDate } from '../dates';
 import {
   formatDistinctEventName,
@@ -26,34 +27,48 @@ export const formatMeetAndDate = (meet, { locale }) =>
   joinDetails([meet.name, formatDate(meet.date, locale)]);
 
 /** "Women · Level 7", or "Women · All levels ranked together". */
-export function formatDivisionTitle({ gender, hasMixedLevels, entries }, { tables, t }) {
+export function formatDivisionTitle({ gender, hasMixedLevels, entries, events }, { tables, t }) {
   const levelText = hasMixedLevels
     ? t('report.mixedLevels')
     : formatItemName(tables.levels[entries[0].levelId], t);
-  return joinDetails([t(`genders.${gender}`), levelText]);
+  const uncountedNames = events.filter((event) => !event.inAllAround).map((event) => event.name);
+  return joinDetails([
+    t(`genders.${gender}`),
+    levelText,
+    uncountedNames.length > 0 && t('report.uncountedEvents', { names: uncountedNames.join(', ') }),
+  ]);
 }
 
 /** "Northgate Varsity · 10 gymnasts by All Around, highest first". */
 export function formatSectionCaption(section, report, display) {
   const { tables, t } = display;
+  const rowCount = section.rows.length;
+  const entryCount = section.entries.length;
   return joinDetails([
     report.teamId && formatTeamName(tables.teams[report.teamId], tables),
-    t('report.caption', {
-      count: section.rows.length,
-      entryCount: section.entries.length,
-      column: formatColumnName(section.sort.columnId, display),
-      direction: formatSortDirection(section.sort, t),
-    }),
+    rowCount > 1 &&
+      t('report.caption', {
+        rowCount,
+        column: formatColumnName(section.sort.columnId, display),
+        direction: formatSortDirection(section.sort, t),
+      }),
+    rowCount < entryCount && t('report.fieldSize', { entryCount }),
   ]);
+}
+
+/** Returns undefined unless every row of `reports` is the same gymnast. */
+export function findOnlyGymnastName(reports) {
+  const gymnast = getOnlyItem(
+    listUnique(reports.flatMap(listReportRows).map((row) => row.gymnast)),
+  );
+  return gymnast && formatGymnastName(gymnast);
 }
 
 /** The email subject and page title. It names the gymnast if `reports` has only one. */
 export function formatReportsTitle(reports, display) {
   const { t } = display;
-  const rows = reports.flatMap(listReportRows);
-  const hasOneGymnast = rows.every((row) => row.id === rows[0].id);
   const topic = joinDetails([
-    hasOneGymnast && formatGymnastName(rows[0].gymnast),
+    findOnlyGymnastName(reports),
     reports.length === 1
       ? formatMeetAndDate(reports[0].meet, display)
       : t('counts.meets', { count: reports.length }),

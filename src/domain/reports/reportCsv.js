@@ -1,6 +1,6 @@
 import { listUnique } from '../collections';
 import { formatCsv } from '../files';
-import { appendGender, formatItemName } from '../labels';
+import { appendGender, formatItemName, joinDetails } from '../labels';
 import { GYMNAST_GENDERS, sortRows } from '../rows';
 import { formatRank, formatScore } from '../scoring';
 
@@ -12,7 +12,10 @@ function listEventColumns(sections, hasBothGenders, t) {
     return sortRows('events', listUnique(genderSections.flatMap((section) => section.events)));
   });
   return listUnique(events).map((event) => {
-    const name = formatItemName(event, t);
+    const name = joinDetails([
+      formatItemName(event, t),
+      !event.inAllAround && t('scores.outsideAllAround'),
+    ]);
     return {
       header:
         hasBothGenders && event.gender !== 'Both' ? appendGender(name, event.gender, t) : name,

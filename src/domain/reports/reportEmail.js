@@ -1,5 +1,6 @@
 import { createTextFile } from '../files';
-import { formatMeetAndDate, formatReportsTitle } from './reportCaptions';
+import { joinDetails } from '../labels';
+import { findOnlyGymnastName, formatMeetAndDate, formatReportsTitle } from './reportCaptions';
 import { formatReportsCsv } from './reportCsv';
 import { formatReportsHtml } from './reportHtml';
 import { formatReportsText, formatReportSummary } from './plainText';
@@ -33,7 +34,10 @@ function formatAttachmentNote(reports, noteKey, display) {
 export function buildReportEmail(reports, formats, display) {
   const subject = formatReportsTitle(reports, display);
   const { name, date } = reports[0].meet;
-  const title = reports.length === 1 ? name : display.t('email.fileTitle');
+  const title = joinDetails([
+    reports.length === 1 ? name : display.t('email.fileTitle'),
+    findOnlyGymnastName(reports),
+  ]);
   const files = formats.map((extension) =>
     createTextFile({
       title,

@@ -1,7 +1,7 @@
 import { formatLongDate } from '../dates';
 import {
   formatGymnastName,
-  formatItemCode,
+  formatEventCode,
   formatItemName,
   formatTeamAndLevel,
   joinDetails,
@@ -10,6 +10,7 @@ import { ALL_AROUND, formatRank, formatScore, getMedal } from '../scoring';
 import { formatDivisionTitle, formatReportsTitle, formatSectionCaption } from './reportCaptions';
 import { REPORT_STYLESHEET } from './reportStylesheet';
 
+const MAX_NARROW_EVENT_COUNT = 4;
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
 const escapeHtml = (text) => text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character]);
@@ -30,7 +31,7 @@ function renderHeaderRow(section, { t }) {
       renderHeaderCell(
         getColumnClass(section, event.id),
         formatItemName(event, t),
-        formatItemCode(event, t),
+        formatEventCode(event, t),
       ),
     ),
     renderHeaderCell(
@@ -63,7 +64,7 @@ function renderRow(row, section, { tables, t }) {
 const renderSection = (section, report, display) => `<section>
 <h2>${escapeHtml(formatDivisionTitle(section, display))}</h2>
 <p>${escapeHtml(formatSectionCaption(section, report, display))}</p>
-<div class="scroll"><table>
+<div class="scroll"><table${section.events.length > MAX_NARROW_EVENT_COUNT ? ' class="wide"' : ''}>
 <thead>${renderHeaderRow(section, display)}</thead>
 <tbody>
 ${section.rows.map((row) => renderRow(row, section, display)).join('\n')}

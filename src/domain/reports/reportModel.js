@@ -70,11 +70,17 @@ export const listEntryLevels = (entries, tables) =>
 export const listEntryTeams = (entries, tables) =>
   listReferencedRows(entries, 'teamId', 'teams', tables);
 
+/** A parent records only one gymnast, who must not appear to have won every meet. */
+const removeUncontestedRank = (section) =>
+  section.entries.length > 1 ? section : { ...section, rows: [{ ...section.rows[0], rank: null }] };
+
 /** A report of the gymnasts in the Set `gymnastIds`, each ranked within her own level. */
 export function buildGymnastReport(sheet, gymnastIds, tables) {
   const filterRows = (rows) => rows.filter((row) => gymnastIds.has(row.id));
   const levelIds = listEntryLevels(filterRows(sheet.scoredEntries), tables).map(({ id }) => id);
-  const sections = buildSections(sheet, levelIds, DEFAULT_SORT, filterRows);
+  const sections = buildSections(sheet, levelIds, DEFAULT_SORT, filterRows).map(
+    removeUncontestedRank,
+  );
   return { meet: sheet.meet, teamId: null, sections };
 }
 

@@ -19,16 +19,18 @@ th, td { padding: 8px 12px; border-bottom: 1px solid #e2e3ef; text-align: right;
 td { white-space: nowrap; }
 thead th { color: #5a5d78; font-size: 13px; vertical-align: bottom; border-bottom-width: 2px; }
 .rank { width: 1%; padding-left: 24px; text-align: center; }
-.rank span { display: inline-block; min-width: 28px; border-radius: 14px; font-size: 13px;
+td.rank span { display: inline-block; min-width: 28px; border-radius: 14px; font-size: 13px;
   font-weight: 700; line-height: 28px; }
 .gold { background: #ffc94d; }
 .silver { background: #d5d8e2; }
 .bronze { background: #e9b68c; }
-.name { text-align: left; overflow-wrap: anywhere; min-width: 88px; }
-.total { padding-right: 24px; font-weight: 700; }
+.name { max-width: 16em; text-align: left; overflow-wrap: break-word; }
+.total { position: sticky; right: 0; padding-right: 24px; background: #fff; font-weight: 700; }
 .ranked { background: #e3e3fc; color: #1d1b6b; }
 small { display: block; color: #5a5d78; font-size: 12px; font-weight: 400; }
-.code { display: none; }
+.code, .wide .full { display: none; }
+.wide .code { display: inline; }
+.wide :is(.score, .ranked):not(.total) { padding-inline: 6px; }
 footer { padding-bottom: 16px; color: #5a5d78; font-size: 12px; text-align: center; }
 @media screen and (max-width: 640px) {
   body { padding: 0; font-size: 12px; }

@@ -1,12 +1,12 @@
 import { isNumberedLevel } from '../rows';
 import { formatScore, isScorePrefix, parseScore, THOUSANDTHS_PER_POINT } from './scoreText';
 
-// A draft is `{ text, isFinal }`: the text typed into a score field, and whether the user has left
-// that field. `drafts` is { [eventId]: draft } for one gymnast.
+// A draft is `{ text, isFinal, previousValue }`: the text typed into a score field, whether the user
+// has left it, and the value it had before. `drafts` is { [eventId]: draft } for one gymnast.
 
 const PERFECT_TEN = 10 * THOUSANDTHS_PER_POINT;
 
-/** Returns what a field displays: `{ text, value, isShorthand?, errorKey? }`. */
+/** Returns what a field displays: `{ text, value, replacedValue?, isShorthand?, errorKey? }`. */
 export function getFieldState(draft, storedValue = null) {
   if (!draft) return { text: formatScore(storedValue, ''), value: storedValue };
 
@@ -15,8 +15,9 @@ export function getFieldState(draft, storedValue = null) {
     const isErrorVisible = draft.isFinal || !isScorePrefix(draft.text);
     return { text: draft.text, value, errorKey: isErrorVisible ? errorKey : undefined };
   }
-  if (draft.isFinal) return { text: formatScore(value, ''), value };
-  return { text: draft.text, value, isShorthand };
+  const replacedValue = draft.previousValue === value ? null : draft.previousValue;
+  if (draft.isFinal) return { text: formatScore(value, ''), value, replacedValue };
+  return { text: draft.text, value, replacedValue, isShorthand };
 }
 
 export const isInvalidDraft = (draft) => Boolean(draft && parseScore(draft.text).errorKey);

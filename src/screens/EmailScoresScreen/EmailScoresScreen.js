@@ -49,6 +49,12 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
     ),
   );
 
+  async function openEmail() {
+    await email.run([format]);
+    // A selection that stayed would go out again with the next family's email.
+    if (!params.gymnastIds) setGymnastIds([]);
+  }
+
   if (participation.length === 0) {
     return (
       <Screen title={t('emailScores.title')}>
@@ -109,7 +115,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
         label={t('email.open')}
         disabled={resultCount === 0}
         loading={email.isRunning}
-        onPress={() => email.run([format])}
+        onPress={openEmail}
       />
     </>
   );

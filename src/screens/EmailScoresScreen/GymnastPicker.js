@@ -6,6 +6,7 @@ import {
   GroupedChecklist,
   Row,
   SearchField,
+  TeamCaption,
   TeamFilter,
   useDisplay,
 } from '../../components';
@@ -13,7 +14,7 @@ import {
   filterByQuery,
   filterEntries,
   formatGymnastName,
-  formatTeamAndLevel,
+  formatItemName,
   listParticipantIds,
 } from '../../domain';
 import { selectGymnasts, selectParticipation } from '../../redux';
@@ -35,7 +36,12 @@ export default function GymnastPicker({ header, ...checklistProps }) {
         id: gymnast.id,
         teamId: gymnast.teamId,
         title: formatGymnastName(gymnast),
-        description: formatTeamAndLevel(gymnast, tables, t),
+        description: (
+          <TeamCaption
+            teamId={gymnast.teamId}
+            detail={formatItemName(tables.levels[gymnast.levelId], t)}
+          />
+        ),
       }));
   }, [allGymnasts, participation, tables, t]);
   const items = filterByQuery(

@@ -11,6 +11,7 @@ import {
   Screen,
   useAppStateListener,
   useDisplay,
+  useDoubleTapGuard,
   useScoreFields,
 } from '../../components';
 import {
@@ -32,6 +33,7 @@ export default function EventScoringScreen({ navigation, route }) {
   const display = useDisplay();
   const { tables, t } = display;
   const dispatch = useDispatch();
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const listRef = useRef(null);
   const [isOnLastField, setIsOnLastField] = useState(false);
 
@@ -73,11 +75,14 @@ export default function EventScoringScreen({ navigation, route }) {
   function switchEvent(nextEventId) {
     if (!saveDrafts()) return;
     dispatch(draftsDiscarded());
+    recordTap();
+    setIsOnLastField(false);
     navigation.setParams({ eventId: nextEventId });
   }
 
   const advanceFocus = useStableCallback(() => {
-    if (!reportFocusedValidity() || moveFocus(1)) return;
+    if (isDoubleTap() || !reportFocusedValidity()) return;
+    if (fields.length > 1 && moveFocus(1)) return;
     if (nextEvent) switchEvent(nextEvent.id);
     else if (navigation.isFocused() && saveDrafts()) navigation.goBack();
   });
@@ -109,7 +114,7 @@ export default function EventScoringScreen({ navigation, route }) {
       </Caption>
       <ActionButton
         compact
-        label={isOnLastField ? finalLabel : t('eventScoring.next')}
+        label={isOnLastField || fields.length === 1 ? finalLabel : t('eventScoring.next')}
         style={styles.next}
         onPress={advanceFocus}
       />
@@ -140,7 +145,7 @@ export default function EventScoringScreen({ navigation, route }) {
         meet={sheet.meet}
         eventId={eventId}
         cells={cells}
-        initialIndex={initialField.eventId === eventId ? initialField.index : 0}
+        initialIndex={initialField?.eventId === eventId ? initialField.index : 0}
         focusRegistry={focusRegistry}
         onFocus={handleFocus}
         onSubmit={advanceFocus}

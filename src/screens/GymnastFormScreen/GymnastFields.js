@@ -1,11 +1,14 @@
 import { GenderField, RowSelectField, TextField, useDisplay } from '../../components';
 import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
 
-export default function GymnastFields({ form }) {
+export default function GymnastFields({ form, hasScores }) {
   const { tables, t } = useDisplay();
   const team = tables.teams[form.values.teamId];
   const teamGender = team && predictTeamGender(form.values, tables);
-  const genderHint =
+  const movesScores = hasScores && form.values.gender !== tables.gymnasts[form.values.id].gender;
+  const scoresHint =
+    movesScores && t('forms.genderMovesScores', { gender: t(`genders.${form.values.gender}`) });
+  const teamHint =
     team &&
     teamGender !== team.gender &&
     t('forms.teamGenderChange', { team: team.name, gender: t(`genders.${teamGender}`) });
@@ -37,7 +40,11 @@ export default function GymnastFields({ form }) {
         label={t('common.level')}
         {...form.getFieldProps('levelId')}
       />
-      <GenderField genders={GYMNAST_GENDERS} hint={genderHint} {...form.getFieldProps('gender')} />
+      <GenderField
+        genders={GYMNAST_GENDERS}
+        hint={[scoresHint, teamHint].filter(Boolean).join(' ')}
+        {...form.getFieldProps('gender')}
+      />
       <TextField
         label={t('forms.birthYear')}
         inputMode="numeric"

@@ -79,7 +79,7 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       onSave={saveGymnast}
     >
       <ScrollBody hasInputs>
-        <GymnastFields form={form} />
+        <GymnastFields form={form} hasScores={history?.length > 0} />
       </ScrollBody>
       {outdatedMeets.length > 0 && (
         <AppDialog

@@ -1,21 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildTeamOptions, OptionDialog, useDisplay } from '../../components';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { buildGymnastOptions, buildTeamOptions, OptionDialog, useDisplay } from '../../components';
 import { isLive } from '../../domain';
+import { selectGymnasts } from '../../redux';
 
-/** Asks which of the meet's teams a new gymnast joins, then opens her form. */
-export default function LateEntryDialog({ meet, onDismiss }) {
+/**
+ * Asks for one of the meet's teams, and then for a new gymnast or one from elsewhere on the roster,
+ * such as a former member of that team.
+ */
+export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss }) {
   const { tables, t } = useDisplay();
   const navigation = useNavigation();
-  const teams = meet.teamIds.map((teamId) => tables.teams[teamId]).filter(isLive);
+  const [selectedTeamId, setSelectedTeamId] = useState(null);
+  const enteredIds = new Set(entries.map((entry) => entry.id));
+  const otherGymnasts = useSelector(selectGymnasts).filter(({ id }) => !enteredIds.has(id));
+
+  function openScreen(routeName, params) {
+    onDismiss();
+    navigation.navigate(routeName, params);
+  }
+
+  function selectTeam(teamId) {
+    if (otherGymnasts.length > 0) setSelectedTeamId(teamId);
+    else openScreen('GymnastForm', { teamId });
+  }
+
+  if (!selectedTeamId) {
+    const teams = meet.teamIds.map((teamId) => tables.teams[teamId]).filter(isLive);
+    return (
+      <OptionDialog
+        key="teams"
+        closesOnChange={false}
+        title={t('meetDetail.lateEntryTeam')}
+        options={buildTeamOptions(teams, tables)}
+        addAction={{
+          label: t('meetDetail.addTeam'),
+          onPress: () => openScreen('MeetForm', { id: meet.id }),
+        }}
+        onChange={selectTeam}
+        onDismiss={onDismiss}
+      />
+    );
+  }
   return (
     <OptionDialog
-      title={t('meetDetail.lateEntryTeam')}
-      options={buildTeamOptions(teams, tables)}
+      key="gymnasts"
+      title={t('progress.chooseGymnast')}
+      options={buildGymnastOptions(otherGymnasts, tables)}
       addAction={{
-        label: t('meetDetail.addTeam'),
-        onPress: () => navigation.navigate('MeetForm', { id: meet.id }),
+        label: t('forms.new.gymnasts'),
+        onPress: () => openScreen('GymnastForm', { teamId: selectedTeamId }),
       }}
-      onChange={(teamId) => navigation.navigate('GymnastForm', { teamId })}
+      onChange={(gymnastId) =>
+        openScreen('ScoreEntry', { meetId: meet.id, gymnastId, teamId: selectedTeamId })
+      }
       onDismiss={onDismiss}
     />
   );

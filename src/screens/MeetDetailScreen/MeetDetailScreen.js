@@ -17,6 +17,7 @@ import {
   filterEntries,
   formatDate,
   formatGymnastName,
+  getToday,
   groupEntriesByStatus,
   joinDetails,
 } from '../../domain';
@@ -38,16 +39,17 @@ export default function MeetDetailScreen({ navigation, route }) {
   const meetId = route.params.id;
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;
-  // A meet in which everyone has a score would otherwise open on an empty list.
-  const isEveryoneScored =
-    sheet.entries.length > 0 && sheet.scoredEntries.length === sheet.entries.length;
+  const hasScores = sheet.scoredEntries.length > 0;
+  // A past meet is opened to read its results. Otherwise the status is null until one is chosen.
   const [filters, setFilters] = useState({
     ...NO_FILTERS,
-    status: isEveryoneScored ? 'all' : 'unscored',
+    status: hasScores && meet.date < getToday() ? 'all' : null,
   });
   const [isAddingEntry, setIsAddingEntry] = useState(false);
 
-  const { status, teamId, levelId, query } = filters;
+  const { teamId, levelId, query } = filters;
+  const isEveryoneScored = hasScores && sheet.scoredEntries.length === sheet.entries.length;
+  const status = filters.status ?? (isEveryoneScored ? 'all' : 'unscored');
   const filteredEntries = filterEntries(sheet.entries, filters);
   const entriesByStatus = groupEntriesByStatus(
     filterByQuery(filteredEntries, query, (entry) => formatGymnastName(entry.gymnast)),
@@ -99,7 +101,7 @@ export default function MeetDetailScreen({ navigation, route }) {
       <EntryFilters
         entries={sheet.entries}
         entriesByStatus={entriesByStatus}
-        filters={filters}
+        filters={{ ...filters, status }}
         onChange={(changed) => setFilters({ ...filters, ...changed })}
       />
     </>
@@ -151,7 +153,7 @@ export default function MeetDetailScreen({ navigation, route }) {
           />
         )}
       />
-      {isAddingEntry && <LateEntryDialog meet={meet} onDismiss={() => setIsAddingEntry(false)} />}
+      {isAddingEntry && <LateEntryDialog sheet={sheet} onDismiss={() => setIsAddingEntry(false)} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppDialog, AppText, CheckRow, useDisplay } from '../../components';
-import { formatDivisionTitle, formatSectionCaption, toggleValue } from '../../domain';
+import { formatDivisionTitle, formatSectionCaption, joinDetails, toggleValue } from '../../domain';
 import { MARGIN } from '../../theme';
 
 const ATTACHMENT_FORMATS = ['html', 'csv'];
@@ -12,9 +12,11 @@ export default function EmailReportDialog({ report, isOpening, onConfirm, onDism
   const [selectedFormats, setSelectedFormats] = useState(ATTACHMENT_FORMATS);
   const formats = ATTACHMENT_FORMATS.filter((format) => selectedFormats.includes(format));
   const summary = report.sections
-    .map(
-      (section) =>
-        `${formatDivisionTitle(section, display)}: ${formatSectionCaption(section, report, display)}`,
+    .map((section) =>
+      joinDetails([
+        formatDivisionTitle(section, display),
+        formatSectionCaption(section, report, display),
+      ]),
     )
     .join('\n');
 

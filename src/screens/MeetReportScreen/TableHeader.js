@@ -5,7 +5,7 @@ import {
   ALL_AROUND,
   formatColumnName,
   formatDivisionTitle,
-  formatItemCode,
+  formatEventCode,
   formatSortDirection,
   NAME_COLUMN,
   toggleSort,
@@ -67,7 +67,7 @@ export default function TableHeader({ table, onSortChange }) {
       <ColumnButton
         {...buttonProps}
         columnId={columnId}
-        label={formatItemCode(tables.events[columnId], t)}
+        label={formatEventCode(tables.events[columnId], t)}
       />
     );
 

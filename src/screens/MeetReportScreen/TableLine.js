@@ -11,11 +11,8 @@ export default function TableLine({ table, rank, name, caption, renderCell }) {
   const styles = useStyles();
   const { layout, section, pinnedStyle, eventsStyle } = table;
 
-  const renderColumn = (columnId, width) => (
-    <View
-      key={columnId}
-      style={[styles.cell, { width }, columnId === section.rankColumnId && styles.ranked]}
-    >
+  const renderColumn = (columnId, width, style) => (
+    <View key={columnId} style={[styles.cell, { width }, style]}>
       {renderCell(columnId)}
     </View>
   );
@@ -29,7 +26,11 @@ export default function TableLine({ table, rank, name, caption, renderCell }) {
           {section.events.map((event) => renderColumn(event.id, layout.eventWidth))}
         </Animated.View>
       </View>
-      {renderColumn(ALL_AROUND, layout.totalWidth)}
+      {renderColumn(
+        ALL_AROUND,
+        layout.totalWidth,
+        section.rankColumnId === ALL_AROUND && styles.ranked,
+      )}
       {caption && (
         <View style={[styles.caption, { left: layout.rankWidth, right: layout.totalWidth }]}>
           {caption}

@@ -4,11 +4,11 @@ import { AppText, RankBadge, ScoreText, TeamCaption, useDisplay } from '../../co
 import {
   ALL_AROUND,
   formatGymnastName,
-  formatItemCode,
+  formatLevelCode,
   formatReportRow,
   getEntryValue,
 } from '../../domain';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, FONT_FAMILIES } from '../../theme';
 import TableLine from './TableLine';
 
 const CAPTION_HEIGHT = 16;
@@ -29,20 +29,28 @@ export default function TableRow({ table, row, onPress }) {
       isCompact
       variant="bodySmall"
       teamId={row.teamId}
-      detail={formatItemCode(tables.levels[row.levelId], t)}
+      detail={formatLevelCode(tables.levels[row.levelId], t)}
     />
   );
 
   function renderCell(columnId) {
     const value = getEntryValue(row, columnId);
-    const color = columnId === section.rankColumnId ? 'onPrimaryContainer' : 'onSurface';
+    const isRanked = columnId === section.rankColumnId;
+    const color = isRanked ? 'onPrimaryContainer' : 'onSurface';
     if (columnId !== ALL_AROUND)
-      return <ScoreText value={value} variant="scoreCell" color={color} style={styles.score} />;
+      return (
+        <ScoreText
+          value={value}
+          variant="scoreCell"
+          color={color}
+          style={[styles.score, isRanked && styles.rankedScore]}
+        />
+      );
     return (
       <View style={styles.total}>
         <ScoreText value={value} variant="scoreSmall" color={color} />
         {row.allAround.isPartial && (
-          <AppText isCompact variant="labelSmall" color={color}>
+          <AppText isCompact variant="labelSmall" color={color} style={styles.partial}>
             {t('scores.partial')}
           </AppText>
         )}
@@ -74,7 +82,14 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  name: { paddingTop: 9, paddingBottom: 9 + CAPTION_HEIGHT, paddingRight: 2, lineHeight: 18 },
-  score: { paddingBottom: CAPTION_HEIGHT, paddingRight: 4, textAlign: 'right' },
-  total: { alignItems: 'flex-end', paddingRight: 10 },
+  name: { marginTop: 9, marginBottom: 9 + CAPTION_HEIGHT, marginRight: 2, lineHeight: 18 },
+  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 4, textAlign: 'right' },
+  rankedScore: {
+    overflow: 'hidden',
+    borderRadius: 6,
+    backgroundColor: colors.primaryContainer,
+    fontFamily: FONT_FAMILIES.scoreSemiBold,
+  },
+  total: { alignItems: 'flex-end', paddingRight: 10, paddingBottom: CAPTION_HEIGHT },
+  partial: { position: 'absolute', right: 10, bottom: 0 },
 }));

@@ -1,7 +1,9 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { VictoryAxis, VictoryBar } from 'victory-native';
+import { AppText } from '../../components';
 import { formatScore } from '../../domain';
 import { FONT_FAMILIES } from '../../theme';
 import ChartFrame from './ChartFrame';
@@ -9,6 +11,7 @@ import useChartAxis, { DATE_LABEL_WIDTH } from './useChartAxis';
 
 /** Every bar carries its value, so a long series scrolls sideways, starting at the latest meet. */
 export default function BarChart({ points, bestValue, width }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
   const chartWidth = Math.max(width, points.length * DATE_LABEL_WIDTH);
@@ -21,35 +24,42 @@ export default function BarChart({ points, bestValue, width }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      tabIndex={0}
-      onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
-    >
-      <ChartFrame width={chartWidth} domain={{ x: xDomain, y: [0, maxValue] }}>
-        <VictoryAxis {...dateAxisProps} />
-        <VictoryBar
-          data={points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial }))}
-          barWidth={30}
-          cornerRadius={{ top: 6 }}
-          labels={({ datum }) => formatScore(datum.y)}
-          style={{
-            data: {
-              fill: getFill,
-              stroke: ({ datum }) => (datum.isPartial ? colors.warning : colors.primary),
-              strokeWidth: 2,
-            },
-            labels: {
-              ...labelStyle,
-              fontFamily: FONT_FAMILIES.scoreSemiBold,
-              fontSize: 13,
-              fill: colors.onSurface,
-              padding: 4,
-            },
-          }}
-        />
-      </ChartFrame>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        tabIndex={0}
+        onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
+      >
+        <ChartFrame width={chartWidth} domain={{ x: xDomain, y: [0, maxValue] }}>
+          <VictoryAxis {...dateAxisProps} />
+          <VictoryBar
+            data={points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial }))}
+            barWidth={30}
+            cornerRadius={{ top: 6 }}
+            labels={({ datum }) => formatScore(datum.y)}
+            style={{
+              data: {
+                fill: getFill,
+                stroke: ({ datum }) => (datum.isPartial ? colors.warning : colors.primary),
+                strokeWidth: 2,
+              },
+              labels: {
+                ...labelStyle,
+                fontFamily: FONT_FAMILIES.scoreSemiBold,
+                fontSize: 13,
+                fill: colors.onSurface,
+                padding: 4,
+              },
+            }}
+          />
+        </ChartFrame>
+      </ScrollView>
+      {chartWidth > width && (
+        <AppText variant="labelSmall" color="primary">
+          {t('progress.scrollHint')}
+        </AppText>
+      )}
+    </>
   );
 }

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppIcon, CardGroup, GymnastRow, OptionDialog, useDisplay } from '../../components';
-import { formatGymnastName, formatTeamName } from '../../domain';
+import {
+  AppIcon,
+  buildGymnastOptions,
+  CardGroup,
+  GymnastRow,
+  OptionDialog,
+  useDisplay,
+} from '../../components';
+import { formatGymnastName } from '../../domain';
 import { selectGymnasts, settingsChanged } from '../../redux';
 
 export default function GymnastSelector({ gymnast }) {
@@ -9,12 +16,6 @@ export default function GymnastSelector({ gymnast }) {
   const dispatch = useDispatch();
   const gymnasts = useSelector(selectGymnasts);
   const [isOpen, setIsOpen] = useState(false);
-
-  const buildOption = (row) => ({
-    value: row.id,
-    label: formatGymnastName(row),
-    description: formatTeamName(tables.teams[row.teamId], tables),
-  });
 
   return (
     <>
@@ -30,7 +31,7 @@ export default function GymnastSelector({ gymnast }) {
         <OptionDialog
           isSearchable
           title={t('progress.chooseGymnast')}
-          options={gymnasts.map(buildOption)}
+          options={buildGymnastOptions(gymnasts, tables)}
           value={gymnast.id}
           onChange={(progressGymnastId) => dispatch(settingsChanged({ progressGymnastId }))}
           onDismiss={() => setIsOpen(false)}

@@ -15,8 +15,8 @@ export function computeValueTicks(values) {
 }
 
 /** Evenly spaced point indexes, ending at the latest, whose labels of `labelWidth` cannot overlap. */
-export function computeLabelIndexes(pointCount, plotWidth, labelWidth) {
-  const stride = Math.ceil(labelWidth / (plotWidth / pointCount));
+export function computeLabelIndexes(pointCount, pointSpacing, labelWidth) {
+  const stride = Math.ceil(labelWidth / pointSpacing);
   return Array.from({ length: pointCount }, (_, index) => index).filter(
     (index) => (pointCount - 1 - index) % stride === 0,
   );

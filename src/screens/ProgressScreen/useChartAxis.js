@@ -17,20 +17,21 @@ export default function useChartAxis(points, plotWidth) {
     fill: colors.onSurfaceVariant,
     padding: 8,
   };
-  const labelIndexes = computeLabelIndexes(points.length, plotWidth, DATE_LABEL_WIDTH);
+  // The first and last points stay half a label from the edges, however many there are.
+  const pointSpacing = Math.min(
+    plotWidth / points.length,
+    (plotWidth - DATE_LABEL_WIDTH) / (points.length - 1),
+  );
+  const domainPadding = (plotWidth / pointSpacing - (points.length - 1)) / 2;
+  const labelIndexes = computeLabelIndexes(points.length, pointSpacing, DATE_LABEL_WIDTH);
 
-  // The year goes on a second line, under the first label of each year.
   const labels = labelIndexes
     .map((index) => points[index].meet.date)
-    .map((date, index, dates) => {
-      const monthAndDay = formatMonthAndDay(date, i18n.language);
-      const isNewYear = index === 0 || getYear(date) !== getYear(dates[index - 1]);
-      return isNewYear ? `${monthAndDay}\n${getYear(date)}` : monthAndDay;
-    });
+    .map((date) => `${formatMonthAndDay(date, i18n.language)}\n${getYear(date)}`);
 
   return {
     labelStyle,
-    xDomain: [-0.5, points.length - 0.5],
+    xDomain: [-domainPadding, points.length - 1 + domainPadding],
     dateAxisProps: {
       crossAxis: false,
       offsetY: DATE_AXIS_HEIGHT,

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import {
@@ -12,6 +11,7 @@ import {
   ScrollBody,
   useAsyncAction,
   useDisplay,
+  useDoubleTapGuard,
   useScoreFields,
 } from '../../components';
 import {
@@ -27,15 +27,13 @@ import AllAroundPanel from './AllAroundPanel';
 import EventField from './EventField';
 import useScoreSheet from './useScoreSheet';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 export default function ScoreEntryScreen({ navigation, route }) {
   const { meetId, gymnastId, gymnastIds = [] } = route.params;
   const display = useDisplay();
   const { tables, t } = display;
   const store = useStore();
   const dispatch = useDispatch();
-  const sheet = useScoreSheet(meetId, gymnastId);
+  const sheet = useScoreSheet(route.params);
   const { meet, gymnast, events, affiliation } = sheet;
   const fields = events.map((event) => ({ key: event.id, gymnastId, eventId: event.id }));
   const { focusRegistry, moveFocus, reportValidity } = useScoreFields({
@@ -44,7 +42,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
     pageKey: gymnastId,
   });
   const nextGymnastId = gymnastIds[gymnastIds.indexOf(gymnastId) + 1];
-  const advancedAtRef = useRef(0);
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
 
   function saveAndClose() {
     if (!navigation.isFocused() || !reportValidity()) return;
@@ -53,13 +51,9 @@ export default function ScoreEntryScreen({ navigation, route }) {
   }
 
   function saveAndAdvance() {
-    // The second tap of a double tap would skip the next gymnast.
-    const isDoubleTap =
-      Math.abs(Date.now() - advancedAtRef.current) < DOUBLE_TAP_INTERVAL_MS &&
-      !sheet.hasUnsavedChanges();
-    if (isDoubleTap || !reportValidity()) return;
+    if (isDoubleTap() || !reportValidity()) return;
     sheet.saveScores();
-    advancedAtRef.current = Date.now();
+    recordTap();
     navigation.setParams({ gymnastId: nextGymnastId });
   }
 

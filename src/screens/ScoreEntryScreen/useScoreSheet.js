@@ -17,8 +17,11 @@ import {
   selectMeet,
 } from '../../redux';
 
-/** The data of one gymnast's score sheet, and its unsaved correction of team and level. */
-export default function useScoreSheet(meetId, gymnastId) {
+/**
+ * The data of one gymnast's score sheet, and its unsaved correction of team and level. `teamId` is
+ * set for a late entry who competes for a team other than her own.
+ */
+export default function useScoreSheet({ meetId, gymnastId, teamId }) {
   const store = useStore();
   const dispatch = useDispatch();
   const meet = useSelector((state) => selectMeet(state, meetId));
@@ -32,7 +35,9 @@ export default function useScoreSheet(meetId, gymnastId) {
   );
 
   // Keyed by gymnast, so that "Save & next" does not carry a correction over.
-  const [corrections, setCorrections] = useState({});
+  const [corrections, setCorrections] = useState(
+    teamId ? { [gymnastId]: { teamId, levelId: gymnast.levelId } } : {},
+  );
   const correction = corrections[gymnastId];
   const affiliation = correction ?? getAffiliation(gymnast, scores);
 

@@ -16,13 +16,16 @@ export default function SearchResult({ tableName, result: { row, name }, query }
   const styles = useStyles();
   const navigation = useNavigation();
 
-  const rowProps = {
-    hasChevron: true,
-    title: splitByMatches(name, query).map(({ text, isMatch }, index) => (
+  const markMatches = (fullText) =>
+    splitByMatches(fullText, query).map(({ text, isMatch }, index) => (
       <Text key={index} style={isMatch && styles.match}>
         {text}
       </Text>
-    )),
+    ));
+
+  const rowProps = {
+    hasChevron: true,
+    title: markMatches(row.name ?? name),
     onPress: () => navigation.navigate(DETAIL_ROUTES[tableName], { id: row.id }),
   };
 
@@ -40,7 +43,11 @@ export default function SearchResult({ tableName, result: { row, name }, query }
       );
     case 'teams':
       return (
-        <ListRow {...rowProps} icon={TABLE_ICONS.teams} description={t(`genders.${row.gender}`)} />
+        <ListRow
+          {...rowProps}
+          icon={TABLE_ICONS.teams}
+          description={markMatches(tables.schools[row.schoolId].name)}
+        />
       );
     default:
       return <ListRow {...rowProps} icon={TABLE_ICONS.schools} />;

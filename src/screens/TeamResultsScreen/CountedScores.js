@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Caption, ScoreText, useCompactFontScale } from '../../components';
 import {
   formatGymnastName,
-  formatItemCode,
+  formatEventCode,
   formatItemName,
   formatScore,
   joinDetails,
@@ -43,7 +43,7 @@ export function CountedScoresHeader({ events }) {
       events={events}
       renderCell={(event) => (
         <Caption isCompact variant="labelSmall" numberOfLines={1}>
-          {formatItemCode(event, t)}
+          {formatEventCode(event, t)}
         </Caption>
       )}
     />
