@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ErrorBoundary, PreferencesProvider } from './src/components';
+import { DisplayProvider, ErrorBoundary, PreferencesProvider } from './src/components';
 import { LockGate, RootNavigator, StartupGate } from './src/navigation';
 import { createAppStore } from './src/redux';
 import { ServicesContext } from './src/services';
@@ -18,13 +18,15 @@ export default function App({ services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <PreferencesProvider>
-                <ErrorBoundary>
-                  <StartupGate onRetry={() => setStore(createAppStore(services))}>
-                    <LockGate>
-                      <RootNavigator />
-                    </LockGate>
-                  </StartupGate>
-                </ErrorBoundary>
+                <DisplayProvider>
+                  <ErrorBoundary>
+                    <StartupGate onRetry={() => setStore(createAppStore(services))}>
+                      <LockGate>
+                        <RootNavigator />
+                      </LockGate>
+                    </StartupGate>
+                  </ErrorBoundary>
+                </DisplayProvider>
               </PreferencesProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -11,8 +11,9 @@ module.exports = function withoutRecentsScreenshot(appConfig) {
   return withMainActivity(appConfig, (config) => {
     const { contents } = config.modResults;
     if (!contents.includes(ANCHOR)) throw new Error(`MainActivity does not contain "${ANCHOR}".`);
-    if (!contents.includes(STATEMENT))
+    if (!contents.includes(STATEMENT)) {
       config.modResults.contents = contents.replace(ANCHOR, `${ANCHOR}\n    ${STATEMENT}`);
+    }
     return config;
   });
 };

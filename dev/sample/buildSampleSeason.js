@@ -2,8 +2,8 @@ import { DateTime } from 'luxon';
 import {
   buildScoreChanges,
   createImportSession,
-  INITIAL_DATASET,
   indexTables,
+  INITIAL_DATASET,
   mapTables,
   mergeDatasets,
 } from '../../src/domain';

@@ -10,7 +10,8 @@ module.exports = function findChromium() {
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on the PATH. Install it or set CHROMIUM_PATH.');
+  }
   return executablePath;
 };

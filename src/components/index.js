@@ -1,3 +1,4 @@
+export { default as DisplayProvider } from './app/DisplayProvider';
 export { default as ErrorBoundary } from './app/ErrorBoundary';
 export { default as NoticeSnackbar } from './app/NoticeSnackbar';
 export { default as PreferencesProvider } from './app/PreferencesProvider';
@@ -41,6 +42,7 @@ export { default as useDisplay } from './hooks/useDisplay';
 export { default as useFocusRegistry } from './hooks/useFocusRegistry';
 export { default as useMeasuredWidth } from './hooks/useMeasuredWidth';
 export { default as useNewRowListener } from './hooks/useNewRowListener';
+export { default as useStableCallback } from './hooks/useStableCallback';
 export { default as BrandedScreen } from './layout/BrandedScreen';
 export { default as EmptyState } from './layout/EmptyState';
 export { default as ErrorMessage } from './layout/ErrorMessage';

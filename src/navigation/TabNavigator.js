@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppIcon, AppText } from '../components';
+import { AppIcon, AppText, useDisplay } from '../components';
 import { HomeScreen, MeetsScreen, ProgressScreen, RosterScreen, SettingsScreen } from '../screens';
 import { BOTTOM_BAR_HEIGHT, createStyleHook } from '../theme';
 
@@ -42,7 +41,7 @@ function buildTabOptions(icon, label, styles) {
 }
 
 export default function TabNavigator() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {

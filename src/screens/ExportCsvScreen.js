@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   ActionButton,
@@ -9,6 +8,7 @@ import {
   Screen,
   SelectAllBar,
   useAsyncAction,
+  useDisplay,
 } from '../components';
 import {
   filterRosterTree,
@@ -20,7 +20,7 @@ import {
 import { selectRosterTree, shareRosterCsv } from '../redux';
 
 export default function ExportCsvScreen() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const schools = useSelector(selectRosterTree);
   const allIds = listRosterSelectionIds(schools);

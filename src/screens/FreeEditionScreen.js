@@ -1,9 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { FilePickerScreen, InstructionPanel, MergeScreen, useFilePreview } from '../components';
+import {
+  FilePickerScreen,
+  InstructionPanel,
+  MergeScreen,
+  useDisplay,
+  useFilePreview,
+} from '../components';
 import { pickFreeEditionFile } from '../redux';
 
 export default function FreeEditionScreen() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const file = useFilePreview(pickFreeEditionFile);
   const title = t('freeEdition.title');
 

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import {
   ActionButton,
@@ -8,12 +7,13 @@ import {
   ErrorMessage,
   PasswordField,
   useAsyncAction,
+  useDisplay,
   useLockout,
 } from '../components';
 import { loadCredential, verifyPassword } from '../redux';
 
 function UnlockForm({ onUnlock }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const lockoutMessage = useLockout();
   const [password, setPassword] = useState('');
@@ -48,7 +48,7 @@ function UnlockForm({ onUnlock }) {
 }
 
 export default function LockScreen({ onUnlock }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const [hasCredential, setHasCredential] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);

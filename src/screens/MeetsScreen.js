@@ -1,11 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { CardList, HeaderAction, MeetRow, NoMeetsYet, RowMenu, Screen } from '../components';
+import {
+  CardList,
+  HeaderAction,
+  MeetRow,
+  NoMeetsYet,
+  RowMenu,
+  Screen,
+  useDisplay,
+} from '../components';
 import { getYear, groupBy } from '../domain';
 import { selectMeets } from '../redux';
 
 export default function MeetsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const meetsByYear = groupBy(useSelector(selectMeets), (meet) => getYear(meet.date));
   const sections = [...meetsByYear].map(([year, items]) => ({ id: year, title: year, items }));
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import {
   ActionButton,
@@ -9,6 +8,7 @@ import {
   Screen,
   ScrollBody,
   useAsyncAction,
+  useDisplay,
   useFocusRegistry,
   useLockout,
 } from '../components';
@@ -23,7 +23,7 @@ const FIELDS_BY_MODE = {
 
 export default function PasswordScreen({ navigation, route }) {
   const { mode } = route.params;
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const lockoutMessage = useLockout();
   const { registerInput, focusInput } = useFocusRegistry();
@@ -46,8 +46,9 @@ export default function PasswordScreen({ navigation, route }) {
   });
 
   function getError(field) {
-    if (showsErrors && errorKeys[field])
+    if (showsErrors && errorKeys[field]) {
       return t(errorKeys[field], { minLength: MIN_PASSWORD_LENGTH });
+    }
     return field === 'currentPassword' && (lockoutMessage ?? submit.errorMessage);
   }
 

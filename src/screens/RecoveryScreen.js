@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   BrandedScreen,
   Caption,
   ErrorMessage,
   RestoreDialog,
+  useDisplay,
   useFilePreview,
 } from '../components';
 import { pickBackupToRestore } from '../redux';
 
 export default function RecoveryScreen({ onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const file = useFilePreview(pickBackupToRestore);
   return (
     <BrandedScreen title={t('recovery.title')}>

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { FormScreen, NameField, ScrollBody, useRowForm } from '../components';
+import { FormScreen, NameField, ScrollBody, useDisplay, useRowForm } from '../components';
 
 export default function SchoolFormScreen({ route: { params = {} } }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const form = useRowForm('schools', params.id, { name: '' });
   return (
     <FormScreen form={form}>

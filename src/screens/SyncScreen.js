@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
@@ -9,12 +8,13 @@ import {
   Screen,
   ScrollBody,
   useAsyncAction,
+  useDisplay,
   useFilePreview,
 } from '../components';
 import { pickSyncFile, shareBackup } from '../redux';
 
 export default function SyncScreen() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const share = useAsyncAction(() => dispatch(shareBackup()));
   const file = useFilePreview(pickSyncFile);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   FormScreen,
@@ -6,13 +5,14 @@ import {
   NameField,
   RowSelectField,
   ScrollBody,
+  useDisplay,
   useRowForm,
 } from '../components';
 import { getOnlyItem, TEAM_GENDERS } from '../domain';
 import { selectSchools } from '../redux';
 
 export default function TeamFormScreen({ route: { params = {} } }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const onlySchool = getOnlyItem(useSelector(selectSchools));
   const form = useRowForm('teams', params.id, {
     name: '',

@@ -61,8 +61,9 @@ function runHistory({ seed, steps }) {
     [2, 1],
     [0, 2],
     [1, 2],
-  ])
+  ]) {
     syncDevice(target, datasets[source]);
+  }
   return { datasets, files, merges, writtenScores };
 }
 
@@ -129,8 +130,9 @@ test('no merge leaves an orphan', () => {
 
 test('repeating a sync changes nothing', () => {
   checkHistories(({ merges }) => {
-    for (const { file, result } of merges)
+    for (const { file, result } of merges) {
       expect(diffDatasets(result, mergeDatasets(result, file)).isIdentical).toBe(true);
+    }
   });
 });
 

@@ -66,8 +66,9 @@ test('a dual meet takes at most 4.2 taps and keys a score, and every total is ri
 
   await app.page.evaluate(() => {
     window.inputCount = 0;
-    for (const type of ['pointerdown', 'keydown'])
+    for (const type of ['pointerdown', 'keydown']) {
       window.addEventListener(type, () => (window.inputCount += 1), true);
+    }
   });
   await app.pressButton(/^Vault/);
   for (const eventIndex of eventIndexes) {

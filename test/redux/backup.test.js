@@ -80,8 +80,9 @@ test('the original data can be recovered after restoring a wrong file twice', as
 });
 
 test('only the latest three restore points are kept', async () => {
-  for (let restoreCount = 0; restoreCount < 5; restoreCount += 1)
+  for (let restoreCount = 0; restoreCount < 5; restoreCount += 1) {
     await restoreText(device, toBackupText(OTHER_DATASET));
+  }
   const [newest, middle, oldest] = selectSettings(device.store.getState()).restorePoints;
   expect([...device.services.files.documents.keys()]).toEqual([
     oldest.fileName,

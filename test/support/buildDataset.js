@@ -110,8 +110,9 @@ export function buildDataset({
       ...fields,
       meetTypeId: 'meet-type-invitational',
     });
-    for (const [name, pointsList] of Object.entries(scores))
+    for (const [name, pointsList] of Object.entries(scores)) {
       addScores(id, findOrAddGymnast(name), pointsList);
+    }
   }
   for (const meet of rowsByTable.meets) meet.teamIds = rowsByTable.teams.map((team) => team.id);
   return rowsByTable;

@@ -20,8 +20,9 @@ const DEFAULT_BEHAVIOR = {
 function createFakeSecureStore(behavior) {
   const values = new Map();
   function assertUnlocked() {
-    if (behavior.secureStoreStatus === 'locked')
+    if (behavior.secureStoreStatus === 'locked') {
       throw new Error('User interaction is not allowed.');
+    }
   }
   return {
     async getItem(key) {
@@ -76,14 +77,16 @@ export function createFakeServices(storage = createFakeStorage()) {
   const files = createFakeFiles(behavior);
 
   async function recordShare(records, record) {
-    if (behavior.shareResult === 'unavailable')
+    if (behavior.shareResult === 'unavailable') {
       throw new Error('Another share request is in progress.');
+    }
     records.push(record);
   }
 
   async function composeMessage({ subject, body, attachments }) {
-    if (['unavailable', 'noAccount'].includes(behavior.mailResult))
+    if (['unavailable', 'noAccount'].includes(behavior.mailResult)) {
       throw new Error('Mail services are not available.');
+    }
     calls.emails.push({
       subject,
       body,
@@ -95,8 +98,9 @@ export function createFakeServices(storage = createFakeStorage()) {
   async function pickFile() {
     calls.pickCount += 1;
     if (behavior.pickedFile === 'cancelled') return null;
-    if (behavior.pickedFile === 'unavailable')
+    if (behavior.pickedFile === 'unavailable') {
       throw new Error('Failed to read the selected document.');
+    }
     const bytes = Buffer.from(behavior.pickedFile.content);
     return { size: behavior.pickedFile.size ?? bytes.length, readBytes: async () => bytes };
   }

@@ -28,20 +28,23 @@ export function createFakeStorage(
   function writeValue(key, value) {
     assertProcessAlive();
     const buffer = Buffer.from(value);
-    if (faults.diskFull || byteCount + buffer.length > capacityBytes)
+    if (faults.diskFull || byteCount + buffer.length > capacityBytes) {
       throw new Error('SQLITE_FULL');
+    }
     replaceValue(key, buffer);
     writtenKeys.push(key);
   }
 
   async function multiGet(keys) {
-    if (faults.readDelayMs > 0)
+    if (faults.readDelayMs > 0) {
       await new Promise((resolve) => setTimeout(resolve, faults.readDelayMs));
+    }
     if (faults.readError) throw new Error('SQLITE_IOERR');
     return keys.map((key) => {
       const buffer = buffersByKey.get(key);
-      if (buffer?.length > maxReadableBytes)
+      if (buffer?.length > maxReadableBytes) {
         throw new Error('Row too big to fit into CursorWindow');
+      }
       return [key, buffer?.toString() ?? null];
     });
   }

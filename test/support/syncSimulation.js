@@ -70,8 +70,9 @@ function submitForm(device, tableName, row) {
     [nameField]: device.pickItem(NAMES),
     ...FORM_BUILDERS[tableName](device, row),
   };
-  if (row?.builtIn || Object.keys(validateForm(tableName, values, device.tables)).length > 0)
+  if (row?.builtIn || Object.keys(validateForm(tableName, values, device.tables)).length > 0) {
     return {};
+  }
   return buildFormChanges(tableName, values, device.tables, device.context);
 }
 
@@ -85,8 +86,9 @@ function writeScore({ pickRow, scoreIndex, context }, value) {
 function deleteRow({ pickRow, dataset, tables, scoreIndex, context }, tableName) {
   const row = pickRow(tableName);
   if (!row || row.builtIn) return {};
-  if (LIST_TABLE_NAMES.includes(tableName) && countReferences(tableName, row.id, dataset) > 0)
+  if (LIST_TABLE_NAMES.includes(tableName) && countReferences(tableName, row.id, dataset) > 0) {
     return {};
+  }
   return setDeletedFlags(
     { [tableName]: [row], ...listDependents(tableName, row, tables, scoreIndex) },
     true,

@@ -1,11 +1,11 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
+import useDisplay from '../hooks/useDisplay';
 import BrandedScreen from '../layout/BrandedScreen';
 import Caption from '../text/Caption';
 
 function CrashMessage({ onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <BrandedScreen title={t('crash.title')}>
       <Caption variant="bodyLarge">{t('crash.message')}</Caption>

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, GAP, MARGIN } from '../../theme';
+import useDisplay from '../hooks/useDisplay';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 10000;
 
 export default function NoticeSnackbar() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);

@@ -7,9 +7,10 @@ import OptionChip from './OptionChip';
 export default function ChipTabs({ options, value, onChange }) {
   const scrollViewRef = useRef(null);
   const [offsets, setOffsets] = useState({});
-  const selectedOffset = offsets[value] ?? 0;
+  const selectedOffset = offsets[value];
 
   useEffect(() => {
+    if (selectedOffset === undefined) return;
     scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 2 * TOUCH_TARGET) });
   }, [selectedOffset]);
 

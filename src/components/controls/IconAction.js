@@ -1,23 +1,40 @@
-import { StyleSheet } from 'react-native';
-import { IconButton, useTheme } from 'react-native-paper';
-import { TOUCH_TARGET } from '../../theme';
+import { TouchableRipple } from 'react-native-paper';
+import { createStyleHook, TOUCH_TARGET } from '../../theme';
+import AppIcon from '../text/AppIcon';
 
-/** `color` names a theme role. `label` is the accessible name. */
-export default function IconAction({ label, color = 'onSurfaceVariant', onPress, ...buttonProps }) {
-  const { colors } = useTheme();
+/** `label` is the accessible name. It is on every row of long lists, where IconButton is too slow. */
+export default function IconAction({
+  icon,
+  label,
+  color = 'onSurfaceVariant',
+  size,
+  isTonal = false,
+  disabled,
+  onPress,
+}) {
+  const styles = useStyles();
   return (
-    <IconButton
-      accessibilityLabel={label}
-      iconColor={colors[color]}
-      hitSlop={0}
-      style={[styles.button, buttonProps.disabled && styles.disabled]}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      style={[styles.button, isTonal && styles.tonal, disabled && styles.disabled]}
       onPress={() => onPress()}
-      {...buttonProps}
-    />
+    >
+      <AppIcon name={icon} color={color} size={size} />
+    </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
-  disabled: { opacity: 0.4 },
-});
+const useStyles = createStyleHook((colors) => ({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tonal: { backgroundColor: colors.primaryContainer },
+  disabled: { opacity: 0.3 },
+}));

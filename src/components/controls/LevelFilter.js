@@ -1,4 +1,4 @@
-import { listEntryLevels } from '../../domain';
+import { formatItemName, listEntryLevels } from '../../domain';
 import useDisplay from '../hooks/useDisplay';
 import { buildItemOptions } from './options';
 import SelectChip from './SelectChip';
@@ -6,10 +6,14 @@ import SelectChip from './SelectChip';
 /** Offers the levels of `entries`. A null `value` is all levels. */
 export default function LevelFilter({ entries, value, onChange }) {
   const { tables, t } = useDisplay();
-  // The selected level stays listed after its last entry is gone.
-  const levels = listEntryLevels(value ? [...entries, { levelId: value }] : entries, tables);
-  const options = [{ value: null, label: t('filters.allLevels') }, ...buildItemOptions(levels, t)];
+  const allLevels = { value: null, label: t('filters.allLevels') };
   return (
-    <SelectChip title={t('filters.byLevel')} options={options} value={value} onChange={onChange} />
+    <SelectChip
+      title={t('filters.byLevel')}
+      label={value ? formatItemName(tables.levels[value], t) : allLevels.label}
+      getOptions={() => [allLevels, ...buildItemOptions(listEntryLevels(entries, tables), t)]}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -1,13 +1,13 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { createStyleHook, GAP, TOUCH_TARGET } from '../../theme';
+import useDisplay from '../hooks/useDisplay';
 import AppIcon from '../text/AppIcon';
 import IconAction from './IconAction';
 
 export default function SearchField({ label, value, onChange, autoFocus = false }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   const inputRef = useRef(null);
 

@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 import OptionDialog from '../dialogs/OptionDialog';
 import OptionChip from './OptionChip';
 
-/** A chip that shows the selected option and opens the list of them. `children` go above the list. */
-export default function SelectChip({ title, icon, options, value, onChange, children }) {
+/** A chip that opens a list of options, built only then. `children` go above the list. */
+export default function SelectChip({ title, label, icon, getOptions, value, onChange, children }) {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
-  const label = selectedOption.chipLabel ?? selectedOption.label;
+
   return (
     <>
       <OptionChip
@@ -23,7 +22,7 @@ export default function SelectChip({ title, icon, options, value, onChange, chil
       {isOpen && (
         <OptionDialog
           title={title}
-          options={options}
+          options={getOptions()}
           value={value}
           onChange={onChange}
           onDismiss={() => setIsOpen(false)}

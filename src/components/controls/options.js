@@ -1,13 +1,6 @@
-import {
-  compareText,
-  formatGymnastName,
-  formatItemName,
-  formatTeamName,
-  joinDetails,
-} from '../../domain';
+import { compareText, formatGymnastName, formatItemName, formatTeamName } from '../../domain';
 
-// An option is `{ value, label, description?, chipLabel? }`. A chip cuts off the end of its text,
-// so `chipLabel` starts with the most telling part.
+// An option is `{ value, label, description? }`.
 
 export const buildItemOptions = (items, t) =>
   items.map((item) => ({ value: item.id, label: formatItemName(item, t) }));
@@ -17,7 +10,6 @@ export const buildTeamOptions = (teams, tables) =>
     .map((team) => ({
       value: team.id,
       label: formatTeamName(team, tables),
-      chipLabel: joinDetails([team.name, tables.schools[team.schoolId].name]),
     }))
     .sort((left, right) => compareText(left.label, right.label));
 

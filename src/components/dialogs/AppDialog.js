@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MARGIN } from '../../theme';
 import ActionButton from '../controls/ActionButton';
+import useDisplay from '../hooks/useDisplay';
 import AppText from '../text/AppText';
 import Caption from '../text/Caption';
 import { HostedModal } from './ModalHost';
@@ -23,7 +23,7 @@ export default function AppDialog({
   onDismiss,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const frame = useSafeAreaFrame();

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts } from '../../domain';
 import { deleteRow, selectDependents } from '../../redux';
+import useDisplay from '../hooks/useDisplay';
 import AppDialog from './AppDialog';
 
 export default function DeleteDialog({ tableName, id, name, onDeleted, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const dependents = useSelector((state) => selectDependents(state, tableName, id));

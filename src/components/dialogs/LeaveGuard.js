@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
+import useDisplay from '../hooks/useDisplay';
 import AppDialog from './AppDialog';
 
 /** Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time. */
 export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);

@@ -1,7 +1,7 @@
 import { createContext, useContext, useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import useDisplay from '../hooks/useDisplay';
 
 const SetModalCountContext = createContext(null);
 
@@ -21,7 +21,7 @@ export function ModalHost({ children }) {
 
 /** Visible while mounted. */
 export function HostedModal(modalProps) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const setModalCount = useContext(SetModalCountContext);
 
   useLayoutEffect(() => {

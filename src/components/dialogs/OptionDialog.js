@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { filterByQuery } from '../../domain';
 import { MARGIN } from '../../theme';
 import SearchField from '../controls/SearchField';
+import useDisplay from '../hooks/useDisplay';
 import AddRow from '../lists/AddRow';
 import CheckRow from '../lists/CheckRow';
 import Caption from '../text/Caption';
@@ -13,7 +13,7 @@ const MIN_SEARCHABLE_OPTION_COUNT = 20;
 
 // The query lives inside the portal, which updates a frame after its parent and would drop keys.
 function OptionList({ options, value, isSearchable, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [query, setQuery] = useState('');
   return (
     <>
@@ -61,7 +61,7 @@ export default function OptionDialog({
   onDismiss,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
 
   useEffect(() => {
     Keyboard.dismiss();

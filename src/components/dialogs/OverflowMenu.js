@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconAction from '../controls/IconAction';
+import useDisplay from '../hooks/useDisplay';
 import ActionSheet from './ActionSheet';
 
 export default function OverflowMenu({ title, actions, color }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

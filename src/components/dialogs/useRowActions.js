@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import useDisplay from '../hooks/useDisplay';
 import { FORM_ROUTES } from '../rowRoutes';
 
 /** The Edit and Delete entries of a row's menu. */
 export default function useRowActions(tableName, id, onDelete) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   return [
     {

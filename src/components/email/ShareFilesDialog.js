@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { shareExport } from '../../redux';
 import AppDialog from '../dialogs/AppDialog';
 import useAsyncAction from '../hooks/useAsyncAction';
+import useDisplay from '../hooks/useDisplay';
 import ListRow from '../lists/ListRow';
 
 const getFormatName = (fileName) => fileName.split('.').at(-1).toUpperCase();
 
 export default function ShareFilesDialog({ files, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const share = useAsyncAction((file) => dispatch(shareExport(file)));
 

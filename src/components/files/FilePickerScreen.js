@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
+import useDisplay from '../hooks/useDisplay';
 import ErrorMessage from '../layout/ErrorMessage';
 import Screen from '../layout/Screen';
 import ScrollBody from '../layout/ScrollBody';
 
 /** Instructions above a "Choose file" button. `file` comes from useFilePreview. */
 export default function FilePickerScreen({ title, file, children }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <Screen
       title={title}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useDisplay from '../hooks/useDisplay';
 import EmptyState from '../layout/EmptyState';
 import Panel from '../layout/Panel';
 import Row from '../layout/Row';
@@ -12,7 +12,7 @@ import AppText from '../text/AppText';
 import { buildMergeSections } from './mergeSections';
 
 function ScoreChange({ values: [previousValue, value] }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <Row>
       {previousValue !== value && (
@@ -35,7 +35,7 @@ function ScoreChange({ values: [previousValue, value] }) {
 }
 
 export default function MergePreview({ plan }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const sections = useMemo(() => buildMergeSections(plan, t), [plan, t]);
   const hasVisibleChanges = sections.some((section) => section.items.length > 0);
   const stats = Object.entries(plan.diff.totals).map(([kind, count]) => ({

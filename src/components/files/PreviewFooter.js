@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
 import AppDialog from '../dialogs/AppDialog';
 import useAsyncAction from '../hooks/useAsyncAction';
+import useDisplay from '../hooks/useDisplay';
 
 /** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
 export default function PreviewFooter({ confirmLabel, isDisabled = false, onConfirm, onCancel }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const confirm = useAsyncAction(async () => {
     if (!navigation.isFocused()) return;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
 import LeaveGuard from '../dialogs/LeaveGuard';
+import useDisplay from '../hooks/useDisplay';
 import Screen from '../layout/Screen';
 import MergeRowsDialog from './MergeRowsDialog';
 
@@ -11,7 +11,7 @@ export default function FormScreen({
   secondaryAction,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const footer = (
     <>
       {secondaryAction && <ActionButton grows emphasis="tonal" {...secondaryAction} />}

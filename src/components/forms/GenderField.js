@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import Segments from '../controls/Segments';
+import useDisplay from '../hooks/useDisplay';
 import Field from './Field';
 
 export default function GenderField({ genders, error, hint, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const label = t('common.gender');
   const options = genders.map((gender) => ({ value: gender, label: t(`genders.${gender}`) }));
   return (

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppDialog from '../dialogs/AppDialog';
 import useAsyncAction from '../hooks/useAsyncAction';
+import useDisplay from '../hooks/useDisplay';
 import ErrorMessage from '../layout/ErrorMessage';
 
 /** Joins two rows that were entered under different names, typically on two devices. */
 export default function MergeRowsDialog({ form }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const merge = useAsyncAction(async () => {
     await form.mergeWithDuplicate();

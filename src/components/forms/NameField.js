@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import useDisplay from '../hooks/useDisplay';
 import TextField from './TextField';
 
 /** The `name` field of `form`. It takes the focus when the row is new. */
 export default function NameField({ form, ...fieldProps }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <TextField
       label={t('common.name')}

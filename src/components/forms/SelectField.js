@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import OptionDialog from '../dialogs/OptionDialog';
+import useDisplay from '../hooks/useDisplay';
 import Field from './Field';
 import FieldButton from './FieldButton';
 
 /** With no `options` yet, the field runs `addAction` (`{ label, onPress }`) directly. */
 export default function SelectField({ label, error, hint, options, value, addAction, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [isOpen, setIsOpen] = useState(false);
   const isAddOnly = options.length === 0 && Boolean(addAction);
 

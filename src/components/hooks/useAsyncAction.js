@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { UserFacingError } from '../../domain';
+import useDisplay from './useDisplay';
 
 // Parsing or formatting a large file blocks the JavaScript thread, so the spinner must draw first.
 const waitForPaint = () =>
@@ -11,7 +11,7 @@ const waitForPaint = () =>
  * `errorMessage`, and any other error is rethrown to the error boundary.
  */
 export default function useAsyncAction(action) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [{ isRunning, error }, setStatus] = useState({ isRunning: false });
   const isRunningRef = useRef(false);
 

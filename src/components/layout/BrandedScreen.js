@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import markImage from '../../../assets/mark.png';
 import { createStyleHook, MARGIN } from '../../theme';
+import useDisplay from '../hooks/useDisplay';
 import AppText from '../text/AppText';
 import InputScrollView from './InputScrollView';
 import Panel from './Panel';
 
 /** The frame of the screens outside navigation: lock, recovery and crash. Without children it is only the mark. */
 export default function BrandedScreen({ title, children }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>

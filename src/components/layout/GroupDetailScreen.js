@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { filterParticipation, listParticipantIds } from '../../domain';
 import { selectParticipation } from '../../redux';
 import ActionButton from '../controls/ActionButton';
 import Segments from '../controls/Segments';
 import RowMenu from '../dialogs/RowMenu';
+import useDisplay from '../hooks/useDisplay';
 import CardList from '../lists/CardList';
 import TeamScoresList from '../lists/TeamScoresList';
 import Screen from './Screen';
@@ -16,7 +16,7 @@ import Screen from './Screen';
  * its `members` (`{ label, items, renderItem, addAction }`).
  */
 export default function GroupDetailScreen({ tableName, row, subtitle, teamIds, members }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const participation = filterParticipation(useSelector(selectParticipation), ({ teamId }) =>
     teamIds.includes(teamId),

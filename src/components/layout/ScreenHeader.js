@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { CENTERED_COLUMN, createStyleHook, GAP } from '../../theme';
+import useDisplay from '../hooks/useDisplay';
 import AppText from '../text/AppText';
 import HeaderAction from './HeaderAction';
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';

@@ -20,6 +20,7 @@ export default function CardList({
   footer,
   empty,
   hasInputs = false,
+  ...listProps
 }) {
   const scrollProps = useScrollProps();
 
@@ -43,6 +44,7 @@ export default function CardList({
       ListHeaderComponent={header && <Column style={styles.spaced}>{header}</Column>}
       ListFooterComponent={footer && <Column>{footer}</Column>}
       ListEmptyComponent={empty}
+      {...listProps}
     />
   );
 }

@@ -1,21 +1,25 @@
-import { Avatar } from 'react-native-paper';
-import { createStyleHook, FONT_FAMILIES, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme';
+import AppText from '../text/AppText';
 
 export default function CircleBadge({ label }) {
   const styles = useStyles();
   return (
-    <Avatar.Text
-      aria-hidden
-      size={40}
-      label={label}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      style={styles.circle}
-      labelStyle={styles.label}
-    />
+    <View aria-hidden style={styles.circle}>
+      <AppText isCompact variant="titleSmall" color="onPrimaryContainer">
+        {label}
+      </AppText>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  circle: { backgroundColor: colors.primaryContainer },
-  label: { color: colors.onPrimaryContainer, fontFamily: FONT_FAMILIES.semiBold, fontSize: 15 },
+  circle: {
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
 }));

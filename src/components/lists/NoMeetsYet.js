@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import useDisplay from '../hooks/useDisplay';
 import EmptyState from '../layout/EmptyState';
 import { TABLE_ICONS } from '../tableIcons';
 
 export default function NoMeetsYet() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   return (
     <EmptyState

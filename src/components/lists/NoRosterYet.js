@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import ActionButton from '../controls/ActionButton';
+import useDisplay from '../hooks/useDisplay';
 import EmptyState from '../layout/EmptyState';
 import { TABLE_ICONS } from '../tableIcons';
 
 export default function NoRosterYet() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   return (
     <EmptyState

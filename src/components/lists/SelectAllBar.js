@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionButton from '../controls/ActionButton';
+import useDisplay from '../hooks/useDisplay';
 import Row from '../layout/Row';
 import Caption from '../text/Caption';
 
 export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const isAllSelected = selectedIds.length === allIds.length;
   return (
     <Row style={styles.bar}>

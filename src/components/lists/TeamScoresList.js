@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectMeetSheet } from '../../redux';
+import useDisplay from '../hooks/useDisplay';
 import EventScores from '../scores/EventScores';
 import NoScoresYet from '../scores/NoScoresYet';
 import TotalScore from '../scores/TotalScore';
@@ -13,7 +13,7 @@ import MeetRow from './MeetRow';
 
 /** One card per meet of `participation`. The open one lists the scores of its gymnasts. */
 export default function TeamScoresList({ participation, header }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const [openMeetId, setOpenMeetId] = useState(participation[0]?.meet.id);
   const openSheet = useSelector((state) => openMeetId && selectMeetSheet(state, openMeetId));

@@ -11,10 +11,10 @@ export const listCells = (sections) =>
   );
 
 export const VIRTUALIZATION_PROPS = {
-  initialNumToRender: 12,
-  maxToRenderPerBatch: 8,
-  // Two screens of rows on either side of the visible ones, instead of the default ten.
-  windowSize: 5,
+  initialNumToRender: 11,
+  maxToRenderPerBatch: 6,
+  // One screen of rows on either side of the visible ones, instead of the default ten.
+  windowSize: 3,
   // On Android, clipping takes the focus from off-screen inputs and ignores transforms.
   removeClippedSubviews: false,
 };

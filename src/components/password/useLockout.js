@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { LOCKOUT_DURATION_MS, lockoutCleared, selectLockoutEndsAt } from '../../redux';
+import useDisplay from '../hooks/useDisplay';
 
 const TICK_MS = 1000;
 
 /** Counts an active lockout down and ends it. Returns its message, or null if there is none. */
 export default function useLockout() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const endsAt = useSelector(selectLockoutEndsAt);
   const [remainingMs, setRemainingMs] = useState(LOCKOUT_DURATION_MS);
@@ -20,12 +20,13 @@ export default function useLockout() {
       const nextRemainingMs = Math.min(limitMs, endsAt - Date.now());
       setRemainingMs(nextRemainingMs);
       if (nextRemainingMs <= 0) dispatch(lockoutCleared());
-      else
+      else {
         timer = setTimeout(
           updateCountdown,
           Math.min(TICK_MS, nextRemainingMs),
           nextRemainingMs - TICK_MS,
         );
+      }
     }
     updateCountdown(LOCKOUT_DURATION_MS);
     return () => clearTimeout(timer);

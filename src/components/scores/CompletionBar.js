@@ -1,20 +1,18 @@
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { createStyleHook } from '../../theme';
 
-/** Decorative: the text beside it states the same counts. */
+/** Decorative: the text beside it states the same counts. It does not animate, so a save stays cheap. */
 export default function CompletionBar({ scoredCount, expectedCount }) {
   const styles = useStyles();
+  const percentage = (100 * scoredCount) / Math.max(expectedCount, 1);
   return (
-    <View aria-hidden style={styles.bar}>
-      <ProgressBar
-        progress={expectedCount > 0 ? scoredCount / expectedCount : 0}
-        style={styles.bar}
-      />
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { height: 6, borderRadius: 3, backgroundColor: colors.primaryContainer },
+  track: { borderRadius: 3, backgroundColor: colors.primaryContainer },
+  fill: { height: 6, borderRadius: 3, backgroundColor: colors.primary },
 }));

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatEventShortName, formatScore } from '../../domain';
 import { selectEvents } from '../../redux';
+import useDisplay from '../hooks/useDisplay';
 import StatRow from '../layout/StatRow';
 
 /** The scored events of one entry. `values` is `{ [eventId]: value }`. */
 export default function EventScores({ values }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const stats = useSelector(selectEvents)
     .filter((event) => event.id in values)
     .map((event) => ({

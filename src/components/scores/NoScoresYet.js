@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import useDisplay from '../hooks/useDisplay';
 import EmptyState from '../layout/EmptyState';
 import { TABLE_ICONS } from '../tableIcons';
 
 /** The empty state of a list of results. It leads back to `meetId`, or else to the Meets tab. */
 export default function NoScoresYet({ meetId, ...emptyStateProps }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const action = meetId
     ? {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
 import { MARGIN } from '../../theme';
 import useAnnouncement from '../hooks/useAnnouncement';
+import useDisplay from '../hooks/useDisplay';
 import Row from '../layout/Row';
 import AppText from '../text/AppText';
 import ScoreInput from './ScoreInput';
@@ -48,7 +48,7 @@ export default function ScoreField({
   onBlur,
   onSubmit,
 }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const field = useSelector(
     (state) => selectFieldState(state, meetId, gymnast.id, eventId),

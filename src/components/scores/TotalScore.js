@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useDisplay from '../hooks/useDisplay';
 import Tag from '../text/Tag';
 import ScoreText from './ScoreText';
 
 /** The score at the end of a list row. */
 export default function TotalScore({ total, isPartial }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <View style={styles.container}>
       <ScoreText value={total} />

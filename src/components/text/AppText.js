@@ -1,7 +1,10 @@
-import { Text, useTheme } from 'react-native-paper';
-import { MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { StyleSheet, Text } from 'react-native';
+import { createStyleHook, MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS } from '../../theme';
 
-/** `color` names a theme role. `isCompact` caps text scaling where the layout cannot grow. */
+/**
+ * `color` names a theme role. `isCompact` caps text scaling where the layout cannot grow. Unlike
+ * Paper's Text it builds no style per render, which matters in a table of scores.
+ */
 export default function AppText({
   variant = 'bodyMedium',
   color = 'onSurface',
@@ -9,13 +12,18 @@ export default function AppText({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
-      variant={variant}
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
-      style={[{ color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const useColorStyles = createStyleHook(({ elevation, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

@@ -1,4 +1,4 @@
-import { buildObject, buildMap, sumValues } from '../collections';
+import { buildMap, buildObject, sumValues } from '../collections';
 import { getUniqueKey, isLive, matchesFields, TABLE_NAMES } from '../rows';
 import { buildRedirects, redirectForeignKeys } from './redirects';
 
@@ -33,13 +33,26 @@ function diffTable(tableName, before, after) {
   return diff;
 }
 
+/** Most of a large dataset is old meets that a merge leaves as they are, at the same indexes. */
+function dropUnchangedMeetScores(before, after) {
+  const meetIds = new Set();
+  after.scores.forEach((score, index) => {
+    if (score !== before.scores[index]) meetIds.add(score.meetId).add(before.scores[index]?.meetId);
+  });
+  return [before, after].map((dataset) => ({
+    ...dataset,
+    scores: dataset.scores.filter((score) => meetIds.has(score.meetId)),
+  }));
+}
+
 /**
  * Compares `before` with `after`, the result of merging into it. `tables` is
  * `{ [tableName]: { added, changed, removed } }`, and `totals` has the three counts. `isIdentical`
  * is false even if only timestamps or deleted rows differ.
  */
 export function diffDatasets(before, after) {
-  const tables = buildObject(TABLE_NAMES, (tableName) => diffTable(tableName, before, after));
+  const [oldRows, newRows] = dropUnchangedMeetScores(before, after);
+  const tables = buildObject(TABLE_NAMES, (tableName) => diffTable(tableName, oldRows, newRows));
   return {
     tables,
     totals: buildObject(['added', 'changed', 'removed'], (kind) =>

@@ -21,11 +21,20 @@ function groupEvents(events) {
   });
 }
 
+const hasSeveralRows = (group) => group.length > 1;
+
+/** Meet by meet, so that the keys of all scores are never in memory at once. */
+const groupDuplicateScores = (scores) =>
+  [...groupBy(scores, (score) => score.meetId).values()].flatMap((meetScores) =>
+    groupByUniqueKey('scores', meetScores).filter(hasSeveralRows),
+  );
+
 function listDuplicateGroups(tableName, rows) {
   const liveRows = rows.filter(isLive);
+  if (tableName === 'scores') return groupDuplicateScores(liveRows);
   const groups =
     tableName === 'events' ? groupEvents(liveRows) : groupByUniqueKey(tableName, liveRows);
-  return groups.filter((group) => group.length > 1);
+  return groups.filter(hasSeveralRows);
 }
 
 const combineGenders = (rows, combinedGender) => ({

@@ -1,4 +1,4 @@
-import { buildObject, groupBy, buildMapById, listUnique } from '../collections';
+import { buildMapById, buildObject, groupBy, listUnique } from '../collections';
 import { isLive, mapTables, PARENT_KEYS, patchRow, pickNewerRow, TABLE_NAMES } from '../rows';
 import { resolveDuplicates } from './duplicates';
 import { redirectForeignKeys } from './redirects';

@@ -5,8 +5,9 @@ export const createRowError = (messageKey, section, index, field) =>
   new UserFacingError(messageKey, { section, position: index + 1, field });
 
 function parseRows(sourceRows, section, fieldTypes) {
-  if (!Array.isArray(sourceRows))
+  if (!Array.isArray(sourceRows)) {
     throw new UserFacingError('fileErrors.invalidSection', { section });
+  }
   const fields = Object.keys(fieldTypes);
   return sourceRows.map((sourceRow, index) => {
     const row = {};

@@ -1,9 +1,9 @@
 import { createTextFile } from '../files';
 import { joinDetails } from '../labels';
+import { formatReportsText, formatReportSummary } from './plainText';
 import { findOnlyGymnastName, formatMeetAndDate, formatReportsTitle } from './reportCaptions';
 import { formatReportsCsv } from './reportCsv';
 import { formatReportsHtml } from './reportHtml';
-import { formatReportsText, formatReportSummary } from './plainText';
 
 // A longer body overflows the Android intent that opens the composer or the share sheet.
 const MAX_BODY_LENGTH = 20000;
@@ -48,8 +48,9 @@ export function buildReportEmail(reports, formats, display) {
   );
 
   const isText = formats.includes('txt');
-  if (isText && !exceedsBodyLimit(files[0].text))
+  if (isText && !exceedsBodyLimit(files[0].text)) {
     return { subject, body: files[0].text, files: [] };
+  }
   const noteKey = isText ? 'email.textAttached' : 'email.resultsAttached';
   return { subject, body: formatAttachmentNote(reports, noteKey, display), files };
 }

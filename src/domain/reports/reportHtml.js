@@ -1,7 +1,7 @@
 import { formatLongDate } from '../dates';
 import {
-  formatGymnastName,
   formatEventCode,
+  formatGymnastName,
   formatItemName,
   formatTeamAndLevel,
   joinDetails,

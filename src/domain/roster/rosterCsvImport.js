@@ -12,10 +12,11 @@ export function buildRosterImportChanges(schools, tables, context, updatesLevels
       const teamId = session.findOrCreateRow('teams', { schoolId, name, gender }).id;
       for (const source of gymnasts) {
         const gymnast = session.findOrCreateGymnast(teamId, source);
-        if (updatesLevels)
+        if (updatesLevels) {
           session.editRow('gymnasts', gymnast, {
             levelId: session.findOrCreateLevel(source.level).id,
           });
+        }
       }
     }
   }

@@ -87,8 +87,9 @@ function partitionRecords(records, header) {
       validateCells(cells) ??
       validateUniqueness(cells, record.line);
     if (!error) validRows.push(cells);
-    else if (!isRepeatedHeader(record, header))
+    else if (!isRepeatedHeader(record, header)) {
       skippedRows.push({ line: record.line, name: getFullName(cells), ...error });
+    }
   }
   return { validRows, skippedRows };
 }

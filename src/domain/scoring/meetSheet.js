@@ -3,15 +3,24 @@ import { EVENT_GENDERS, isLive } from '../rows';
 import { isOnScoreSheet } from './allAround';
 import { buildEntry } from './entries';
 
+export const NO_SCORES = [];
+
 /**
  * A meet sheet has an entry for each gymnast who is on one of the meet's teams or has a score in
- * it. Entries keep the order of `gymnasts`, which must be sorted by name.
+ * it. Entries keep the order of `gymnasts`, which must be sorted by name. `createEntry` lets the
+ * caller supply a memoized buildEntry.
  */
-export function buildMeetSheet(meet, gymnasts, contestedEvents, meetScores = {}) {
+export function buildMeetSheet(
+  meet,
+  gymnasts,
+  contestedEvents,
+  meetScores = {},
+  createEntry = buildEntry,
+) {
   const teamIds = new Set(meet.teamIds);
   const entries = gymnasts
     .filter((gymnast) => teamIds.has(gymnast.teamId) || meetScores[gymnast.id]?.some(isLive))
-    .map((gymnast) => buildEntry(gymnast, meetScores[gymnast.id] ?? [], contestedEvents));
+    .map((gymnast) => createEntry(gymnast, meetScores[gymnast.id] ?? NO_SCORES, contestedEvents));
   return {
     meet,
     contestedEvents,
@@ -20,8 +29,10 @@ export function buildMeetSheet(meet, gymnasts, contestedEvents, meetScores = {})
   };
 }
 
+const isEnteredIn = (event, entry) => isOnScoreSheet(event, entry.gymnast.gender, entry.values);
+
 export const listEventEntries = (entries, event) =>
-  entries.filter((entry) => isOnScoreSheet(event, entry.gymnast.gender, entry.values));
+  entries.filter((entry) => isEnteredIn(event, entry));
 
 /** Women's and men's events have separate sort orders, so a list of both is grouped by gender. */
 function groupEventsByGender(events) {
@@ -34,7 +45,7 @@ function groupEventsByGender(events) {
 
 /** Returns `{ event, scoredCount, expectedCount }` for each event on any entry's score sheet. */
 export function listEventProgress(entries, events) {
-  const sheetEvents = events.filter((event) => listEventEntries(entries, event).length > 0);
+  const sheetEvents = events.filter((event) => entries.some((entry) => isEnteredIn(event, entry)));
   return groupEventsByGender(sheetEvents).map((event) => ({
     event,
     scoredCount: entries.filter((entry) => event.id in entry.values).length,

@@ -30,8 +30,9 @@ export const buildSeries = (history, columnId) =>
 /** Excludes partial All Arounds, which are not comparable with complete ones. */
 export function summarizeSeries(points) {
   const values = points.filter((point) => !point.isPartial).map((point) => point.value);
-  if (values.length === 0)
+  if (values.length === 0) {
     return { best: null, average: null, latest: null, change: 0, meetCount: 0 };
+  }
   return {
     best: values.reduce((best, value) => Math.max(best, value)),
     average: Math.round(sumValues(values) / values.length),

@@ -13,16 +13,17 @@ export function assignRanks(rows, getValue) {
     if (ranksByValue.has(value)) return;
     ranksByValue.set(value, { rank: index + 1, isTied: descendingValues[index + 1] === value });
   });
-  return rows.map((row) => ({ ...row, ...ranksByValue.get(getValue(row)) }));
+  return rows.map((row) => Object.assign({}, row, ranksByValue.get(getValue(row))));
 }
 
 /** A stable sort that puts null values last in both directions. */
 export function sortByValue(rows, getValue, isDescending = true) {
   const direction = isDescending ? -1 : 1;
-  const rowsWithValue = rows
-    .filter((row) => getValue(row) !== null)
-    .sort((left, right) => direction * (getValue(left) - getValue(right)));
-  return [...rowsWithValue, ...rows.filter((row) => getValue(row) === null)];
+  const pairs = rows.map((row) => ({ row, value: getValue(row) }));
+  const sortedPairs = pairs
+    .filter(({ value }) => value !== null)
+    .sort((left, right) => direction * (left.value - right.value));
+  return [...sortedPairs, ...pairs.filter(({ value }) => value === null)].map(({ row }) => row);
 }
 
 export function formatRank({ rank, isTied }) {

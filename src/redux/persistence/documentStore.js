@@ -59,8 +59,9 @@ export function createDocumentStore(storage) {
     index = JSON.parse(indexText);
     const partsByKey = new Map(await storage.multiGet(listIndexedKeys()));
     function getPart(key) {
-      if (!partsByKey.get(key))
+      if (!partsByKey.get(key)) {
         throw new Error(`Storage key "${key}" is in the index but has no value.`);
+      }
       return partsByKey.get(key);
     }
     return new Map(

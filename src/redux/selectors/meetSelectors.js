@@ -1,15 +1,19 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import {
+  buildEntry,
   buildMeetSheet,
   computeMeetProgress,
   isLive,
   listContestedEvents,
   listMeetScores,
   listUnique,
+  NO_SCORES,
 } from '../../domain';
 import { selectEvents, selectGymnasts, selectRow } from './tableSelectors';
 
-const NO_SCORES = [];
+// A save then rebuilds one entry instead of the whole meet.
+const buildCachedEntry = weakMapMemoize(buildEntry);
 
 export const selectMeet = (state, meetId) => selectRow(state, 'meets', meetId);
 
@@ -22,11 +26,12 @@ export const selectGymnastScores = (state, meetId, gymnastId) =>
 export const selectContestedEvents = createSelector(
   [selectEvents, selectMeet, selectMeetScores],
   listContestedEvents,
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectMeetSheet = createSelector(
   [selectMeet, selectGymnasts, selectContestedEvents, selectMeetScores],
-  buildMeetSheet,
+  (...args) => buildMeetSheet(...args, buildCachedEntry),
 );
 
 export const selectMeetProgress = createSelector([selectMeetSheet], computeMeetProgress);

@@ -61,8 +61,9 @@ export const setPassword =
   (password) =>
   async (dispatch, getState, { crypto, secureStore, storageEngine }) => {
     const credential = await buildCredential(crypto, crypto.createId(), password);
-    if (!(await tryStoreCredential(secureStore, credential)))
+    if (!(await tryStoreCredential(secureStore, credential))) {
       throw new UserFacingError('password.notStored');
+    }
     if (selectSettings(getState()).passwordEnabled) return;
 
     dispatch(settingsChanged({ passwordEnabled: true }));

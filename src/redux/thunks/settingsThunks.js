@@ -5,8 +5,9 @@ import { selectSettings, settingsChanged } from '../SettingsSlice';
 export const ensureDeviceId =
   () =>
   (dispatch, getState, { crypto }) => {
-    if (!selectSettings(getState()).deviceId)
+    if (!selectSettings(getState()).deviceId) {
       dispatch(settingsChanged({ deviceId: crypto.createId() }));
+    }
   };
 
 export const changeTheme = (themeId) => (dispatch) =>

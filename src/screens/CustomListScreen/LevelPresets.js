@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { CardGroup, ListRow } from '../../components';
+import { CardGroup, ListRow, useDisplay } from '../../components';
 import { addPresetLevels, showNoticeWhenStored } from '../../redux';
 
 export default function LevelPresets({ presetIds }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
 
   function addLevels(presetId) {

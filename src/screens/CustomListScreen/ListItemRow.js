@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   AppDialog,
@@ -7,6 +6,7 @@ import {
   IconAction,
   ListRow,
   OverflowMenu,
+  useDisplay,
   useRowActions,
 } from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
@@ -14,7 +14,7 @@ import { selectReferenceCount, updateFields } from '../../redux';
 
 /** `onMove` receives -1 for up and 1 for down. */
 export default function ListItemRow({ tableName, item, isFirst, isLast, onMove }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const [isDeleting, setIsDeleting] = useState(false);
   const referenceCount = useSelector((state) =>

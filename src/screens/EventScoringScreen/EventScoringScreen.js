@@ -13,6 +13,7 @@ import {
   useDisplay,
   useDoubleTapGuard,
   useScoreFields,
+  useStableCallback,
 } from '../../components';
 import {
   filterEntries,
@@ -26,7 +27,6 @@ import { draftsDiscarded, saveAllDrafts, selectEvents, selectMeetSheet } from '.
 import { CENTERED_COLUMN, MARGIN } from '../../theme';
 import ScoringList from './ScoringList';
 import { buildTeamSections } from './teamSections';
-import useStableCallback from './useStableCallback';
 
 export default function EventScoringScreen({ navigation, route }) {
   const { meetId, eventId, teamId, levelId } = route.params;

@@ -1,13 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { AppIcon, ScoreField } from '../../components';
+import { AppIcon, ScoreField, useDisplay } from '../../components';
 import { formatGymnastName, formatScore, joinDetails } from '../../domain';
 import { saveGymnastDrafts, selectDraftEntry, selectIsScoreStored } from '../../redux';
 
 function GymnastField({ meetId, gymnast, eventId, ...fieldProps }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const isStored = useSelector((state) => selectIsScoreStored(state, meetId, gymnast.id, eventId));
   const { total, isPartial } = useSelector(

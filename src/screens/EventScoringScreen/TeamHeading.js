@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Caption, Row, ScoreText, TeamCaption } from '../../components';
+import { Caption, Row, ScoreText, TeamCaption, useDisplay } from '../../components';
 import { sumTopScores } from '../../domain';
 import { selectFieldState } from '../../redux';
 
 export default function TeamHeading({ meet, eventId, section, height }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const total = useSelector((state) => {
     const fields = section.items.map((entry) =>
       selectFieldState(state, meet.id, entry.id, eventId),

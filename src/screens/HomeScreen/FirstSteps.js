@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
@@ -9,13 +8,14 @@ import {
   EmptyState,
   FORM_ROUTES,
   ListRow,
+  useDisplay,
 } from '../../components';
 import { selectLiveRows } from '../../redux';
 
 const STEP_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
 
 export default function FirstSteps() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   const currentIndex = useSelector((state) =>
     STEP_TABLE_NAMES.findIndex((tableName) => selectLiveRows(state, tableName).length === 0),

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   CardGroup,
@@ -8,6 +7,7 @@ import {
   Screen,
   ScrollBody,
   useAppStateListener,
+  useDisplay,
 } from '../../components';
 import { getToday } from '../../domain';
 import { selectGymnasts, selectMeets } from '../../redux';
@@ -18,7 +18,7 @@ import TodayCard from './TodayCard';
 const RECENT_MEET_COUNT = 5;
 
 export default function HomeScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
   const [today, setToday] = useState(getToday);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, AppText, Tile } from '../../components';
+import { AppIcon, AppText, Tile, useDisplay } from '../../components';
 
 const SHORTCUTS = [
   { routeName: 'MeetForm', icon: 'calendar-plus', labelKey: 'forms.new.meets' },
@@ -10,7 +9,7 @@ const SHORTCUTS = [
 ];
 
 export default function Shortcuts() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const navigation = useNavigation();
   return (
     <View style={styles.row}>

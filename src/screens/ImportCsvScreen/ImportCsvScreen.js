@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
@@ -9,6 +8,7 @@ import {
   InstructionPanel,
   Row,
   useAsyncAction,
+  useDisplay,
   useFilePreview,
 } from '../../components';
 import { ROSTER_CSV_COLUMNS } from '../../domain';
@@ -16,7 +16,7 @@ import { pickRosterCsv, shareRosterCsv } from '../../redux';
 import ImportPreview from './ImportPreview';
 
 export default function ImportCsvScreen() {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const dispatch = useDispatch();
   const file = useFilePreview(pickRosterCsv);
   const template = useAsyncAction(() => dispatch(shareRosterCsv(t('csv.templateTitle'), [])));

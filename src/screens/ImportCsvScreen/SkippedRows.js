@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppIcon, CardGroup, ListRow } from '../../components';
+import { AppIcon, CardGroup, ListRow, useDisplay } from '../../components';
 import { joinDetails } from '../../domain';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 50;
 
 export default function SkippedRows({ rows }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
     <CardGroup title={t('csv.skippedCount', { count: rows.length })}>

@@ -1,12 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption, LevelFilter, Row, SearchField, Segments, TeamFilter } from '../../components';
+import {
+  Caption,
+  LevelFilter,
+  Row,
+  SearchField,
+  Segments,
+  TeamFilter,
+  useDisplay,
+} from '../../components';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
 /** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
 export default function EntryFilters({ entries, entriesByStatus, filters, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
     value: status,
     label: `${t(`meetDetail.statuses.${status}`)} ${length}`,

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SectionTitle } from '../../components';
+import { SectionTitle, useDisplay } from '../../components';
 import {
   formatDistinctEventName,
   formatEventShortName,
@@ -15,7 +14,7 @@ import TileGrid from './TileGrid';
 
 /** One tile per event. A meet with women's and men's events has a group for each gender. */
 export default function EventTiles({ entries, onSelect }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const eventProgress = listEventProgress(entries, useSelector(selectEvents));
   const events = eventProgress.map(({ event }) => event);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>

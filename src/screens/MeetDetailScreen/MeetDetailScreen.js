@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
-  AppIcon,
   CardList,
   EmptyState,
-  GymnastRow,
   Row,
   RowMenu,
   Screen,
-  TotalScore,
   useDisplay,
+  useStableCallback,
 } from '../../components';
 import {
   filterByQuery,
@@ -23,6 +21,7 @@ import {
 } from '../../domain';
 import { selectMeetSheet } from '../../redux';
 import EntryFilters from './EntryFilters';
+import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
 import LateEntryDialog from './LateEntryDialog';
 
@@ -56,12 +55,13 @@ export default function MeetDetailScreen({ navigation, route }) {
   );
   const listedEntries = entriesByStatus[status];
 
-  const openScoreEntry = (gymnastId) =>
+  const openScoreEntry = useStableCallback((gymnastId) =>
     navigation.navigate('ScoreEntry', {
       meetId,
       gymnastId,
       gymnastIds: listedEntries.map(({ id }) => id),
-    });
+    }),
+  );
 
   const lateEntryAction = {
     icon: 'account-plus-outline',
@@ -122,6 +122,7 @@ export default function MeetDetailScreen({ navigation, route }) {
     >
       <CardList
         hasInputs
+        initialNumToRender={6}
         sections={[{ id: 'entries', items: listedEntries }]}
         header={header}
         footer={<ActionButton emphasis="text" {...lateEntryAction} />}
@@ -139,17 +140,14 @@ export default function MeetDetailScreen({ navigation, route }) {
           />
         }
         renderItem={(entry) => (
-          <GymnastRow
+          <EntryRow
             gymnast={entry.gymnast}
-            affiliation={entry}
-            trailing={
-              entry.hasScores ? (
-                <TotalScore {...entry.allAround} />
-              ) : (
-                <AppIcon name="plus-circle-outline" />
-              )
-            }
-            onPress={() => openScoreEntry(entry.id)}
+            teamId={entry.teamId}
+            levelId={entry.levelId}
+            hasScores={entry.hasScores}
+            total={entry.allAround.total}
+            isPartial={entry.allAround.isPartial}
+            onPress={openScoreEntry}
           />
         )}
       />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
@@ -8,6 +7,7 @@ import {
   RosterChecklist,
   RowSelectField,
   TextField,
+  useDisplay,
   useNewRowListener,
   useRowForm,
 } from '../../components';
@@ -35,7 +35,7 @@ function useMeetDefaults() {
 }
 
 export default function MeetFormScreen({ navigation, route: { params = {} } }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const form = useRowForm('meets', params.id, useMeetDefaults());
   const schools = useSelector(selectRosterTree).filter((school) => school.teams.length > 0);
   const scoredTeamIds = useSelector((state) => selectScoredTeamIds(state, params.id));

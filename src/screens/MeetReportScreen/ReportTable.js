@@ -6,27 +6,37 @@ import TableHeader from './TableHeader';
 import { computeTableLayout } from './tableLayout';
 import TableRow from './TableRow';
 
-function buildTable(section, layout, scrollX) {
+function buildScrollStyles(layout, scrollX) {
   const eventsOffset = scrollX.interpolate({
     inputRange: [0, Math.max(layout.overflowWidth, 1)],
     outputRange: [0, -layout.overflowWidth],
     extrapolate: 'clamp',
   });
   return {
-    key: section.gender,
-    data: section.rows,
-    section,
-    layout,
     pinnedStyle: { transform: [{ translateX: scrollX }] },
     eventsStyle: { transform: [{ translateX: eventsOffset }] },
   };
 }
 
-/** The scroll offset that reveals the sorted event, or null if no event is sorted. */
+/** SectionList sections. They are animated only if one of them overflows. */
+function buildTables(report, width, fontScale, scrollX) {
+  const tables = report.sections.map((section) => ({
+    key: section.gender,
+    data: section.rows,
+    section,
+    layout: computeTableLayout(section, width, fontScale),
+  }));
+  if (tables.every(({ layout }) => layout.overflowWidth === 0)) return tables;
+  return tables.map((table) => ({ ...table, ...buildScrollStyles(table.layout, scrollX) }));
+}
+
+/** The scroll offset that reveals the sorted event, or null if there is nothing to reveal. */
 function getSortedEventOffset(tables) {
   for (const { section, layout } of tables) {
     const index = section.events.findIndex((event) => event.id === section.sort.columnId);
-    if (index >= 0) return Math.max(0, (index + 1) * layout.eventWidth - layout.eventsWidth);
+    if (index >= 0 && layout.overflowWidth > 0) {
+      return Math.max(0, (index + 1) * layout.eventWidth - layout.eventsWidth);
+    }
   }
   return null;
 }
@@ -38,10 +48,7 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
   const scrollViewRef = useRef(null);
 
   const tables = useMemo(
-    () =>
-      report.sections.map((section) =>
-        buildTable(section, computeTableLayout(section, width, fontScale), scrollX),
-      ),
+    () => buildTables(report, width, fontScale, scrollX),
     [report, width, fontScale, scrollX],
   );
   const overflowWidth = tables.reduce((max, { layout }) => Math.max(max, layout.overflowWidth), 0);
@@ -67,6 +74,8 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
           // A new list starts at the top, and mounts only its first rows.
           key={listKey}
           stickySectionHeadersEnabled
+          initialNumToRender={8}
+          updateCellsBatchingPeriod={0}
           sections={tables}
           style={{ width: width + overflowWidth }}
           contentContainerStyle={styles.content}

@@ -27,15 +27,15 @@ export default function SortChip({ report, sort, onChange }) {
     { value: false, label: t('report.ascending') },
   ];
   // A filter can remove the sorted event, in which case the report falls back to All Around.
-  const columnId = options.some(({ value }) => value === sort.columnId)
-    ? sort.columnId
-    : ALL_AROUND;
+  const { value: columnId, label } =
+    options.find(({ value }) => value === sort.columnId) ?? options[0];
 
   return (
     <SelectChip
       title={t('report.sortBy')}
       icon={sort.isDescending ? 'sort-variant' : 'sort-reverse-variant'}
-      options={options}
+      label={label}
+      getOptions={() => options}
       value={columnId}
       onChange={(value) => onChange(value === sort.columnId ? sort : createSort(value))}
     >

@@ -11,14 +11,22 @@ import {
   toggleSort,
 } from '../../domain';
 import { createStyleHook, MARGIN, TOUCH_TARGET } from '../../theme';
+import { RANK_WIDTH } from './tableLayout';
 import TableLine from './TableLine';
 
-function ColumnButton({ columnId, label, sort, style, onSortChange }) {
+function ColumnButton({
+  columnId,
+  label,
+  section: { sort, rankColumnId },
+  cellStyle,
+  style,
+  onSortChange,
+}) {
   const display = useDisplay();
   const styles = useStyles();
   const { t } = display;
   const isSorted = sort.columnId === columnId;
-  const color = isSorted ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const color = isSorted || columnId === rankColumnId ? 'onPrimaryContainer' : 'onSurfaceVariant';
   const column = formatColumnName(columnId, display);
   const hint = isSorted
     ? t('report.sortedBy', { column, direction: formatSortDirection(sort, t) })
@@ -27,6 +35,7 @@ function ColumnButton({ columnId, label, sort, style, onSortChange }) {
   return (
     <TouchableRipple
       role="button"
+      style={cellStyle}
       aria-label={`${label}, ${hint}`}
       onPress={() => onSortChange(toggleSort(sort, columnId))}
     >
@@ -50,26 +59,15 @@ function ColumnButton({ columnId, label, sort, style, onSortChange }) {
 
 export default function TableHeader({ table, onSortChange }) {
   const display = useDisplay();
-  const { tables, t } = display;
+  const { t } = display;
   const styles = useStyles();
   const { section, layout, pinnedStyle } = table;
-  const buttonProps = { sort: section.sort, onSortChange };
+  const buttonProps = { section, onSortChange };
 
-  const renderCell = (columnId) =>
-    columnId === ALL_AROUND ? (
-      <ColumnButton
-        {...buttonProps}
-        columnId={columnId}
-        label={t('scores.allAroundCode')}
-        style={styles.total}
-      />
-    ) : (
-      <ColumnButton
-        {...buttonProps}
-        columnId={columnId}
-        label={formatEventCode(tables.events[columnId], t)}
-      />
-    );
+  const getCellStyle = (columnId, width) => [
+    { width },
+    columnId === section.rankColumnId && styles.ranked,
+  ];
 
   return (
     <View style={styles.header}>
@@ -86,15 +84,33 @@ export default function TableHeader({ table, onSortChange }) {
       <View style={styles.columns}>
         <TableLine
           table={table}
-          name={
+          leading={
             <ColumnButton
               {...buttonProps}
               columnId={NAME_COLUMN}
               label={t('common.gymnast')}
+              cellStyle={styles.nameCell}
               style={styles.name}
             />
           }
-          renderCell={renderCell}
+          eventCells={section.events.map((event) => (
+            <ColumnButton
+              key={event.id}
+              {...buttonProps}
+              columnId={event.id}
+              label={formatEventCode(event, t)}
+              cellStyle={getCellStyle(event.id, layout.eventWidth)}
+            />
+          ))}
+          trailing={
+            <ColumnButton
+              {...buttonProps}
+              columnId={ALL_AROUND}
+              label={t('scores.allAroundCode')}
+              cellStyle={getCellStyle(ALL_AROUND, layout.totalWidth)}
+              style={styles.total}
+            />
+          }
         />
       </View>
     </View>
@@ -124,6 +140,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: 4,
   },
   label: { flexShrink: 1 },
+  ranked: { backgroundColor: colors.primaryContainer },
+  nameCell: { flex: 1, marginLeft: RANK_WIDTH },
   name: { justifyContent: 'flex-start', paddingLeft: 0 },
   total: { paddingRight: 10 },
 }));

@@ -1,62 +1,67 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText, RankBadge, ScoreText, TeamCaption, useDisplay } from '../../components';
-import {
-  ALL_AROUND,
-  formatGymnastName,
-  formatLevelCode,
-  formatReportRow,
-  getEntryValue,
-} from '../../domain';
+import { ALL_AROUND, formatGymnastName, formatLevelCode, formatReportRow } from '../../domain';
 import { createStyleHook, FONT_FAMILIES } from '../../theme';
+import { RANK_WIDTH } from './tableLayout';
 import TableLine from './TableLine';
 
 const CAPTION_HEIGHT = 16;
 
-export default function TableRow({ table, row, onPress }) {
+function TableRow({ table, row, onPress }) {
   const display = useDisplay();
   const { tables, t } = display;
   const styles = useStyles();
-  const { section } = table;
+  const { section, layout } = table;
+  const isRanked = (columnId) => columnId === section.rankColumnId;
+  const getColor = (columnId) => (isRanked(columnId) ? 'onPrimaryContainer' : 'onSurface');
 
-  const name = (
-    <AppText isCompact variant="titleSmall" numberOfLines={2} style={styles.name}>
-      {formatGymnastName(row.gymnast)}
-    </AppText>
-  );
-  const caption = (
-    <TeamCaption
-      isCompact
-      variant="bodySmall"
-      teamId={row.teamId}
-      detail={formatLevelCode(tables.levels[row.levelId], t)}
-    />
-  );
-
-  function renderCell(columnId) {
-    const value = getEntryValue(row, columnId);
-    const isRanked = columnId === section.rankColumnId;
-    const color = isRanked ? 'onPrimaryContainer' : 'onSurface';
-    if (columnId !== ALL_AROUND)
-      return (
-        <ScoreText
-          value={value}
-          variant="scoreCell"
-          color={color}
-          style={[styles.score, isRanked && styles.rankedScore]}
-        />
-      );
-    return (
-      <View style={styles.total}>
-        <ScoreText value={value} variant="scoreSmall" color={color} />
-        {row.allAround.isPartial && (
-          <AppText isCompact variant="labelSmall" color={color} style={styles.partial}>
-            {t('scores.partial')}
-          </AppText>
-        )}
+  const leading = (
+    <>
+      <View style={styles.rank}>
+        <RankBadge row={row} />
       </View>
-    );
-  }
+      <AppText isCompact variant="titleSmall" numberOfLines={2} style={styles.name}>
+        {formatGymnastName(row.gymnast)}
+      </AppText>
+      <View style={[styles.caption, { right: layout.totalWidth }]}>
+        <TeamCaption
+          isCompact
+          variant="bodySmall"
+          teamId={row.teamId}
+          detail={formatLevelCode(tables.levels[row.levelId], t)}
+        />
+      </View>
+    </>
+  );
+
+  const eventCells = section.events.map(({ id }) => (
+    <ScoreText
+      key={id}
+      value={row.values[id]}
+      variant="scoreCell"
+      color={getColor(id)}
+      style={[styles.score, isRanked(id) && styles.rankedScore, { width: layout.eventWidth }]}
+    />
+  ));
+
+  const trailing = (
+    <View
+      style={[
+        styles.total,
+        isRanked(ALL_AROUND) && styles.rankedTotal,
+        { width: layout.totalWidth },
+      ]}
+    >
+      <ScoreText value={row.allAround.total} variant="scoreSmall" color={getColor(ALL_AROUND)} />
+      {row.allAround.isPartial && (
+        <AppText isCompact variant="labelSmall" color={getColor(ALL_AROUND)} style={styles.partial}>
+          {t('scores.partial')}
+        </AppText>
+      )}
+    </View>
+  );
 
   return (
     <TouchableRipple
@@ -65,16 +70,13 @@ export default function TableRow({ table, row, onPress }) {
       style={styles.row}
       onPress={() => onPress(row.id)}
     >
-      <TableLine
-        table={table}
-        rank={<RankBadge row={row} />}
-        name={name}
-        caption={caption}
-        renderCell={renderCell}
-      />
+      <TableLine table={table} leading={leading} eventCells={eventCells} trailing={trailing} />
     </TouchableRipple>
   );
 }
+
+// SectionList re-renders every mounted row with each batch that it adds while scrolling.
+export default memo(TableRow);
 
 const useStyles = createStyleHook((colors) => ({
   row: {
@@ -82,14 +84,24 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  name: { marginTop: 9, marginBottom: 9 + CAPTION_HEIGHT, marginRight: 2, lineHeight: 18 },
-  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 4, textAlign: 'right' },
+  rank: { width: RANK_WIDTH, alignItems: 'center' },
+  name: { flex: 1, marginTop: 9, marginBottom: 9 + CAPTION_HEIGHT, marginRight: 2, lineHeight: 18 },
+  // Runs on under the event scores, because the name column alone would cut off the team.
+  caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: 4 },
+  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 5, textAlign: 'right' },
   rankedScore: {
     overflow: 'hidden',
     borderRadius: 6,
     backgroundColor: colors.primaryContainer,
     fontFamily: FONT_FAMILIES.scoreSemiBold,
   },
-  total: { alignItems: 'flex-end', paddingRight: 10, paddingBottom: CAPTION_HEIGHT },
-  partial: { position: 'absolute', right: 10, bottom: 0 },
+  total: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 10,
+    paddingBottom: CAPTION_HEIGHT,
+  },
+  rankedTotal: { backgroundColor: colors.primaryContainer },
+  partial: { position: 'absolute', right: 10, bottom: 7 },
 }));

@@ -1,6 +1,6 @@
 import { THOUSANDTHS_PER_POINT } from '../../domain';
 
-const RANK_WIDTH = 42;
+export const RANK_WIDTH = 42;
 const MIN_NAME_WIDTH = 84;
 const TOTAL_WIDTH = 68;
 // The first fits "9.500", and the second "14.566".

@@ -1,9 +1,8 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { VictoryAxis, VictoryBar } from 'victory-native';
-import { AppText } from '../../components';
+import { AppText, useDisplay } from '../../components';
 import { formatScore } from '../../domain';
 import { FONT_FAMILIES } from '../../theme';
 import ChartFrame from './ChartFrame';
@@ -11,7 +10,7 @@ import useChartAxis, { DATE_LABEL_WIDTH } from './useChartAxis';
 
 /** Every bar carries its value, so a long series scrolls sideways, starting at the latest meet. */
 export default function BarChart({ points, bestValue, width }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
   const chartWidth = Math.max(width, points.length * DATE_LABEL_WIDTH);

@@ -2,7 +2,7 @@ import { Svg } from 'react-native-svg';
 import { VictoryChart } from 'victory-native';
 import { DATE_AXIS_HEIGHT } from './useChartAxis';
 
-const CHART_HEIGHT = 220;
+export const CHART_HEIGHT = 220;
 
 /** Supplies the Svg itself, because Victory's container claims touches and blocks scrolling. */
 export default function ChartFrame({ width, leftPadding = 0, domain, children }) {

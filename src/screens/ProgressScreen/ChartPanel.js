@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppIcon,
@@ -9,16 +9,18 @@ import {
   Segments,
   StatRow,
   useCompactFontScale,
+  useDisplay,
   useMeasuredWidth,
 } from '../../components';
 import { formatScore, summarizeSeries } from '../../domain';
 import { MARGIN } from '../../theme';
 import BarChart from './BarChart';
+import { CHART_HEIGHT } from './ChartFrame';
 import LineChart from './LineChart';
 
 // Segments grow, so without a width they would take the whole row on a phone.
 const CHART_TYPE_WIDTH = 168;
-const CHARTS = { line: LineChart, bar: BarChart };
+const CHARTS = { line: memo(LineChart), bar: memo(BarChart) };
 
 function formatTrend({ change, meetCount }, t) {
   if (meetCount < 2) return t('progress.noTrend');
@@ -30,7 +32,7 @@ function formatTrend({ change, meetCount }, t) {
 }
 
 export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [width, handleLayout] = useMeasuredWidth(4 * MARGIN);
   const fontScale = useCompactFontScale();
   const summary = summarizeSeries(points);
@@ -51,6 +53,8 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
     stats: stats.map(({ label, text }) => `${label} ${text}`).join(', '),
   });
   const Chart = CHARTS[chartType];
+  // A chart is slow to render, so it follows the rest of the screen instead of delaying it.
+  const chartPoints = useDeferredValue(points, null);
 
   return (
     <Panel>
@@ -70,8 +74,16 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
           />
         </View>
       </Row>
-      <View accessible role="figure" aria-label={spokenSummary} onLayout={handleLayout}>
-        <Chart points={points} bestValue={summary.best} width={width} />
+      <View
+        accessible
+        role="figure"
+        aria-label={spokenSummary}
+        style={styles.chart}
+        onLayout={handleLayout}
+      >
+        {chartPoints && (
+          <Chart points={chartPoints} bestValue={summarizeSeries(chartPoints).best} width={width} />
+        )}
       </View>
       {points.some((point) => point.isPartial) && (
         <Row>
@@ -86,4 +98,5 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
 
 const styles = StyleSheet.create({
   titles: { flex: 1 },
+  chart: { minHeight: CHART_HEIGHT },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
@@ -62,7 +62,10 @@ export default function GymnastProgress({ gymnast }) {
     ? selection.columnId
     : ALL_AROUND;
   const levelId = levels.some(({ id }) => id === selection.levelId) ? selection.levelId : null;
-  const points = buildSeries(filterEntries(history, { levelId }), columnId);
+  const points = useMemo(
+    () => buildSeries(filterEntries(history, { levelId }), columnId),
+    [history, levelId, columnId],
+  );
 
   const header = (
     <>
@@ -98,6 +101,7 @@ export default function GymnastProgress({ gymnast }) {
 
   return (
     <CardList
+      initialNumToRender={3}
       sections={[{ id: 'meets', items: [...points].reverse() }]}
       header={header}
       renderItem={(point) => (

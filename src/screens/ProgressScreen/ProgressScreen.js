@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { EmptyState, Screen, ScrollBody } from '../../components';
+import { EmptyState, Screen, ScrollBody, useDisplay } from '../../components';
 import { selectProgressGymnast } from '../../redux';
 import GymnastProgress from './GymnastProgress';
 
 export default function ProgressScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const gymnast = useSelector(selectProgressGymnast);
 
   return (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
+import { useDisplay } from '../../components';
 import { formatMonthAndDay, getYear } from '../../domain';
 import { FONT_FAMILIES } from '../../theme';
 import { computeLabelIndexes } from './chartScales';
@@ -9,7 +9,7 @@ export const DATE_LABEL_WIDTH = 46;
 
 /** Returns the label style of both charts, and the props of their date axis. Points are at x = index. */
 export default function useChartAxis(points, plotWidth) {
-  const { i18n } = useTranslation();
+  const { locale } = useDisplay();
   const { colors } = useTheme();
   const labelStyle = {
     fontFamily: FONT_FAMILIES.medium,
@@ -27,7 +27,7 @@ export default function useChartAxis(points, plotWidth) {
 
   const labels = labelIndexes
     .map((index) => points[index].meet.date)
-    .map((date) => `${formatMonthAndDay(date, i18n.language)}\n${getYear(date)}`);
+    .map((date) => `${formatMonthAndDay(date, locale)}\n${getYear(date)}`);
 
   return {
     labelStyle,

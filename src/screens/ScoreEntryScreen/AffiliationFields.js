@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton, RowSelectField } from '../../components';
+import { ActionButton, RowSelectField, useDisplay } from '../../components';
 
 /** Corrects the team and level for one meet. Collapsed at first, because it is rarely needed. */
 export default function AffiliationFields({ affiliation, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!isExpanded) {

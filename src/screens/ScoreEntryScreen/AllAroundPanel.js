@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { AppText, ScoreText, Tag } from '../../components';
+import { AppText, ScoreText, Tag, useDisplay } from '../../components';
 import { selectDraftEntry } from '../../redux';
 import { MARGIN } from '../../theme';
 
 export default function AllAroundPanel({ meetId, gymnastId }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const { total, isPartial, scoredCount, expectedCount } = useSelector(
     (state) => selectDraftEntry(state, meetId, gymnastId).allAround,
     shallowEqual,

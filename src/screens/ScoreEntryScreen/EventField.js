@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ScoreField, Tag } from '../../components';
+import { ScoreField, Tag, useDisplay } from '../../components';
 import { formatItemName, formatScore, joinDetails } from '../../domain';
 import { selectFieldState } from '../../redux';
 
 /** `bestValue` is her earlier best at this level, or null. Other props go to ScoreField. */
 export default function EventField({ meetId, gymnast, event, bestValue, ...fieldProps }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const hasBest = bestValue !== null;
   const isNewBest = useSelector(
     (state) => hasBest && selectFieldState(state, meetId, gymnast.id, event.id).value > bestValue,

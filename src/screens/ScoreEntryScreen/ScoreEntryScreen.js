@@ -60,9 +60,9 @@ export default function ScoreEntryScreen({ navigation, route }) {
   const share = useAsyncAction(async () => {
     if (!reportValidity()) return;
     const entry = selectDraftEntry(store.getState(), meetId, gymnastId);
-    if (Object.keys(entry.values).length === 0)
+    if (Object.keys(entry.values).length === 0) {
       dispatch(noticeShown({ messageKey: 'scoreEntry.nothingToShare' }));
-    else await dispatch(shareText(meet.name, formatEntryText(entry, meet, events, display)));
+    } else await dispatch(shareText(meet.name, formatEntryText(entry, meet, events, display)));
   });
 
   const footer = (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppDialog, TextField } from '../../components';
+import { AppDialog, TextField, useDisplay } from '../../components';
 import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
 import { MARGIN } from '../../theme';
 
@@ -27,7 +26,7 @@ function MinutesField({ initialText, onChange, ...fieldProps }) {
 }
 
 export default function IntervalDialog({ minutes, onChange, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const [text, setText] = useState(String(minutes));
   const [hasError, setHasError] = useState(false);
   const rangeMessage = t('settings.intervalRange', RANDOM_INTERVAL_RANGE);

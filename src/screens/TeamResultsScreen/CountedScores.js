@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Caption, ScoreText, useCompactFontScale } from '../../components';
+import { AppText, Caption, ScoreText, useCompactFontScale, useDisplay } from '../../components';
 import {
-  formatGymnastName,
   formatEventCode,
+  formatGymnastName,
   formatItemName,
   formatScore,
   joinDetails,
@@ -32,7 +31,7 @@ function ScoreLine({ name, events, renderCell, ...viewProps }) {
 }
 
 export function CountedScoresHeader({ events }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   return (
     <ScoreLine
       name={
@@ -52,7 +51,7 @@ export function CountedScoresHeader({ events }) {
 
 /** One gymnast's scores, with those that count for `team` highlighted. */
 export function CountedScores({ entry, team, events }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const styles = useStyles();
   const name = formatGymnastName(entry.gymnast);
   const isCounted = (event) => team.columns[event.id].countedIds.includes(entry.id);

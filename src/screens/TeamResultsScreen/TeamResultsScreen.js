@@ -100,6 +100,7 @@ export default function TeamResultsScreen({ route }) {
       }
     >
       <CardList
+        initialNumToRender={4}
         sections={buildSections(divisions, expandedIds, display)}
         header={header}
         empty={<NoScoresYet meetId={meetId} />}

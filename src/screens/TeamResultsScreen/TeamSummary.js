@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption, ListRow, RankBadge, ScoreText, StatRow } from '../../components';
+import { Caption, ListRow, RankBadge, ScoreText, StatRow, useDisplay } from '../../components';
 import { formatScore, listScoreColumns } from '../../domain';
 
 export default function TeamSummary({ team, events, isExpanded, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useDisplay();
   const stats = listScoreColumns(events, t).map(({ value: columnId, label }) => {
     const { total, isIncomplete } = team.columns[columnId];
     return { label, text: formatScore(total), note: isIncomplete && t('teamResults.incomplete') };

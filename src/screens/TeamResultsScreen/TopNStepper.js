@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, CardGroup, IconAction, ListRow, Row } from '../../components';
+import { AppText, CardGroup, IconAction, ListRow, Row, useDisplay } from '../../components';
 import { TOP_N_RANGE } from '../../domain';
 
 export default function TopNStepper({ value, onChange }) {
-  const { t } = useTranslation();
-  const buttonProps = { mode: 'contained-tonal', color: 'onPrimaryContainer' };
+  const { t } = useDisplay();
+  const buttonProps = { isTonal: true, color: 'onPrimaryContainer' };
   const stepper = (
     <Row style={styles.stepper}>
       <IconAction
