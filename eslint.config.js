@@ -46,6 +46,7 @@ module.exports = defineConfig([
         'error',
         { 'newlines-between': 'never', alphabetize: { order: 'asc', caseInsensitive: true } },
       ],
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

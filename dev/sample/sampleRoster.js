@@ -33,7 +33,7 @@ export const SAMPLE_TEAMS = {
       ['Imani', 'Cole', 7],
       ['Sofia', 'Rossi', 7],
       ['Keiko', 'Tanaka', 7],
-      ['Alexandria', 'Montgomery-Whitfield', 7],
+      ['Alexa', 'Moreno', 7],
       ['Grace', 'Yoon', 7],
     ],
   },

@@ -63,7 +63,7 @@ export { default as CheckRow } from './lists/CheckRow';
 export { default as CircleBadge } from './lists/CircleBadge';
 export { default as GroupedChecklist } from './lists/GroupedChecklist';
 export { default as GymnastRow } from './lists/GymnastRow';
-export { listCells, VIRTUALIZATION_PROPS } from './lists/listCells';
+export { listCells, VIRTUALIZATION_PROPS, computeCellLayouts } from './lists/listCells';
 export { default as ListRow } from './lists/ListRow';
 export { default as MeetRow } from './lists/MeetRow';
 export { default as NoMeetsYet } from './lists/NoMeetsYet';

@@ -39,12 +39,12 @@ export function formatDistinctEventName(event, events, t) {
   return isAmbiguous ? appendGender(name, event.gender, t) : name;
 }
 
-/** Accepts a gymnast or a meet entry. */
-export const formatTeamAndLevel = ({ teamId, levelId }, tables, t) =>
-  joinDetails([
-    formatTeamName(tables.teams[teamId], tables),
-    formatItemName(tables.levels[levelId], t),
-  ]);
+/** Accepts a gymnast or a meet entry. Clubs often name a team after its level, which is then omitted. */
+export function formatTeamAndLevel({ teamId, levelId }, tables, t) {
+  const team = tables.teams[teamId];
+  const levelName = formatItemName(tables.levels[levelId], t);
+  return joinDetails([formatTeamName(team, tables), levelName !== team.name && levelName]);
+}
 
 export function formatRowName(tableName, row, tables) {
   if (tableName === 'gymnasts') return formatGymnastName(row);

@@ -61,7 +61,7 @@ async function checkOrder(gymnasts, columnLabel, isDescending) {
 
 test('the screen, HTML, CSV and text agree on order for any sort', async () => {
   // Without layout events, a virtualized list mounts only its first few rows.
-const gymnastsArbitrary = array(gymnastArbitrary, { minLength: 4, maxLength: 4 });
+  const gymnastsArbitrary = array(gymnastArbitrary, { minLength: 4, maxLength: 4 });
   await assert(
     asyncProperty(
       gymnastsArbitrary,

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, GAP, MARGIN } from '../../theme';
 import ListRow from '../lists/ListRow';
 import Caption from '../text/Caption';
-import { HostedModal } from './ModalHost';
+import { HostedModal, useModalBounds } from './ModalHost';
 
 const MAX_WIDTH = 520;
 
@@ -12,7 +12,7 @@ const MAX_WIDTH = 520;
 export default function ActionSheet({ title, actions, onDismiss }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width);
+  const width = Math.min(MAX_WIDTH, useModalBounds().width);
 
   useEffect(() => {
     Keyboard.dismiss();

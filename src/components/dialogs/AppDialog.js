@@ -1,12 +1,12 @@
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MARGIN } from '../../theme';
 import ActionButton from '../controls/ActionButton';
 import useDisplay from '../hooks/useDisplay';
 import AppText from '../text/AppText';
 import Caption from '../text/Caption';
-import { HostedModal } from './ModalHost';
+import { HostedModal, useModalBounds } from './ModalHost';
 
 const MAX_WIDTH = 420;
 
@@ -26,12 +26,12 @@ export default function AppDialog({
   const { t } = useDisplay();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const frame = useSafeAreaFrame();
+  const bounds = useModalBounds();
   const insets = useSafeAreaInsets();
   // Absolute sizes, because on iOS Paper splits a surface's style between two nested views.
   const size = {
-    width: Math.min(MAX_WIDTH, frame.width - 2 * MARGIN),
-    maxHeight: frame.height - insets.top - insets.bottom - keyboardHeight - 2 * MARGIN,
+    width: Math.min(MAX_WIDTH, bounds.width - 2 * MARGIN),
+    maxHeight: bounds.height - insets.top - insets.bottom - keyboardHeight - 2 * MARGIN,
   };
 
   return (

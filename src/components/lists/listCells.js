@@ -13,8 +13,18 @@ export const listCells = (sections) =>
 export const VIRTUALIZATION_PROPS = {
   initialNumToRender: 11,
   maxToRenderPerBatch: 6,
-  // One screen of rows on either side of the visible ones, instead of the default ten.
-  windowSize: 3,
+  // Two screens of rows on either side of the visible ones, instead of the default ten.
+  windowSize: 5,
   // On Android, clipping takes the focus from off-screen inputs and ignores transforms.
   removeClippedSubviews: false,
 };
+
+/** The results of getItemLayout, with which a list can jump to any row without mounting the others. */
+export function computeCellLayouts(cells, getHeight) {
+  let endOffset = 0;
+  return cells.map((cell, index) => {
+    const length = getHeight(cell);
+    endOffset += length;
+    return { index, length, offset: endOffset - length };
+  });
+}

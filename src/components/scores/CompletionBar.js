@@ -13,6 +13,6 @@ export default function CompletionBar({ scoredCount, expectedCount }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { borderRadius: 3, backgroundColor: colors.primaryContainer },
-  fill: { height: 6, borderRadius: 3, backgroundColor: colors.primary },
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.primaryContainer },
+  fill: { position: 'absolute', height: '100%', borderRadius: 3, backgroundColor: colors.primary },
 }));

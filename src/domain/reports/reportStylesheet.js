@@ -25,12 +25,12 @@ td.rank span { display: inline-block; min-width: 28px; border-radius: 14px; font
 .silver { background: #d5d8e2; }
 .bronze { background: #e9b68c; }
 .name { max-width: 16em; text-align: left; overflow-wrap: break-word; }
-.total { position: sticky; right: 0; padding-right: 24px; background: #fff; font-weight: 700; }
+.total { padding-right: 24px; font-weight: 700; }
 .ranked { background: #e3e3fc; color: #1d1b6b; }
 small { display: block; color: #5a5d78; font-size: 12px; font-weight: 400; }
 .code, .wide .full { display: none; }
 .wide .code { display: inline; }
-.wide :is(.score, .ranked):not(.total) { padding-inline: 6px; }
+.wide .score { padding-inline: 6px; }
 footer { padding-bottom: 16px; color: #5a5d78; font-size: 12px; text-align: center; }
 @media screen and (max-width: 640px) {
   body { padding: 0; font-size: 12px; }
@@ -44,6 +44,14 @@ footer { padding-bottom: 16px; color: #5a5d78; font-size: 12px; text-align: cent
   .total { padding-right: 8px; }
   .full { display: none; }
   .code { display: inline; }
+}
+/* A table of many events puts them on a second line of each row. */
+@media screen and (max-width: 860px) {
+  .wide tr { display: flex; flex-wrap: wrap; border-bottom: 1px solid #e2e3ef; }
+  .wide tr > [class] { flex: 1 0 44px; order: 1; border: 0; padding: 4px 6px 4px 0; }
+  .wide tr > .rank { flex: 0 0 44px; order: 0; padding-left: 6px; }
+  .wide tr > .name { flex: 0 0 calc(100% - 124px); order: 0; min-width: 0; max-width: none; }
+  .wide tr > .total { flex: 0 0 80px; order: 0; }
 }
 @page { margin: 14mm; }
 @media print {

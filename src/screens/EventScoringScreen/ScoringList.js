@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   CardCell,
+  computeCellLayouts,
   InputScrollView,
   SCORE_FIELD_HEIGHT,
   useCompactFontScale,
@@ -19,21 +20,16 @@ const renderScrollView = (scrollViewProps) => (
   <InputScrollView extraOffset={SCORE_FIELD_HEIGHT / 2} {...scrollViewProps} />
 );
 
-/** Known heights let the list jump straight to the first empty field of a long meet. */
-function computeCellLayouts(cells, fontScale) {
-  let offset = 0;
-  return cells.map((cell, index) => {
-    const length = (SCORE_FIELD_HEIGHT + (cell.isFirst ? HEADING_HEIGHT : 0)) * fontScale;
-    offset += length;
-    return { index, length, offset: offset - length };
-  });
-}
+const getCellHeight = (cell) => SCORE_FIELD_HEIGHT + (cell.isFirst ? HEADING_HEIGHT : 0);
 
 /** `fieldProps` go to every GymnastField, and must keep their identity between renders. */
 export default function ScoringList({ ref, meet, eventId, cells, initialIndex, ...fieldProps }) {
   const scrollProps = useScrollProps();
   const fontScale = useCompactFontScale();
-  const layouts = useMemo(() => computeCellLayouts(cells, fontScale), [cells, fontScale]);
+  const layouts = useMemo(
+    () => computeCellLayouts(cells, (cell) => getCellHeight(cell) * fontScale),
+    [cells, fontScale],
+  );
 
   const renderCell = ({ item: { section, item: entry, isFirst, isLast } }) => (
     <>
@@ -65,6 +61,8 @@ export default function ScoringList({ ref, meet, eventId, cells, initialIndex, .
     <FlatList
       {...scrollProps}
       {...VIRTUALIZATION_PROPS}
+      // Every mounted field checks its draft on each keystroke.
+      windowSize={3}
       ref={ref}
       data={cells}
       renderItem={renderCell}

@@ -1,6 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Animated, SectionList, StyleSheet, View } from 'react-native';
-import { useCompactFontScale, useMeasuredWidth, VIRTUALIZATION_PROPS } from '../../components';
+import { Animated, FlatList, StyleSheet, View } from 'react-native';
+import {
+  computeCellLayouts,
+  useCompactFontScale,
+  useMeasuredWidth,
+  VIRTUALIZATION_PROPS,
+} from '../../components';
 import { CENTERED_COLUMN, MARGIN } from '../../theme';
 import TableHeader from './TableHeader';
 import { computeTableLayout } from './tableLayout';
@@ -18,17 +23,23 @@ function buildScrollStyles(layout, scrollX) {
   };
 }
 
-/** SectionList sections. They are animated only if one of them overflows. */
+/** One table per section. They are animated only if one of them overflows. */
 function buildTables(report, width, fontScale, scrollX) {
   const tables = report.sections.map((section) => ({
-    key: section.gender,
-    data: section.rows,
     section,
     layout: computeTableLayout(section, width, fontScale),
   }));
   if (tables.every(({ layout }) => layout.overflowWidth === 0)) return tables;
   return tables.map((table) => ({ ...table, ...buildScrollStyles(table.layout, scrollX) }));
 }
+
+const listTableCells = (table) => [
+  { key: table.section.gender, table },
+  ...table.section.rows.map((row) => ({ key: row.id, table, row })),
+];
+
+const getCellHeight = ({ table: { layout }, row }) =>
+  row ? layout.rowHeight : layout.headerHeight;
 
 /** The scroll offset that reveals the sorted event, or null if there is nothing to reveal. */
 function getSortedEventOffset(tables) {
@@ -51,6 +62,8 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
     () => buildTables(report, width, fontScale, scrollX),
     [report, width, fontScale, scrollX],
   );
+  const cells = tables.flatMap(listTableCells);
+  const layouts = computeCellLayouts(cells, getCellHeight);
   const overflowWidth = tables.reduce((max, { layout }) => Math.max(max, layout.overflowWidth), 0);
   const sortedEventOffset = getSortedEventOffset(tables);
 
@@ -69,22 +82,26 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
           useNativeDriver: true,
         })}
       >
-        <SectionList
-          {...VIRTUALIZATION_PROPS}
+        <FlatList
           // A new list starts at the top, and mounts only its first rows.
           key={listKey}
-          stickySectionHeadersEnabled
+          {...VIRTUALIZATION_PROPS}
           initialNumToRender={8}
           updateCellsBatchingPeriod={0}
-          sections={tables}
+          data={cells}
+          getItemLayout={(_cells, index) => layouts[index]}
+          stickyHeaderIndices={tables.map((table) =>
+            cells.findIndex((cell) => cell.table === table),
+          )}
           style={{ width: width + overflowWidth }}
           contentContainerStyle={styles.content}
-          renderSectionHeader={({ section: table }) => (
-            <TableHeader table={table} onSortChange={onSortChange} />
-          )}
-          renderItem={({ item: row, section: table }) => (
-            <TableRow table={table} row={row} onPress={onRowPress} />
-          )}
+          renderItem={({ item: { table, row } }) =>
+            row ? (
+              <TableRow table={table} row={row} onPress={onRowPress} />
+            ) : (
+              <TableHeader table={table} onSortChange={onSortChange} />
+            )
+          }
         />
       </Animated.ScrollView>
     </View>

@@ -70,9 +70,16 @@ export default function TableHeader({ table, onSortChange }) {
   ];
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { height: layout.headerHeight }]}>
       <Animated.View style={[styles.titleLine, { width: layout.tableWidth }, pinnedStyle]}>
-        <Caption isCompact role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+        <Caption
+          isCompact
+          role="heading"
+          aria-level={2}
+          variant="titleSmall"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {formatDivisionTitle(section, display)}
         </Caption>
         {layout.hiddenEventCount > 0 && (
@@ -122,10 +129,11 @@ const useStyles = createStyleHook((colors) => ({
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
+    flex: 1,
+    gap: 8,
     paddingHorizontal: MARGIN,
-    paddingVertical: 8,
   },
-  title: { flex: 1 },
+  title: { flex: 1, fontSize: 14, lineHeight: 16 },
   columns: {
     backgroundColor: colors.surface,
     borderBottomWidth: 1,

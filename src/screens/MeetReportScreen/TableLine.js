@@ -24,7 +24,7 @@ export default function TableLine({
     <Animated.View style={[styles.line, { width: layout.tableWidth }, pinnedStyle]}>
       {leading}
       <View style={[styles.viewport, { width: layout.eventsWidth }]}>
-        <Animated.View style={[styles.line, eventsStyle]}>{eventCells}</Animated.View>
+        <Animated.View style={[styles.events, eventsStyle]}>{eventCells}</Animated.View>
       </View>
       {trailing}
     </Animated.View>
@@ -32,6 +32,7 @@ export default function TableLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
+  events: { flexDirection: 'row' },
+  line: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   viewport: { flexDirection: 'row', overflow: 'hidden' },
 });

@@ -17,14 +17,29 @@ function TableRow({ table, row, onPress }) {
   const isRanked = (columnId) => columnId === section.rankColumnId;
   const getColor = (columnId) => (isRanked(columnId) ? 'onPrimaryContainer' : 'onSurface');
 
+  const { gymnast } = row;
+  const nameLines = layout.stacksNames
+    ? [gymnast.firstName, gymnast.lastName]
+    : [formatGymnastName(gymnast)];
+
   const leading = (
     <>
       <View style={styles.rank}>
         <RankBadge row={row} />
       </View>
-      <AppText isCompact variant="titleSmall" numberOfLines={2} style={styles.name}>
-        {formatGymnastName(row.gymnast)}
-      </AppText>
+      <View style={styles.name}>
+        {nameLines.map((text, index) => (
+          <AppText
+            key={index}
+            isCompact
+            variant="titleSmall"
+            numberOfLines={1}
+            style={styles.nameLine}
+          >
+            {text}
+          </AppText>
+        ))}
+      </View>
       <View style={[styles.caption, { right: layout.totalWidth }]}>
         <TeamCaption
           isCompact
@@ -67,7 +82,7 @@ function TableRow({ table, row, onPress }) {
     <TouchableRipple
       role="button"
       aria-label={formatReportRow(row, section.events, display)}
-      style={styles.row}
+      style={[styles.row, { height: layout.rowHeight }]}
       onPress={() => onPress(row.id)}
     >
       <TableLine table={table} leading={leading} eventCells={eventCells} trailing={trailing} />
@@ -75,7 +90,7 @@ function TableRow({ table, row, onPress }) {
   );
 }
 
-// SectionList re-renders every mounted row with each batch that it adds while scrolling.
+// FlatList re-renders every mounted row with each batch that it adds while scrolling.
 export default memo(TableRow);
 
 const useStyles = createStyleHook((colors) => ({
@@ -85,7 +100,8 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outlineVariant,
   },
   rank: { width: RANK_WIDTH, alignItems: 'center' },
-  name: { flex: 1, marginTop: 9, marginBottom: 9 + CAPTION_HEIGHT, marginRight: 2, lineHeight: 18 },
+  name: { flex: 1, marginBottom: CAPTION_HEIGHT, marginRight: 2 },
+  nameLine: { lineHeight: 18 },
   // Runs on under the event scores, because the name column alone would cut off the team.
   caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: 4 },
   score: { marginBottom: CAPTION_HEIGHT, paddingRight: 5, textAlign: 'right' },

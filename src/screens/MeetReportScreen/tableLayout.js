@@ -1,4 +1,4 @@
-import { THOUSANDTHS_PER_POINT } from '../../domain';
+import { formatGymnastName, THOUSANDTHS_PER_POINT } from '../../domain';
 
 export const RANK_WIDTH = 42;
 const MIN_NAME_WIDTH = 84;
@@ -10,11 +10,16 @@ const MAX_EVENT_WIDTH = 72;
 // Spare width is shared as if the name were this many events.
 const NAME_SHARE = 2.3;
 
+const NAME_CHARACTER_WIDTH = 7.2;
+const HEADER_HEIGHT = 86;
+const ROW_HEIGHT = 53;
+const STACKED_ROW_HEIGHT = 66;
+
 const hasTwoDigitScore = (row) =>
   Object.values(row.values).some((value) => value >= 10 * THOUSANDTHS_PER_POINT);
 
 /**
- * Returns the column widths for a report section. Only whole event columns are visible at rest, so
+ * Returns the cell sizes for a report section. Only whole event columns are visible at rest, so
  * that no score is cut off. `overflowWidth` is how far the other `hiddenEventCount` scroll.
  */
 export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
@@ -29,9 +34,16 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
     Math.min(MAX_EVENT_WIDTH, flexibleWidth / (visibleCount + NAME_SHARE)),
   );
   const hiddenEventCount = events.length - visibleCount;
+  const nameWidth = flexibleWidth - visibleCount * eventWidth;
+  // If one name needs two lines, all get two, so that the rows are of equal height.
+  const stacksNames = rows.some(
+    (row) => formatGymnastName(row.gymnast).length * NAME_CHARACTER_WIDTH * fontScale > nameWidth,
+  );
   return {
     tableWidth,
-    rankWidth: RANK_WIDTH,
+    stacksNames,
+    headerHeight: HEADER_HEIGHT * fontScale,
+    rowHeight: (stacksNames ? STACKED_ROW_HEIGHT : ROW_HEIGHT) * fontScale,
     eventWidth,
     eventsWidth: visibleCount * eventWidth,
     totalWidth,

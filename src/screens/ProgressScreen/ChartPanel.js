@@ -58,7 +58,7 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
 
   return (
     <Panel>
-      <Row>
+      <Row wraps>
         <View style={styles.titles}>
           <AppText role="heading" aria-level={2} variant="titleMedium" numberOfLines={1}>
             {title}
@@ -97,6 +97,6 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  titles: { flex: 1, minWidth: 120 },
   chart: { minHeight: CHART_HEIGHT },
 });

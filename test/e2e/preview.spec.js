@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+
+const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
+
+test('on a wide window, a menu stays inside the phone frame', async ({ openApp }) => {
+  const app = await openApp('', WIDE_WINDOW);
+  await app.pressButton('Load sample season');
+  await app.pressButton('Continue scoring');
+  await app.pressButton(/^Options/);
+  await expect(app.getByRole('menuitem', 'Edit')).toBeInViewport({ ratio: 1 });
+});
+
+test('a score saved on a full disk is stored once there is space', async ({ openApp }) => {
+  const app = await openApp('?sample', WIDE_WINDOW);
+  await app.pressControl('checkbox', 'Disk full');
+  await app.pressButton('Continue scoring');
+  await app.pressButton(/Grace Yoon/);
+  await app.typeText('Vault', '9');
+  await app.pressButton('Save');
+  await expect(app.getByRole('alert')).toContainText('Could not save file; free some space.');
+
+  await app.pressControl('checkbox', 'Disk full');
+  await expect(app.getByRole('alert')).toBeHidden();
+  await app.page.reload();
+  await expect(app.getText('31 of 48 routines scored')).toBeVisible();
+});
