@@ -418,6 +418,8 @@ export default {
     extraFields: 'More values than columns. Put quotes around a name that has a comma.',
     enclosedRows:
       'A stray quotation mark runs on to line {{lastLine}}, so those lines are skipped too',
+    noColumns: 'This line is not divided into columns',
+    spreadsheetError: '{{column}} holds the spreadsheet error {{value}}',
     unmatchedQuote: 'A quotation mark is not closed',
   },
   fileErrors: {

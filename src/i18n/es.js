@@ -420,6 +420,8 @@ export default {
     extraFields: 'Hay más valores que columnas. Pon entre comillas los nombres con coma.',
     enclosedRows:
       'Unas comillas sueltas llegan hasta la línea {{lastLine}}, así que esas líneas también se omiten',
+    noColumns: 'Esta línea no está dividida en columnas',
+    spreadsheetError: '{{column}} contiene el error de hoja de cálculo {{value}}',
     unmatchedQuote: 'Hay unas comillas sin cerrar',
   },
   fileErrors: {

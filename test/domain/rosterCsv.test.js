@@ -46,6 +46,7 @@ test.each([
   ['gender words', `${HEADER}\nNorthgate,Varsity,Girls,Zoë,Núñez,female,4`],
   ['a blank team gender', `${HEADER}\nNorthgate,Varsity,,Zoë,Núñez,F,4`],
   ['a conflicting team gender', `${HEADER}\nNorthgate,Varsity,M,Zoë,Núñez,F,4`],
+  ['full-width characters', `${HEADER}\nNorthgate,Varsity,Ｆ,Zoë,Núñez,Ｆ,４`],
   ['decomposed accents', `${HEADER}\n${ROW}`.normalize('NFD')],
   ['the level "L4"', `${HEADER}\nNorthgate,Varsity,F,Zoë,Núñez,F,L4`],
   ['the level " level 4"', `${HEADER}\nNorthgate,Varsity,F,Zoë,Núñez,F, level 4`],
@@ -75,6 +76,8 @@ test.each([
   [`N,V,F,${'x'.repeat(41)},Lee,F,4`, 'skipReasons.tooLong'],
   ['N,V,F,Ann,Smith, Jr.,F,4', 'skipReasons.extraFields'],
   ['N,V,F,"Ann,Lee,F,4', 'skipReasons.unmatchedQuote'],
+  ['N,V,F,Ann,Lee,F,#N/A', 'skipReasons.spreadsheetError'],
+  ['Printed on Friday', 'skipReasons.noColumns'],
   [ROW, 'skipReasons.duplicate'],
 ])('skips the row %j with %s', (row, reasonKey) => {
   expect(readLines(HEADER, ROW, row).skippedRows).toMatchObject([{ line: 3, reasonKey }]);

@@ -1,10 +1,13 @@
 import { buildMap } from '../collections';
-import { getUniqueKey, listLiveRows, mapTables, updateRow } from '../rows';
+import { getUniqueKey, listLiveRows, mapTables, toNameKey, updateRow } from '../rows';
 import { createTableRow } from './rowChanges';
 
-const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/i;
+const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
 
-const expandLevelName = (name) => name.replace(NUMBERED_LEVEL_PATTERN, 'Level $1');
+function expandLevelName(name) {
+  const match = NUMBERED_LEVEL_PATTERN.exec(toNameKey(name));
+  return match ? `Level ${match[1]}` : name;
+}
 
 /**
  * Collects the rows of an import, matching them by name against `tables` and against the rows

@@ -1,10 +1,11 @@
 import { buildObject, groupBy, listUnique } from '../collections';
 import { decodeUtf8, parseCsv } from '../files';
-import { GYMNAST_GENDERS, MAX_NAME_LENGTHS, normalizeName, toNameKey } from '../rows';
+import { normalizeName, toNameKey } from '../rows';
 import { UserFacingError } from '../UserFacingError';
 import { parseGender } from './genderText';
 import { ROSTER_CSV_COLUMNS } from './rosterCsvExport';
 import { findHeader, identifyColumns } from './rosterCsvHeader';
+import { hasGymnast, validateCells, validateRecord } from './rosterCsvValidation';
 import { resolveTeamGender } from './rosterTree';
 
 export const MAX_CSV_MEGABYTES = 5;
@@ -14,56 +15,11 @@ const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
-const GYMNAST_COLUMNS = ['first_name', 'last_name', 'gender', 'level'];
-const MAX_COLUMN_LENGTHS = {
-  school: MAX_NAME_LENGTHS.schools,
-  team: MAX_NAME_LENGTHS.teams,
-  first_name: MAX_NAME_LENGTHS.gymnasts,
-  last_name: MAX_NAME_LENGTHS.gymnasts,
-  level: MAX_NAME_LENGTHS.levels,
-};
-
-// `cells` is { [column]: text } for one record.
-
-const hasGymnast = (cells) => GYMNAST_COLUMNS.some((column) => cells[column] !== '');
 
 const getSchoolKey = (cells) => toNameKey(cells.school);
 const getTeamKey = (cells) => `${getSchoolKey(cells)}\n${toNameKey(cells.team)}`;
 const getFullName = (cells) => `${cells.first_name} ${cells.last_name}`.trim();
 const getGymnastKey = (cells) => `${getTeamKey(cells)}\n${toNameKey(getFullName(cells))}`;
-
-/** Two stray quotes, such as ditto marks, enclose the rows between them in one field. */
-const enclosesRow = (field, { delimiter, columns }) =>
-  field.split(delimiter).length >= columns.filter(Boolean).length;
-
-function validateRecord(record, header) {
-  const { line, lastLine, fields } = record;
-  if (lastLine > line && fields.some((field) => enclosesRow(field, header))) {
-    return { reasonKey: 'skipReasons.enclosedRows', params: { lastLine } };
-  }
-  if (record.hasUnmatchedQuote) return { reasonKey: 'skipReasons.unmatchedQuote' };
-  const hasExtraFields = fields.slice(header.columns.length).some((field) => field !== '');
-  return hasExtraFields ? { reasonKey: 'skipReasons.extraFields' } : null;
-}
-
-function validateCells(cells) {
-  const requiredColumns = hasGymnast(cells) ? ['school', 'team', ...GYMNAST_COLUMNS] : ['school'];
-  const blankColumn = requiredColumns.find((column) => cells[column] === '');
-  if (blankColumn) return { reasonKey: 'skipReasons.blank', params: { column: blankColumn } };
-
-  for (const [column, maxLength] of Object.entries(MAX_COLUMN_LENGTHS)) {
-    if (cells[column].length > maxLength) {
-      return { reasonKey: 'skipReasons.tooLong', params: { column, maxLength } };
-    }
-  }
-  if (hasGymnast(cells) && !GYMNAST_GENDERS.includes(parseGender(cells.gender))) {
-    return { reasonKey: 'skipReasons.gender', params: { value: cells.gender } };
-  }
-  if (cells.team_gender !== '' && !parseGender(cells.team_gender)) {
-    return { reasonKey: 'skipReasons.teamGender', params: { value: cells.team_gender } };
-  }
-  return null;
-}
 
 function partitionRecords(records, header) {
   const validRows = [];

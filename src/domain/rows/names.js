@@ -9,7 +9,8 @@ export const normalizeName = (text) =>
     .normalize('NFC');
 
 /** The form in which names are compared. iOS keyboards type ’ where others type '. */
-export const toNameKey = (text) => normalizeName(text).toLowerCase().replace(/[‘’]/g, "'");
+export const toNameKey = (text) =>
+  normalizeName(text).normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'");
 
 const getNameKey = (row) => toNameKey(row.name);
 
