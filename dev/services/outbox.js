@@ -15,7 +15,9 @@ export function subscribeToOutbox(listener) {
   return () => listeners.delete(listener);
 }
 
-/** `item` is `{ title, subject?, body?, files }`. As on a phone, this resolves when it is closed. */
+/**
+ * `item` is `{ title, subject?, body?, files }`. As on a phone, this resolves when it is closed.
+ */
 export const showOutgoingItem = (item) =>
   new Promise((resolve) => {
     setOpenItem({

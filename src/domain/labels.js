@@ -39,7 +39,10 @@ export function formatDistinctEventName(event, events, t) {
   return isAmbiguous ? appendGender(name, event.gender, t) : name;
 }
 
-/** Accepts a gymnast or a meet entry. Clubs often name a team after its level, which is then omitted. */
+/**
+ * Accepts a gymnast or a meet entry. Clubs often name a team after its level, which is then
+ * omitted.
+ */
 export function formatTeamAndLevel({ teamId, levelId }, tables, t) {
   const team = tables.teams[teamId];
   const levelName = formatItemName(tables.levels[levelId], t);

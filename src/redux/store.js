@@ -23,7 +23,9 @@ const rootReducer = combineSlices(
   storageSlice,
 );
 
-/** redux-persist writes on a timer, and Android suspends timers while the app is in the background. */
+/**
+ * redux-persist writes on a timer, and Android suspends timers while the app is in the background.
+ */
 function flushOnChange(store, persistor) {
   let flushedState = store.getState();
   store.subscribe(() => {

@@ -1,7 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createAppDriver } from './appDriver';
 
-/** `openApp(query, contextOptions)` opens the preview as a new device. A console error fails the test. */
+/**
+ * `openApp(query, contextOptions)` opens the preview as a new device. A console error fails the
+ * test.
+ */
 export const test = baseTest.extend({
   async openApp({ browser }, provideFixture) {
     const errors = [];

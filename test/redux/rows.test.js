@@ -12,7 +12,7 @@ import {
   selectDataset,
   selectDependents,
   selectEvents,
-  selectLevels,
+  selectLiveRows,
   selectMeetSheet,
   selectNotice,
   selectRowCounts,
@@ -131,7 +131,7 @@ test('the Xcel divisions are added once, in order', () => {
   store.dispatch(addPresetLevels('xcel'));
   store.dispatch(addPresetLevels('xcel'));
   expect(
-    selectLevels(store.getState())
+    selectLiveRows(store.getState(), 'levels')
       .slice(10)
       .map((level) => level.name),
   ).toEqual([

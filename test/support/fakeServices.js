@@ -63,7 +63,9 @@ function createFakeFiles(behavior) {
   };
 }
 
-/** Fakes of every service. `behavior` chooses their results, and `calls` records their arguments. */
+/**
+ * Fakes of every service. `behavior` chooses their results, and `calls` records their arguments.
+ */
 export function createFakeServices(storage = createFakeStorage()) {
   const behavior = { ...DEFAULT_BEHAVIOR };
   const calls = {

@@ -26,7 +26,9 @@ export async function renderApp(services) {
   return services;
 }
 
-/** Launches the real app on fake services whose storage holds `dataset`, and returns the services. */
+/**
+ * Launches the real app on fake services whose storage holds `dataset`, and returns the services.
+ */
 export const launchApp = async (dataset) => renderApp((await createSeededStore(dataset)).services);
 
 export async function relaunchApp(services) {

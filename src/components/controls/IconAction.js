@@ -2,7 +2,9 @@ import { TouchableRipple } from 'react-native-paper';
 import { createStyleHook, TOUCH_TARGET } from '../../theme';
 import AppIcon from '../text/AppIcon';
 
-/** `label` is the accessible name. It is on every row of long lists, where IconButton is too slow. */
+/**
+ * `label` is the accessible name. It is on every row of long lists, where IconButton is too slow.
+ */
 export default function IconAction({
   icon,
   label,

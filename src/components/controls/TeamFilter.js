@@ -3,7 +3,9 @@ import useDisplay from '../hooks/useDisplay';
 import { buildTeamOptions } from './options';
 import SelectChip from './SelectChip';
 
-/** Offers the teams of `entries`, which are meet entries or gymnasts. A null `value` is all teams. */
+/**
+ * Offers the teams of `entries`, which are meet entries or gymnasts. A null `value` is all teams.
+ */
 export default function TeamFilter({ entries, value, onChange }) {
   const { tables, t } = useDisplay();
   const allTeams = { value: null, label: t('filters.allTeams') };

@@ -4,7 +4,9 @@ import { useTheme } from 'react-native-paper';
 import useDisplay from '../hooks/useDisplay';
 import AppDialog from './AppDialog';
 
-/** Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time. */
+/**
+ * Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time.
+ */
 export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
   const { t } = useDisplay();
   const { colors } = useTheme();

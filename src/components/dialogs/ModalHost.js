@@ -6,7 +6,9 @@ import useDisplay from '../hooks/useDisplay';
 
 const ModalHostContext = createContext(null);
 
-/** Draws HostedModals above `children`, and hides those from TalkBack meanwhile, as Paper does not. */
+/**
+ * Draws HostedModals above `children`, and hides those from TalkBack meanwhile, as Paper does not.
+ */
 export function ModalHost({ children }) {
   const [modalCount, setModalCount] = useState(0);
   const [bounds, setBounds] = useState(useSafeAreaFrame());

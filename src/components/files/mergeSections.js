@@ -59,7 +59,9 @@ function listScoreChanges(diff, tables, t) {
   }));
 }
 
-/** Turns a merge plan into CardList sections. An item with `values` is `[old, new]` of one score. */
+/**
+ * Turns a merge plan into CardList sections. An item with `values` is `[old, new]` of one score.
+ */
 export function buildMergeSections({ dataset, diff }, t) {
   const tables = indexTables(dataset);
   return [

@@ -7,7 +7,10 @@ import AppText from '../text/AppText';
 import InputScrollView from './InputScrollView';
 import Panel from './Panel';
 
-/** The frame of the screens outside navigation: lock, recovery and crash. Without children it is only the mark. */
+/**
+ * The frame of the screens outside navigation: lock, recovery and crash. Without children it is
+ * only the mark.
+ */
 export default function BrandedScreen({ title, children }) {
   const { t } = useDisplay();
   const styles = useStyles();

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { CARD_RADIUS, createStyleHook } from '../../theme';
 
-/** One row of a card. The cells draw the card between them, so that a long card can be virtualized. */
+/**
+ * One row of a card. The cells draw the card between them, so that a long card can be virtualized.
+ */
 export default function CardCell({ isFirst, isLast, style, children }) {
   const styles = useStyles();
   return (

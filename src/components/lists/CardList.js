@@ -40,7 +40,6 @@ export default function CardList({
       data={listCells(sections)}
       renderItem={renderCell}
       renderScrollComponent={hasInputs ? renderInputScrollView : undefined}
-
       ListHeaderComponent={header && <Column style={styles.spaced}>{header}</Column>}
       ListFooterComponent={footer && <Column>{footer}</Column>}
       ListEmptyComponent={empty}

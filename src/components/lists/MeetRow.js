@@ -12,7 +12,9 @@ import useDisplay from '../hooks/useDisplay';
 import AppText from '../text/AppText';
 import ListRow from './ListRow';
 
-/** `details` replaces the meet type and team count. The year is added unless it is the current one. */
+/**
+ * `details` replaces the meet type and team count. The year is added unless it is the current one.
+ */
 export default function MeetRow({
   meet,
   details,

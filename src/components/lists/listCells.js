@@ -19,7 +19,9 @@ export const VIRTUALIZATION_PROPS = {
   removeClippedSubviews: false,
 };
 
-/** The results of getItemLayout, with which a list can jump to any row without mounting the others. */
+/**
+ * The results of getItemLayout, with which a list can jump to any row without mounting the others.
+ */
 export function computeCellLayouts(cells, getHeight) {
   let endOffset = 0;
   return cells.map((cell, index) => {

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme';
 
-/** Decorative: the text beside it states the same counts. It does not animate, so a save stays cheap. */
+/**
+ * Decorative: the text beside it states the same counts. It does not animate, so a save stays
+ * cheap.
+ */
 export default function CompletionBar({ scoredCount, expectedCount }) {
   const styles = useStyles();
   const percentage = (100 * scoredCount) / Math.max(expectedCount, 1);

@@ -93,7 +93,6 @@ export default function ScoreField({
         <ScoreInput
           ref={(input) => focusRegistry.registerInput(focusKey, input)}
           aria-label={label}
-
           value={field.text}
           hasError={Boolean(field.errorKey)}
           onChangeText={(text) =>

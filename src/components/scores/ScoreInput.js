@@ -42,7 +42,6 @@ export default function ScoreInput({
     <View>
       <TextInput
         ref={inputRef}
-
         inputMode="decimal"
         // Keeps the keyboard open on Android's return key, which moves to the next field.
         submitBehavior="submit"
@@ -89,7 +88,8 @@ const useStyles = createStyleHook((colors) => ({
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
   },
-  // An outline, because a thicker border would trigger a layout, and Android then reselects the text.
+  // An outline, because a thicker border would trigger a layout, and Android then reselects the
+  // text.
   focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
   invalid: { borderColor: colors.error, outlineColor: colors.error, color: colors.error },
 }));

@@ -53,7 +53,9 @@ function addScoredTeamsToMeets(dataset) {
   return { ...dataset, meets };
 }
 
-/** A repair adds 1 to `updatedAt` instead of reading the clock, so all devices make the same one. */
+/**
+ * A repair adds 1 to `updatedAt` instead of reading the clock, so all devices make the same one.
+ */
 const incrementRepairedTimestamps = (repaired, original) =>
   mapTables(repaired, (rows, tableName) =>
     rows.map((row, index) =>

@@ -23,7 +23,9 @@ export function buildPresetChanges(presetId, tables, context) {
   return session.getChanges();
 }
 
-/** Swaps two of the sorted `items`. The others are renumbered only if some have equal sort orders. */
+/**
+ * Swaps two of the sorted `items`. The others are renumbered only if some have equal sort orders.
+ */
 export function swapItems(items, firstIndex, secondIndex, context) {
   const swapped = [...items];
   swapped[firstIndex] = items[secondIndex];

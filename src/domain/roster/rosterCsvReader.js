@@ -74,8 +74,8 @@ function buildSchoolNode([id, rows]) {
 
 /**
  * Returns `{ schools, skippedRows }`. `schools` is a roster tree whose ids are derived from names,
- * and each skipped row is `{ line, name, reasonKey, params }`. Throws a UserFacingError if the file as a
- * whole is unusable.
+ * and each skipped row is `{ line, name, reasonKey, params }`. Throws a UserFacingError if the file
+ * as a whole is unusable.
  */
 export function readRosterCsv(bytes) {
   if (

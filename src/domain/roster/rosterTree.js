@@ -1,7 +1,9 @@
 import { groupBy, listUnique, sumValues } from '../collections';
 import { listLiveRows } from '../rows';
 
-/** Nests rows as `[{ ...school, gymnastCount, teams: [{ ...team, gymnasts }] }]`, in input order. */
+/**
+ * Nests rows as `[{ ...school, gymnastCount, teams: [{ ...team, gymnasts }] }]`, in input order.
+ */
 export function buildRosterTree(schools, teams, gymnasts) {
   const gymnastsByTeam = groupBy(gymnasts, (gymnast) => gymnast.teamId);
   const teamNodes = teams.map((team) => ({ ...team, gymnasts: gymnastsByTeam.get(team.id) ?? [] }));
@@ -29,7 +31,9 @@ export function predictTeamGender(gymnast, tables) {
   return resolveTeamGender(tables.teams[gymnast.teamId].gender, [...teammates, gymnast]);
 }
 
-/** Keeps the teams in `selectedIds`, and the schools that have such a team or are in it themselves. */
+/**
+ * Keeps the teams in `selectedIds`, and the schools that have such a team or are in it themselves.
+ */
 export function filterRosterTree(schools, selectedIds) {
   const selection = new Set(selectedIds);
   return schools

@@ -1,8 +1,8 @@
 import { isNumberedLevel } from '../rows';
 import { formatScore, isScorePrefix, parseScore, THOUSANDTHS_PER_POINT } from './scoreText';
 
-// A draft is `{ text, isFinal, previousValue }`: the text typed into a score field, whether the user
-// has left it, and the value it had before. `drafts` is { [eventId]: draft } for one gymnast.
+// A draft is `{ text, isFinal, previousValue }`: the text typed into a score field, whether the
+// user has left it, and the value it had before. `drafts` is { [eventId]: draft } for one gymnast.
 
 const PERFECT_TEN = 10 * THOUSANDTHS_PER_POINT;
 

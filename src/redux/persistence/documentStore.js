@@ -16,7 +16,8 @@ const EMPTY_INDEX = { revision: 0, documents: {} };
 const MAX_PART_LENGTH = 300000;
 
 // On iOS, a value that shrinks below this length moves from its own file into a shared manifest, in
-// two steps. Documents are JSON, so padding them with spaces is harmless and keeps the write atomic.
+// two steps. Documents are JSON, so padding them with spaces is harmless and keeps the write
+// atomic.
 const MIN_OVERWRITE_LENGTH = 1025;
 
 function splitIntoParts(text) {

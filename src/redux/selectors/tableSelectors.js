@@ -38,7 +38,6 @@ const liveRowSelectors = buildObject(ENTITY_TABLE_NAMES, (tableName) =>
 export const selectLiveRows = (state, tableName) => liveRowSelectors[tableName](state);
 
 export const {
-  levels: selectLevels,
   events: selectEvents,
   meetTypes: selectMeetTypes,
   schools: selectSchools,

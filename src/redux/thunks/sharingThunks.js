@@ -66,8 +66,8 @@ async function tryOpenComposer(mail, message) {
 
 /**
  * Opens the mail composer, or the share sheet if there is no mail app. A share sheet takes one
- * file, so with several this resolves to the exported files for the caller to offer one by one. Otherwise
- * it resolves to an empty array.
+ * file, so with several this resolves to the exported files for the caller to offer one by one.
+ * Otherwise it resolves to an empty array.
  */
 export const openEmail =
   ({ subject, body, files }) =>

@@ -2,8 +2,8 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 /**
  * One header or body line: `leading`, the `eventCells` and `trailing`. A table that overflows
- * scrolls sideways as one view, so each line cancels that movement (`table.pinnedStyle`) and applies
- * it to its events alone (`table.eventsStyle`). Both run on the native driver.
+ * scrolls sideways as one view, so each line cancels that movement (`table.pinnedStyle`) and
+ * applies it to its events alone (`table.eventsStyle`). Both run on the native driver.
  */
 export default function TableLine({
   table: { layout, pinnedStyle, eventsStyle },

@@ -34,7 +34,8 @@ const isSameEntry = (left, right) =>
   shallowEqual(left.values, right.values) &&
   shallowEqual(left.allAround, right.allAround);
 
-// The tab stays mounted during a meet, and saving another gymnast's score must not redraw the chart.
+// The tab stays mounted during a meet, and saving another gymnast's score must not redraw the
+// chart.
 const isSameHistory = (left, right) =>
   left === right ||
   (left.length === right.length && left.every((entry, index) => isSameEntry(entry, right[index])));

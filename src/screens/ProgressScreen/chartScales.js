@@ -14,7 +14,9 @@ export function computeValueTicks(values) {
   return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
 }
 
-/** Evenly spaced point indexes, ending at the latest, whose labels of `labelWidth` cannot overlap. */
+/**
+ * Evenly spaced point indexes, ending at the latest, whose labels of `labelWidth` cannot overlap.
+ */
 export function computeLabelIndexes(pointCount, pointSpacing, labelWidth) {
   const stride = Math.ceil(labelWidth / pointSpacing);
   return Array.from({ length: pointCount }, (_, index) => index).filter(

@@ -7,7 +7,10 @@ import { computeLabelIndexes } from './chartScales';
 export const DATE_AXIS_HEIGHT = 42;
 export const DATE_LABEL_WIDTH = 50;
 
-/** Returns the label style of both charts, and the props of their date axis. Points are at x = index. */
+/**
+ * Returns the label style of both charts, and the props of their date axis. Points are at x =
+ * index.
+ */
 export default function useChartAxis(points, plotWidth) {
   const { locale } = useDisplay();
   const { colors } = useTheme();

@@ -4,7 +4,8 @@ import { AppDialog, TextField, useDisplay } from '../../components';
 import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
 import { MARGIN } from '../../theme';
 
-// The text also lives inside the portal, which updates a frame after its parent and would drop keys.
+// The text also lives inside the portal, which updates a frame after its parent and would drop
+// keys.
 function MinutesField({ initialText, onChange, ...fieldProps }) {
   const [text, setText] = useState(initialText);
 
