@@ -25,7 +25,7 @@ import {
   listScoreColumns,
   listScoredEvents,
 } from '../domain';
-import { selectEvents, selectGymnastHistory, settingsChanged } from '../redux';
+import { selectEvents, selectGymnast, selectGymnastHistory, settingsChanged } from '../redux';
 
 /** Scores at different levels are not comparable, so these are the bests at her latest level. */
 function PersonalBests({ history }) {
@@ -53,7 +53,7 @@ function PersonalBests({ history }) {
 export default function GymnastDetailScreen({ navigation, route }) {
   const { tables, t } = useDisplay();
   const dispatch = useDispatch();
-  const gymnast = tables.gymnasts[route.params.id];
+  const gymnast = useSelector((state) => selectGymnast(state, route.params.id));
   const history = useSelector((state) => selectGymnastHistory(state, gymnast.id));
   const hasScores = history.length > 0;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
-import { mergeFormWithDuplicate, saveForm } from '../../redux';
+import { mergeFormWithDuplicate, saveForm, selectTables } from '../../redux';
 import useDisplay from '../hooks/useDisplay';
 import useFocusRegistry from '../hooks/useFocusRegistry';
 
@@ -21,7 +21,8 @@ const pickFormValues = (row, defaults) =>
  * `id` is undefined. Errors appear after the first failed submit, and then follow the input.
  */
 export default function useRowForm(tableName, id, defaults) {
-  const { tables, t } = useDisplay();
+  const { t } = useDisplay();
+  const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const focusRegistry = useFocusRegistry();

@@ -5,6 +5,7 @@ import {
   countReferences,
   countUserRows,
   ENTITY_TABLE_NAMES,
+  LIST_TABLE_NAMES,
   listAllScores,
   listDependents,
   listLiveRows,
@@ -14,12 +15,16 @@ import {
 
 const createEntitiesSelector = (tableName) => (state) => state[tableName].entities;
 
+const createTablesSelector = (tableNames) =>
+  createSelector(tableNames.map(createEntitiesSelector), (...args) =>
+    Object.fromEntries(tableNames.map((tableName, index) => [tableName, args[index]])),
+  );
+
 /** Keeps its identity when only scores change. */
-export const selectTables = createSelector(
-  ENTITY_TABLE_NAMES.map(createEntitiesSelector),
-  (...args) =>
-    Object.fromEntries(ENTITY_TABLE_NAMES.map((tableName, index) => [tableName, args[index]])),
-);
+export const selectTables = createTablesSelector(ENTITY_TABLE_NAMES);
+
+/** The tables that labels refer to. Keeps its identity when gymnasts or meets change too. */
+export const selectLabelTables = createTablesSelector([...LIST_TABLE_NAMES, 'schools', 'teams']);
 
 export const selectScoreIndex = (state) => state.scores;
 

@@ -22,12 +22,13 @@ import {
   REPORT_FORMATS,
   sumValues,
 } from '../../domain';
-import { selectMeetSheet, selectParticipation } from '../../redux';
+import { selectMeetSheet, selectParticipation, selectTables } from '../../redux';
 import GymnastPicker from './GymnastPicker';
 import MeetPicker from './MeetPicker';
 
 export default function EmailScoresScreen({ route: { params = {} } }) {
-  const { tables, t } = useDisplay();
+  const { t } = useDisplay();
+  const tables = useSelector(selectTables);
   const { colors } = useTheme();
   const store = useStore();
   const participation = useSelector(selectParticipation);

@@ -1,8 +1,11 @@
+import { useSelector } from 'react-redux';
 import { GenderField, RowSelectField, TextField, useDisplay } from '../../components';
 import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
+import { selectTables } from '../../redux';
 
 export default function GymnastFields({ form, hasScores }) {
-  const { tables, t } = useDisplay();
+  const { t } = useDisplay();
+  const tables = useSelector(selectTables);
   const team = tables.teams[form.values.teamId];
   const teamGender = team && predictTeamGender(form.values, tables);
   const movesScores = hasScores && form.values.gender !== tables.gymnasts[form.values.id].gender;

@@ -8,13 +8,20 @@ import {
   getToday,
   matchesFields,
 } from '../../domain';
-import { saveScores, selectGymnastHistory, selectTeams, showNoticeWhenStored } from '../../redux';
+import {
+  saveScores,
+  selectGymnastHistory,
+  selectTables,
+  selectTeams,
+  showNoticeWhenStored,
+} from '../../redux';
 import GymnastFields from './GymnastFields';
 
 const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
 
 export default function GymnastFormScreen({ navigation, route: { params = {} } }) {
-  const { tables, t } = useDisplay();
+  const { t } = useDisplay();
+  const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
   const history = useSelector((state) => params.id && selectGymnastHistory(state, params.id));

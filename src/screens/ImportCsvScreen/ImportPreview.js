@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Caption,
   listRosterSelectionIds,
@@ -19,7 +19,7 @@ import {
   markExistingRows,
   previewRosterImport,
 } from '../../domain';
-import { importRoster } from '../../redux';
+import { importRoster, selectTables } from '../../redux';
 import RosterDifferences from './RosterDifferences';
 import SkippedRows from './SkippedRows';
 
@@ -27,7 +27,8 @@ const COUNTED_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
 const MAX_LISTED_LEVELS = 12;
 
 export default function ImportPreview({ roster, onCancel }) {
-  const { tables, t } = useDisplay();
+  const { t } = useDisplay();
+  const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   // The preview keeps describing the data before the import while its screen closes.
   const [initialTables] = useState(tables);

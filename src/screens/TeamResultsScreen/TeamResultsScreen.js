@@ -101,6 +101,7 @@ export default function TeamResultsScreen({ route }) {
     >
       <CardList
         initialNumToRender={4}
+        windowSize={3}
         sections={buildSections(divisions, expandedIds, display)}
         header={header}
         empty={<NoScoresYet meetId={meetId} />}
