@@ -104,7 +104,7 @@ const useStyles = createStyleHook((colors) => ({
   nameLine: { lineHeight: 18 },
   // Runs on under the event scores, because the name column alone would cut off the team.
   caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: 4 },
-  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 5, textAlign: 'right' },
+  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 3, textAlign: 'right' },
   rankedScore: {
     overflow: 'hidden',
     borderRadius: 6,

@@ -10,7 +10,7 @@ const MAX_EVENT_WIDTH = 72;
 // Spare width is shared as if the name were this many events.
 const NAME_SHARE = 2.3;
 
-const NAME_CHARACTER_WIDTH = 7.2;
+const NAME_CHARACTER_WIDTH = 7.5;
 const HEADER_HEIGHT = 86;
 const ROW_HEIGHT = 53;
 const STACKED_ROW_HEIGHT = 66;
