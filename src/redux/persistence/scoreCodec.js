@@ -38,9 +38,19 @@ export function decodeMeetScores(meetId, text) {
   const meetScores = {};
   for (const [gymnastId, teamId, levelId, rows] of JSON.parse(text)) {
     const scores = (meetScores[gymnastId] ??= []);
-    for (const [id, eventId, value, updatedAt, deletedFlag] of rows) {
-      const deleted = deletedFlag === 1;
-      scores.push({ id, meetId, gymnastId, eventId, teamId, levelId, value, updatedAt, deleted });
+    // Destructuring would create an iterator per score, which is slow without a JIT.
+    for (const row of rows) {
+      scores.push({
+        id: row[0],
+        meetId,
+        gymnastId,
+        eventId: row[1],
+        teamId,
+        levelId,
+        value: row[2],
+        updatedAt: row[3],
+        deleted: row[4] === 1,
+      });
     }
   }
   return meetScores;

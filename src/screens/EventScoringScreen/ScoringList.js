@@ -14,6 +14,8 @@ import GymnastField from './GymnastField';
 import TeamHeading from './TeamHeading';
 
 const HEADING_HEIGHT = 42;
+// The keyboard covers the rest of the screen.
+const INITIAL_ROW_COUNT = 6;
 
 // The extra offset keeps part of the next gymnast's row in view.
 const renderScrollView = (scrollViewProps) => (
@@ -63,14 +65,13 @@ export default function ScoringList({ ref, meet, eventId, cells, initialIndex, .
       {...VIRTUALIZATION_PROPS}
       // Every mounted field checks its draft on each keystroke.
       windowSize={3}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ref={ref}
       data={cells}
       renderItem={renderCell}
       renderScrollComponent={renderScrollView}
       getItemLayout={(_cells, index) => layouts[index]}
-      initialScrollIndex={
-        initialIndex < VIRTUALIZATION_PROPS.initialNumToRender ? 0 : initialIndex - 1
-      }
+      initialScrollIndex={initialIndex < INITIAL_ROW_COUNT ? 0 : initialIndex - 1}
       contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
       keyboardShouldPersistTaps="always"
     />

@@ -123,6 +123,7 @@ export default function MeetDetailScreen({ navigation, route }) {
       <CardList
         hasInputs
         initialNumToRender={6}
+        windowSize={3}
         sections={[{ id: 'entries', items: listedEntries }]}
         header={header}
         footer={<ActionButton emphasis="text" {...lateEntryAction} />}
