@@ -170,7 +170,8 @@
         <p>
           A meet remembers the team and level that each gymnast had. When you type in an old season,
           use <b>Change team or level</b> under her scores. Your own events, levels and meet types
-          are under <b>Settings</b>, where one tap adds the Xcel divisions.
+          are under <b>Settings</b>, where one tap adds the Xcel divisions, or Varsity and JV as
+          levels so that they can be ranked apart.
         </p>
       </section>
       <section id="reports">
@@ -213,16 +214,17 @@
         <p>
           Repeat as often as you like, with any number of phones. A gymnast or meet that you both
           typed becomes one, as long as the names (and the meet’s date) match. If you both scored
-          the same routine, the later score stays.
+          the same routine, the later score stays. If something shows up twice, edit one to match
+          the other and choose <b>Merge</b>.
         </p>
       </section>
       <section id="backup">
         <h2>Back up and restore</h2>
         <p>
           <b>Settings › Backup</b> makes one file with everything. Keep it somewhere other than this
-          phone. <b>Restore</b> replaces all data with a backup, and lists what the last three
-          restores replaced so that you can go back. <b>Import from the free edition</b> adds that
-          edition’s scores to yours.
+          phone. <b>Restore</b> replaces all data with a backup, and can take you back to before any
+          of the last three restores or syncs that changed something.
+          <b>Import from the free edition</b> adds that edition’s scores to yours.
         </p>
       </section>
       <section id="csv">
@@ -236,8 +238,8 @@
         </p>
         <p>
           You see what is new, and any rows with a problem, before anything changes. Gymnasts who
-          are already on that team stay as they are. <b>Export CSV</b> makes the same kind of file.
-          It has no scores; a backup does.
+          are already on that team stay as they are, unless you tick the offer to update their
+          levels. <b>Export CSV</b> makes the same kind of file. It has no scores; a backup does.
         </p>
       </section>
       <section id="password">
