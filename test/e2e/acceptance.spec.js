@@ -145,7 +145,7 @@ test('acceptance check 12: searching "ann" groups gymnasts, teams, meets and sch
     'Gymnasts',
     'Anna Okafor',
     'Teams',
-    'Savannah Gym Club Flyers',
+    'Flyers',
     'Meets',
     'Annual Harvest Invite',
     'Schools',

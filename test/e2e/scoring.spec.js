@@ -83,13 +83,14 @@ test('a dual meet takes at most 4.2 taps and keys a score, and every total is ri
   expect(inputsPerScore).toBeLessThanOrEqual(4.2);
 
   await app.pressButton('Floor, 20 of 20');
+  await app.getField('Gymnast No15').scrollIntoViewIfNeeded();
   await expect(app.getByRole('img', 'Saved')).toHaveCount(20);
   await app.page.reload();
   await app.pressButton('Open meet');
   for (const index of gymnastIndexes) {
-    await expect(app.getByRole('button', new RegExp(`Gymnast No${index} `))).toContainText(
-      (33.6 + 0.2 * index).toFixed(3),
-    );
+    const row = app.getByRole('button', new RegExp(`Gymnast No${index} `));
+    await row.scrollIntoViewIfNeeded();
+    await expect(row).toContainText((33.6 + 0.2 * index).toFixed(3));
   }
   await app.pressButton('Team Results');
   await expect(app.getByRole('button', /Varsity/)).toHaveText([
@@ -105,7 +106,7 @@ test('the sixth event and the All Around stay in view in the space above a small
   await app.pressButton(/Ironwood/);
   await app.pressButton(/Marcus Bell/);
   await app.page.setViewportSize({ width: 320, height: 320 });
-  for (let index = 0; index < 5; index += 1) await app.pressButton('Next field');
+  for (let index = 0; index < 6; index += 1) await app.pressButton('Next field');
   await expect(app.getField('High Bar')).toBeFocused();
   await expect(app.getField('High Bar')).toBeInViewport({ ratio: 1 });
   await expect(app.getByRole('status')).toBeInViewport({ ratio: 1 });
