@@ -40,6 +40,14 @@ test('a new meet opens with the picked date', async () => {
   expect(screen.getByText('Mar 14, 2027')).toBeOnTheScreen();
 });
 
+test('a missing team is reported beside the field and in the snackbar', async () => {
+  await launchApp(DATASET);
+  await pressButton('New Meet');
+  typeText('Name', 'Spring Cup');
+  await pressButton('Save');
+  expect(screen.getAllByText('Pick at least one team')).toHaveLength(2);
+});
+
 test('a team with scores cannot be taken out of a meet', async () => {
   await launchApp(DATASET);
   await openTab('Meets');

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
 import { MARGIN } from '../../theme';
 import SearchField from '../controls/SearchField';
@@ -22,7 +23,9 @@ function OptionList({ options, value, isSearchable, onSelect }) {
           <SearchField label={t('search.title')} value={query} onChange={setQuery} />
         </View>
       )}
+      <Divider />
       <FlatList
+        persistentScrollbar
         data={filterByQuery(options, query, (option) => option.label)}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
@@ -45,6 +48,7 @@ function OptionList({ options, value, isSearchable, onSelect }) {
           />
         )}
       />
+      <Divider />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
-import { mergeFormWithDuplicate, saveForm, selectTables } from '../../redux';
+import { mergeFormWithDuplicate, noticeShown, saveForm, selectTables } from '../../redux';
 import useDisplay from '../hooks/useDisplay';
 import useFocusRegistry from '../hooks/useFocusRegistry';
 
@@ -49,8 +49,11 @@ export default function useRowForm(tableName, id, defaults) {
     const [invalidField] = Object.keys(currentErrors);
     setIsOfferingMerge(Boolean(id) && isMergeableConflict(tableName, currentErrors));
     setShowsErrors(Boolean(invalidField));
-    // If the field is not a text input, the keyboard could be covering its error.
-    if (invalidField && !focusRegistry.focusInput(invalidField)) Keyboard.dismiss();
+    // Only a text input scrolls into view, so another field's error could be off screen.
+    if (invalidField && !focusRegistry.focusInput(invalidField)) {
+      Keyboard.dismiss();
+      dispatch(noticeShown({ messageKey: currentErrors[invalidField] }));
+    }
     return !invalidField;
   }
 
