@@ -150,6 +150,12 @@ describe('with a roster', () => {
       expect((await loadStoredDataset(services)).gymnasts[0].levelId).toBe('level-8');
     });
 
+    test('does not count a gymnast whose level changed as new', async () => {
+      await pressControl('checkbox', /Also update 1 gymnast’s level/);
+      await pressButton('Import');
+      expect(await screen.findByText('Roster imported: 2 new gymnasts')).toBeOnTheScreen();
+    });
+
     test('warns about a gymnast who is on another team of the school', async () => {
       await pressButton('Cancel');
       await pickFile(

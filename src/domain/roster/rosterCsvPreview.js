@@ -49,12 +49,13 @@ export function markExistingRows(schools, tables) {
   });
 }
 
+/** Keeps the rows of `changes` that `tables` lacks, leaving out edits. */
+export const filterNewRows = (changes, tables) =>
+  mapTables(changes, (rows, tableName) => rows.filter((row) => !tables[tableName][row.id]));
+
 /** Returns the rows, by table, that the import would create. Their ids are placeholders. */
 export function previewRosterImport(schools, tables, updatesLevels) {
   let idCount = 0;
   const context = { now: 0, createId: () => `:preview-${idCount++}` };
-  return mapTables(
-    buildRosterImportChanges(schools, tables, context, updatesLevels),
-    (rows, tableName) => rows.filter((row) => !tables[tableName][row.id]),
-  );
+  return filterNewRows(buildRosterImportChanges(schools, tables, context, updatesLevels), tables);
 }

@@ -1,5 +1,6 @@
 import {
   buildRosterImportChanges,
+  filterNewRows,
   formatRosterCsv,
   MAX_CSV_MEGABYTES,
   readRosterCsv,
@@ -22,12 +23,13 @@ export const pickRosterCsv = () => async (dispatch) => {
   return bytes && readRosterCsv(bytes);
 };
 
-export const importRoster = (schools, updatesLevels) => async (dispatch) => {
+export const importRoster = (schools, updatesLevels) => async (dispatch, getState) => {
+  const tables = selectTables(getState());
   const changes = dispatch(
-    commitChanges((state, context) =>
-      buildRosterImportChanges(schools, selectTables(state), context, updatesLevels),
+    commitChanges((_state, context) =>
+      buildRosterImportChanges(schools, tables, context, updatesLevels),
     ),
   );
-  const params = { count: changes.gymnasts.length };
+  const params = { count: filterNewRows(changes, tables).gymnasts.length };
   await dispatch(showNoticeWhenStored({ messageKey: 'notices.rosterImported', params }));
 };
