@@ -151,6 +151,17 @@ describe('Email scores', () => {
     expect(services.calls.emails[1].body).not.toContain('Maya');
   });
 
+  test.each([
+    ['the file cannot be written', { isFileSystemFull: true }],
+    ['the share sheet does not open', { mailResult: 'unavailable', shareResult: 'unavailable' }],
+  ])('keeps the selection for another try if %s', async (_failure, behavior) => {
+    Object.assign(services.behavior, behavior);
+    await pressControl('checkbox', /Tessa Chen/);
+    await pressControl('radio', 'CSV');
+    await pressButton('Open email');
+    expect(screen.getByRole('checkbox', { name: /Tessa Chen/ })).toBeChecked();
+  });
+
   test('a CSV is attached', async () => {
     await pressControl('checkbox', /Tessa Chen/);
     await pressControl('radio', 'CSV');

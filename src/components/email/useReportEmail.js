@@ -7,20 +7,23 @@ import useDisplay from '../hooks/useDisplay';
 import ShareFilesDialog from './ShareFilesDialog';
 
 /**
- * Returns an async action whose `run(formats)` emails the result of `getReports()`. The caller
- * renders `fallbackDialog`, which appears if there are two files and no mail app.
+ * Returns an async action whose `run(formats)` emails the result of `getReports()`, and resolves to
+ * true once the message is open. The caller renders `fallbackDialog`, which appears if there are
+ * two files and no mail app.
  */
 export default function useReportEmail(getReports) {
   const dispatch = useDispatch();
   const display = useDisplay();
-  const [unsharedFiles, setUnsharedFiles] = useState([]);
+  const [unsharedFiles, setUnsharedFiles] = useState(null);
 
   const action = useAsyncAction(async (formats) => {
-    setUnsharedFiles(await dispatch(openEmail(buildReportEmail(getReports(), formats, display))));
+    const result = await dispatch(openEmail(buildReportEmail(getReports(), formats, display)));
+    setUnsharedFiles(result.unsharedFiles);
+    return result.isOpened;
   });
 
-  const fallbackDialog = unsharedFiles.length > 0 && (
-    <ShareFilesDialog files={unsharedFiles} onDismiss={() => setUnsharedFiles([])} />
+  const fallbackDialog = unsharedFiles && (
+    <ShareFilesDialog files={unsharedFiles} onDismiss={() => setUnsharedFiles(null)} />
   );
   return { ...action, fallbackDialog };
 }

@@ -8,7 +8,8 @@ const waitForPaint = () =>
 
 /**
  * Runs `action` at most once at a time, which absorbs double taps. A UserFacingError becomes
- * `errorMessage`, and any other error is rethrown to the error boundary.
+ * `errorMessage`, and any other error is rethrown to the error boundary. `run` resolves to the
+ * action's result, or to undefined if the action failed or was already running.
  */
 export default function useAsyncAction(action) {
   const { t } = useDisplay();
@@ -21,12 +22,14 @@ export default function useAsyncAction(action) {
     setStatus({ isRunning: true });
     await waitForPaint();
     try {
-      await action(...args);
+      const result = await action(...args);
       setStatus({ isRunning: false });
+      return result;
     } catch (actionError) {
       setStatus({ isRunning: false, error: actionError });
+    } finally {
+      isRunningRef.current = false;
     }
-    isRunningRef.current = false;
   }
 
   if (error && !(error instanceof UserFacingError)) throw error;

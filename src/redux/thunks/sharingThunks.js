@@ -65,22 +65,22 @@ async function tryOpenComposer(mail, message) {
 }
 
 /**
- * Opens the mail composer, or the share sheet if there is no mail app. A share sheet takes one
- * file, so with several this resolves to the exported files for the caller to offer one by one.
- * Otherwise it resolves to an empty array.
+ * Opens the mail composer, or the share sheet if there is no mail app, and resolves to
+ * `{ isOpened }`. A share sheet takes one file, so several come back as `unsharedFiles` for the
+ * caller to offer one by one.
  */
 export const openEmail =
   ({ subject, body, files }) =>
   async (dispatch, _getState, { mail }) => {
     const exportedFiles = await dispatch(writeExports(files));
-    if (exportedFiles === null) return [];
+    if (exportedFiles === null) return { isOpened: false };
 
     const attachments = exportedFiles.map((file) => file.uri);
-    if (await tryOpenComposer(mail, { subject, body, attachments })) return [];
-    if (exportedFiles.length > 1) return exportedFiles;
+    if (await tryOpenComposer(mail, { subject, body, attachments })) return { isOpened: true };
+    if (exportedFiles.length > 1) return { isOpened: false, unsharedFiles: exportedFiles };
 
-    await dispatch(
+    const isOpened = await dispatch(
       exportedFiles.length === 1 ? shareExport(exportedFiles[0]) : shareText(subject, body),
     );
-    return [];
+    return { isOpened };
   };

@@ -51,9 +51,9 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
   );
 
   async function openEmail() {
-    await email.run([format]);
+    const isOpened = await email.run([format]);
     // A selection that stayed would go out again with the next family's email.
-    if (!params.gymnastIds) setGymnastIds([]);
+    if (isOpened && !params.gymnastIds) setGymnastIds([]);
   }
 
   if (participation.length === 0) {
