@@ -15,6 +15,7 @@ import {
   useDisplay,
 } from '../components';
 import {
+  filterEntries,
   findBestValue,
   formatGymnastName,
   formatItemName,
@@ -31,7 +32,7 @@ import { selectEvents, selectGymnast, selectGymnastHistory, settingsChanged } fr
 function PersonalBests({ history }) {
   const { tables, t } = useDisplay();
   const { levelId } = history[0];
-  const levelHistory = history.filter((entry) => entry.levelId === levelId);
+  const levelHistory = filterEntries(history, { levelId });
   const events = listScoredEvents(levelHistory, useSelector(selectEvents));
   const stats = listScoreColumns(events, t).map(({ value, label }) => ({
     label,

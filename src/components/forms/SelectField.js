@@ -8,7 +8,7 @@ import FieldButton from './FieldButton';
 export default function SelectField({ label, error, hint, options, value, addAction, onChange }) {
   const { t } = useDisplay();
   const [isOpen, setIsOpen] = useState(false);
-  const isAddOnly = options.length === 0 && Boolean(addAction);
+  const isAddOnly = options.length === 0;
 
   return (
     <Field label={label} error={error} hint={hint}>

@@ -23,7 +23,7 @@ export default function MeetRow({
 }) {
   const { tables, t, locale } = useDisplay();
   const styles = useStyles();
-  const defaultDetails = [
+  const shownDetails = details ?? [
     formatItemName(tables.meetTypes[meet.meetTypeId], t),
     t('counts.teams', { count: meet.teamIds.length }),
   ];
@@ -43,7 +43,7 @@ export default function MeetRow({
     <ListRow
       leading={dateBadge}
       title={meet.name}
-      description={joinDetails([showsYear && getYear(meet.date), ...(details ?? defaultDetails)])}
+      description={joinDetails([showsYear && getYear(meet.date), ...shownDetails])}
       {...rowProps}
     />
   );

@@ -8,6 +8,6 @@ const GENDER_PATTERNS = {
 
 /** Returns 'F', 'M' or 'Mixed' for text such as "Girls" or "men's", and undefined otherwise. */
 export function parseGender(text) {
-  const key = toNameKey(text).replace(/['’.-]/g, '');
+  const key = toNameKey(text).replace(/['.-]/g, '');
   return Object.keys(GENDER_PATTERNS).find((gender) => GENDER_PATTERNS[gender].test(key));
 }

@@ -59,7 +59,6 @@ export function buildDivision(sheet, gender, levelId) {
   const entries = filterEntries(sheet.scoredEntries, { gender, levelId });
   return {
     gender,
-    levelId,
     entries,
     events: sheet.contestedEvents.filter(
       (event) =>

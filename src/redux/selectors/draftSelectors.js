@@ -9,8 +9,9 @@ import {
 } from '../../domain';
 import { selectDraft, selectGymnastDrafts } from '../DraftsSlice';
 import { selectUnsavedScoreIds } from '../StorageSlice';
+import { selectGymnast } from './historySelectors';
 import { selectContestedEvents, selectGymnastScores } from './meetSelectors';
-import { selectEvents, selectRow } from './tableSelectors';
+import { selectEvents } from './tableSelectors';
 
 export const selectStoredValues = (state, meetId, gymnastId) =>
   getScoreValues(selectGymnastScores(state, meetId, gymnastId));
@@ -24,7 +25,7 @@ export const selectFieldState = (state, meetId, gymnastId, eventId) =>
 
 /** The gymnast's entry as it would be with her drafts saved. Returns a new object on each call. */
 export function selectDraftEntry(state, meetId, gymnastId) {
-  const gymnast = selectRow(state, 'gymnasts', gymnastId);
+  const gymnast = selectGymnast(state, gymnastId);
   const values = applyDrafts(
     selectStoredValues(state, meetId, gymnastId),
     selectGymnastDrafts(state, gymnastId),

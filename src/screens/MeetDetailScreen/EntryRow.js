@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { AppIcon, GymnastRow, TotalScore } from '../../components';
 
-function EntryRow({ gymnast, teamId, levelId, hasScores, total, isPartial, onPress }) {
+function EntryRow({ entry, onPress }) {
   return (
     <GymnastRow
-      gymnast={gymnast}
-      affiliation={{ teamId, levelId }}
+      gymnast={entry.gymnast}
+      affiliation={entry}
       trailing={
-        hasScores ? (
-          <TotalScore total={total} isPartial={isPartial} />
+        entry.hasScores ? (
+          <TotalScore {...entry.allAround} />
         ) : (
           <AppIcon name="plus-circle-outline" />
         )
       }
-      onPress={() => onPress(gymnast.id)}
+      onPress={() => onPress(entry.id)}
     />
   );
 }

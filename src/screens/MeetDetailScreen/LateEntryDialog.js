@@ -16,14 +16,13 @@ export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss })
   const enteredIds = new Set(entries.map((entry) => entry.id));
   const otherGymnasts = useSelector(selectGymnasts).filter(({ id }) => !enteredIds.has(id));
 
-  function openScreen(routeName, params) {
-    onDismiss();
-    navigation.navigate(routeName, params);
-  }
-
   function selectTeam(teamId) {
-    if (otherGymnasts.length > 0) setSelectedTeamId(teamId);
-    else openScreen('GymnastForm', { teamId });
+    if (otherGymnasts.length > 0) {
+      setSelectedTeamId(teamId);
+    } else {
+      onDismiss();
+      navigation.navigate('GymnastForm', { teamId });
+    }
   }
 
   if (!selectedTeamId) {
@@ -36,7 +35,7 @@ export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss })
         options={buildTeamOptions(teams, tables)}
         addAction={{
           label: t('meetDetail.addTeam'),
-          onPress: () => openScreen('MeetForm', { id: meet.id }),
+          onPress: () => navigation.navigate('MeetForm', { id: meet.id }),
         }}
         onChange={selectTeam}
         onDismiss={onDismiss}
@@ -50,10 +49,10 @@ export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss })
       options={buildGymnastOptions(otherGymnasts, tables)}
       addAction={{
         label: t('forms.new.gymnasts'),
-        onPress: () => openScreen('GymnastForm', { teamId: selectedTeamId }),
+        onPress: () => navigation.navigate('GymnastForm', { teamId: selectedTeamId }),
       }}
       onChange={(gymnastId) =>
-        openScreen('ScoreEntry', { meetId: meet.id, gymnastId, teamId: selectedTeamId })
+        navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId, teamId: selectedTeamId })
       }
       onDismiss={onDismiss}
     />

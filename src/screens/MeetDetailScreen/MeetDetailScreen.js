@@ -140,17 +140,7 @@ export default function MeetDetailScreen({ navigation, route }) {
             }
           />
         }
-        renderItem={(entry) => (
-          <EntryRow
-            gymnast={entry.gymnast}
-            teamId={entry.teamId}
-            levelId={entry.levelId}
-            hasScores={entry.hasScores}
-            total={entry.allAround.total}
-            isPartial={entry.allAround.isPartial}
-            onPress={openScoreEntry}
-          />
-        )}
+        renderItem={(entry) => <EntryRow entry={entry} onPress={openScoreEntry} />}
       />
       {isAddingEntry && <LateEntryDialog sheet={sheet} onDismiss={() => setIsAddingEntry(false)} />}
     </Screen>

@@ -11,6 +11,7 @@ import {
   TeamFilter,
   useDisplay,
   useReportEmail,
+  useStableCallback,
 } from '../../components';
 import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
 import { selectMeetSheet } from '../../redux';
@@ -33,12 +34,13 @@ export default function MeetReportScreen({ navigation, route }) {
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
 
-  const openScoreEntry = (gymnastId) =>
+  const openScoreEntry = useStableCallback((gymnastId) =>
     navigation.navigate('ScoreEntry', {
       meetId,
       gymnastId,
       gymnastIds: listReportRows(report).map(({ id }) => id),
-    });
+    }),
+  );
 
   async function openEmail(formats) {
     await email.run(formats);

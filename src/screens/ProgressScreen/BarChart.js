@@ -14,7 +14,7 @@ export default function BarChart({ points, bestValue, width }) {
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
   const chartWidth = Math.max(width, points.length * DATE_LABEL_WIDTH);
-  const { labelStyle, xDomain, dateAxisProps } = useChartAxis(points, chartWidth);
+  const { data, labelStyle, xDomain, dateAxisProps } = useChartAxis(points, chartWidth);
   const maxValue = points.reduce((max, point) => Math.max(max, point.value), 1);
 
   function getFill({ datum }) {
@@ -33,7 +33,7 @@ export default function BarChart({ points, bestValue, width }) {
         <ChartFrame width={chartWidth} domain={{ x: xDomain, y: [0, maxValue] }}>
           <VictoryAxis {...dateAxisProps} />
           <VictoryBar
-            data={points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial }))}
+            data={data}
             barWidth={30}
             cornerRadius={{ top: 6 }}
             labels={({ datum }) => formatScore(datum.y)}

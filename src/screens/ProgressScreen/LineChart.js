@@ -14,8 +14,10 @@ function formatTick(value, _index, ticks) {
 
 export default function LineChart({ points, bestValue, width }) {
   const { colors } = useTheme();
-  const { labelStyle, xDomain, dateAxisProps } = useChartAxis(points, width - VALUE_AXIS_WIDTH);
-  const data = points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial }));
+  const { data, labelStyle, xDomain, dateAxisProps } = useChartAxis(
+    points,
+    width - VALUE_AXIS_WIDTH,
+  );
   const completeData = data.filter((datum) => !datum.isPartial);
   const partialData = data.filter((datum) => datum.isPartial);
 

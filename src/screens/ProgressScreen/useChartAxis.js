@@ -8,8 +8,8 @@ export const DATE_AXIS_HEIGHT = 42;
 export const DATE_LABEL_WIDTH = 50;
 
 /**
- * Returns the label style of both charts, and the props of their date axis. Points are at x =
- * index.
+ * Returns what both charts share: `points` as `data` at x = index, the date axis under them, and
+ * the label style.
  */
 export default function useChartAxis(points, plotWidth) {
   const { locale } = useDisplay();
@@ -33,6 +33,7 @@ export default function useChartAxis(points, plotWidth) {
     .map((date) => `${formatMonthAndDay(date, locale)}\n${getYear(date)}`);
 
   return {
+    data: points.map(({ value, isPartial }, index) => ({ x: index, y: value, isPartial })),
     labelStyle,
     xDomain: [-domainPadding, points.length - 1 + domainPadding],
     dateAxisProps: {
