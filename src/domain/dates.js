@@ -24,8 +24,15 @@ export const getMinutesBetween = (startTimestamp, endTimestamp) =>
     DateTime.fromMillis(endTimestamp).diff(DateTime.fromMillis(startTimestamp)).as('minutes'),
   );
 
+/**
+ * Luxon caches each Intl formatter, and one for the system zone keeps that zone after the phone has
+ * moved to another. Formatting the local wall-clock time as UTC needs no such formatter.
+ */
+const formatLocalTime = (dateTime, format, locale) =>
+  dateTime.setZone('utc', { keepLocalTime: true }).toLocaleString(format, { locale });
+
 const createDateFormatter = (format) => (isoDate, locale) =>
-  DateTime.fromISO(isoDate).toLocaleString(format, { locale });
+  formatLocalTime(DateTime.fromISO(isoDate), format, locale);
 
 export const formatDate = createDateFormatter(DateTime.DATE_MED);
 export const formatLongDate = createDateFormatter(DateTime.DATE_HUGE);
@@ -38,4 +45,4 @@ export const formatFileTimestamp = (timestamp) =>
   DateTime.fromMillis(timestamp, { locale: 'en' }).toFormat('yyyy-MM-dd-HHmm');
 
 export const formatTimestamp = (timestamp, locale) =>
-  DateTime.fromMillis(timestamp).toLocaleString(DateTime.DATETIME_MED, { locale });
+  formatLocalTime(DateTime.fromMillis(timestamp), DateTime.DATETIME_MED, locale);

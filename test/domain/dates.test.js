@@ -1,10 +1,16 @@
-import { Settings } from 'luxon';
-import { formatDate, isIsoDate, toIsoDate, toJsDate } from '../../src/domain';
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
+import {
+  formatDate,
+  formatTimestamp,
+  isIsoDate,
+  toIsoDate,
+  toJsDate,
+} from '../../src/domain/dates';
+
+const { setSystemTimeZone } = global;
 
 describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) => {
-  beforeEach(() => {
-    Settings.defaultZone = timeZone;
-  });
+  beforeEach(() => setSystemTimeZone(timeZone));
 
   test('a meet on 2026-01-10 shows as the 10th', () => {
     expect(formatDate('2026-01-10', 'en-US')).toBe('Jan 10, 2026');
@@ -16,6 +22,23 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) =
 
   test('the picked date converts back to the 10th', () => {
     expect(toIsoDate(toJsDate('2026-01-10').getTime())).toBe('2026-01-10');
+  });
+});
+
+describe('after the system zone changes from Los Angeles to New York', () => {
+  beforeEach(() => setSystemTimeZone('America/Los_Angeles'));
+
+  test('a meet keeps its date', () => {
+    expect(formatDate('2027-03-14', 'en-US')).toBe('Mar 14, 2027');
+    setSystemTimeZone('America/New_York');
+    expect(formatDate('2027-03-14', 'en-US')).toBe('Mar 14, 2027');
+  });
+
+  test('a timestamp shows in New York time', () => {
+    const timestamp = Date.parse('2027-01-10T06:30:00Z');
+    expect(formatTimestamp(timestamp, 'en-US')).toMatch(/^Jan 9, 2027, 10:30\sPM$/);
+    setSystemTimeZone('America/New_York');
+    expect(formatTimestamp(timestamp, 'en-US')).toMatch(/^Jan 10, 2027, 1:30\sAM$/);
   });
 });
 
