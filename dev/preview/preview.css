@@ -87,7 +87,7 @@ body:not(.launched) .phone {
   flex: 1;
   overflow-wrap: anywhere;
 }
-.outbox :is(pre, iframe) {
+.outbox :is(pre, iframe, img) {
   box-sizing: border-box;
   width: 100%;
   border: 1px solid #dcdde8;
@@ -101,6 +101,10 @@ body:not(.launched) .phone {
 }
 .outbox iframe {
   height: 60vh;
+}
+.outbox img {
+  max-height: 60vh;
+  object-fit: contain;
 }
 .date-picker {
   margin-top: 8px;

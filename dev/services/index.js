@@ -1,41 +1,28 @@
 import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { captureRef } from 'react-native-view-shot';
 import appConfig from '../../app.json';
 import helpPage from '../../site/index.html';
 import BrowserDatePicker from './BrowserDatePicker';
-import { assertFreeSpace, hasQueryFlag } from './conditions';
+import { hasQueryFlag } from './conditions';
+import { createExport, getExport } from './exportFiles';
+import { documentPicker, files } from './files';
 import { showOutgoingItem } from './outbox';
-import { documentStorage, secureStore, storage } from './storage';
+import { secureStore, storage } from './storage';
 
-const exportsByUri = new Map();
+async function composeMessage({ subject, body, attachments }) {
+  if (hasQueryFlag('noMailApp')) throw new Error('The noMailApp condition is set.');
+  const attachedFiles = attachments.map(getExport);
+  await showOutgoingItem({ title: 'Mail composer', subject, body, files: attachedFiles });
+}
 
-const files = {
-  async writeExport(name, text) {
-    assertFreeSpace();
-    const uri = URL.createObjectURL(new Blob([text], { type: 'application/octet-stream' }));
-    exportsByUri.set(uri, { name, text, uri });
-    return uri;
-  },
-  writeDocument: documentStorage.setItem,
-  readDocument: async (name) => new TextEncoder().encode(await documentStorage.getItem(name)),
-  deleteDocument: documentStorage.removeItem,
-};
+async function writePicture(viewRef, { name, width, height }) {
+  const base64 = await captureRef(viewRef, { format: 'png', result: 'base64', width, height });
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return createExport(name, bytes);
+}
 
-const pickFile = () =>
-  new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.addEventListener('cancel', () => resolve(null));
-    input.addEventListener('change', () => {
-      const [file] = input.files;
-      resolve(
-        file
-          ? { size: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
-          : null,
-      );
-    });
-    input.click();
-  });
+const ignoreCall = async () => {};
 
 /** The browser's implementation of the interface in src/services/ServicesContext.js. */
 export const browserServices = {
@@ -47,26 +34,29 @@ export const browserServices = {
     hashSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   },
   files,
-  documentPicker: { pickFile },
-  mail: {
-    isAvailable: async () => !hasQueryFlag('noMailApp'),
-    composeMessage: ({ subject, body, attachments }) =>
-      showOutgoingItem({
-        title: 'Mail composer',
-        subject,
-        body,
-        files: attachments.map((uri) => exportsByUri.get(uri)),
-      }),
-  },
+  documentPicker,
+  // A denied paste prompt gives an empty string, as on iOS.
+  clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },
+  mail: { isAvailable: async () => !hasQueryFlag('noMailApp'), composeMessage },
   sharing: {
-    shareFile: (uri) => showOutgoingItem({ title: 'Share sheet', files: [exportsByUri.get(uri)] }),
-    shareText: (body) => showOutgoingItem({ title: 'Share sheet', body, files: [] }),
+    shareFile: async (uri) => showOutgoingItem({ title: 'Share sheet', files: [getExport(uri)] }),
+    shareText: (body) => showOutgoingItem({ title: 'Share sheet', body }),
   },
+  printer: {
+    async printHtml(html) {
+      await showOutgoingItem({ title: 'Print dialog', html });
+    },
+    // A page cannot render a PDF, so the export holds the HTML.
+    writePdf: files.writeExport,
+  },
+  viewCapture: { writePicture },
   links: {
     isReachable: async () => navigator.onLine && !hasQueryFlag('offline'),
     openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   },
   localization: { getLanguageTags: () => [...navigator.languages] },
+  haptics: { playTick: ignoreCall },
+  screen: { keepAwake: ignoreCall, allowSleep: ignoreCall, setPrivate: ignoreCall },
   splashScreen: { hide: () => document.body.classList.add('launched') },
   DatePicker: BrowserDatePicker,
 };

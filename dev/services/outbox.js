@@ -1,4 +1,4 @@
-// Holds what the app has handed to the mail composer or the share sheet, for OutboxDialog to show.
+// Holds what the app has handed to a system sheet, such as the mail composer, for OutboxDialog.
 
 let openItem = null;
 const listeners = new Set();
@@ -16,15 +16,12 @@ export function subscribeToOutbox(listener) {
 }
 
 /**
- * `item` is `{ title, subject?, body?, files }`. As on a phone, this resolves when it is closed.
+ * `item` is `{ title, subject?, body?, html?, files?, confirmLabel? }`. As on a phone, this rejects
+ * while another item is open. It resolves on close, to whether the confirm button was pressed.
  */
-export const showOutgoingItem = (item) =>
-  new Promise((resolve) => {
-    setOpenItem({
-      ...item,
-      onClose() {
-        setOpenItem(null);
-        resolve();
-      },
-    });
-  });
+export async function showOutgoingItem(item) {
+  if (openItem) throw new Error(`"${openItem.title}" is still open.`);
+  const isConfirmed = await new Promise((onClose) => setOpenItem({ files: [], ...item, onClose }));
+  setOpenItem(null);
+  return isConfirmed;
+}

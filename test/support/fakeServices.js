@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
+import { assertSecureStoreKey, assertStringValue } from '../../dev/services/deviceConstraints';
+import { createFakeFileServices } from './fakeFileServices';
 import { createFakeStorage } from './fakeStorage';
 
 const DEFAULT_BEHAVIOR = {
@@ -7,10 +9,19 @@ const DEFAULT_BEHAVIOR = {
   mailResult: 'sent',
   // 'sent', 'cancelled' or 'unavailable'.
   shareResult: 'sent',
-  // `{ content, size? }`, 'cancelled' or 'unavailable'.
+  // `{ content, name?, size? }`, 'cancelled' or 'unavailable'.
   pickedFile: 'cancelled',
   // 'working', 'locked' (throws) or 'ignoringWrites' (as Android does on failure).
   secureStoreStatus: 'working',
+  // 'picked', 'cancelled' or 'readOnly' (saveToDirectory throws).
+  directoryResult: 'picked',
+  // 'printed', 'cancelled' (resolves all the same) or 'unavailable' (writePdf throws too).
+  printResult: 'printed',
+  // 'captured' or 'failed'.
+  captureResult: 'captured',
+  // Android libraries keep files of their own in the documents directory.
+  foreignDocumentNames: ['profileInstalled'],
+  clipboardText: '',
   pickedDate: null,
   isFileSystemFull: false,
   isOnline: true,
@@ -26,40 +37,35 @@ function createFakeSecureStore(behavior) {
   }
   return {
     async getItem(key) {
+      assertSecureStoreKey(key);
       assertUnlocked();
       return values.get(key) ?? null;
     },
     async setItem(key, value) {
+      assertSecureStoreKey(key);
+      assertStringValue(key, value);
       assertUnlocked();
       if (behavior.secureStoreStatus === 'working') values.set(key, value);
     },
-    removeItem: async (key) => values.delete(key),
+    async removeItem(key) {
+      assertSecureStoreKey(key);
+      values.delete(key);
+    },
     values,
   };
 }
 
-function createFakeFiles(behavior) {
-  const exportsByUri = new Map();
-  const documents = new Map();
-  function assertFreeSpace() {
-    if (behavior.isFileSystemFull) throw new Error('ENOSPC');
-  }
+function createFakeScreen(calls) {
   return {
-    async writeExport(name, text) {
-      assertFreeSpace();
-      if (/[[\]|/]/.test(name)) throw new Error(`Illegal character in file name "${name}".`);
-      const uri = `file:///cache/${exportsByUri.size}/${name}`;
-      exportsByUri.set(uri, { name, text });
-      return uri;
+    async keepAwake(tag) {
+      calls.keepAwakeTags.add(tag);
     },
-    async writeDocument(name, text) {
-      assertFreeSpace();
-      documents.set(name, text);
+    async allowSleep(tag) {
+      calls.keepAwakeTags.delete(tag);
     },
-    readDocument: async (name) => Buffer.from(documents.get(name)),
-    deleteDocument: async (name) => documents.delete(name),
-    exportsByUri,
-    documents,
+    async setPrivate(isPrivate) {
+      calls.privacyChanges.push(isPrivate);
+    },
   };
 }
 
@@ -73,10 +79,22 @@ export function createFakeServices(storage = createFakeStorage()) {
     sharedFiles: [],
     sharedTexts: [],
     openedUrls: [],
+    savedFiles: [],
+    printedPages: [],
+    privacyChanges: [],
+    // The tags that allowSleep has not released.
+    keepAwakeTags: new Set(),
+    tickCount: 0,
     pickCount: 0,
     splashHideCount: 0,
   };
-  const files = createFakeFiles(behavior);
+  const fileServices = createFakeFileServices(behavior, calls);
+
+  function getExport(uri) {
+    const file = fileServices.files.exportsByUri.get(uri);
+    if (!file) throw new Error(`No export has the uri "${uri}".`);
+    return file;
+  }
 
   async function recordShare(records, record) {
     if (behavior.shareResult === 'unavailable') {
@@ -92,19 +110,13 @@ export function createFakeServices(storage = createFakeStorage()) {
     calls.emails.push({
       subject,
       body,
-      attachments: attachments.map((uri) => files.exportsByUri.get(uri)),
+      attachments: attachments.map(getExport),
     });
     return { status: behavior.mailResult };
   }
 
-  async function pickFile() {
-    calls.pickCount += 1;
-    if (behavior.pickedFile === 'cancelled') return null;
-    if (behavior.pickedFile === 'unavailable') {
-      throw new Error('Failed to read the selected document.');
-    }
-    const bytes = Buffer.from(behavior.pickedFile.content);
-    return { size: behavior.pickedFile.size ?? bytes.length, readBytes: async () => bytes };
+  async function playTick() {
+    calls.tickCount += 1;
   }
 
   function DatePicker({ onChange, onClose }) {
@@ -123,11 +135,12 @@ export function createFakeServices(storage = createFakeStorage()) {
       createId: () => randomUUID(),
       hashSha256: async (text) => createHash('sha256').update(text).digest('hex'),
     },
-    files,
-    documentPicker: { pickFile },
+    ...fileServices,
+    clipboard: { readText: async () => behavior.clipboardText },
     mail: { isAvailable: async () => behavior.mailResult !== 'unavailable', composeMessage },
     sharing: {
-      shareFile: (uri) => recordShare(calls.sharedFiles, files.exportsByUri.get(uri)),
+      shareFile: async (uri, mimeType) =>
+        recordShare(calls.sharedFiles, { ...getExport(uri), mimeType }),
       shareText: (text) => recordShare(calls.sharedTexts, text),
     },
     links: {
@@ -135,6 +148,8 @@ export function createFakeServices(storage = createFakeStorage()) {
       openUrl: async (url) => calls.openedUrls.push(url),
     },
     localization: { getLanguageTags: () => behavior.languageTags },
+    haptics: { playTick },
+    screen: createFakeScreen(calls),
     splashScreen: { hide: () => (calls.splashHideCount += 1) },
     DatePicker,
     behavior,

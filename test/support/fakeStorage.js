@@ -1,3 +1,5 @@
+import { assertNonEmptyPairs, assertStringValue } from '../../dev/services/deviceConstraints';
+
 const ANDROID_LIMITS = { maxReadableBytes: 2 * 1024 * 1024, capacityBytes: 6 * 1024 * 1024 };
 
 /**
@@ -26,6 +28,7 @@ export function createFakeStorage(
   }
 
   function writeValue(key, value) {
+    assertStringValue(key, value);
     assertProcessAlive();
     const buffer = Buffer.from(value);
     if (faults.diskFull || byteCount + buffer.length > capacityBytes) {
@@ -34,6 +37,8 @@ export function createFakeStorage(
     replaceValue(key, buffer);
     writtenKeys.push(key);
   }
+
+  const writePairs = async (pairs) => pairs.forEach(([key, value]) => writeValue(key, value));
 
   async function multiGet(keys) {
     if (faults.readDelayMs > 0) {
@@ -52,10 +57,13 @@ export function createFakeStorage(
   for (const [key, value] of entries) replaceValue(key, Buffer.from(value));
 
   return {
-    getItem: async (key) => (await multiGet([key]))[0][1],
+    getItem: async (key) => (await multiGet([key]))[0][1] || null,
     setItem: async (key, value) => writeValue(key, value),
     multiGet,
-    multiSet: async (pairs) => pairs.forEach(([key, value]) => writeValue(key, value)),
+    multiSet(pairs) {
+      assertNonEmptyPairs(pairs);
+      return writePairs(pairs);
+    },
     async multiRemove(keys) {
       for (const key of keys) {
         assertProcessAlive();

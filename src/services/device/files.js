@@ -1,43 +1,67 @@
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { allocateExportFile } from './exportFiles';
 
-const EXPORT_DIRECTORY_NAME = 'exports';
-const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
-
-function deleteExpiredExports(exportRoot) {
-  for (const directory of exportRoot.list()) {
-    const createdAt = Number(directory.name.split('_')[0]);
-    if (Math.abs(Date.now() - createdAt) > EXPORT_RETENTION_MS) directory.delete();
-  }
-}
-
-/**
- * A mail app may read an attachment long after the composer closes. Each export therefore gets a
- * directory of its own, so that a later file of the same name cannot replace its content.
- */
-function createExportDirectory() {
-  const exportRoot = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  if (exportRoot.exists) deleteExpiredExports(exportRoot);
-  const directory = new Directory(exportRoot, `${Date.now()}_${randomUUID()}`);
-  directory.create({ intermediates: true });
-  return directory;
-}
+const PICKER_CANCELLED_CODE = Platform.select({
+  android: 'ERR_PICKER_CANCELLED',
+  ios: 'ERR_FILE_PICKING_CANCELLED',
+});
 
 const getDocumentFile = (name) => new File(Paths.document, name);
 
+async function deleteFile(file) {
+  if (file.exists) file.delete();
+}
+
+async function pickDirectory() {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (error.code === PICKER_CANCELLED_CODE) return null;
+    throw error;
+  }
+}
+
+function findUnusedName(directory, name) {
+  const { name: stem, ext: extension } = Paths.parse(name);
+  let candidate = name;
+  for (let copyNumber = 1; new File(directory, candidate).exists; copyNumber += 1) {
+    candidate = `${stem} (${copyNumber})${extension}`;
+  }
+  return candidate;
+}
+
+async function saveToDirectory(name, mimeType, text) {
+  const directory = await pickDirectory();
+  if (!directory) return false;
+  // When `name` exists, createFile numbers the new file on Android but throws on iOS.
+  const fileName = Platform.OS === 'ios' ? findUnusedName(directory, name) : name;
+  const file = directory.createFile(fileName, mimeType);
+  try {
+    file.write(text);
+  } catch (error) {
+    await deleteFile(file);
+    throw error;
+  }
+  return true;
+}
+
 export const files = {
   async writeExport(name, text) {
-    const file = new File(createExportDirectory(), name);
+    const file = allocateExportFile(name);
     file.write(text);
     return file.uri;
   },
   writeDocument: async (name, text) => getDocumentFile(name).write(text),
   readDocument: async (name) => getDocumentFile(name).bytes(),
-  async deleteDocument(name) {
-    const file = getDocumentFile(name);
-    if (file.exists) file.delete();
-  },
+  deleteDocument: async (name) => deleteFile(getDocumentFile(name)),
+  listDocuments: async () =>
+    Paths.document
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => file.name),
+  saveToDirectory,
 };
 
 export const documentPicker = {
@@ -45,9 +69,15 @@ export const documentPicker = {
     // CSV and JSON files arrive under many MIME types, and a filter would disable some of them.
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (result.canceled) return null;
-    // The picker's own `size` can be null.
-    const file = new File(result.assets[0].uri);
-    // `file` is the picker's copy in the cache, and every sync would leave one behind.
-    return { size: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
+    const [{ name, uri }] = result.assets;
+    const cachedCopy = new File(uri);
+    const discard = () => deleteFile(cachedCopy);
+    return {
+      name,
+      // The picker's own `size` can be null.
+      size: cachedCopy.size,
+      readBytes: () => cachedCopy.bytes().finally(discard),
+      discard,
+    };
   },
 };
