@@ -1,31 +1,25 @@
+import './harnesses/setupNativeModules';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { PixelRatio, Platform } from 'react-native';
 import { deviceServices } from '../../src/services/device';
+import { createDeviceHarness } from './harnesses/deviceHarness';
+import { expoModules, nativeState } from './harnesses/nativeModules';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+// This file covers what is particular to phones. The tests in contract/ cover the rest.
 
-const { DatePicker, documentPicker, files, links, sharing } = deviceServices;
+const { DatePicker, documentPicker, files, haptics, links, printer, screen, sharing, viewCapture } =
+  deviceServices;
+const isAndroid = Platform.OS === 'android';
+
+let harness;
+beforeEach(() => {
+  harness = createDeviceHarness();
+});
 
 describe('files', () => {
-  test('an export does not overwrite an earlier one of the same name', async () => {
-    const firstUri = await files.writeExport('Results.csv', 'first family');
-    await files.writeExport('Results.csv', 'second family');
-    expect(await new File(firstUri).text()).toBe('first family');
-  });
+  const saveBackup = (text) => files.saveToDirectory('backup.json', 'application/json', text);
 
   test('exports are deleted after a day', async () => {
     const oldUri = await files.writeExport('Old.csv', 'old');
@@ -34,41 +28,125 @@ describe('files', () => {
     expect(new File(oldUri).exists).toBe(false);
   });
 
-  test('a document is read back as bytes', async () => {
-    await files.writeDocument('copy.json', '{}');
-    expect([...(await files.readDocument('copy.json'))]).toEqual([123, 125]);
-  });
-});
-
-describe('documentPicker', () => {
-  test('accepts every type and resolves to null when cancelled', async () => {
-    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-    expect(await documentPicker.pickFile()).toBeNull();
-    expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  test('listDocuments omits directories', async () => {
+    new Directory(Paths.document, 'library').create();
+    expect(await files.listDocuments()).toEqual([]);
   });
 
-  test('measures the file itself, because the picker’s size can be null', async () => {
-    const file = new File(Paths.cache, 'picked.csv');
-    file.write('12345');
-    getDocumentAsync.mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: file.uri, size: null }],
+  test('saveToDirectory rejects when the picker fails', async () => {
+    expoModules.FileSystem.pickDirectoryAsync.mockRejectedValueOnce(new Error('In progress'));
+    await expect(saveBackup('{}')).rejects.toThrow('In progress');
+  });
+
+  if (!isAndroid) {
+    test('saveToDirectory numbers a file whose name exists', async () => {
+      await saveBackup('first');
+      await saveBackup('second');
+      await saveBackup('third');
+      expect(harness.listSavedFiles()).toEqual([
+        { name: 'backup.json', text: 'first' },
+        { name: 'backup-2.json', text: 'second' },
+        { name: 'backup-3.json', text: 'third' },
+      ]);
     });
-    expect((await documentPicker.pickFile()).size).toBe(5);
+  }
+});
+
+test('the document picker accepts every MIME type', async () => {
+  await documentPicker.pickFile();
+  expect(expoModules.ExpoDocumentPicker.getDocumentAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ type: ['*/*'] }),
+  );
+});
+
+test('shareFile passes the MIME type', async () => {
+  await sharing.shareFile('file:///a.csv', 'text/csv');
+  expect(expoModules.ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///a.csv', {
+    mimeType: 'text/csv',
   });
 });
 
-describe('sharing', () => {
-  test('text goes through React Native’s Share', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-    await sharing.shareText('Vault 9.500');
-    expect(share).toHaveBeenCalledWith({ message: 'Vault 9.500' });
+describe('printer', () => {
+  const { print, printToFileAsync } = expoModules.ExpoPrint;
+
+  test.each([
+    ['US', 612, 792],
+    ['MX', 612, 792],
+    ['ES', 595, 842],
+    [null, 595, 842],
+  ])('in region %s, the page is %i by %i points', async (regionCode, width, height) => {
+    nativeState.regionCode = regionCode;
+    await printer.printHtml('<p>');
+    await printer.writePdf('Awards.pdf', '<p>');
+    expect(print).toHaveBeenCalledWith(expect.objectContaining({ width, height }));
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width, height }));
   });
 
-  test('a file goes through expo-sharing with its type', async () => {
-    await sharing.shareFile('file:///a.csv', 'text/csv');
-    expect(shareAsync).toHaveBeenCalledWith('file:///a.csv', { mimeType: 'text/csv' });
+  test('printHtml rejects when the print job fails', async () => {
+    print.mockRejectedValueOnce(new Error('Job failed'));
+    await expect(printer.printHtml('<p>')).rejects.toThrow('Job failed');
   });
+
+  test('writePdf leaves no copy outside the exports', async () => {
+    await printer.writePdf('Awards.pdf', '<p>');
+    const { uri } = await printToFileAsync.mock.results[0].value;
+    expect(new File(uri).exists).toBe(false);
+  });
+});
+
+test.each([2, 3])('at pixel ratio %i, a picture has the requested pixels', async (pixelRatio) => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+  const options = { name: 'Card.png', width: 1080, height: 1350 };
+  const uri = await viewCapture.writePicture({ current: 1 }, options);
+  expect(await new File(uri).text()).toBe('png 1080x1350');
+});
+
+describe('haptics', () => {
+  const { impactAsync, performHapticsAsync } = expoModules.ExpoHaptics;
+  const nativeMethod = isAndroid ? performHapticsAsync : impactAsync;
+
+  test('playTick uses the native method that needs no permission', async () => {
+    await haptics.playTick();
+    expect(nativeMethod).toHaveBeenCalledWith(isAndroid ? 'context-click' : 'light');
+  });
+
+  test('playTick resolves when the native method fails', async () => {
+    nativeMethod.mockRejectedValueOnce(new Error('Not supported'));
+    await expect(haptics.playTick()).resolves.toBeUndefined();
+  });
+});
+
+describe('screen', () => {
+  test('allowSleep releases only its own tag', async () => {
+    await screen.keepAwake('scoring');
+    await screen.keepAwake('awards');
+    await screen.allowSleep('scoring');
+    expect([...nativeState.keepAwakeTags]).toEqual(['awards']);
+  });
+
+  test('allowSleep resolves when the activity is destroyed', async () => {
+    expoModules.ExpoKeepAwake.deactivate.mockRejectedValueOnce(new Error('Missing activity'));
+    await expect(screen.allowSleep('scoring')).resolves.toBeUndefined();
+  });
+
+  test('setPrivate(true) secures the window on Android only', async () => {
+    await screen.setPrivate(true);
+    expect(nativeState.isWindowSecure).toBe(isAndroid);
+  });
+
+  test('the last of two concurrent setPrivate calls applies', async () => {
+    await Promise.all([screen.setPrivate(true), screen.setPrivate(false)]);
+    expect(nativeState.isWindowSecure).toBe(false);
+  });
+
+  if (isAndroid) {
+    test('setPrivate(true) secures the window of a recreated activity', async () => {
+      await screen.setPrivate(true);
+      nativeState.isWindowSecure = false;
+      await screen.setPrivate(true);
+      expect(nativeState.isWindowSecure).toBe(true);
+    });
+  }
 });
 
 describe('links', () => {

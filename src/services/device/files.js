@@ -26,8 +26,8 @@ async function pickDirectory() {
 function findUnusedName(directory, name) {
   const { name: stem, ext: extension } = Paths.parse(name);
   let candidate = name;
-  for (let copyNumber = 1; new File(directory, candidate).exists; copyNumber += 1) {
-    candidate = `${stem} (${copyNumber})${extension}`;
+  for (let copyNumber = 2; new File(directory, candidate).exists; copyNumber += 1) {
+    candidate = `${stem}-${copyNumber}${extension}`;
   }
   return candidate;
 }
