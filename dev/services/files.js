@@ -12,7 +12,7 @@ async function saveToDirectory(name, _mimeType, text) {
   const isConfirmed = await showOutgoingItem({
     title: 'Directory picker',
     subject: name,
-    confirmLabel: 'Save to Downloads',
+    confirmLabel: 'Save',
   });
   if (!isConfirmed) return false;
   const link = document.createElement('a');
