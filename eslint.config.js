@@ -13,6 +13,29 @@ const LAYERS = [
   'theme',
   'i18n',
 ];
+// Likewise, a directory may import only the siblings after it. None may import an unlisted one.
+const COMPONENT_DIRECTORIES = [
+  'app',
+  'email',
+  'files',
+  'forms',
+  'scores',
+  'rows',
+  'pickers',
+  'scaffold',
+  'hooks',
+  'ui',
+];
+const UI_DIRECTORIES = [
+  'dialogs',
+  'fields',
+  'lists',
+  'layout',
+  'controls',
+  'text',
+  'icons',
+  'hooks',
+];
 const APP_PATHS = ['./src', './App.js', './index.js'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -20,6 +43,15 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
 }));
 
+const buildDirectoryZones = (parentPath, directories) =>
+  directories.map((directory, index) => ({
+    target: `${parentPath}/${directory}`,
+    from: parentPath,
+    except: directories.slice(index),
+    message: `Imports in ${parentPath} run in one direction: ${directories.join(' > ')}.`,
+  }));
+
+const UI_MESSAGE = 'A base component receives data through props: no store, domain or services.';
 const HERMES_MESSAGE = 'Node supports this API but Hermes does not.';
 const UNSUPPORTED_PROPERTIES = [
   { property: 'toSorted' },
@@ -53,6 +85,13 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...buildDirectoryZones('./src/components', COMPONENT_DIRECTORIES),
+            ...buildDirectoryZones('./src/components/ui', UI_DIRECTORIES),
+            {
+              target: './src/components/ui',
+              from: ['./src/redux', './src/domain', './src/services'],
+              message: UI_MESSAGE,
+            },
             { target: APP_PATHS, from: ['./dev', './test', './bench'] },
             {
               target: ['./App.js', './src/!(services)/**', './src/services/*.js'],
@@ -86,6 +125,15 @@ module.exports = defineConfig([
           selector: 'Property[key.name="fontWeight"][value.value!="normal"]',
           message: 'Each weight is a separate font family on Android. Set fontFamily.',
         },
+      ],
+    },
+  },
+  {
+    files: ['src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['react-redux', '@reduxjs/*'], message: UI_MESSAGE }] },
       ],
     },
   },

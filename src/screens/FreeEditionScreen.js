@@ -1,11 +1,7 @@
-import {
-  FilePickerScreen,
-  InstructionPanel,
-  MergeScreen,
-  useDisplay,
-  useFilePreview,
-} from '../components';
+import { InstructionPanel, useDisplay, useFilePreview } from '../components';
 import { pickFreeEditionFile } from '../redux';
+import FilePickerScreen from './FilePickerScreen';
+import MergeScreen from './MergeScreen/MergeScreen';
 
 export default function FreeEditionScreen() {
   const { t } = useDisplay();

@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import {
   AppDialog,
   CardGroup,
-  FormScreen,
   GenderField,
   NameField,
   ScrollBody,
@@ -13,6 +12,7 @@ import {
 } from '../components';
 import { EVENT_GENDERS } from '../domain';
 import { selectReferenceCount } from '../redux';
+import FormScreen from './FormScreen/FormScreen';
 
 const EVENT_DEFAULTS = { name: '', gender: 'Both', inAllAround: false };
 

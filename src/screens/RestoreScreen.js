@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import {
   CardGroup,
   ErrorMessage,
-  FilePickerScreen,
   InstructionPanel,
   ListRow,
   RestoreDialog,
@@ -12,6 +11,7 @@ import {
 } from '../components';
 import { formatRowCounts, formatTimestamp } from '../domain';
 import { pickBackupToRestore, readRestorePoint, selectSettings } from '../redux';
+import FilePickerScreen from './FilePickerScreen';
 
 export default function RestoreScreen({ navigation }) {
   const { t, locale } = useDisplay();

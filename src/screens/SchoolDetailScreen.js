@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
-import { GroupDetailScreen, ListRow, TABLE_ICONS, useDisplay } from '../components';
+import { ListRow, TABLE_ICONS, useDisplay } from '../components';
 import { formatSchoolSummary, formatTeamSummary } from '../domain';
 import { selectRosterTree } from '../redux';
+import GroupDetailScreen from './GroupDetailScreen/GroupDetailScreen';
 
 export default function SchoolDetailScreen({ navigation, route }) {
   const { tables, t } = useDisplay();

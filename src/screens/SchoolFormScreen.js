@@ -1,4 +1,5 @@
-import { FormScreen, NameField, ScrollBody, useDisplay, useRowForm } from '../components';
+import { NameField, ScrollBody, useDisplay, useRowForm } from '../components';
+import FormScreen from './FormScreen/FormScreen';
 
 export default function SchoolFormScreen({ route: { params = {} } }) {
   const { t } = useDisplay();

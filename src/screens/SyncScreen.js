@@ -4,7 +4,6 @@ import {
   Caption,
   ErrorMessage,
   InstructionPanel,
-  MergeScreen,
   Screen,
   ScrollBody,
   useAsyncAction,
@@ -12,6 +11,7 @@ import {
   useFilePreview,
 } from '../components';
 import { pickSyncFile, shareBackup } from '../redux';
+import MergeScreen from './MergeScreen/MergeScreen';
 
 export default function SyncScreen() {
   const { t } = useDisplay();

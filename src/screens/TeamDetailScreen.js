@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
-import { GroupDetailScreen, GymnastRow, useDisplay } from '../components';
+import { GymnastRow, useDisplay } from '../components';
 import { formatItemName, joinDetails } from '../domain';
 import { selectGymnasts } from '../redux';
+import GroupDetailScreen from './GroupDetailScreen/GroupDetailScreen';
 
 export default function TeamDetailScreen({ navigation, route }) {
   const { tables, t } = useDisplay();

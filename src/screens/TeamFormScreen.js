@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 import {
-  FormScreen,
   GenderField,
   NameField,
   RowSelectField,
@@ -10,6 +9,7 @@ import {
 } from '../components';
 import { getOnlyItem, TEAM_GENDERS } from '../domain';
 import { selectSchools } from '../redux';
+import FormScreen from './FormScreen/FormScreen';
 
 export default function TeamFormScreen({ route: { params = {} } }) {
   const { t } = useDisplay();

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectLabelTables } from '../../redux';
-import { DisplayContext } from '../hooks/useDisplay';
+import { DisplayContext } from '../ui';
 
 /** A report looks up the same few event and level names for each of its rows. */
 function cacheTranslations(t) {

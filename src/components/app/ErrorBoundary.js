@@ -1,8 +1,6 @@
 import { Component } from 'react';
-import ActionButton from '../controls/ActionButton';
-import useDisplay from '../hooks/useDisplay';
-import BrandedScreen from '../layout/BrandedScreen';
-import Caption from '../text/Caption';
+import { BrandedScreen } from '../scaffold';
+import { ActionButton, Caption, useDisplay } from '../ui';
 
 function CrashMessage({ onRetry }) {
   const { t } = useDisplay();

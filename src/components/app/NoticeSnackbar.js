@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, GAP, MARGIN } from '../../theme';
-import useDisplay from '../hooks/useDisplay';
+import { useDisplay } from '../ui';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 10000;

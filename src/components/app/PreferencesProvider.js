@@ -7,8 +7,7 @@ import { i18n, resolveLocale } from '../../i18n';
 import { changeThemeIfDue, selectSettings } from '../../redux';
 import { useServices } from '../../services';
 import { THEMES } from '../../theme';
-import { ModalHost } from '../dialogs/ModalHost';
-import useAppStateListener from '../hooks/useAppStateListener';
+import { ModalHost, useAppStateListener } from '../ui';
 
 const PAPER_SETTINGS = {
   // Icons are glyphs of a font, which a screen reader would otherwise read as part of a label.

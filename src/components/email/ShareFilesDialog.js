@@ -1,9 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { shareExport } from '../../redux';
-import AppDialog from '../dialogs/AppDialog';
-import useAsyncAction from '../hooks/useAsyncAction';
-import useDisplay from '../hooks/useDisplay';
-import ListRow from '../lists/ListRow';
+import { useAsyncAction } from '../hooks';
+import { AppDialog, ListRow, useDisplay } from '../ui';
 
 const getFormatName = (fileName) => fileName.split('.').at(-1).toUpperCase();
 

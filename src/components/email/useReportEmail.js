@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { buildReportEmail } from '../../domain';
 import { openEmail } from '../../redux';
-import useAsyncAction from '../hooks/useAsyncAction';
-import useDisplay from '../hooks/useDisplay';
+import { useAsyncAction } from '../hooks';
+import { useDisplay } from '../ui';
 import ShareFilesDialog from './ShareFilesDialog';
 
 /**

@@ -1,12 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../theme';
-import ActionButton from '../controls/ActionButton';
-import Panel from '../layout/Panel';
-import Row from '../layout/Row';
-import CircleBadge from '../lists/CircleBadge';
-import AppIcon from '../text/AppIcon';
-import AppText from '../text/AppText';
-import Caption from '../text/Caption';
+import { ActionButton, AppIcon, AppText, Caption, CircleBadge, Panel, Row } from '../ui';
 
 /** Explains one step of a file transfer. It is marked by `icon` or by `stepNumber`. */
 export default function InstructionPanel({ icon, stepNumber, title, message, action, children }) {

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import ActionButton from '../controls/ActionButton';
-import AppDialog from '../dialogs/AppDialog';
-import useAsyncAction from '../hooks/useAsyncAction';
-import useDisplay from '../hooks/useDisplay';
+import { useAsyncAction } from '../hooks';
+import { ActionButton, AppDialog, useDisplay } from '../ui';
 
 /** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
 export default function PreviewFooter({ confirmLabel, isDisabled = false, onConfirm, onCancel }) {

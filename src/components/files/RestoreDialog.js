@@ -1,11 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts, formatTimestamp } from '../../domain';
 import { restoreBackup, selectRowCounts } from '../../redux';
-import AppDialog from '../dialogs/AppDialog';
-import useAsyncAction from '../hooks/useAsyncAction';
-import useDisplay from '../hooks/useDisplay';
-import ErrorMessage from '../layout/ErrorMessage';
-import ListRow from '../lists/ListRow';
+import { useAsyncAction } from '../hooks';
+import { AppDialog, ErrorMessage, ListRow, useDisplay } from '../ui';
 
 export default function RestoreDialog({ backup, onRestored, onDismiss }) {
   const { t, locale } = useDisplay();

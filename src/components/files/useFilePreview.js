@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import useAsyncAction from '../hooks/useAsyncAction';
+import { useAsyncAction } from '../hooks';
 
 /**
  * Returns an async action that dispatches `readFile`. `preview` holds the thunk's result until

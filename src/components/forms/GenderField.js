@@ -1,6 +1,4 @@
-import Segments from '../controls/Segments';
-import useDisplay from '../hooks/useDisplay';
-import Field from './Field';
+import { Field, Segments, useDisplay } from '../ui';
 
 export default function GenderField({ genders, error, hint, value, onChange }) {
   const { t } = useDisplay();

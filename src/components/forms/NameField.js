@@ -1,5 +1,4 @@
-import useDisplay from '../hooks/useDisplay';
-import TextField from './TextField';
+import { TextField, useDisplay } from '../ui';
 
 /** The `name` field of `form`. It takes the focus when the row is new. */
 export default function NameField({ form, ...fieldProps }) {

@@ -3,11 +3,10 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listUnique } from '../../domain';
 import { selectLiveRows } from '../../redux';
-import { buildItemOptions, buildTeamOptions } from '../controls/options';
-import useDisplay from '../hooks/useDisplay';
-import useNewRowListener from '../hooks/useNewRowListener';
-import { FORM_ROUTES } from '../rowRoutes';
-import SelectField from './SelectField';
+import { useNewRowListener } from '../hooks';
+import { buildItemOptions, buildTeamOptions, SelectField } from '../pickers';
+import { FORM_ROUTES } from '../rows';
+import { useDisplay } from '../ui';
 
 /**
  * Picks a row of `tableName`, or creates one and then selects it. A hidden or deleted row

@@ -4,8 +4,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
 import { mergeFormWithDuplicate, noticeShown, saveForm, selectTables } from '../../redux';
-import useDisplay from '../hooks/useDisplay';
-import useFocusRegistry from '../hooks/useFocusRegistry';
+import { useDisplay, useFocusRegistry } from '../ui';
 
 // Text inputs hold strings, so a stored number or null is converted for its field.
 const pickFormValues = (row, defaults) =>

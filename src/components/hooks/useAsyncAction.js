@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { UserFacingError } from '../../domain';
-import useDisplay from './useDisplay';
+import { useDisplay } from '../ui';
 
 // Parsing or formatting a large file blocks the JavaScript thread, so the spinner must draw first.
 const waitForPaint = () =>

@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { formatEventShortName, formatScore } from '../../domain';
 import { selectEvents } from '../../redux';
-import useDisplay from '../hooks/useDisplay';
-import StatRow from '../layout/StatRow';
+import { StatRow, useDisplay } from '../ui';
 
 /** The scored events of one entry. `values` is `{ [eventId]: value }`. */
 export default function EventScores({ values }) {

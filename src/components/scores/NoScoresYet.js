@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import useDisplay from '../hooks/useDisplay';
-import EmptyState from '../layout/EmptyState';
-import { TABLE_ICONS } from '../tableIcons';
+import { TABLE_ICONS } from '../rows';
+import { EmptyState, useDisplay } from '../ui';
 
 /** The empty state of a list of results. It leads back to `meetId`, or else to the Meets tab. */
 export default function NoScoresYet({ meetId, ...emptyStateProps }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatRank, getMedal } from '../../domain';
 import { createStyleHook } from '../../theme';
-import AppText from '../text/AppText';
+import { AppText } from '../ui';
 
 /** `row` has the `rank` and `isTied` of assignRanks. */
 export default function RankBadge({ row }) {

@@ -3,10 +3,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
 import { MARGIN } from '../../theme';
-import useAnnouncement from '../hooks/useAnnouncement';
-import useDisplay from '../hooks/useDisplay';
-import Row from '../layout/Row';
-import AppText from '../text/AppText';
+import { AppText, Row, useAnnouncement, useDisplay } from '../ui';
 import ScoreInput from './ScoreInput';
 
 export const SCORE_FIELD_HEIGHT = 72;

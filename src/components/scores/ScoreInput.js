@@ -8,7 +8,7 @@ import {
   MAX_COMPACT_FONT_SCALE,
   TOUCH_TARGET,
 } from '../../theme';
-import useCompactFontScale from '../hooks/useCompactFontScale';
+import { useCompactFontScale } from '../ui';
 
 const INPUT_WIDTH = 100;
 

@@ -1,5 +1,5 @@
 import { formatScore } from '../../domain';
-import AppText from '../text/AppText';
+import { AppText } from '../ui';
 
 export default function ScoreText({ value, variant = 'scoreMedium', ...textProps }) {
   return (

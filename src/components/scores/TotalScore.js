@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useDisplay from '../hooks/useDisplay';
-import Tag from '../text/Tag';
+import { Tag, useDisplay } from '../ui';
 import ScoreText from './ScoreText';
 
 /** The score at the end of a list row. */

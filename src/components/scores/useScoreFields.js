@@ -7,7 +7,7 @@ import {
   selectIsDraftInvalid,
   selectStoredValues,
 } from '../../redux';
-import useFocusRegistry from '../hooks/useFocusRegistry';
+import { useFocusRegistry } from '../ui';
 
 /**
  * Manages the focus and the drafts of a scoring screen. `fields` is `[{ key, gymnastId, eventId }]`

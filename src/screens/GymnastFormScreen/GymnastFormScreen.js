@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppDialog, FormScreen, ScrollBody, useDisplay, useRowForm } from '../../components';
+import { AppDialog, ScrollBody, useDisplay, useRowForm } from '../../components';
 import {
   formatGymnastName,
   formatTeamAndLevel,
@@ -15,6 +15,7 @@ import {
   selectTeams,
   showNoticeWhenStored,
 } from '../../redux';
+import FormScreen from '../FormScreen/FormScreen';
 import GymnastFields from './GymnastFields';
 
 const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };

@@ -4,7 +4,6 @@ import {
   ActionButton,
   AppText,
   Caption,
-  FilePickerScreen,
   InstructionPanel,
   Row,
   useAsyncAction,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import { ROSTER_CSV_COLUMNS } from '../../domain';
 import { pickRosterCsv, shareRosterCsv } from '../../redux';
+import FilePickerScreen from '../FilePickerScreen';
 import ImportPreview from './ImportPreview';
 
 export default function ImportCsvScreen() {

@@ -2,7 +2,6 @@ import { useSelector } from 'react-redux';
 import {
   ActionButton,
   Field,
-  FormScreen,
   NameField,
   RosterChecklist,
   RowSelectField,
@@ -19,6 +18,7 @@ import {
   listUnique,
 } from '../../domain';
 import { selectMeetTypes, selectRosterTree, selectScoredTeamIds, selectTeams } from '../../redux';
+import FormScreen from '../FormScreen/FormScreen';
 import DateField from './DateField';
 
 function useMeetDefaults() {

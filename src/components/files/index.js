@@ -1,0 +1,4 @@
+export { default as InstructionPanel } from './InstructionPanel';
+export { default as PreviewFooter } from './PreviewFooter';
+export { default as RestoreDialog } from './RestoreDialog';
+export { default as useFilePreview } from './useFilePreview';

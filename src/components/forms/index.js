@@ -1,0 +1,4 @@
+export { default as GenderField } from './GenderField';
+export { default as NameField } from './NameField';
+export { default as RowSelectField } from './RowSelectField';
+export { default as useRowForm } from './useRowForm';

@@ -1,0 +1,3 @@
+export { default as useAsyncAction } from './useAsyncAction';
+export { default as useLockout } from './useLockout';
+export { default as useNewRowListener } from './useNewRowListener';

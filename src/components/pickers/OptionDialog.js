@@ -1,0 +1,101 @@
+import { useEffect, useState } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { filterByQuery } from '../../domain';
+import { MARGIN } from '../../theme';
+import { AddRow, AppDialog, Caption, CheckRow, SearchField, useDisplay } from '../ui';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 20;
+
+// The query lives inside the portal, which updates a frame after its parent and would drop keys.
+function OptionList({ options, value, isSearchable, onSelect }) {
+  const { t } = useDisplay();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      {isSearchable && (
+        <View style={styles.control}>
+          <SearchField label={t('search.title')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <Divider />
+      <FlatList
+        persistentScrollbar
+        data={filterByQuery(options, query, (option) => option.label)}
+        keyExtractor={(option) => String(option.value)}
+        initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        ListEmptyComponent={
+          query !== '' && (
+            <Caption style={styles.control}>{t('search.noMatches', { query })}</Caption>
+          )
+        }
+        renderItem={({ item }) => (
+          <CheckRow
+            isDense
+            wraps
+            role="radio"
+            title={item.label}
+            description={item.description}
+            isChecked={item.value === value}
+            onPress={() => onSelect(item.value)}
+          />
+        )}
+      />
+      <Divider />
+    </>
+  );
+}
+
+/** Picks one of `options`. `addAction` (`{ label, onPress }`) offers to create a missing one. */
+export default function OptionDialog({
+  title,
+  options,
+  value,
+  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+  addAction,
+  closesOnChange = true,
+  onChange,
+  onDismiss,
+  children,
+}) {
+  const { t } = useDisplay();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function selectOption(selectedValue) {
+    if (closesOnChange) onDismiss();
+    onChange(selectedValue);
+  }
+
+  function addOption() {
+    onDismiss();
+    addAction.onPress();
+  }
+
+  const list = (
+    <>
+      <OptionList
+        options={options}
+        value={value}
+        isSearchable={isSearchable}
+        onSelect={selectOption}
+      />
+      {addAction && <AddRow label={addAction.label} onPress={addOption} />}
+    </>
+  );
+
+  return (
+    <AppDialog title={title} list={list} dismissLabel={t('common.close')} onDismiss={onDismiss}>
+      {children && <View style={styles.control}>{children}</View>}
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { paddingHorizontal: MARGIN, paddingVertical: 8 },
+  list: { flexGrow: 0 },
+});

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import {
+  formatDay,
+  formatItemName,
+  formatMonth,
+  getToday,
+  getYear,
+  joinDetails,
+} from '../../domain';
+import { createStyleHook, GAP } from '../../theme';
+import { AppText, ListRow, useDisplay } from '../ui';
+
+/**
+ * `details` replaces the meet type and team count. The year is added unless it is the current one.
+ */
+export default function MeetRow({
+  meet,
+  details,
+  showsYear = getYear(meet.date) !== getYear(getToday()),
+  ...rowProps
+}) {
+  const { tables, t, locale } = useDisplay();
+  const styles = useStyles();
+  const shownDetails = details ?? [
+    formatItemName(tables.meetTypes[meet.meetTypeId], t),
+    t('counts.teams', { count: meet.teamIds.length }),
+  ];
+
+  const dateBadge = (
+    <View style={styles.badge}>
+      <AppText isCompact variant="labelSmall" color="onPrimaryContainer" style={styles.month}>
+        {formatMonth(meet.date, locale)}
+      </AppText>
+      <AppText isCompact variant="scoreMedium" color="onPrimaryContainer" style={styles.day}>
+        {formatDay(meet.date, locale)}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <ListRow
+      leading={dateBadge}
+      title={meet.name}
+      description={joinDetails([showsYear && getYear(meet.date), ...shownDetails])}
+      {...rowProps}
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  badge: {
+    minWidth: 44,
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: GAP,
+    backgroundColor: colors.primaryContainer,
+  },
+  month: { fontSize: 11, lineHeight: 13, textTransform: 'uppercase' },
+  day: { lineHeight: 23 },
+}));

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../domain';
+import { Caption, useDisplay } from '../ui';
+
+/** "School Team · detail" on one line. The school shortens first, as the rest tells teams apart. */
+export default function TeamCaption({ teamId, detail, ...textProps }) {
+  const { tables } = useDisplay();
+  const team = tables.teams[teamId];
+  return (
+    <View style={styles.line}>
+      <Caption numberOfLines={1} style={styles.school} {...textProps}>
+        {tables.schools[team.schoolId].name}
+      </Caption>
+      <Caption numberOfLines={1} style={styles.team} {...textProps}>
+        {joinDetails([team.name, detail !== team.name && detail])}
+      </Caption>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 3 },
+  school: { flexShrink: 1 },
+  team: { flexShrink: 0, maxWidth: '72%' },
+});

@@ -1,0 +1,11 @@
+export { default as DeleteDialog } from './DeleteDialog';
+export { default as GymnastRow } from './GymnastRow';
+export { default as MeetRow } from './MeetRow';
+export { default as NoMeetsYet } from './NoMeetsYet';
+export { default as NoRosterYet } from './NoRosterYet';
+export { default as RosterChecklist, listRosterSelectionIds } from './RosterChecklist';
+export { default as RowMenu } from './RowMenu';
+export { FORM_ROUTES, DETAIL_ROUTES } from './rowRoutes';
+export { TABLE_ICONS } from './tableIcons';
+export { default as TeamCaption } from './TeamCaption';
+export { default as useRowActions } from './useRowActions';

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDisplay } from '../ui';
+import { FORM_ROUTES } from './rowRoutes';
+
+/** The Edit and Delete entries of a row's menu. */
+export default function useRowActions(tableName, id, onDelete) {
+  const { t } = useDisplay();
+  const navigation = useNavigation();
+  return [
+    {
+      icon: 'pencil-outline',
+      label: t('common.edit'),
+      onPress: () => navigation.navigate(FORM_ROUTES[tableName], { tableName, id }),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: onDelete,
+    },
+  ];
+}

@@ -1,0 +1,49 @@
+import { Image, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import markImage from '../../../assets/mark.png';
+import { createStyleHook, MARGIN } from '../../theme';
+import { AppText, InputScrollView, Panel, useDisplay } from '../ui';
+
+/**
+ * The frame of the screens outside navigation: lock, recovery and crash. Without children it is
+ * only the mark.
+ */
+export default function BrandedScreen({ title, children }) {
+  const { t } = useDisplay();
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <InputScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <Image aria-hidden source={markImage} style={styles.mark} />
+          <AppText role="heading" variant="headlineMedium" color="onHeader">
+            {t('common.appName')}
+          </AppText>
+        </View>
+        {children && (
+          <Panel style={styles.panel}>
+            <AppText role="heading" aria-level={2} variant="titleLarge">
+              {title}
+            </AppText>
+            {children}
+          </Panel>
+        )}
+      </InputScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    padding: MARGIN,
+  },
+  brand: { alignItems: 'center', marginBottom: 24 },
+  mark: { width: 104, height: 104 },
+  panel: { padding: 20 },
+}));

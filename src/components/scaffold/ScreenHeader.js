@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { CENTERED_COLUMN, createStyleHook, GAP } from '../../theme';
+import { AppText, useDisplay } from '../ui';
+import HeaderAction from './HeaderAction';
+
+export default function ScreenHeader({ title, subtitle, actions, children }) {
+  const { t } = useDisplay();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isTab = navigation.getState().type === 'tab';
+
+  return (
+    <View style={styles.background}>
+      <View style={CENTERED_COLUMN}>
+        <Appbar.Header mode="small" style={styles.bar}>
+          {!isTab && (
+            <HeaderAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+          )}
+          <View style={[styles.titles, isTab && styles.tabTitles]}>
+            <AppText
+              isCompact
+              role="heading"
+              variant="titleLarge"
+              color="onHeader"
+              numberOfLines={1}
+            >
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText isCompact color="onHeaderMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </Appbar.Header>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  background: { backgroundColor: colors.header },
+  bar: { backgroundColor: colors.header },
+  titles: { flex: 1, paddingRight: 4 },
+  tabTitles: { paddingLeft: GAP },
+  actions: { flexDirection: 'row' },
+}));

@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { MARGIN, TOUCH_TARGET } from '../../../theme';
+import OptionChip from './OptionChip';
+
+/** One line of `options` (`[{ value, label }]`) that scrolls to keep the selected one in view. */
+export default function ChipTabs({ options, value, onChange }) {
+  const scrollViewRef = useRef(null);
+  const [offsets, setOffsets] = useState({});
+  const selectedOffset = offsets[value];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 2 * TOUCH_TARGET) });
+  }, [selectedOffset]);
+
+  const storeOffset = (optionValue, { x }) =>
+    setOffsets((current) => ({ ...current, [optionValue]: x }));
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="tablist"
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => (
+        <OptionChip
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          label={option.label}
+          isActive={option.value === value}
+          style={styles.chip}
+          onLayout={(event) => storeOffset(option.value, event.nativeEvent.layout)}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -MARGIN },
+  content: { flexGrow: 1, gap: 6, paddingHorizontal: MARGIN },
+  chip: { flexGrow: 1 },
+});

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { createStyleHook, GAP, TOUCH_TARGET } from '../../../theme';
+import { AppIcon } from '../icons';
+import { AppText } from '../text';
+
+// Paper's Chip has a 32-point target, and its trailing icon is a second button.
+export default function OptionChip({
+  label,
+  icon,
+  trailingIcon,
+  isActive,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const color = isActive ? 'onPrimaryContainer' : 'onSurface';
+  return (
+    <TouchableRipple
+      borderless
+      aria-label={label}
+      style={[styles.target, style]}
+      {...touchableProps}
+    >
+      <View style={[styles.chip, isActive && styles.activeChip]}>
+        {icon && <AppIcon name={icon} color={color} size={18} />}
+        <AppText
+          isCompact
+          variant={isActive ? 'titleSmall' : 'labelLarge'}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {trailingIcon && <AppIcon name={trailingIcon} color={color} size={18} />}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  target: { minHeight: TOUCH_TARGET, maxWidth: 220, justifyContent: 'center', borderRadius: GAP },
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  activeChip: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
+  label: { flexShrink: 1, paddingHorizontal: 4 },
+}));

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { ListRow } from '../lists';
+import { Caption } from '../text';
+import { HostedModal, useModalBounds } from './ModalHost';
+
+const MAX_WIDTH = 520;
+
+/** A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
+export default function ActionSheet({ title, actions, onDismiss }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const width = Math.min(MAX_WIDTH, useModalBounds().width);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  function runAction(action) {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <HostedModal
+      style={styles.overlay}
+      contentContainerStyle={[styles.sheet, { width, paddingBottom: GAP + bottom }]}
+      onDismiss={onDismiss}
+    >
+      <Caption
+        role="heading"
+        aria-level={2}
+        variant="titleSmall"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Caption>
+      <View role="menu" aria-label={title}>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            isDense
+            role="menuitem"
+            icon={action.icon}
+            title={action.label}
+            color={action.isDestructive ? 'error' : undefined}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </HostedModal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  overlay: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    paddingHorizontal: 8,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.surface,
+  },
+  title: { margin: MARGIN, marginTop: 24, marginBottom: 8 },
+}));

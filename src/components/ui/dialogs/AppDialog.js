@@ -1,0 +1,83 @@
+import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, MARGIN } from '../../../theme';
+import { ActionButton } from '../controls';
+import { useDisplay } from '../hooks';
+import { AppText, Caption } from '../text';
+import { HostedModal, useModalBounds } from './ModalHost';
+
+const MAX_WIDTH = 420;
+
+/**
+ * Visible while mounted. It always has a dismiss button, and `confirmAction` is the props of a
+ * second, filled one. `list` is content that scrolls by itself, below `children`.
+ */
+export default function AppDialog({
+  title,
+  message,
+  list,
+  dismissLabel,
+  confirmAction,
+  onDismiss,
+  children,
+}) {
+  const { t } = useDisplay();
+  const styles = useStyles();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bounds = useModalBounds();
+  const insets = useSafeAreaInsets();
+  // Absolute sizes, because on iOS Paper splits a surface's style between two nested views.
+  const size = {
+    width: Math.min(MAX_WIDTH, bounds.width - 2 * MARGIN),
+    maxHeight: bounds.height - insets.top - insets.bottom - keyboardHeight - 2 * MARGIN,
+  };
+
+  return (
+    <HostedModal
+      style={[styles.overlay, { paddingBottom: MARGIN + keyboardHeight }]}
+      contentContainerStyle={styles.surface}
+      onDismiss={onDismiss}
+    >
+      <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, size]}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.body, list && styles.fixed]}>
+          <View style={styles.heading}>
+            <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
+          </View>
+          {children}
+        </ScrollView>
+        {list}
+        <View style={styles.actions}>
+          <ActionButton
+            emphasis="text"
+            label={dismissLabel ?? t('common.cancel')}
+            onPress={onDismiss}
+          />
+          {confirmAction && <ActionButton {...confirmAction} />}
+        </View>
+      </View>
+    </HostedModal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  overlay: { alignItems: 'center', padding: MARGIN },
+  surface: {
+    borderRadius: 28,
+    backgroundColor: colors.surface,
+  },
+  dialog: { padding: 8 },
+  body: { flexGrow: 0 },
+  fixed: { flexShrink: 0 },
+  heading: { gap: 8, padding: MARGIN, paddingBottom: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 8,
+  },
+}));

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTheme } from 'react-native-paper';
+import { useDisplay } from '../hooks';
+import AppDialog from './AppDialog';
+
+/**
+ * Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time.
+ */
+export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
+  const { t } = useDisplay();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  const handleRemoval = useEffectEvent((event) => {
+    if (!shouldConfirm()) return;
+    event.preventDefault();
+    setBlockedAction(event.data.action);
+  });
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => handleRemoval(event)),
+    [navigation],
+  );
+
+  function leaveScreen() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  function stayOnScreen() {
+    setBlockedAction(null);
+    onStay?.();
+  }
+
+  if (!blockedAction) return null;
+  return (
+    <AppDialog
+      title={title}
+      message={message}
+      dismissLabel={t('leave.keepEditing')}
+      confirmAction={{
+        label: t('leave.discard'),
+        emphasis: 'text',
+        textColor: colors.error,
+        onPress: leaveScreen,
+      }}
+      onDismiss={stayOnScreen}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useDisplay } from '../hooks';
+
+const ModalHostContext = createContext(null);
+
+/**
+ * Draws HostedModals above `children`, and hides those from TalkBack meanwhile, as Paper does not.
+ */
+export function ModalHost({ children }) {
+  const [modalCount, setModalCount] = useState(0);
+  const [bounds, setBounds] = useState(useSafeAreaFrame());
+  const host = useMemo(() => ({ bounds, setModalCount }), [bounds]);
+  return (
+    <ModalHostContext value={host}>
+      <Portal.Host>
+        <View
+          collapsable={false}
+          aria-hidden={modalCount > 0}
+          style={styles.content}
+          onLayout={(event) => setBounds(event.nativeEvent.layout)}
+        >
+          {children}
+        </View>
+      </Portal.Host>
+    </ModalHostContext>
+  );
+}
+
+/** The `{ width, height }` that a modal can occupy. */
+export const useModalBounds = () => useContext(ModalHostContext).bounds;
+
+/** Visible while mounted. */
+export function HostedModal(modalProps) {
+  const { t } = useDisplay();
+  const { setModalCount } = useContext(ModalHostContext);
+
+  useLayoutEffect(() => {
+    setModalCount((count) => count + 1);
+    return () => setModalCount((count) => count - 1);
+  }, [setModalCount]);
+
+  return (
+    <Portal>
+      <Modal visible overlayAccessibilityLabel={t('common.dismiss')} {...modalProps} />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+export { default as AppDialog } from './AppDialog';
+export { default as LeaveGuard } from './LeaveGuard';
+export { ModalHost } from './ModalHost';
+export { default as OverflowMenu } from './OverflowMenu';

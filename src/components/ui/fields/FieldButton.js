@@ -1,0 +1,46 @@
+import { TouchableRipple } from 'react-native-paper';
+import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { AppIcon } from '../icons';
+import { Row } from '../layout';
+import { AppText } from '../text';
+import { FIELD_HEIGHT } from './Field';
+
+/** Looks like a text field, and opens a picker. */
+export default function FieldButton({ label, text, placeholder, icon, hasError, onPress }) {
+  const styles = useStyles();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${label}, ${text ?? placeholder}`}
+      style={styles.button}
+      onPress={onPress}
+    >
+      <Row style={[styles.outline, hasError && styles.invalid]}>
+        <AppText
+          variant="bodyLarge"
+          color={text ? 'onSurface' : 'onSurfaceVariant'}
+          numberOfLines={1}
+          style={styles.text}
+        >
+          {text ?? placeholder}
+        </AppText>
+        <AppIcon name={icon} color="onSurfaceVariant" />
+      </Row>
+    </TouchableRipple>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  button: { borderRadius: GAP, backgroundColor: colors.surface },
+  outline: {
+    minHeight: FIELD_HEIGHT,
+    paddingLeft: MARGIN,
+    paddingRight: GAP,
+    borderRadius: GAP,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  invalid: { borderWidth: 2, borderColor: colors.error },
+  text: { flex: 1 },
+}));

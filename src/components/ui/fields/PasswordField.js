@@ -1,0 +1,7 @@
+import TextField from './TextField';
+
+export default function PasswordField(fieldProps) {
+  return (
+    <TextField secureTextEntry autoCapitalize="none" submitBehavior="submit" {...fieldProps} />
+  );
+}

@@ -1,0 +1,4 @@
+export { default as Field } from './Field';
+export { default as FieldButton } from './FieldButton';
+export { default as PasswordField } from './PasswordField';
+export { default as TextField } from './TextField';

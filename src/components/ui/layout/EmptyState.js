@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { ActionButton } from '../controls';
+import { AppIcon } from '../icons';
+import { AppText, Caption } from '../text';
+
+/** `action` is the props of the button that fills the list. */
+export default function EmptyState({ icon, title, message, action, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.circle}>
+        <AppIcon name={icon} size={56} />
+      </View>
+      {title && (
+        <AppText role="heading" aria-level={2} variant="headlineMedium" style={styles.text}>
+          {title}
+        </AppText>
+      )}
+      <Caption variant="bodyLarge" style={styles.text}>
+        {message}
+      </Caption>
+      {action && <ActionButton {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: { alignItems: 'center', gap: 8, paddingTop: 24, paddingBottom: MARGIN },
+  circle: {
+    width: 104,
+    height: 104,
+    marginBottom: 6,
+    borderRadius: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
+  text: { maxWidth: 340, textAlign: 'center' },
+  action: { marginTop: GAP },
+}));

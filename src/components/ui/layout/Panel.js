@@ -1,0 +1,16 @@
+import { Surface } from 'react-native-paper';
+import { CARD_RADIUS, createStyleHook, GAP, MARGIN } from '../../../theme';
+
+/** A padded card. */
+export default function Panel({ style, children }) {
+  const styles = useStyles();
+  return (
+    <Surface mode="flat" style={[styles.panel, style]}>
+      {children}
+    </Surface>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panel: { gap: GAP, padding: MARGIN, borderRadius: CARD_RADIUS, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,9 @@
+export { default as Column } from './Column';
+export { default as EmptyState } from './EmptyState';
+export { default as ErrorMessage } from './ErrorMessage';
+export { default as InputScrollView } from './InputScrollView';
+export { default as Panel } from './Panel';
+export { default as Row } from './Row';
+export { default as ScrollBody } from './ScrollBody';
+export { default as StatRow } from './StatRow';
+export { default as useScrollProps } from './useScrollProps';

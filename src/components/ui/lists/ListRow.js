@@ -1,0 +1,86 @@
+import { isValidElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { GAP, MARGIN } from '../../../theme';
+import { AppIcon } from '../icons';
+import { AppText, Caption } from '../text';
+
+/**
+ * `leading` (or `icon`), `trailing` and `children` (a second line) are part of the touch target.
+ * `action` is a control beside it, which a screen reader could not reach inside Paper's List.Item.
+ */
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  description,
+  trailing,
+  action,
+  color,
+  isDense = false,
+  wraps = false,
+  hasChevron = false,
+  style,
+  onPress,
+  children,
+  ...touchableProps
+}) {
+  const content = (
+    <View>
+      <View style={[styles.content, isDense && styles.dense, action && styles.beforeAction, style]}>
+        {icon ? <AppIcon name={icon} color={color} /> : leading}
+        <View style={styles.fill}>
+          <AppText variant="titleMedium" color={color} numberOfLines={wraps ? 3 : 1}>
+            {title}
+          </AppText>
+          {Boolean(description) &&
+            (isValidElement(description) ? (
+              description
+            ) : (
+              <Caption numberOfLines={wraps ? undefined : 1}>{description}</Caption>
+            ))}
+        </View>
+        {trailing}
+        {hasChevron && <AppIcon name="chevron-right" color="onSurfaceVariant" />}
+      </View>
+      {children && <View style={styles.details}>{children}</View>}
+    </View>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <TouchableRipple
+          role="button"
+          style={styles.fill}
+          onPress={() => onPress()}
+          {...touchableProps}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View accessible style={styles.fill}>
+          {content}
+        </View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  content: {
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 8,
+  },
+  details: { paddingHorizontal: MARGIN, paddingBottom: GAP },
+  dense: { minHeight: 52 },
+  beforeAction: { paddingRight: 0 },
+  action: { flexDirection: 'row', paddingRight: 4 },
+});

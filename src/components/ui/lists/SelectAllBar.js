@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '../controls';
+import { useDisplay } from '../hooks';
+import { Row } from '../layout';
+import { Caption } from '../text';
+
+export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
+  const { t } = useDisplay();
+  const isAllSelected = selectedIds.length === allIds.length;
+  return (
+    <Row style={styles.bar}>
+      <Caption role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+        {title}
+      </Caption>
+      <ActionButton
+        emphasis="text"
+        label={t(isAllSelected ? 'common.selectNone' : 'common.selectAll')}
+        onPress={() => onChange(isAllSelected ? [] : allIds)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginVertical: -10 },
+  title: { flex: 1, paddingLeft: 4 },
+});

@@ -1,0 +1,11 @@
+export { default as AddRow } from './AddRow';
+export { default as CardCell } from './CardCell';
+export { default as CardGroup } from './CardGroup';
+export { default as CardList } from './CardList';
+export { default as CheckRow } from './CheckRow';
+export { default as CircleBadge } from './CircleBadge';
+export { default as GroupedChecklist } from './GroupedChecklist';
+export { listCells, VIRTUALIZATION_PROPS, computeCellLayouts } from './listCells';
+export { default as ListRow } from './ListRow';
+export { default as SelectAllBar } from './SelectAllBar';
+export { default as SwitchRow } from './SwitchRow';

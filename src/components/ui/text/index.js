@@ -1,0 +1,4 @@
+export { default as AppText } from './AppText';
+export { default as Caption } from './Caption';
+export { default as SectionTitle } from './SectionTitle';
+export { default as Tag } from './Tag';

@@ -1,0 +1,23 @@
+import { ActionButton, ErrorMessage, Screen, ScrollBody, useDisplay } from '../components';
+
+/** Instructions above a "Choose file" button. `file` comes from useFilePreview. */
+export default function FilePickerScreen({ title, file, children }) {
+  const { t } = useDisplay();
+  return (
+    <Screen
+      title={title}
+      footer={
+        <ActionButton
+          grows
+          icon="folder-open-outline"
+          label={t('common.chooseFile')}
+          loading={file.isRunning}
+          onPress={file.run}
+        />
+      }
+    >
+      <ErrorMessage isBanner message={file.errorMessage} />
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { ActionButton, LeaveGuard, Screen, useDisplay } from '../../components';
+import MergeRowsDialog from './MergeRowsDialog';
+
+/** `form` comes from useRowForm. `secondaryAction` is the props of a button beside Save. */
+export default function FormScreen({
+  form,
+  onSave = form.saveAndClose,
+  secondaryAction,
+  children,
+}) {
+  const { t } = useDisplay();
+  const footer = (
+    <>
+      {secondaryAction && <ActionButton grows emphasis="tonal" {...secondaryAction} />}
+      <ActionButton grows label={t('common.save')} onPress={onSave} />
+    </>
+  );
+  return (
+    <Screen title={form.title} footer={footer}>
+      {children}
+      {form.isOfferingMerge && <MergeRowsDialog form={form} />}
+      <LeaveGuard
+        title={t('leave.formTitle')}
+        message={t('leave.formMessage')}
+        shouldConfirm={form.hasUnsavedChanges}
+      />
+    </Screen>
+  );
+}
