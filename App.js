@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { DisplayProvider, ErrorBoundary, PreferencesProvider } from './src/components';
+import { ErrorBoundary, I18nProvider, PreferencesProvider } from './src/components';
 import { LockGate, RootNavigator, StartupGate } from './src/navigation';
 import { createAppStore } from './src/redux';
 import { ServicesContext } from './src/services';
@@ -18,7 +18,7 @@ export default function App({ services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <PreferencesProvider>
-                <DisplayProvider>
+                <I18nProvider>
                   <ErrorBoundary>
                     <StartupGate onRetry={() => setStore(createAppStore(services))}>
                       <LockGate>
@@ -26,7 +26,7 @@ export default function App({ services }) {
                       </LockGate>
                     </StartupGate>
                   </ErrorBoundary>
-                </DisplayProvider>
+                </I18nProvider>
               </PreferencesProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

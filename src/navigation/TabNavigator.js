@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppIcon, AppText, useDisplay } from '../components';
+import { AppIcon, AppText, useI18n } from '../components';
 import { HomeScreen, MeetsScreen, ProgressScreen, RosterScreen, SettingsScreen } from '../screens';
 import { BOTTOM_BAR_HEIGHT, createStyleHook } from '../theme';
 
@@ -41,7 +41,7 @@ function buildTabOptions(icon, label, styles) {
 }
 
 export default function TabNavigator() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {

@@ -8,7 +8,7 @@ import {
   Screen,
   SelectAllBar,
   useAsyncAction,
-  useDisplay,
+  useI18n,
 } from '../components';
 import {
   filterRosterTree,
@@ -20,7 +20,7 @@ import {
 import { selectRosterTree, shareRosterCsv } from '../redux';
 
 export default function ExportCsvScreen() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const schools = useSelector(selectRosterTree);
   const allIds = listRosterSelectionIds(schools);

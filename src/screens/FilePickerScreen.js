@@ -1,8 +1,8 @@
-import { ActionButton, ErrorMessage, Screen, ScrollBody, useDisplay } from '../components';
+import { ActionButton, ErrorMessage, Screen, ScrollBody, useI18n } from '../components';
 
 /** Instructions above a "Choose file" button. `file` comes from useFilePreview. */
 export default function FilePickerScreen({ title, file, children }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <Screen
       title={title}

@@ -1,10 +1,10 @@
-import { InstructionPanel, useDisplay, useFilePreview } from '../components';
+import { InstructionPanel, useFilePreview, useI18n } from '../components';
 import { pickFreeEditionFile } from '../redux';
 import FilePickerScreen from './FilePickerScreen';
 import MergeScreen from './MergeScreen/MergeScreen';
 
 export default function FreeEditionScreen() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const file = useFilePreview(pickFreeEditionFile);
   const title = t('freeEdition.title');
 

@@ -12,7 +12,9 @@ import {
   SectionTitle,
   StatRow,
   TotalScore,
-  useDisplay,
+  useAffiliationTables,
+  useI18n,
+  useRow,
 } from '../components';
 import {
   filterEntries,
@@ -30,8 +32,9 @@ import { selectEvents, selectGymnast, selectGymnastHistory, settingsChanged } fr
 
 /** Scores at different levels are not comparable, so these are the bests at her latest level. */
 function PersonalBests({ history }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
   const { levelId } = history[0];
+  const level = useRow('levels', levelId);
   const levelHistory = filterEntries(history, { levelId });
   const events = listScoredEvents(levelHistory, useSelector(selectEvents));
   const stats = listScoreColumns(events, t).map(({ value, label }) => ({
@@ -41,9 +44,7 @@ function PersonalBests({ history }) {
 
   return (
     <View>
-      <SectionTitle>
-        {t('details.bests', { level: formatItemName(tables.levels[levelId], t) })}
-      </SectionTitle>
+      <SectionTitle>{t('details.bests', { level: formatItemName(level, t) })}</SectionTitle>
       <Panel>
         <StatRow stats={stats} variant="scoreSmall" color="primary" />
       </Panel>
@@ -51,11 +52,30 @@ function PersonalBests({ history }) {
   );
 }
 
+function HistoryRow({ entry, onPress }) {
+  const { t } = useI18n();
+  const tables = useAffiliationTables(entry);
+  return (
+    <MeetRow
+      meet={entry.meet}
+      details={[
+        formatItemName(tables.levels[entry.levelId], t),
+        formatTeamName(tables.teams[entry.teamId], tables),
+      ]}
+      trailing={<TotalScore {...entry.allAround} />}
+      onPress={onPress}
+    >
+      <EventScores values={entry.values} />
+    </MeetRow>
+  );
+}
+
 export default function GymnastDetailScreen({ navigation, route }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const gymnast = useSelector((state) => selectGymnast(state, route.params.id));
   const history = useSelector((state) => selectGymnastHistory(state, gymnast.id));
+  const tables = useAffiliationTables(gymnast);
   const hasScores = history.length > 0;
 
   function openProgress() {
@@ -69,18 +89,13 @@ export default function GymnastDetailScreen({ navigation, route }) {
       meetIds: history.map((entry) => entry.meet.id),
     });
 
-  const renderEntry = ({ meet, teamId, levelId, values, allAround }) => (
-    <MeetRow
-      meet={meet}
-      details={[
-        formatItemName(tables.levels[levelId], t),
-        formatTeamName(tables.teams[teamId], tables),
-      ]}
-      trailing={<TotalScore {...allAround} />}
-      onPress={() => navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId: gymnast.id })}
-    >
-      <EventScores values={values} />
-    </MeetRow>
+  const renderEntry = (entry) => (
+    <HistoryRow
+      entry={entry}
+      onPress={() =>
+        navigation.navigate('ScoreEntry', { meetId: entry.meet.id, gymnastId: gymnast.id })
+      }
+    />
   );
 
   return (

@@ -7,7 +7,8 @@ import {
   NameField,
   ScrollBody,
   SwitchRow,
-  useDisplay,
+  useI18n,
+  useRow,
   useRowForm,
 } from '../components';
 import { EVENT_GENDERS } from '../domain';
@@ -18,7 +19,8 @@ const EVENT_DEFAULTS = { name: '', gender: 'Both', inAllAround: false };
 
 export default function ListItemFormScreen({ route }) {
   const { tableName, id } = route.params;
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const storedItem = useRow(tableName, id);
   const isEvent = tableName === 'events';
   const form = useRowForm(tableName, id, isEvent ? EVENT_DEFAULTS : { name: '' });
   const scoreCount = useSelector((state) =>
@@ -27,8 +29,7 @@ export default function ListItemFormScreen({ route }) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function saveOrConfirm() {
-    const changesPastTotals =
-      scoreCount > 0 && form.values.inAllAround !== tables.events[id].inAllAround;
+    const changesPastTotals = scoreCount > 0 && form.values.inAllAround !== storedItem.inAllAround;
     if (!changesPastTotals) form.saveAndClose();
     else if (form.reportValidity()) setIsConfirming(true);
   }

@@ -7,13 +7,13 @@ import {
   ErrorMessage,
   PasswordField,
   useAsyncAction,
-  useDisplay,
+  useI18n,
   useLockout,
 } from '../components';
 import { loadCredential, verifyPassword } from '../redux';
 
 function UnlockForm({ onUnlock }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const lockoutMessage = useLockout();
   const [password, setPassword] = useState('');
@@ -48,7 +48,7 @@ function UnlockForm({ onUnlock }) {
 }
 
 export default function LockScreen({ onUnlock }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const [hasCredential, setHasCredential] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);

@@ -6,13 +6,13 @@ import {
   NoMeetsYet,
   RowMenu,
   Screen,
-  useDisplay,
+  useI18n,
 } from '../components';
 import { getYear, groupBy } from '../domain';
 import { selectMeets } from '../redux';
 
 export default function MeetsScreen({ navigation }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const meetsByYear = groupBy(useSelector(selectMeets), (meet) => getYear(meet.date));
   const sections = [...meetsByYear].map(([year, items]) => ({ id: year, title: year, items }));
 

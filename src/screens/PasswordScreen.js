@@ -8,8 +8,8 @@ import {
   Screen,
   ScrollBody,
   useAsyncAction,
-  useDisplay,
   useFocusRegistry,
+  useI18n,
   useLockout,
 } from '../components';
 import { MIN_PASSWORD_LENGTH, validatePasswordForm } from '../domain';
@@ -23,7 +23,7 @@ const FIELDS_BY_MODE = {
 
 export default function PasswordScreen({ navigation, route }) {
   const { mode } = route.params;
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const lockoutMessage = useLockout();
   const { registerInput, focusInput } = useFocusRegistry();

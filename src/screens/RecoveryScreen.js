@@ -4,13 +4,13 @@ import {
   Caption,
   ErrorMessage,
   RestoreDialog,
-  useDisplay,
   useFilePreview,
+  useI18n,
 } from '../components';
 import { pickBackupToRestore } from '../redux';
 
 export default function RecoveryScreen({ onRetry }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const file = useFilePreview(pickBackupToRestore);
   return (
     <BrandedScreen title={t('recovery.title')}>

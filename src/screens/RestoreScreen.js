@@ -6,15 +6,15 @@ import {
   InstructionPanel,
   ListRow,
   RestoreDialog,
-  useDisplay,
   useFilePreview,
+  useI18n,
 } from '../components';
 import { formatRowCounts, formatTimestamp } from '../domain';
 import { pickBackupToRestore, readRestorePoint, selectSettings } from '../redux';
 import FilePickerScreen from './FilePickerScreen';
 
 export default function RestoreScreen({ navigation }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const { restorePoints } = useSelector(selectSettings);
   const pickedFile = useFilePreview(pickBackupToRestore);
   const savedCopy = useFilePreview(readRestorePoint);

@@ -1,11 +1,12 @@
 import { useSelector } from 'react-redux';
-import { ListRow, TABLE_ICONS, useDisplay } from '../components';
+import { ListRow, TABLE_ICONS, useI18n, useTables } from '../components';
 import { formatSchoolSummary, formatTeamSummary } from '../domain';
 import { selectRosterTree } from '../redux';
 import GroupDetailScreen from './GroupDetailScreen/GroupDetailScreen';
 
 export default function SchoolDetailScreen({ navigation, route }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const schoolId = route.params.id;
   // Undefined while the screen closes after the school is deleted.
   const schoolNode = useSelector(selectRosterTree).find(({ id }) => id === schoolId);

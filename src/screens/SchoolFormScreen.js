@@ -1,8 +1,8 @@
-import { NameField, ScrollBody, useDisplay, useRowForm } from '../components';
+import { NameField, ScrollBody, useI18n, useRowForm } from '../components';
 import FormScreen from './FormScreen/FormScreen';
 
 export default function SchoolFormScreen({ route: { params = {} } }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const form = useRowForm('schools', params.id, { name: '' });
   return (
     <FormScreen form={form}>

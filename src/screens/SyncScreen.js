@@ -7,14 +7,14 @@ import {
   Screen,
   ScrollBody,
   useAsyncAction,
-  useDisplay,
   useFilePreview,
+  useI18n,
 } from '../components';
 import { pickSyncFile, shareBackup } from '../redux';
 import MergeScreen from './MergeScreen/MergeScreen';
 
 export default function SyncScreen() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const share = useAsyncAction(() => dispatch(shareBackup()));
   const file = useFilePreview(pickSyncFile);

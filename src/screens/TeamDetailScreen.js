@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
-import { GymnastRow, useDisplay } from '../components';
+import { GymnastRow, useI18n, useRow, useTables } from '../components';
 import { formatItemName, joinDetails } from '../domain';
 import { selectGymnasts } from '../redux';
 import GroupDetailScreen from './GroupDetailScreen/GroupDetailScreen';
 
 export default function TeamDetailScreen({ navigation, route }) {
-  const { tables, t } = useDisplay();
-  const team = tables.teams[route.params.id];
+  const { t } = useI18n();
+  const tables = useTables('schools', 'levels');
+  const team = useRow('teams', route.params.id);
 
   const members = {
     label: t('tables.gymnasts'),

@@ -4,7 +4,7 @@ import {
   NameField,
   RowSelectField,
   ScrollBody,
-  useDisplay,
+  useI18n,
   useRowForm,
 } from '../components';
 import { getOnlyItem, TEAM_GENDERS } from '../domain';
@@ -12,7 +12,7 @@ import { selectSchools } from '../redux';
 import FormScreen from './FormScreen/FormScreen';
 
 export default function TeamFormScreen({ route: { params = {} } }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const onlySchool = getOnlyItem(useSelector(selectSchools));
   const form = useRowForm('teams', params.id, {
     name: '',

@@ -1,9 +1,9 @@
 import { Component } from 'react';
 import { BrandedScreen } from '../scaffold';
-import { ActionButton, Caption, useDisplay } from '../ui';
+import { ActionButton, Caption, useI18n } from '../ui';
 
 function CrashMessage({ onRetry }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <BrandedScreen title={t('crash.title')}>
       <Caption variant="bodyLarge">{t('crash.message')}</Caption>

@@ -5,13 +5,13 @@ import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, GAP, MARGIN } from '../../theme';
-import { useDisplay } from '../ui';
+import { useI18n } from '../ui';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 10000;
 
 export default function NoticeSnackbar() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);

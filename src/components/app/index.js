@@ -1,4 +1,4 @@
-export { default as DisplayProvider } from './DisplayProvider';
 export { default as ErrorBoundary } from './ErrorBoundary';
+export { default as I18nProvider } from './I18nProvider';
 export { default as NoticeSnackbar } from './NoticeSnackbar';
 export { default as PreferencesProvider } from './PreferencesProvider';

@@ -1,12 +1,12 @@
 import { useDispatch } from 'react-redux';
 import { shareExport } from '../../redux';
 import { useAsyncAction } from '../hooks';
-import { AppDialog, ListRow, useDisplay } from '../ui';
+import { AppDialog, ListRow, useI18n } from '../ui';
 
 const getFormatName = (fileName) => fileName.split('.').at(-1).toUpperCase();
 
 export default function ShareFilesDialog({ files, onDismiss }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const share = useAsyncAction((file) => dispatch(shareExport(file)));
 

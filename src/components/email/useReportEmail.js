@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { buildReportEmail } from '../../domain';
 import { openEmail } from '../../redux';
-import { useAsyncAction } from '../hooks';
-import { useDisplay } from '../ui';
+import { useAsyncAction, useDisplayReader } from '../hooks';
 import ShareFilesDialog from './ShareFilesDialog';
 
 /**
@@ -13,11 +12,12 @@ import ShareFilesDialog from './ShareFilesDialog';
  */
 export default function useReportEmail(getReports) {
   const dispatch = useDispatch();
-  const display = useDisplay();
+  const readDisplay = useDisplayReader();
   const [unsharedFiles, setUnsharedFiles] = useState(null);
 
   const action = useAsyncAction(async (formats) => {
-    const result = await dispatch(openEmail(buildReportEmail(getReports(), formats, display)));
+    const email = buildReportEmail(getReports(), formats, readDisplay());
+    const result = await dispatch(openEmail(email));
     setUnsharedFiles(result.unsharedFiles);
     return result.isOpened;
   });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAsyncAction } from '../hooks';
-import { ActionButton, AppDialog, useDisplay } from '../ui';
+import { ActionButton, AppDialog, useI18n } from '../ui';
 
 /** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
 export default function PreviewFooter({ confirmLabel, isDisabled = false, onConfirm, onCancel }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const confirm = useAsyncAction(async () => {
     if (!navigation.isFocused()) return;

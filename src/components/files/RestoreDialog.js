@@ -2,10 +2,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts, formatTimestamp } from '../../domain';
 import { restoreBackup, selectRowCounts } from '../../redux';
 import { useAsyncAction } from '../hooks';
-import { AppDialog, ErrorMessage, ListRow, useDisplay } from '../ui';
+import { AppDialog, ErrorMessage, ListRow, useI18n } from '../ui';
 
 export default function RestoreDialog({ backup, onRestored, onDismiss }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const dispatch = useDispatch();
   const currentCounts = formatRowCounts(useSelector(selectRowCounts), t);
   const fileCounts = formatRowCounts(countUserRows(backup.dataset), t);

@@ -1,7 +1,7 @@
-import { Field, Segments, useDisplay } from '../ui';
+import { Field, Segments, useI18n } from '../ui';
 
 export default function GenderField({ genders, error, hint, value, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const label = t('common.gender');
   const options = genders.map((gender) => ({ value: gender, label: t(`genders.${gender}`) }));
   return (

@@ -1,8 +1,8 @@
-import { TextField, useDisplay } from '../ui';
+import { TextField, useI18n } from '../ui';
 
 /** The `name` field of `form`. It takes the focus when the row is new. */
 export default function NameField({ form, ...fieldProps }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <TextField
       label={t('common.name')}

@@ -3,17 +3,18 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listUnique } from '../../domain';
 import { selectLiveRows } from '../../redux';
-import { useNewRowListener } from '../hooks';
+import { useNewRowListener, useTables } from '../hooks';
 import { buildItemOptions, buildTeamOptions, SelectField } from '../pickers';
 import { FORM_ROUTES } from '../rows';
-import { useDisplay } from '../ui';
+import { useI18n } from '../ui';
 
 /**
  * Picks a row of `tableName`, or creates one and then selects it. A hidden or deleted row
  * is listed only while it is the selected one.
  */
 export default function RowSelectField({ tableName, value, onChange, ...fieldProps }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables(tableName, 'schools');
   const navigation = useNavigation();
   const liveRows = useSelector((state) => selectLiveRows(state, tableName));
 

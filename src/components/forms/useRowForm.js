@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
 import { mergeFormWithDuplicate, noticeShown, saveForm, selectTables } from '../../redux';
-import { useDisplay, useFocusRegistry } from '../ui';
+import { useFocusRegistry, useI18n } from '../ui';
 
 // Text inputs hold strings, so a stored number or null is converted for its field.
 const pickFormValues = (row, defaults) =>
@@ -20,7 +20,7 @@ const pickFormValues = (row, defaults) =>
  * `id` is undefined. Errors appear after the first failed submit, and then follow the input.
  */
 export default function useRowForm(tableName, id, defaults) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { UserFacingError } from '../../domain';
-import { useDisplay } from '../ui';
+import { useI18n } from '../ui';
 
 // Parsing or formatting a large file blocks the JavaScript thread, so the spinner must draw first.
 const waitForPaint = () =>
@@ -12,7 +12,7 @@ const waitForPaint = () =>
  * action's result, or to undefined if the action failed or was already running.
  */
 export default function useAsyncAction(action) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [{ isRunning, error }, setStatus] = useState({ isRunning: false });
   const isRunningRef = useRef(false);
 

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { LOCKOUT_DURATION_MS, lockoutCleared, selectLockoutEndsAt } from '../../redux';
-import { useDisplay } from '../ui';
+import { useI18n } from '../ui';
 
 const TICK_MS = 1000;
 
 /** Counts an active lockout down and ends it. Returns its message, or null if there is none. */
 export default function useLockout() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const endsAt = useSelector(selectLockoutEndsAt);
   const [remainingMs, setRemainingMs] = useState(LOCKOUT_DURATION_MS);

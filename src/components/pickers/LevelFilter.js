@@ -1,11 +1,13 @@
 import { formatItemName, listEntryLevels } from '../../domain';
-import { useDisplay } from '../ui';
+import { useTables } from '../hooks';
+import { useI18n } from '../ui';
 import { buildItemOptions } from './options';
 import SelectChip from './SelectChip';
 
 /** Offers the levels of `entries`. A null `value` is all levels. */
 export default function LevelFilter({ entries, value, onChange }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('levels');
   const allLevels = { value: null, label: t('filters.allLevels') };
   return (
     <SelectChip

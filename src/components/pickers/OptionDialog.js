@@ -3,13 +3,13 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
 import { MARGIN } from '../../theme';
-import { AddRow, AppDialog, Caption, CheckRow, SearchField, useDisplay } from '../ui';
+import { AddRow, AppDialog, Caption, CheckRow, SearchField, useI18n } from '../ui';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 20;
 
 // The query lives inside the portal, which updates a frame after its parent and would drop keys.
 function OptionList({ options, value, isSearchable, onSelect }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [query, setQuery] = useState('');
   return (
     <>
@@ -60,7 +60,7 @@ export default function OptionDialog({
   onDismiss,
   children,
 }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
 
   useEffect(() => {
     Keyboard.dismiss();

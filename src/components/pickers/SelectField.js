@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Field, FieldButton, useDisplay } from '../ui';
+import { Field, FieldButton, useI18n } from '../ui';
 import OptionDialog from './OptionDialog';
 
 /** With no `options` yet, the field runs `addAction` (`{ label, onPress }`) directly. */
 export default function SelectField({ label, error, hint, options, value, addAction, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
   const isAddOnly = options.length === 0;
 

@@ -1,5 +1,6 @@
 import { joinDetails, listEntryTeams } from '../../domain';
-import { useDisplay } from '../ui';
+import { useTables } from '../hooks';
+import { useI18n } from '../ui';
 import { buildTeamOptions } from './options';
 import SelectChip from './SelectChip';
 
@@ -7,7 +8,8 @@ import SelectChip from './SelectChip';
  * Offers the teams of `entries`, which are meet entries or gymnasts. A null `value` is all teams.
  */
 export default function TeamFilter({ entries, value, onChange }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const allTeams = { value: null, label: t('filters.allTeams') };
   const team = tables.teams[value];
   return (

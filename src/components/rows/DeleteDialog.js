@@ -2,10 +2,10 @@ import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts } from '../../domain';
 import { deleteRow, selectDependents } from '../../redux';
-import { AppDialog, useDisplay } from '../ui';
+import { AppDialog, useI18n } from '../ui';
 
 export default function DeleteDialog({ tableName, id, name, onDeleted, onDismiss }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const dependents = useSelector((state) => selectDependents(state, tableName, id));

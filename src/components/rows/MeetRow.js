@@ -8,7 +8,8 @@ import {
   joinDetails,
 } from '../../domain';
 import { createStyleHook, GAP } from '../../theme';
-import { AppText, ListRow, useDisplay } from '../ui';
+import { useRow } from '../hooks';
+import { AppText, ListRow, useI18n } from '../ui';
 
 /**
  * `details` replaces the meet type and team count. The year is added unless it is the current one.
@@ -19,10 +20,11 @@ export default function MeetRow({
   showsYear = getYear(meet.date) !== getYear(getToday()),
   ...rowProps
 }) {
-  const { tables, t, locale } = useDisplay();
+  const { t, locale } = useI18n();
+  const meetType = useRow('meetTypes', meet.meetTypeId);
   const styles = useStyles();
   const shownDetails = details ?? [
-    formatItemName(tables.meetTypes[meet.meetTypeId], t),
+    formatItemName(meetType, t),
     t('counts.teams', { count: meet.teamIds.length }),
   ];
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, useDisplay } from '../ui';
+import { EmptyState, useI18n } from '../ui';
 import { TABLE_ICONS } from './tableIcons';
 
 export default function NoMeetsYet() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   return (
     <EmptyState

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionButton, EmptyState, useDisplay } from '../ui';
+import { ActionButton, EmptyState, useI18n } from '../ui';
 import { TABLE_ICONS } from './tableIcons';
 
 export default function NoRosterYet() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   return (
     <EmptyState

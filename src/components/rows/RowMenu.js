@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatRowName } from '../../domain';
-import { OverflowMenu, useDisplay } from '../ui';
+import { useTables } from '../hooks';
+import { OverflowMenu } from '../ui';
 import DeleteDialog from './DeleteDialog';
 import useRowActions from './useRowActions';
 
@@ -10,7 +11,7 @@ import useRowActions from './useRowActions';
  * deleting also closes the screen.
  */
 export default function RowMenu({ tableName, row, extraActions = [], isInHeader = false }) {
-  const { tables } = useDisplay();
+  const tables = useTables('schools');
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
   const name = formatRowName(tableName, row, tables);

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain';
-import { Caption, useDisplay } from '../ui';
+import { useRow } from '../hooks';
+import { Caption } from '../ui';
 
 /** "School Team · detail" on one line. The school shortens first, as the rest tells teams apart. */
 export default function TeamCaption({ teamId, detail, ...textProps }) {
-  const { tables } = useDisplay();
-  const team = tables.teams[teamId];
+  const team = useRow('teams', teamId);
+  const school = useRow('schools', team.schoolId);
   return (
     <View style={styles.line}>
       <Caption numberOfLines={1} style={styles.school} {...textProps}>
-        {tables.schools[team.schoolId].name}
+        {school.name}
       </Caption>
       <Caption numberOfLines={1} style={styles.team} {...textProps}>
         {joinDetails([team.name, detail !== team.name && detail])}

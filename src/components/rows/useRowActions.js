@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDisplay } from '../ui';
+import { useI18n } from '../ui';
 import { FORM_ROUTES } from './rowRoutes';
 
 /** The Edit and Delete entries of a row's menu. */
 export default function useRowActions(tableName, id, onDelete) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   return [
     {

@@ -2,14 +2,14 @@ import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import markImage from '../../../assets/mark.png';
 import { createStyleHook, MARGIN } from '../../theme';
-import { AppText, InputScrollView, Panel, useDisplay } from '../ui';
+import { AppText, InputScrollView, Panel, useI18n } from '../ui';
 
 /**
  * The frame of the screens outside navigation: lock, recovery and crash. Without children it is
  * only the mark.
  */
 export default function BrandedScreen({ title, children }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { CENTERED_COLUMN, createStyleHook, GAP } from '../../theme';
-import { AppText, useDisplay } from '../ui';
+import { AppText, useI18n } from '../ui';
 import HeaderAction from './HeaderAction';
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 import { formatEventShortName, formatScore } from '../../domain';
 import { selectEvents } from '../../redux';
-import { StatRow, useDisplay } from '../ui';
+import { StatRow, useI18n } from '../ui';
 
 /** The scored events of one entry. `values` is `{ [eventId]: value }`. */
 export default function EventScores({ values }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const stats = useSelector(selectEvents)
     .filter((event) => event.id in values)
     .map((event) => ({

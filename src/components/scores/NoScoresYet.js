@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { TABLE_ICONS } from '../rows';
-import { EmptyState, useDisplay } from '../ui';
+import { EmptyState, useI18n } from '../ui';
 
 /** The empty state of a list of results. It leads back to `meetId`, or else to the Meets tab. */
 export default function NoScoresYet({ meetId, ...emptyStateProps }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const action = meetId
     ? {

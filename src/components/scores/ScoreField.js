@@ -3,7 +3,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
 import { MARGIN } from '../../theme';
-import { AppText, Row, useAnnouncement, useDisplay } from '../ui';
+import { AppText, Row, useAnnouncement, useI18n } from '../ui';
 import ScoreInput from './ScoreInput';
 
 export const SCORE_FIELD_HEIGHT = 72;
@@ -45,7 +45,7 @@ export default function ScoreField({
   onBlur,
   onSubmit,
 }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const field = useSelector(
     (state) => selectFieldState(state, meetId, gymnast.id, eventId),

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Tag, useDisplay } from '../ui';
+import { Tag, useI18n } from '../ui';
 import ScoreText from './ScoreText';
 
 /** The score at the end of a list row. */
 export default function TotalScore({ total, isPartial }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <View style={styles.container}>
       <ScoreText value={total} />

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, CardList, Screen, useDisplay } from '../../components';
+import { ActionButton, CardList, Screen, useI18n, useTables } from '../../components';
 import { GYMNAST_GENDERS, isEventForGender, listMissingPresets } from '../../domain';
 import { selectLiveRows, swapListItems } from '../../redux';
 import LevelPresets from './LevelPresets';
@@ -17,7 +17,8 @@ function buildSections(tableName, items, t) {
 
 export default function CustomListScreen({ navigation, route }) {
   const { tableName } = route.params;
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('levels');
   const dispatch = useDispatch();
   const liveItems = useSelector((state) => selectLiveRows(state, tableName));
 

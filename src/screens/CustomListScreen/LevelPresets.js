@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
-import { CardGroup, ListRow, useDisplay } from '../../components';
+import { CardGroup, ListRow, useI18n } from '../../components';
 import { addPresetLevels, showNoticeWhenStored } from '../../redux';
 
 export default function LevelPresets({ presetIds }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
 
   function addLevels(presetId) {

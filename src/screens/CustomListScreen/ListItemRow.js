@@ -6,7 +6,7 @@ import {
   IconAction,
   ListRow,
   OverflowMenu,
-  useDisplay,
+  useI18n,
   useRowActions,
 } from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
@@ -14,7 +14,7 @@ import { selectReferenceCount, updateFields } from '../../redux';
 
 /** `onMove` receives -1 for up and 1 for down. */
 export default function ListItemRow({ tableName, item, isFirst, isLast, onMove }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const [isDeleting, setIsDeleting] = useState(false);
   const referenceCount = useSelector((state) =>

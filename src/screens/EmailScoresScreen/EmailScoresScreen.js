@@ -11,7 +11,7 @@ import {
   Screen,
   ScrollBody,
   Segments,
-  useDisplay,
+  useI18n,
   useReportEmail,
 } from '../../components';
 import {
@@ -27,7 +27,7 @@ import GymnastPicker from './GymnastPicker';
 import MeetPicker from './MeetPicker';
 
 export default function EmailScoresScreen({ route: { params = {} } }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const tables = useSelector(selectTables);
   const { colors } = useTheme();
   const store = useStore();

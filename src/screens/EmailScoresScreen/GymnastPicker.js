@@ -8,7 +8,8 @@ import {
   SearchField,
   TeamCaption,
   TeamFilter,
-  useDisplay,
+  useI18n,
+  useTables,
 } from '../../components';
 import {
   filterByQuery,
@@ -23,7 +24,8 @@ const NO_FILTERS = { teamId: null, query: '' };
 
 /** Lists the gymnasts who have a score in any meet. */
 export default function GymnastPicker({ header, ...checklistProps }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('levels');
   const allGymnasts = useSelector(selectGymnasts);
   const participation = useSelector(selectParticipation);
   const [filters, setFilters] = useState(NO_FILTERS);

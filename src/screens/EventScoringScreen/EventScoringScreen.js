@@ -10,10 +10,12 @@ import {
   listCells,
   Screen,
   useAppStateListener,
-  useDisplay,
   useDoubleTapGuard,
+  useI18n,
+  useRow,
   useScoreFields,
   useStableCallback,
+  useTables,
 } from '../../components';
 import {
   filterEntries,
@@ -30,8 +32,8 @@ import { buildTeamSections } from './teamSections';
 
 export default function EventScoringScreen({ navigation, route }) {
   const { meetId, eventId, teamId, levelId } = route.params;
-  const display = useDisplay();
-  const { tables, t } = display;
+  const { t } = useI18n();
+  const tables = useTables('teams', 'schools', 'levels');
   const dispatch = useDispatch();
   const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const listRef = useRef(null);
@@ -41,14 +43,14 @@ export default function EventScoringScreen({ navigation, route }) {
   const allEvents = useSelector(selectEvents);
   // The rows are fixed on opening, so that clearing a score cannot remove the row being edited.
   const [entries] = useState(() => filterEntries(sheet.entries, { teamId, levelId }));
-  const event = tables.events[eventId];
+  const event = useRow('events', eventId);
   const events = useMemo(
     () => listEventProgress(entries, allEvents).map((progress) => progress.event),
     [entries, allEvents],
   );
   const cells = useMemo(
-    () => listCells(buildTeamSections(listEventEntries(entries, event), display)),
-    [entries, event, display],
+    () => listCells(buildTeamSections(listEventEntries(entries, event), { tables, t })),
+    [entries, event, tables, t],
   );
   const nextEvent = events[events.indexOf(event) + 1];
 

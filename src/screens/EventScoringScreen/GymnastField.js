@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { AppIcon, ScoreField, useDisplay } from '../../components';
+import { AppIcon, ScoreField, useI18n } from '../../components';
 import { formatGymnastName, formatScore, joinDetails } from '../../domain';
 import { saveGymnastDrafts, selectDraftEntry, selectIsScoreStored } from '../../redux';
 
 function GymnastField({ meetId, gymnast, eventId, ...fieldProps }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const isStored = useSelector((state) => selectIsScoreStored(state, meetId, gymnast.id, eventId));
   const { total, isPartial } = useSelector(

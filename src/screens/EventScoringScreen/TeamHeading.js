@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Caption, Row, ScoreText, TeamCaption, useDisplay } from '../../components';
+import { Caption, Row, ScoreText, TeamCaption, useI18n } from '../../components';
 import { sumTopScores } from '../../domain';
 import { selectFieldState } from '../../redux';
 
 export default function TeamHeading({ meet, eventId, section, height }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const total = useSelector((state) => {
     const fields = section.items.map((entry) =>
       selectFieldState(state, meet.id, entry.id, eventId),

@@ -1,4 +1,4 @@
-import { ActionButton, LeaveGuard, Screen, useDisplay } from '../../components';
+import { ActionButton, LeaveGuard, Screen, useI18n } from '../../components';
 import MergeRowsDialog from './MergeRowsDialog';
 
 /** `form` comes from useRowForm. `secondaryAction` is the props of a button beside Save. */
@@ -8,7 +8,7 @@ export default function FormScreen({
   secondaryAction,
   children,
 }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const footer = (
     <>
       {secondaryAction && <ActionButton grows emphasis="tonal" {...secondaryAction} />}

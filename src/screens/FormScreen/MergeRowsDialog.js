@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppDialog, ErrorMessage, useAsyncAction, useDisplay } from '../../components';
+import { AppDialog, ErrorMessage, useAsyncAction, useI18n } from '../../components';
 
 /** Joins two rows that were entered under different names, typically on two devices. */
 export default function MergeRowsDialog({ form }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const merge = useAsyncAction(async () => {
     await form.mergeWithDuplicate();

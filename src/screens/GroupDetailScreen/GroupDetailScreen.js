@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ActionButton, CardList, RowMenu, Screen, Segments, useDisplay } from '../../components';
+import { ActionButton, CardList, RowMenu, Screen, Segments, useI18n } from '../../components';
 import { filterParticipation, listParticipantIds } from '../../domain';
 import { selectParticipation } from '../../redux';
 import TeamScoresList from './TeamScoresList';
@@ -11,7 +11,7 @@ import TeamScoresList from './TeamScoresList';
  * its `members` (`{ label, items, renderItem, addAction }`).
  */
 export default function GroupDetailScreen({ tableName, row, subtitle, teamIds, members }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const participation = filterParticipation(useSelector(selectParticipation), ({ teamId }) =>
     teamIds.includes(teamId),

@@ -9,13 +9,13 @@ import {
   MeetRow,
   NoScoresYet,
   TotalScore,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import { selectMeetSheet } from '../../redux';
 
 /** One card per meet of `participation`. The open one lists the scores of its gymnasts. */
 export default function TeamScoresList({ participation, header }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const [openMeetId, setOpenMeetId] = useState(participation[0]?.meet.id);
   const openSheet = useSelector((state) => openMeetId && selectMeetSheet(state, openMeetId));

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
-import { GenderField, RowSelectField, TextField, useDisplay } from '../../components';
+import { GenderField, RowSelectField, TextField, useI18n } from '../../components';
 import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
 import { selectTables } from '../../redux';
 
 export default function GymnastFields({ form, hasScores }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const tables = useSelector(selectTables);
   const team = tables.teams[form.values.teamId];
   const teamGender = team && predictTeamGender(form.values, tables);

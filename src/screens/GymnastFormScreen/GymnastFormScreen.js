@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppDialog, ScrollBody, useDisplay, useRowForm } from '../../components';
+import { AppDialog, ScrollBody, useI18n, useRowForm } from '../../components';
 import {
   formatGymnastName,
   formatTeamAndLevel,
@@ -21,7 +21,7 @@ import GymnastFields from './GymnastFields';
 const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
 
 export default function GymnastFormScreen({ navigation, route: { params = {} } }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const onlyTeam = getOnlyItem(useSelector(selectTeams));

@@ -8,14 +8,14 @@ import {
   EmptyState,
   FORM_ROUTES,
   ListRow,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import { selectLiveRows } from '../../redux';
 
 const STEP_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
 
 export default function FirstSteps() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const currentIndex = useSelector((state) =>
     STEP_TABLE_NAMES.findIndex((tableName) => selectLiveRows(state, tableName).length === 0),

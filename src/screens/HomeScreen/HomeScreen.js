@@ -7,7 +7,7 @@ import {
   Screen,
   ScrollBody,
   useAppStateListener,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import { getToday } from '../../domain';
 import { selectGymnasts, selectMeets } from '../../redux';
@@ -18,7 +18,7 @@ import TodayCard from './TodayCard';
 const RECENT_MEET_COUNT = 5;
 
 export default function HomeScreen({ navigation }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
   const [today, setToday] = useState(getToday);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, AppText, Tile, useDisplay } from '../../components';
+import { AppIcon, AppText, Tile, useI18n } from '../../components';
 
 const SHORTCUTS = [
   { routeName: 'MeetForm', icon: 'calendar-plus', labelKey: 'forms.new.meets' },
@@ -9,7 +9,7 @@ const SHORTCUTS = [
 ];
 
 export default function Shortcuts() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const navigation = useNavigation();
   return (
     <View style={styles.row}>

@@ -8,7 +8,8 @@ import {
   Panel,
   Row,
   Tag,
-  useDisplay,
+  useI18n,
+  useRow,
 } from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
 import { selectMeetProgress } from '../../redux';
@@ -19,7 +20,8 @@ function getActionKey({ scoredCount, expectedCount }) {
 }
 
 export default function TodayCard({ meet, isPrimary, onPress }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const meetType = useRow('meetTypes', meet.meetTypeId);
   const progress = useSelector((state) => selectMeetProgress(state, meet.id));
 
   return (
@@ -32,7 +34,7 @@ export default function TodayCard({ meet, isPrimary, onPress }) {
           {meet.name}
         </AppText>
         <Caption numberOfLines={1}>
-          {joinDetails([formatItemName(tables.meetTypes[meet.meetTypeId], t), meet.location])}
+          {joinDetails([formatItemName(meetType, t), meet.location])}
         </Caption>
       </View>
       <CompletionBar {...progress} />

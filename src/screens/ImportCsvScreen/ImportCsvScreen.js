@@ -7,8 +7,8 @@ import {
   InstructionPanel,
   Row,
   useAsyncAction,
-  useDisplay,
   useFilePreview,
+  useI18n,
 } from '../../components';
 import { ROSTER_CSV_COLUMNS } from '../../domain';
 import { pickRosterCsv, shareRosterCsv } from '../../redux';
@@ -16,7 +16,7 @@ import FilePickerScreen from '../FilePickerScreen';
 import ImportPreview from './ImportPreview';
 
 export default function ImportCsvScreen() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const file = useFilePreview(pickRosterCsv);
   const template = useAsyncAction(() => dispatch(shareRosterCsv(t('csv.templateTitle'), [])));

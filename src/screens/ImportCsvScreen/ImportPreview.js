@@ -9,7 +9,7 @@ import {
   Screen,
   SelectAllBar,
   StatRow,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import {
   filterRosterTree,
@@ -27,7 +27,7 @@ const COUNTED_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
 const MAX_LISTED_LEVELS = 12;
 
 export default function ImportPreview({ roster, onCancel }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   // The preview keeps describing the data before the import while its screen closes.

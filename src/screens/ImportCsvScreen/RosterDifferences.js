@@ -1,11 +1,11 @@
-import { AppIcon, CardGroup, CheckRow, ListRow, useDisplay } from '../../components';
+import { AppIcon, CardGroup, CheckRow, ListRow, useI18n } from '../../components';
 import { formatGymnastName, formatNameList } from '../../domain';
 
 const MAX_LISTED_NAMES = 8;
 
 /** Where the file disagrees with the roster. `gymnasts` are marked by markExistingRows. */
 export default function RosterDifferences({ gymnasts, updatesLevels, onToggleLevels }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const levelChanges = gymnasts.filter((gymnast) => gymnast.hasOtherLevel);
   const namesakes = gymnasts.filter((gymnast) => gymnast.hasNamesake);
   if (levelChanges.length + namesakes.length === 0) return null;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { AppIcon, CardGroup, ListRow, useDisplay } from '../../components';
+import { AppIcon, CardGroup, ListRow, useI18n } from '../../components';
 import { joinDetails } from '../../domain';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 50;
 
 export default function SkippedRows({ rows }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
     <CardGroup title={t('csv.skippedCount', { count: rows.length })}>

@@ -6,14 +6,14 @@ import {
   SearchField,
   Segments,
   TeamFilter,
-  useDisplay,
+  useI18n,
 } from '../../components';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
 /** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
 export default function EntryFilters({ entries, entriesByStatus, filters, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
     value: status,
     label: `${t(`meetDetail.statuses.${status}`)} ${length}`,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SectionTitle, useDisplay } from '../../components';
+import { SectionTitle, useI18n } from '../../components';
 import {
   formatDistinctEventName,
   formatEventShortName,
@@ -14,7 +14,7 @@ import TileGrid from './TileGrid';
 
 /** One tile per event. A meet with women's and men's events has a group for each gender. */
 export default function EventTiles({ entries, onSelect }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const eventProgress = listEventProgress(entries, useSelector(selectEvents));
   const events = eventProgress.map(({ event }) => event);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { buildGymnastOptions, buildTeamOptions, OptionDialog, useDisplay } from '../../components';
+import {
+  buildGymnastOptions,
+  buildTeamOptions,
+  OptionDialog,
+  useI18n,
+  useTables,
+} from '../../components';
 import { isLive } from '../../domain';
 import { selectGymnasts } from '../../redux';
 
@@ -10,7 +16,8 @@ import { selectGymnasts } from '../../redux';
  * such as a former member of that team.
  */
 export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const navigation = useNavigation();
   const [selectedTeamId, setSelectedTeamId] = useState(null);
   const enteredIds = new Set(entries.map((entry) => entry.id));

@@ -7,7 +7,7 @@ import {
   Row,
   RowMenu,
   Screen,
-  useDisplay,
+  useI18n,
   useStableCallback,
 } from '../../components';
 import {
@@ -34,7 +34,7 @@ function getEmptyMessageKey(sheet, matchingEntries, status) {
 }
 
 export default function MeetDetailScreen({ navigation, route }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const meetId = route.params.id;
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;

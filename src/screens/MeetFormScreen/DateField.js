@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Field, FieldButton, useDisplay } from '../../components';
+import { Field, FieldButton, useI18n } from '../../components';
 import { formatLongDate, toIsoDate, toJsDate } from '../../domain';
 import { useServices } from '../../services';
 
 export default function DateField({ value, onChange }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('common.date');

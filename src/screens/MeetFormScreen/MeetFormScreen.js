@@ -6,7 +6,7 @@ import {
   RosterChecklist,
   RowSelectField,
   TextField,
-  useDisplay,
+  useI18n,
   useNewRowListener,
   useRowForm,
 } from '../../components';
@@ -35,7 +35,7 @@ function useMeetDefaults() {
 }
 
 export default function MeetFormScreen({ navigation, route: { params = {} } }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const form = useRowForm('meets', params.id, useMeetDefaults());
   const schools = useSelector(selectRosterTree).filter((school) => school.teams.length > 0);
   const scoredTeamIds = useSelector((state) => selectScoredTeamIds(state, params.id));

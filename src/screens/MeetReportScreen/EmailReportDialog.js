@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppDialog, AppText, CheckRow, useDisplay } from '../../components';
+import { AppDialog, AppText, CheckRow, useI18n, useTables } from '../../components';
 import { formatDivisionTitle, formatSectionCaption, joinDetails, toggleValue } from '../../domain';
 import { MARGIN } from '../../theme';
 
 const ATTACHMENT_FORMATS = ['html', 'csv'];
 
 export default function EmailReportDialog({ report, isOpening, onConfirm, onDismiss }) {
-  const display = useDisplay();
-  const { t } = display;
+  const { t, locale } = useI18n();
+  const tables = useTables('teams', 'schools', 'levels', 'events');
+  const display = { tables, t, locale };
   const [selectedFormats, setSelectedFormats] = useState(ATTACHMENT_FORMATS);
   const formats = ATTACHMENT_FORMATS.filter((format) => selectedFormats.includes(format));
   const summary = report.sections

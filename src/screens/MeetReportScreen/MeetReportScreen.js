@@ -9,7 +9,7 @@ import {
   Screen,
   ScrollBody,
   TeamFilter,
-  useDisplay,
+  useI18n,
   useReportEmail,
   useStableCallback,
 } from '../../components';
@@ -24,8 +24,7 @@ const NO_FILTERS = { levelId: null, teamId: null };
 
 export default function MeetReportScreen({ navigation, route }) {
   const { meetId } = route.params;
-  const display = useDisplay();
-  const { t } = display;
+  const { t, locale } = useI18n();
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const [options, setOptions] = useState({ sort: DEFAULT_SORT, ...NO_FILTERS });
   const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
@@ -49,7 +48,7 @@ export default function MeetReportScreen({ navigation, route }) {
 
   const headerProps = {
     title: t('report.title'),
-    subtitle: formatMeetAndDate(sheet.meet, display),
+    subtitle: formatMeetAndDate(sheet.meet, { locale }),
   };
   if (sheet.scoredEntries.length === 0) {
     return (

@@ -1,4 +1,4 @@
-import { Segments, SelectChip, useDisplay } from '../../components';
+import { Segments, SelectChip, useI18n, useTables } from '../../components';
 import {
   ALL_AROUND,
   createSort,
@@ -9,13 +9,13 @@ import {
 } from '../../domain';
 
 export default function SortChip({ report, sort, onChange }) {
-  const display = useDisplay();
-  const { t } = display;
+  const { t } = useI18n();
+  const tables = useTables('events');
   const events = listUnique(report.sections.flatMap((section) => section.events));
   const options = [
     ...[ALL_AROUND, NAME_COLUMN].map((value) => ({
       value,
-      label: formatColumnName(value, display),
+      label: formatColumnName(value, { tables, t }),
     })),
     ...events.map((event) => ({
       value: event.id,

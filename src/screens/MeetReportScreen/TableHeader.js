@@ -1,6 +1,6 @@
 import { Animated, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppIcon, AppText, Caption, useDisplay } from '../../components';
+import { AppIcon, AppText, Caption, useI18n, useTables } from '../../components';
 import {
   ALL_AROUND,
   formatColumnName,
@@ -22,12 +22,12 @@ function ColumnButton({
   style,
   onSortChange,
 }) {
-  const display = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('events');
   const styles = useStyles();
-  const { t } = display;
   const isSorted = sort.columnId === columnId;
   const color = isSorted || columnId === rankColumnId ? 'onPrimaryContainer' : 'onSurfaceVariant';
-  const column = formatColumnName(columnId, display);
+  const column = formatColumnName(columnId, { tables, t });
   const hint = isSorted
     ? t('report.sortedBy', { column, direction: formatSortDirection(sort, t) })
     : t('report.sortByColumn', { column });
@@ -58,8 +58,8 @@ function ColumnButton({
 }
 
 export default function TableHeader({ table, onSortChange }) {
-  const display = useDisplay();
-  const { t } = display;
+  const { t } = useI18n();
+  const tables = useTables('levels');
   const styles = useStyles();
   const { section, layout, pinnedStyle } = table;
   const buttonProps = { section, onSortChange };
@@ -80,7 +80,7 @@ export default function TableHeader({ table, onSortChange }) {
           numberOfLines={2}
           style={styles.title}
         >
-          {formatDivisionTitle(section, display)}
+          {formatDivisionTitle(section, { tables, t })}
         </Caption>
         {layout.hiddenEventCount > 0 && (
           <AppText isCompact variant="labelSmall" color="primary">

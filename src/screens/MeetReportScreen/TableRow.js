@@ -1,7 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppText, RankBadge, ScoreText, TeamCaption, useDisplay } from '../../components';
+import {
+  AppText,
+  RankBadge,
+  ScoreText,
+  TeamCaption,
+  useAffiliationTables,
+  useI18n,
+} from '../../components';
 import { ALL_AROUND, formatGymnastName, formatLevelCode, formatReportRow } from '../../domain';
 import { createStyleHook, FONT_FAMILIES } from '../../theme';
 import { RANK_WIDTH } from './tableLayout';
@@ -10,8 +17,8 @@ import TableLine from './TableLine';
 const CAPTION_HEIGHT = 16;
 
 function TableRow({ table, row, onPress }) {
-  const display = useDisplay();
-  const { tables, t } = display;
+  const { t } = useI18n();
+  const tables = useAffiliationTables(row);
   const styles = useStyles();
   const { section, layout } = table;
   const isRanked = (columnId) => columnId === section.rankColumnId;
@@ -81,7 +88,7 @@ function TableRow({ table, row, onPress }) {
   return (
     <TouchableRipple
       role="button"
-      aria-label={formatReportRow(row, section.events, display)}
+      aria-label={formatReportRow(row, section.events, { tables, t })}
       style={[styles.row, { height: layout.rowHeight }]}
       onPress={() => onPress(row.id)}
     >

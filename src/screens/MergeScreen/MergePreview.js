@@ -9,12 +9,12 @@ import {
   Row,
   ScoreText,
   StatRow,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import { buildMergeSections } from './mergeSections';
 
 function ScoreChange({ values: [previousValue, value] }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <Row>
       {previousValue !== value && (
@@ -37,7 +37,7 @@ function ScoreChange({ values: [previousValue, value] }) {
 }
 
 export default function MergePreview({ plan }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const sections = useMemo(() => buildMergeSections(plan, t), [plan, t]);
   const hasVisibleChanges = sections.some((section) => section.items.length > 0);
   const stats = Object.entries(plan.diff.totals).map(([kind, count]) => ({

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { ActionButton, PreviewFooter, Screen, useDisplay } from '../../components';
+import { ActionButton, PreviewFooter, Screen, useI18n } from '../../components';
 import { formatTimestamp } from '../../domain';
 import { applyMergePlan } from '../../redux';
 import MergePreview from './MergePreview';
 
 /** Previews a merge plan and applies it. `successKey` is the snackbar message afterwards. */
 export default function MergeScreen({ title, plan, confirmLabel, successKey, onCancel }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const dispatch = useDispatch();
   const navigation = useNavigation();
 

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { VictoryAxis, VictoryBar } from 'victory-native';
-import { AppText, useDisplay } from '../../components';
+import { AppText, useI18n } from '../../components';
 import { formatScore } from '../../domain';
 import { FONT_FAMILIES } from '../../theme';
 import ChartFrame from './ChartFrame';
@@ -10,7 +10,7 @@ import useChartAxis, { DATE_LABEL_WIDTH } from './useChartAxis';
 
 /** Every bar carries its value, so a long series scrolls sideways, starting at the latest meet. */
 export default function BarChart({ points, bestValue, width }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const { colors } = useTheme();
   const scrollViewRef = useRef(null);
   const chartWidth = Math.max(width, points.length * DATE_LABEL_WIDTH);

@@ -9,7 +9,7 @@ import {
   Segments,
   StatRow,
   useCompactFontScale,
-  useDisplay,
+  useI18n,
   useMeasuredWidth,
 } from '../../components';
 import { formatScore, summarizeSeries } from '../../domain';
@@ -32,7 +32,7 @@ function formatTrend({ change, meetCount }, t) {
 }
 
 export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [width, handleLayout] = useMeasuredWidth(4 * MARGIN);
   const fontScale = useCompactFontScale();
   const summary = summarizeSeries(points);

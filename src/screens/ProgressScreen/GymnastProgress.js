@@ -10,7 +10,8 @@ import {
   NoScoresYet,
   Row,
   TotalScore,
-  useDisplay,
+  useI18n,
+  useTables,
 } from '../../components';
 import {
   ALL_AROUND,
@@ -41,8 +42,8 @@ const isSameHistory = (left, right) =>
   (left.length === right.length && left.every((entry, index) => isSameEntry(entry, right[index])));
 
 export default function GymnastProgress({ gymnast }) {
-  const display = useDisplay();
-  const { tables, t } = display;
+  const { t } = useI18n();
+  const tables = useTables('events', 'levels');
   const navigation = useNavigation();
   const history = useSelector((state) => selectGymnastHistory(state, gymnast.id), isSameHistory);
   const [selection, setSelection] = useState({
@@ -91,7 +92,7 @@ export default function GymnastProgress({ gymnast }) {
         <NoScoresYet icon="chart-line" message={t('progress.tooFewScores')} />
       ) : (
         <ChartPanel
-          title={formatColumnName(columnId, display)}
+          title={formatColumnName(columnId, { tables, t })}
           points={points}
           chartType={selection.chartType}
           onChartTypeChange={(chartType) => updateSelection({ chartType })}

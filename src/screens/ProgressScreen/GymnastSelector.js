@@ -6,15 +6,31 @@ import {
   CardGroup,
   GymnastRow,
   OptionDialog,
-  useDisplay,
+  useI18n,
+  useTables,
 } from '../../components';
 import { formatGymnastName } from '../../domain';
 import { selectGymnasts, settingsChanged } from '../../redux';
 
-export default function GymnastSelector({ gymnast }) {
-  const { tables, t } = useDisplay();
+function GymnastDialog({ gymnastId, onDismiss }) {
+  const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const dispatch = useDispatch();
   const gymnasts = useSelector(selectGymnasts);
+  return (
+    <OptionDialog
+      isSearchable
+      title={t('progress.chooseGymnast')}
+      options={buildGymnastOptions(gymnasts, tables)}
+      value={gymnastId}
+      onChange={(progressGymnastId) => dispatch(settingsChanged({ progressGymnastId }))}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export default function GymnastSelector({ gymnast }) {
+  const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -27,16 +43,7 @@ export default function GymnastSelector({ gymnast }) {
           onPress={() => setIsOpen(true)}
         />
       </CardGroup>
-      {isOpen && (
-        <OptionDialog
-          isSearchable
-          title={t('progress.chooseGymnast')}
-          options={buildGymnastOptions(gymnasts, tables)}
-          value={gymnast.id}
-          onChange={(progressGymnastId) => dispatch(settingsChanged({ progressGymnastId }))}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <GymnastDialog gymnastId={gymnast.id} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }

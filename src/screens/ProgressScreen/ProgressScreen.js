@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
-import { EmptyState, Screen, ScrollBody, useDisplay } from '../../components';
+import { EmptyState, Screen, ScrollBody, useI18n } from '../../components';
 import { selectProgressGymnast } from '../../redux';
 import GymnastProgress from './GymnastProgress';
 
 export default function ProgressScreen({ navigation }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const gymnast = useSelector(selectProgressGymnast);
 
   return (

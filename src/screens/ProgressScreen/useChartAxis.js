@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import { useDisplay } from '../../components';
+import { useI18n } from '../../components';
 import { formatMonthAndDay, getYear } from '../../domain';
 import { FONT_FAMILIES } from '../../theme';
 import { computeLabelIndexes } from './chartScales';
@@ -12,7 +12,7 @@ export const DATE_LABEL_WIDTH = 50;
  * the label style.
  */
 export default function useChartAxis(points, plotWidth) {
-  const { locale } = useDisplay();
+  const { locale } = useI18n();
   const { colors } = useTheme();
   const labelStyle = {
     fontFamily: FONT_FAMILIES.medium,

@@ -8,12 +8,14 @@ import {
   ListRow,
   RowMenu,
   TABLE_ICONS,
-  useDisplay,
+  useI18n,
+  useRow,
 } from '../../components';
 import { formatItemName, formatSchoolSummary, formatTeamSummary } from '../../domain';
 
 export default function RosterItem({ item: { type, row, isExpanded }, onToggle }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const level = useRow('levels', row.levelId);
   const navigation = useNavigation();
 
   const openDetail = (tableName) => navigation.navigate(DETAIL_ROUTES[tableName], { id: row.id });
@@ -75,7 +77,7 @@ export default function RosterItem({ item: { type, row, isExpanded }, onToggle }
       return (
         <GymnastRow
           gymnast={row}
-          description={formatItemName(tables.levels[row.levelId], t)}
+          description={formatItemName(level, t)}
           action={<RowMenu tableName="gymnasts" row={row} />}
           style={styles.gymnast}
           onPress={() => openDetail('gymnasts')}

@@ -6,8 +6,9 @@ import {
   NoRosterYet,
   OverflowMenu,
   Screen,
-  useDisplay,
+  useI18n,
   useNewRowListener,
+  useTables,
 } from '../../components';
 import { listUnique, toggleValue } from '../../domain';
 import { selectRosterTree } from '../../redux';
@@ -22,7 +23,8 @@ function listInitiallyExpandedIds(schools) {
 }
 
 export default function RosterScreen({ navigation }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('teams');
   const schools = useSelector(selectRosterTree);
   const [expandedIds, setExpandedIds] = useState(() => listInitiallyExpandedIds(schools));
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ActionButton, RowSelectField, useDisplay } from '../../components';
+import { ActionButton, RowSelectField, useI18n } from '../../components';
 
 /** Corrects the team and level for one meet. Collapsed at first, because it is rarely needed. */
 export default function AffiliationFields({ affiliation, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!isExpanded) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { AppText, ScoreText, Tag, useDisplay } from '../../components';
+import { AppText, ScoreText, Tag, useI18n } from '../../components';
 import { selectDraftEntry } from '../../redux';
 import { MARGIN } from '../../theme';
 
 export default function AllAroundPanel({ meetId, gymnastId }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const { total, isPartial, scoredCount, expectedCount } = useSelector(
     (state) => selectDraftEntry(state, meetId, gymnastId).allAround,
     shallowEqual,

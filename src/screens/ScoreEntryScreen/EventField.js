@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
-import { ScoreField, Tag, useDisplay } from '../../components';
+import { ScoreField, Tag, useI18n } from '../../components';
 import { formatItemName, formatScore, joinDetails } from '../../domain';
 import { selectFieldState } from '../../redux';
 
 /** `bestValue` is her earlier best at this level, or null. Other props go to ScoreField. */
 export default function EventField({ meetId, gymnast, event, bestValue, ...fieldProps }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const hasBest = bestValue !== null;
   const isNewBest = useSelector(
     (state) => hasBest && selectFieldState(state, meetId, gymnast.id, event.id).value > bestValue,

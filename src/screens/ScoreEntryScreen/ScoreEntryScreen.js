@@ -9,9 +9,11 @@ import {
   LeaveGuard,
   Screen,
   ScrollBody,
+  useAffiliationTables,
   useAsyncAction,
-  useDisplay,
+  useDisplayReader,
   useDoubleTapGuard,
+  useI18n,
   useScoreFields,
 } from '../../components';
 import {
@@ -29,12 +31,13 @@ import useScoreSheet from './useScoreSheet';
 
 export default function ScoreEntryScreen({ navigation, route }) {
   const { meetId, gymnastId, gymnastIds = [] } = route.params;
-  const display = useDisplay();
-  const { tables, t } = display;
+  const { t, locale } = useI18n();
+  const readDisplay = useDisplayReader();
   const store = useStore();
   const dispatch = useDispatch();
   const sheet = useScoreSheet(route.params);
   const { meet, gymnast, events, affiliation } = sheet;
+  const tables = useAffiliationTables(affiliation);
   const fields = events.map((event) => ({ key: event.id, gymnastId, eventId: event.id }));
   const { focusRegistry, moveFocus, reportValidity } = useScoreFields({
     meetId,
@@ -62,7 +65,9 @@ export default function ScoreEntryScreen({ navigation, route }) {
     const entry = selectDraftEntry(store.getState(), meetId, gymnastId);
     if (Object.keys(entry.values).length === 0) {
       dispatch(noticeShown({ messageKey: 'scoreEntry.nothingToShare' }));
-    } else await dispatch(shareText(meet.name, formatEntryText(entry, meet, events, display)));
+    } else {
+      await dispatch(shareText(meet.name, formatEntryText(entry, meet, events, readDisplay())));
+    }
   });
 
   const footer = (
@@ -120,7 +125,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
             />
           ))}
         </CardGroup>
-        <Caption style={styles.meet}>{formatMeetAndDate(meet, display)}</Caption>
+        <Caption style={styles.meet}>{formatMeetAndDate(meet, { locale })}</Caption>
         <AffiliationFields affiliation={affiliation} onChange={sheet.setAffiliation} />
       </ScrollBody>
       <LeaveGuard

@@ -6,13 +6,15 @@ import {
   ListRow,
   MeetRow,
   TABLE_ICONS,
-  useDisplay,
+  useI18n,
+  useTables,
 } from '../../components';
 import { formatItemName, splitByMatches } from '../../domain';
 import { createStyleHook, FONT_FAMILIES } from '../../theme';
 
 export default function SearchResult({ tableName, result: { row, name }, query }) {
-  const { tables, t } = useDisplay();
+  const { t } = useI18n();
+  const tables = useTables('meetTypes', 'schools');
   const styles = useStyles();
   const navigation = useNavigation();
 

@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { CardList, EmptyState, ListRow, Screen, SearchField, useDisplay } from '../../components';
+import { CardList, EmptyState, ListRow, Screen, SearchField, useI18n } from '../../components';
 import { querySearchIndex } from '../../domain';
 import { selectSearchIndex } from '../../redux';
 import { GAP, MARGIN } from '../../theme';
@@ -13,7 +13,7 @@ const DEBOUNCE_MS = 150;
 const COLLAPSED_RESULT_COUNT = 6;
 
 export default function SearchScreen() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const searchIndex = useSelector(selectSearchIndex);
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');

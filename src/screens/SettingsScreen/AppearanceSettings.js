@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { CardGroup, ListRow, OptionDialog, SwitchRow, useDisplay } from '../../components';
+import { CardGroup, ListRow, OptionDialog, SwitchRow, useI18n } from '../../components';
 import { LANGUAGE_OPTIONS } from '../../i18n';
 import { selectSettings, setRandomTheme, settingsChanged } from '../../redux';
 import IntervalDialog from './IntervalDialog';
 import ThemePicker from './ThemePicker';
 
 export default function AppearanceSettings() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const { randomTheme, randomIntervalMin, language } = useSelector(selectSettings);
   const [openDialog, setOpenDialog] = useState(null);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppDialog, TextField, useDisplay } from '../../components';
+import { AppDialog, TextField, useI18n } from '../../components';
 import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
 import { MARGIN } from '../../theme';
 
@@ -27,7 +27,7 @@ function MinutesField({ initialText, onChange, ...fieldProps }) {
 }
 
 export default function IntervalDialog({ minutes, onChange, onDismiss }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [text, setText] = useState(String(minutes));
   const [hasError, setHasError] = useState(false);
   const rangeMessage = t('settings.intervalRange', RANDOM_INTERVAL_RANGE);

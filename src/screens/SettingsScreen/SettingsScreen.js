@@ -9,7 +9,7 @@ import {
   SwitchRow,
   TABLE_ICONS,
   useAsyncAction,
-  useDisplay,
+  useI18n,
 } from '../../components';
 import { formatTimestamp, LIST_TABLE_NAMES } from '../../domain';
 import { openHelp, selectSettings, shareBackup } from '../../redux';
@@ -27,7 +27,7 @@ function AsyncRow({ action, trailingIcon, ...rowProps }) {
 }
 
 export default function SettingsScreen({ navigation }) {
-  const { t, locale } = useDisplay();
+  const { t, locale } = useI18n();
   const dispatch = useDispatch();
   const { appInfo } = useServices();
   const { passwordEnabled, lastBackupAt } = useSelector(selectSettings);

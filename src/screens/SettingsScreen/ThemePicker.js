@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useDispatch } from 'react-redux';
-import { AppText, useCompactFontScale, useDisplay, useMeasuredWidth } from '../../components';
+import { AppText, useCompactFontScale, useI18n, useMeasuredWidth } from '../../components';
 import { changeTheme } from '../../redux';
 import { GAP, MARGIN, THEMES } from '../../theme';
 
@@ -33,7 +33,7 @@ function Swatch({ swatchTheme: { colors, dark }, isSelected }) {
 }
 
 export default function ThemePicker() {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const selectedId = useTheme().id;
   const [width, handleLayout] = useMeasuredWidth(2 * MARGIN);

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText, Caption, ScoreText, useCompactFontScale, useDisplay } from '../../components';
+import { AppText, Caption, ScoreText, useCompactFontScale, useI18n } from '../../components';
 import {
   formatEventCode,
   formatGymnastName,
@@ -31,7 +31,7 @@ function ScoreLine({ name, events, renderCell, ...viewProps }) {
 }
 
 export function CountedScoresHeader({ events }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   return (
     <ScoreLine
       name={
@@ -51,7 +51,7 @@ export function CountedScoresHeader({ events }) {
 
 /** One gymnast's scores, with those that count for `team` highlighted. */
 export function CountedScores({ entry, team, events }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   const name = formatGymnastName(entry.gymnast);
   const isCounted = (event) => team.columns[event.id].countedIds.includes(entry.id);

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Caption, ListRow, RankBadge, ScoreText, StatRow, useDisplay } from '../../components';
+import { Caption, ListRow, RankBadge, ScoreText, StatRow, useI18n } from '../../components';
 import { formatScore, listScoreColumns } from '../../domain';
 
 export default function TeamSummary({ team, events, isExpanded, onPress }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const stats = listScoreColumns(events, t).map(({ value: columnId, label }) => {
     const { total, isIncomplete } = team.columns[columnId];
     return { label, text: formatScore(total), note: isIncomplete && t('teamResults.incomplete') };

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { AppText, CardGroup, IconAction, ListRow, Row, useDisplay } from '../../components';
+import { AppText, CardGroup, IconAction, ListRow, Row, useI18n } from '../../components';
 import { TOP_N_RANGE } from '../../domain';
 
 export default function TopNStepper({ value, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const buttonProps = { isTonal: true, color: 'onPrimaryContainer' };
   const stepper = (
     <Row style={styles.stepper}>

@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { createStyleHook, GAP, TOUCH_TARGET } from '../../../theme';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 import { AppIcon } from '../icons';
 import IconAction from './IconAction';
 
 export default function SearchField({ label, value, onChange, autoFocus = false }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   const inputRef = useRef(null);
 

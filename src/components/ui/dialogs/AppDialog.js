@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, MARGIN } from '../../../theme';
 import { ActionButton } from '../controls';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 import { AppText, Caption } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
 
@@ -22,7 +22,7 @@ export default function AppDialog({
   onDismiss,
   children,
 }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const bounds = useModalBounds();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 import AppDialog from './AppDialog';
 
 /**
  * Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time.
  */
 export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);

@@ -2,7 +2,7 @@ import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'r
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 
 const ModalHostContext = createContext(null);
 
@@ -34,7 +34,7 @@ export const useModalBounds = () => useContext(ModalHostContext).bounds;
 
 /** Visible while mounted. */
 export function HostedModal(modalProps) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const { setModalCount } = useContext(ModalHostContext);
 
   useLayoutEffect(() => {

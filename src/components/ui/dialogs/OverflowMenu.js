@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { IconAction } from '../controls';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 import ActionSheet from './ActionSheet';
 
 export default function OverflowMenu({ title, actions, color }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

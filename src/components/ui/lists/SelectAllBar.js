@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../controls';
-import { useDisplay } from '../hooks';
+import { useI18n } from '../hooks';
 import { Row } from '../layout';
 import { Caption } from '../text';
 
 export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
-  const { t } = useDisplay();
+  const { t } = useI18n();
   const isAllSelected = selectedIds.length === allIds.length;
   return (
     <Row style={styles.bar}>
