@@ -106,6 +106,13 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'App.js', 'index.js'],
     rules: {
+      // React Compiler silently skips a function that breaks one of these.
+      'react-hooks/capitalized-calls': 'error',
+      'react-hooks/hooks': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/rule-suppression': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/todo': 'error',
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto'].map((name) => ({ name, message: HERMES_MESSAGE })),
@@ -120,6 +127,10 @@ module.exports = defineConfig([
         {
           selector: 'CallExpression > SpreadElement[argument.name!="args"]',
           message: 'Spreading a large array into arguments overflows the Hermes stack.',
+        },
+        {
+          selector: 'CallExpression[callee.name=/^use(Memo|Callback)$/]',
+          message: 'React Compiler memoizes values and functions.',
         },
         {
           selector: 'Property[key.name="fontWeight"][value.value!="normal"]',

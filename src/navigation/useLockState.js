@@ -19,7 +19,7 @@ export default function useLockState() {
 
   useAppStateListener((appState) => {
     setIsForeground(appState === 'active');
-    backgroundedAtRef.current ??= Date.now();
+    if (backgroundedAtRef.current === null) backgroundedAtRef.current = Date.now();
     if (appState !== 'active') return;
 
     const minutesAway = getMinutesBetween(backgroundedAtRef.current, Date.now());

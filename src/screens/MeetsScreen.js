@@ -13,7 +13,8 @@ import { selectMeets } from '../redux';
 
 export default function MeetsScreen({ navigation }) {
   const { t } = useI18n();
-  const meetsByYear = groupBy(useSelector(selectMeets), (meet) => getYear(meet.date));
+  const meets = useSelector(selectMeets);
+  const meetsByYear = groupBy(meets, (meet) => getYear(meet.date));
   const sections = [...meetsByYear].map(([year, items]) => ({ id: year, title: year, items }));
 
   const actions = (

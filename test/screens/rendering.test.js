@@ -52,3 +52,7 @@ describe('renaming a team', () => {
     expect([...renderedIds]).toEqual(['jvGymnast']);
   });
 });
+
+test('the screen tests run the output of React Compiler', () => {
+  expect(GymnastRow.toString()).toContain('compilerRuntime');
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listUnique } from '../../domain';
 import { selectLiveRows } from '../../redux';
@@ -18,13 +17,12 @@ export default function RowSelectField({ tableName, value, onChange, ...fieldPro
   const navigation = useNavigation();
   const liveRows = useSelector((state) => selectLiveRows(state, tableName));
 
-  const options = useMemo(() => {
-    const visibleRows = liveRows.filter((row) => !row.hidden);
-    const rows = value ? listUnique([...visibleRows, tables[tableName][value]]) : visibleRows;
-    return tableName === 'teams' ? buildTeamOptions(rows, tables) : buildItemOptions(rows, t);
-  }, [liveRows, value, tableName, tables, t]);
-
   useNewRowListener(tableName, (row) => onChange(row.id));
+
+  const visibleRows = liveRows.filter((row) => !row.hidden);
+  const rows = value ? listUnique([...visibleRows, tables[tableName][value]]) : visibleRows;
+  const options =
+    tableName === 'teams' ? buildTeamOptions(rows, tables) : buildItemOptions(rows, t);
 
   const addAction = {
     label: t(`add.${tableName}`),

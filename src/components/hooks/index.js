@@ -5,3 +5,4 @@ export { default as useLockout } from './useLockout';
 export { default as useNewRowListener } from './useNewRowListener';
 export { default as useRow } from './useRow';
 export { default as useTables } from './useTables';
+export { default as useToday } from './useToday';

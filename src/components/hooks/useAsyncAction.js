@@ -6,6 +6,14 @@ import { useI18n } from '../ui';
 const waitForPaint = () =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
+async function settleAction(action) {
+  try {
+    return { result: await action() };
+  } catch (error) {
+    return { error };
+  }
+}
+
 /**
  * Runs `action` at most once at a time, which absorbs double taps. A UserFacingError becomes
  * `errorMessage`, and any other error is rethrown to the error boundary. `run` resolves to the
@@ -21,15 +29,10 @@ export default function useAsyncAction(action) {
     isRunningRef.current = true;
     setStatus({ isRunning: true });
     await waitForPaint();
-    try {
-      const result = await action(...args);
-      setStatus({ isRunning: false });
-      return result;
-    } catch (actionError) {
-      setStatus({ isRunning: false, error: actionError });
-    } finally {
-      isRunningRef.current = false;
-    }
+    const outcome = await settleAction(() => action(...args));
+    isRunningRef.current = false;
+    setStatus({ isRunning: false, error: outcome.error });
+    return outcome.result;
   }
 
   if (error && !(error instanceof UserFacingError)) throw error;

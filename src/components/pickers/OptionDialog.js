@@ -53,7 +53,7 @@ export default function OptionDialog({
   title,
   options,
   value,
-  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+  isSearchable,
   addAction,
   closesOnChange = true,
   onChange,
@@ -81,7 +81,7 @@ export default function OptionDialog({
       <OptionList
         options={options}
         value={value}
-        isSearchable={isSearchable}
+        isSearchable={isSearchable ?? options.length >= MIN_SEARCHABLE_OPTION_COUNT}
         onSelect={selectOption}
       />
       {addAction && <AddRow label={addAction.label} onPress={addOption} />}

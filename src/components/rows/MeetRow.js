@@ -1,28 +1,19 @@
 import { View } from 'react-native';
-import {
-  formatDay,
-  formatItemName,
-  formatMonth,
-  getToday,
-  getYear,
-  joinDetails,
-} from '../../domain';
+import { formatDay, formatItemName, formatMonth, getYear, joinDetails } from '../../domain';
 import { createStyleHook, GAP } from '../../theme';
-import { useRow } from '../hooks';
+import { useRow, useToday } from '../hooks';
 import { AppText, ListRow, useI18n } from '../ui';
 
 /**
  * `details` replaces the meet type and team count. The year is added unless it is the current one.
  */
-export default function MeetRow({
-  meet,
-  details,
-  showsYear = getYear(meet.date) !== getYear(getToday()),
-  ...rowProps
-}) {
+export default function MeetRow({ meet, details, showsYear, ...rowProps }) {
   const { t, locale } = useI18n();
   const meetType = useRow('meetTypes', meet.meetTypeId);
   const styles = useStyles();
+  const today = useToday();
+  const year = getYear(meet.date);
+  const isYearShown = showsYear ?? year !== getYear(today);
   const shownDetails = details ?? [
     formatItemName(meetType, t),
     t('counts.teams', { count: meet.teamIds.length }),
@@ -43,7 +34,7 @@ export default function MeetRow({
     <ListRow
       leading={dateBadge}
       title={meet.name}
-      description={joinDetails([showsYear && getYear(meet.date), ...shownDetails])}
+      description={joinDetails([isYearShown && year, ...shownDetails])}
       {...rowProps}
     />
   );

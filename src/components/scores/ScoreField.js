@@ -51,8 +51,8 @@ export default function ScoreField({
     (state) => selectFieldState(state, meetId, gymnast.id, eventId),
     shallowEqual,
   );
-  const notes = listNotes(field, { gender: gymnast.gender, levelId, caption }, t);
   useAnnouncement(field.errorKey && t(field.errorKey));
+  const notes = listNotes(field, { gender: gymnast.gender, levelId, caption }, t);
   const draftId = { gymnastId: gymnast.id, eventId };
 
   function handleFocus() {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -22,6 +22,23 @@ import { selectGymnasts, selectParticipation } from '../../redux';
 
 const NO_FILTERS = { teamId: null, query: '' };
 
+function buildGymnastItems(gymnasts, participation, tables, t) {
+  const participantIds = new Set(listParticipantIds(participation));
+  return gymnasts
+    .filter((gymnast) => participantIds.has(gymnast.id))
+    .map((gymnast) => ({
+      id: gymnast.id,
+      teamId: gymnast.teamId,
+      title: formatGymnastName(gymnast),
+      description: (
+        <TeamCaption
+          teamId={gymnast.teamId}
+          detail={formatItemName(tables.levels[gymnast.levelId], t)}
+        />
+      ),
+    }));
+}
+
 /** Lists the gymnasts who have a score in any meet. */
 export default function GymnastPicker({ header, ...checklistProps }) {
   const { t } = useI18n();
@@ -30,22 +47,7 @@ export default function GymnastPicker({ header, ...checklistProps }) {
   const participation = useSelector(selectParticipation);
   const [filters, setFilters] = useState(NO_FILTERS);
 
-  const gymnasts = useMemo(() => {
-    const participantIds = new Set(listParticipantIds(participation));
-    return allGymnasts
-      .filter((gymnast) => participantIds.has(gymnast.id))
-      .map((gymnast) => ({
-        id: gymnast.id,
-        teamId: gymnast.teamId,
-        title: formatGymnastName(gymnast),
-        description: (
-          <TeamCaption
-            teamId={gymnast.teamId}
-            detail={formatItemName(tables.levels[gymnast.levelId], t)}
-          />
-        ),
-      }));
-  }, [allGymnasts, participation, tables, t]);
+  const gymnasts = buildGymnastItems(allGymnasts, participation, tables, t);
   const items = filterByQuery(
     filterEntries(gymnasts, filters),
     filters.query,

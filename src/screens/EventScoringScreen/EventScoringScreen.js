@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -7,59 +7,30 @@ import {
   ChipTabs,
   IconAction,
   LeaveGuard,
-  listCells,
   Screen,
   useAppStateListener,
   useDoubleTapGuard,
   useI18n,
-  useRow,
   useScoreFields,
-  useStableCallback,
-  useTables,
 } from '../../components';
-import {
-  filterEntries,
-  formatDistinctEventName,
-  formatItemName,
-  joinDetails,
-  listEventEntries,
-  listEventProgress,
-} from '../../domain';
-import { draftsDiscarded, saveAllDrafts, selectEvents, selectMeetSheet } from '../../redux';
+import { filterEntries, formatDistinctEventName, formatItemName, joinDetails } from '../../domain';
+import { draftsDiscarded, saveAllDrafts, selectMeetSheet } from '../../redux';
 import { CENTERED_COLUMN, MARGIN } from '../../theme';
 import ScoringList from './ScoringList';
-import { buildTeamSections } from './teamSections';
+import useEventPage from './useEventPage';
 
 export default function EventScoringScreen({ navigation, route }) {
   const { meetId, eventId, teamId, levelId } = route.params;
   const { t } = useI18n();
-  const tables = useTables('teams', 'schools', 'levels');
   const dispatch = useDispatch();
   const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const listRef = useRef(null);
   const [isOnLastField, setIsOnLastField] = useState(false);
 
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
-  const allEvents = useSelector(selectEvents);
   // The rows are fixed on opening, so that clearing a score cannot remove the row being edited.
   const [entries] = useState(() => filterEntries(sheet.entries, { teamId, levelId }));
-  const event = useRow('events', eventId);
-  const events = useMemo(
-    () => listEventProgress(entries, allEvents).map((progress) => progress.event),
-    [entries, allEvents],
-  );
-  const cells = useMemo(
-    () => listCells(buildTeamSections(listEventEntries(entries, event), { tables, t })),
-    [entries, event, tables, t],
-  );
-  const nextEvent = events[events.indexOf(event) + 1];
-
-  const fields = cells.map(({ item }, index) => ({
-    key: item.id,
-    gymnastId: item.id,
-    eventId,
-    index,
-  }));
+  const { event, events, nextEvent, cells, fields } = useEventPage(entries, eventId);
   const { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity } =
     useScoreFields({
       meetId,
@@ -82,14 +53,14 @@ export default function EventScoringScreen({ navigation, route }) {
     navigation.setParams({ eventId: nextEventId });
   }
 
-  const advanceFocus = useStableCallback(() => {
+  const advanceFocus = () => {
     if (isDoubleTap() || !reportFocusedValidity()) return;
     if (fields.length > 1 && moveFocus(1)) return;
     if (nextEvent) switchEvent(nextEvent.id);
     else if (navigation.isFocused() && saveDrafts()) navigation.goBack();
-  });
+  };
 
-  const handleFocus = useStableCallback((key) => setIsOnLastField(key === fields.at(-1).key));
+  const handleFocus = (key) => setIsOnLastField(key === fields.at(-1).key);
 
   useAppStateListener((appState) => {
     if (appState !== 'active') dispatch(saveAllDrafts(meetId));

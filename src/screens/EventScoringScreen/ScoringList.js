@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
   CardCell,
@@ -28,10 +27,7 @@ const getCellHeight = (cell) => SCORE_FIELD_HEIGHT + (cell.isFirst ? HEADING_HEI
 export default function ScoringList({ ref, meet, eventId, cells, initialIndex, ...fieldProps }) {
   const scrollProps = useScrollProps();
   const fontScale = useCompactFontScale();
-  const layouts = useMemo(
-    () => computeCellLayouts(cells, (cell) => getCellHeight(cell) * fontScale),
-    [cells, fontScale],
-  );
+  const layouts = computeCellLayouts(cells, (cell) => getCellHeight(cell) * fontScale);
 
   const renderCell = ({ item: { section, item: entry, isFirst, isLast } }) => (
     <>

@@ -2,17 +2,12 @@ import { ActionButton, LeaveGuard, Screen, useI18n } from '../../components';
 import MergeRowsDialog from './MergeRowsDialog';
 
 /** `form` comes from useRowForm. `secondaryAction` is the props of a button beside Save. */
-export default function FormScreen({
-  form,
-  onSave = form.saveAndClose,
-  secondaryAction,
-  children,
-}) {
+export default function FormScreen({ form, onSave, secondaryAction, children }) {
   const { t } = useI18n();
   const footer = (
     <>
       {secondaryAction && <ActionButton grows emphasis="tonal" {...secondaryAction} />}
-      <ActionButton grows label={t('common.save')} onPress={onSave} />
+      <ActionButton grows label={t('common.save')} onPress={onSave ?? form.saveAndClose} />
     </>
   );
   return (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   CardGroup,
@@ -6,10 +5,9 @@ import {
   NoMeetsYet,
   Screen,
   ScrollBody,
-  useAppStateListener,
   useI18n,
+  useToday,
 } from '../../components';
-import { getToday } from '../../domain';
 import { selectGymnasts, selectMeets } from '../../redux';
 import FirstSteps from './FirstSteps';
 import Shortcuts from './Shortcuts';
@@ -21,8 +19,7 @@ export default function HomeScreen({ navigation }) {
   const { t } = useI18n();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
-  const [today, setToday] = useState(getToday);
-  useAppStateListener(() => setToday(getToday()));
+  const today = useToday();
 
   const openMeet = (meet) => navigation.navigate('MeetDetail', { id: meet.id });
 

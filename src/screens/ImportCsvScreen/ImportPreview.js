@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Caption,
@@ -32,21 +32,13 @@ export default function ImportPreview({ roster, onCancel }) {
   const dispatch = useDispatch();
   // The preview keeps describing the data before the import while its screen closes.
   const [initialTables] = useState(tables);
-  const schools = useMemo(
-    () => markExistingRows(roster.schools, initialTables),
-    [roster, initialTables],
-  );
+  const [schools] = useState(() => markExistingRows(roster.schools, tables));
   const allIds = listRosterSelectionIds(schools);
   const [selectedIds, setSelectedIds] = useState(allIds);
-  const selectedSchools = useMemo(
-    () => filterRosterTree(schools, selectedIds),
-    [schools, selectedIds],
-  );
   const [updatesLevels, setUpdatesLevels] = useState(false);
-  const newRows = useMemo(
-    () => previewRosterImport(selectedSchools, initialTables, updatesLevels),
-    [selectedSchools, initialTables, updatesLevels],
-  );
+
+  const selectedSchools = filterRosterTree(schools, selectedIds);
+  const newRows = previewRosterImport(selectedSchools, initialTables, updatesLevels);
   const hasNewRows = COUNTED_TABLE_NAMES.some((tableName) => newRows[tableName].length > 0);
 
   function describeTeam({ isNew, gymnasts }) {

@@ -15,7 +15,8 @@ import TileGrid from './TileGrid';
 /** One tile per event. A meet with women's and men's events has a group for each gender. */
 export default function EventTiles({ entries, onSelect }) {
   const { t } = useI18n();
-  const eventProgress = listEventProgress(entries, useSelector(selectEvents));
+  const allEvents = useSelector(selectEvents);
+  const eventProgress = listEventProgress(entries, allEvents);
   const events = eventProgress.map(({ event }) => event);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>
     events.some((event) => event.gender === gender),

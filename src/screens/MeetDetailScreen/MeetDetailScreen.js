@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
   CardList,
@@ -8,14 +8,13 @@ import {
   RowMenu,
   Screen,
   useI18n,
-  useStableCallback,
+  useToday,
 } from '../../components';
 import {
   filterByQuery,
   filterEntries,
   formatDate,
   formatGymnastName,
-  getToday,
   groupEntriesByStatus,
   joinDetails,
 } from '../../domain';
@@ -33,8 +32,21 @@ function getEmptyMessageKey(sheet, matchingEntries, status) {
   return status === 'unscored' ? 'meetDetail.noneUnscored' : 'meetDetail.nonePartial';
 }
 
+function filterSheet(sheet, filters) {
+  const scoredCount = sheet.scoredEntries.length;
+  const isEveryoneScored = scoredCount > 0 && scoredCount === sheet.entries.length;
+  const status = filters.status ?? (isEveryoneScored ? 'all' : 'unscored');
+  const filteredEntries = filterEntries(sheet.entries, filters);
+  const entriesByStatus = groupEntriesByStatus(
+    filterByQuery(filteredEntries, filters.query, (entry) => formatGymnastName(entry.gymnast)),
+  );
+  return { status, filteredEntries, entriesByStatus, listedEntries: entriesByStatus[status] };
+}
+
 export default function MeetDetailScreen({ navigation, route }) {
   const { t, locale } = useI18n();
+  const store = useStore();
+  const today = useToday();
   const meetId = route.params.id;
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;
@@ -42,26 +54,22 @@ export default function MeetDetailScreen({ navigation, route }) {
   // A past meet is opened to read its results. Otherwise the status is null until one is chosen.
   const [filters, setFilters] = useState({
     ...NO_FILTERS,
-    status: hasScores && meet.date < getToday() ? 'all' : null,
+    status: hasScores && meet.date < today ? 'all' : null,
   });
   const [isAddingEntry, setIsAddingEntry] = useState(false);
 
-  const { teamId, levelId, query } = filters;
-  const isEveryoneScored = hasScores && sheet.scoredEntries.length === sheet.entries.length;
-  const status = filters.status ?? (isEveryoneScored ? 'all' : 'unscored');
-  const filteredEntries = filterEntries(sheet.entries, filters);
-  const entriesByStatus = groupEntriesByStatus(
-    filterByQuery(filteredEntries, query, (entry) => formatGymnastName(entry.gymnast)),
-  );
-  const listedEntries = entriesByStatus[status];
+  const { teamId, levelId } = filters;
+  const { status, filteredEntries, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
 
-  const openScoreEntry = useStableCallback((gymnastId) =>
+  // Reads the store, because a handler that depended on `sheet` would re-render every row on a save.
+  function openScoreEntry(gymnastId) {
+    const entries = filterSheet(selectMeetSheet(store.getState(), meetId), filters).listedEntries;
     navigation.navigate('ScoreEntry', {
       meetId,
       gymnastId,
-      gymnastIds: listedEntries.map(({ id }) => id),
-    }),
-  );
+      gymnastIds: entries.map(({ id }) => id),
+    });
+  }
 
   const lateEntryAction = {
     icon: 'account-plus-outline',

@@ -9,25 +9,21 @@ import {
   useI18n,
   useNewRowListener,
   useRowForm,
+  useToday,
 } from '../../components';
-import {
-  DEFAULT_MEET_TYPE_ID,
-  formatTeamSummary,
-  getOnlyItem,
-  getToday,
-  listUnique,
-} from '../../domain';
+import { DEFAULT_MEET_TYPE_ID, formatTeamSummary, getOnlyItem, listUnique } from '../../domain';
 import { selectMeetTypes, selectRosterTree, selectScoredTeamIds, selectTeams } from '../../redux';
 import FormScreen from '../FormScreen/FormScreen';
 import DateField from './DateField';
 
 function useMeetDefaults() {
+  const today = useToday();
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
   const meetTypes = useSelector(selectMeetTypes).filter((meetType) => !meetType.hidden);
   const meetType = meetTypes.find(({ id }) => id === DEFAULT_MEET_TYPE_ID) ?? meetTypes[0];
   return {
     name: '',
-    date: getToday(),
+    date: today,
     meetTypeId: meetType?.id,
     location: '',
     teamIds: onlyTeam ? [onlyTeam.id] : [],

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -11,7 +11,6 @@ import {
   TeamFilter,
   useI18n,
   useReportEmail,
-  useStableCallback,
 } from '../../components';
 import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
 import { selectMeetSheet } from '../../redux';
@@ -28,18 +27,17 @@ export default function MeetReportScreen({ navigation, route }) {
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const [options, setOptions] = useState({ sort: DEFAULT_SORT, ...NO_FILTERS });
   const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
-  const report = useMemo(() => buildMeetReport(sheet, options), [sheet, options]);
+  const report = buildMeetReport(sheet, options);
   const email = useReportEmail(() => [report]);
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
 
-  const openScoreEntry = useStableCallback((gymnastId) =>
+  const openScoreEntry = (gymnastId) =>
     navigation.navigate('ScoreEntry', {
       meetId,
       gymnastId,
       gymnastIds: listReportRows(report).map(({ id }) => id),
-    }),
-  );
+    });
 
   async function openEmail(formats) {
     await email.run(formats);

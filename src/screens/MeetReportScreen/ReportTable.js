@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
 import {
   computeCellLayouts,
@@ -24,7 +24,8 @@ function buildScrollStyles(layout, scrollX) {
 }
 
 /** One table per section. They are animated only if one of them overflows. */
-function buildTables(report, width, fontScale, scrollX) {
+function useSectionTables(report, width, scrollX) {
+  const fontScale = useCompactFontScale();
   const tables = report.sections.map((section) => ({
     section,
     layout: computeTableLayout(section, width, fontScale),
@@ -53,23 +54,20 @@ function getSortedEventOffset(tables) {
 }
 
 export default function ReportTable({ report, listKey, onSortChange, onRowPress }) {
-  const fontScale = useCompactFontScale();
   const [width, handleLayout] = useMeasuredWidth();
   const [scrollX] = useState(() => new Animated.Value(0));
   const scrollViewRef = useRef(null);
 
-  const tables = useMemo(
-    () => buildTables(report, width, fontScale, scrollX),
-    [report, width, fontScale, scrollX],
-  );
-  const cells = tables.flatMap(listTableCells);
-  const layouts = computeCellLayouts(cells, getCellHeight);
-  const overflowWidth = tables.reduce((max, { layout }) => Math.max(max, layout.overflowWidth), 0);
+  const tables = useSectionTables(report, width, scrollX);
   const sortedEventOffset = getSortedEventOffset(tables);
 
   useEffect(() => {
     if (sortedEventOffset !== null) scrollViewRef.current.scrollTo({ x: sortedEventOffset });
   }, [sortedEventOffset]);
+
+  const cells = tables.flatMap(listTableCells);
+  const layouts = computeCellLayouts(cells, getCellHeight);
+  const overflowWidth = tables.reduce((max, { layout }) => Math.max(max, layout.overflowWidth), 0);
 
   return (
     <View style={styles.container} onLayout={handleLayout}>

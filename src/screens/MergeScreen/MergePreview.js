@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -38,7 +37,7 @@ function ScoreChange({ values: [previousValue, value] }) {
 
 export default function MergePreview({ plan }) {
   const { t } = useI18n();
-  const sections = useMemo(() => buildMergeSections(plan, t), [plan, t]);
+  const sections = buildMergeSections(plan, t);
   const hasVisibleChanges = sections.some((section) => section.items.length > 0);
   const stats = Object.entries(plan.diff.totals).map(([kind, count]) => ({
     label: t(`merge.totals.${kind}`),

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppIcon,
@@ -20,7 +20,7 @@ import LineChart from './LineChart';
 
 // Segments grow, so without a width they would take the whole row on a phone.
 const CHART_TYPE_WIDTH = 168;
-const CHARTS = { line: memo(LineChart), bar: memo(BarChart) };
+const CHARTS = { line: LineChart, bar: BarChart };
 
 function formatTrend({ change, meetCount }, t) {
   if (meetCount < 2) return t('progress.noTrend');

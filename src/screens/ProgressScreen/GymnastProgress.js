@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
@@ -46,6 +46,7 @@ export default function GymnastProgress({ gymnast }) {
   const tables = useTables('events', 'levels');
   const navigation = useNavigation();
   const history = useSelector((state) => selectGymnastHistory(state, gymnast.id), isSameHistory);
+  const allEvents = useSelector(selectEvents);
   const [selection, setSelection] = useState({
     columnId: ALL_AROUND,
     levelId: null,
@@ -54,9 +55,7 @@ export default function GymnastProgress({ gymnast }) {
   const updateSelection = (changed) => setSelection({ ...selection, ...changed });
 
   const scoredValues = history.reduce((values, entry) => Object.assign(values, entry.values), {});
-  const events = useSelector(selectEvents).filter((event) =>
-    isOnScoreSheet(event, gymnast.gender, scoredValues),
-  );
+  const events = allEvents.filter((event) => isOnScoreSheet(event, gymnast.gender, scoredValues));
   const columns = listScoreColumns(events, t);
   const levels = listEntryLevels(history, tables);
   // A selection that does not apply to this gymnast falls back to the default.
@@ -64,10 +63,7 @@ export default function GymnastProgress({ gymnast }) {
     ? selection.columnId
     : ALL_AROUND;
   const levelId = levels.some(({ id }) => id === selection.levelId) ? selection.levelId : null;
-  const points = useMemo(
-    () => buildSeries(filterEntries(history, { levelId }), columnId),
-    [history, levelId, columnId],
-  );
+  const points = buildSeries(filterEntries(history, { levelId }), columnId);
 
   const header = (
     <>

@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CardList, EmptyState, ListRow, Screen, SearchField, useI18n } from '../../components';
@@ -18,7 +18,7 @@ export default function SearchScreen() {
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
   const [expandedTableName, setExpandedTableName] = useState(null);
-  const setQueryDebounced = useMemo(() => debounce(setQuery, DEBOUNCE_MS), []);
+  const [setQueryDebounced] = useState(() => debounce(setQuery, DEBOUNCE_MS));
   useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
 
   function changeText(nextText) {
@@ -27,10 +27,7 @@ export default function SearchScreen() {
     setQueryDebounced(nextText.trim());
   }
 
-  const resultsByTable = useMemo(
-    () => (query ? querySearchIndex(searchIndex, query) : {}),
-    [searchIndex, query],
-  );
+  const resultsByTable = query ? querySearchIndex(searchIndex, query) : {};
   const sections = Object.entries(resultsByTable).map(([tableName, results]) => {
     const isCollapsed =
       results.length > COLLAPSED_RESULT_COUNT + 1 && tableName !== expandedTableName;

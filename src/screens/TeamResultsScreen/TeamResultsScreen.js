@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -57,10 +57,7 @@ export default function TeamResultsScreen({ route }) {
   const { meet } = sheet;
   const [levelId, setLevelId] = useState(null);
   const [expandedIds, setExpandedIds] = useState([]);
-  const divisions = useMemo(
-    () => buildTeamStandings(sheet, tables, levelId),
-    [sheet, tables, levelId],
-  );
+  const divisions = buildTeamStandings(sheet, tables, levelId);
   const share = useAsyncAction(() =>
     dispatch(shareText(meet.name, formatStandingsText(divisions, meet, display))),
   );

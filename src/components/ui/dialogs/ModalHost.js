@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -12,9 +12,8 @@ const ModalHostContext = createContext(null);
 export function ModalHost({ children }) {
   const [modalCount, setModalCount] = useState(0);
   const [bounds, setBounds] = useState(useSafeAreaFrame());
-  const host = useMemo(() => ({ bounds, setModalCount }), [bounds]);
   return (
-    <ModalHostContext value={host}>
+    <ModalHostContext value={{ bounds, setModalCount }}>
       <Portal.Host>
         <View
           collapsable={false}

@@ -4,4 +4,3 @@ export { default as useCompactFontScale } from './useCompactFontScale';
 export { default as useFocusRegistry } from './useFocusRegistry';
 export { default as useI18n, I18nContext } from './useI18n';
 export { default as useMeasuredWidth } from './useMeasuredWidth';
-export { default as useStableCallback } from './useStableCallback';

@@ -5,13 +5,8 @@ import { AppText, Caption } from '../text';
 const MAX_STATS_PER_LINE = 5;
 
 /** `stats` is `[{ label, text, note? }]`. More than five wrap into a grid. */
-export default function StatRow({
-  stats,
-  isGrid = stats.length > MAX_STATS_PER_LINE,
-  variant = 'scoreLarge',
-  color,
-}) {
-  const cellStyle = isGrid ? styles.gridCell : styles.lineCell;
+export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge', color }) {
+  const cellStyle = isGrid || stats.length > MAX_STATS_PER_LINE ? styles.gridCell : styles.lineCell;
   return (
     <View style={styles.row}>
       {stats.map(({ label, text, note }, index) => (
