@@ -1,58 +1,21 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {
-  ENTITY_TABLE_NAMES,
-  EVENT_GENDERS,
-  INITIAL_DATASET,
-  LEVEL_PRESETS,
-  REPORT_FORMATS,
-  ROSTER_CSV_COLUMNS,
-  TABLE_NAMES,
-  TEAM_GENDERS,
-} from '../../src/domain';
-import { LANGUAGE_OPTIONS, resolveLocale } from '../../src/i18n';
+import { resolveLocale } from '../../src/i18n';
 import en from '../../src/i18n/en';
 import es from '../../src/i18n/es';
-import { THEME_IDS } from '../../src/theme/palettes';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
-const PASSWORD_MODES = ['enable', 'change', 'disable'];
-const ROSTER_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
 
-const listBuiltInIds = (...tableNames) =>
-  tableNames.flatMap((tableName) => INITIAL_DATASET[tableName].map((row) => row.id));
+/** The default export of each subject file in `directory`. */
+const loadSubjects = (directory) =>
+  fs
+    .readdirSync(directory)
+    .filter((file) => file !== 'index.js')
+    .map((file) => require(path.join(directory, file)).default);
 
-// The suffixes of each key that the source builds with a template literal.
-const DYNAMIC_KEYS = {
-  add: ENTITY_TABLE_NAMES.filter((tableName) => tableName !== 'meets'),
-  'builtIn.codes': listBuiltInIds('events', 'levels'),
-  'builtIn.names': listBuiltInIds('events', 'levels', 'meetTypes'),
-  'builtIn.shortNames': listBuiltInIds('events'),
-  counts: TABLE_NAMES,
-  'csv.examples': ROSTER_CSV_COLUMNS,
-  'csv.newRows': ROSTER_TABLE_NAMES,
-  'email.formatHints': ['html', 'csv'],
-  'email.formats': REPORT_FORMATS,
-  'errors.nameTaken': ENTITY_TABLE_NAMES,
-  'forms.edit': ENTITY_TABLE_NAMES,
-  'forms.new': ENTITY_TABLE_NAMES,
-  genders: [...TEAM_GENDERS, ...EVENT_GENDERS],
-  'home.stepHints': ROSTER_TABLE_NAMES,
-  'home.steps': ROSTER_TABLE_NAMES,
-  languages: LANGUAGE_OPTIONS,
-  'lists.presetHints': Object.keys(LEVEL_PRESETS),
-  'lists.presets': Object.keys(LEVEL_PRESETS),
-  'meetDetail.statuses': ['unscored', 'partial', 'all'],
-  'merge.totals': ['added', 'changed', 'removed'],
-  'password.actions': PASSWORD_MODES,
-  'password.fields': ['currentPassword', 'newPassword', 'confirmation'],
-  'password.notices': PASSWORD_MODES,
-  'password.titles': PASSWORD_MODES,
-  'progress.chartTypes': ['line', 'bar'],
-  'progress.stats': ['best', 'average', 'latest'],
-  tables: ENTITY_TABLE_NAMES,
-  themes: THEME_IDS,
-};
+// The suffixes of each key that the source builds with a template literal. They cannot be read
+// from the strings themselves, because a missing or unused suffix would then pass.
+const DYNAMIC_KEYS = Object.assign({}, ...loadSubjects(path.join(__dirname, 'dynamicKeys')));
 
 const flattenStrings = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -72,7 +35,9 @@ function listUsedKeys() {
     ...findAll(/\bt\('([^']+)'/g),
     ...findAll(/['"](\w+(?:\.\w+)+)['"]/g).filter((key) => key.split('.')[0] in en),
     ...findAll(/`(\w+(?:\.\w+)*)\.\$\{/g).flatMap((prefix) =>
-      (DYNAMIC_KEYS[prefix] ?? ['<not in DYNAMIC_KEYS>']).map((suffix) => `${prefix}.${suffix}`),
+      (DYNAMIC_KEYS[prefix] ?? ['<not listed in dynamicKeys/>']).map(
+        (suffix) => `${prefix}.${suffix}`,
+      ),
     ),
   ];
 }
@@ -88,6 +53,16 @@ test('Spanish has the same keys and placeholders as English', () => {
       flattenStrings(strings).map(([key, text]) => [key, sortUnique(text.match(/{{\w+}}/g))]),
     );
   expect(mapPlaceholders(es)).toEqual(mapPlaceholders(en));
+});
+
+test.each([
+  ['en', en],
+  ['es', es],
+])('each group of %s strings comes from exactly one subject file', (language, strings) => {
+  const groupNames = loadSubjects(path.join(SOURCE_DIRECTORY, 'i18n', language)).flatMap(
+    Object.keys,
+  );
+  expect(groupNames.sort()).toEqual(Object.keys(strings).sort());
 });
 
 test('plurals work without Intl.PluralRules, as on Hermes', () => {

@@ -1,0 +1,27 @@
+export default {
+  home: {
+    emptyTitle: 'Ready for the first meet?',
+    emptyMessage: 'Add a school, team and gymnast to begin.',
+    steps: {
+      schools: 'Add a school',
+      teams: 'Add a team',
+      gymnasts: 'Add a gymnast',
+    },
+    stepHints: {
+      schools: 'Your school, club or gym',
+      teams: 'Varsity, JV or a squad',
+      gymnasts: 'Any level, women or men',
+    },
+    today: 'Today',
+    routinesScored: '{{scoredCount}} of {{expectedCount}} routines scored',
+    startScoring: 'Start scoring',
+    continueScoring: 'Continue scoring',
+    openMeet: 'Open meet',
+    recentMeets: 'Recent meets',
+  },
+  meets: {
+    emptyTitle: 'No meets yet',
+    emptyMessage: 'Create a meet, pick its teams and start scoring.',
+    createFirst: 'Create a meet',
+  },
+};

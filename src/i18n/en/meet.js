@@ -1,0 +1,26 @@
+export default {
+  meetDetail: {
+    scoreByEvent: 'Score by event',
+    eventProgress: '{{scoredCount}} of {{expectedCount}}',
+    statuses: {
+      unscored: 'Not scored',
+      partial: 'Partial',
+      all: 'All',
+    },
+    noGymnasts: 'The teams in this meet have no gymnasts yet.',
+    noneUnscored: 'Everyone has at least one score.',
+    nonePartial: 'Nobody is partway through their events.',
+    addLateEntry: 'Add a late entry',
+    lateEntryTeam: 'Add to which team?',
+    addTeam: 'Add a team to this meet',
+  },
+  filters: {
+    allTeams: 'All teams',
+    allLevels: 'All levels',
+    byTeam: 'Filter by team',
+    byLevel: 'Filter by level',
+    byName: 'Filter by name',
+    noMatches: 'No gymnast matches these filters.',
+    showAll: 'Show everyone',
+  },
+};

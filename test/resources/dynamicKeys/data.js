@@ -1,0 +1,3 @@
+export default {
+  'merge.totals': ['added', 'changed', 'removed'],
+};

@@ -1,0 +1,3 @@
+export default {
+  'meetDetail.statuses': ['unscored', 'partial', 'all'],
+};

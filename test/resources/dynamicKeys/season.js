@@ -1,0 +1,4 @@
+export default {
+  'progress.chartTypes': ['line', 'bar'],
+  'progress.stats': ['best', 'average', 'latest'],
+};

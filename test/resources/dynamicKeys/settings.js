@@ -1,0 +1,13 @@
+import { LANGUAGE_OPTIONS } from '../../../src/i18n';
+import { THEME_IDS } from '../../../src/theme/palettes';
+
+const PASSWORD_MODES = ['enable', 'change', 'disable'];
+
+export default {
+  languages: LANGUAGE_OPTIONS,
+  'password.actions': PASSWORD_MODES,
+  'password.fields': ['currentPassword', 'newPassword', 'confirmation'],
+  'password.notices': PASSWORD_MODES,
+  'password.titles': PASSWORD_MODES,
+  themes: THEME_IDS,
+};
