@@ -133,6 +133,11 @@ module.exports = defineConfig([
           message: 'React Compiler memoizes values and functions.',
         },
         {
+          selector:
+            'Property[key.name=/^(margin|padding|gap$|rowGap$|columnGap$)/]:matches([value.value>1], [value.argument.value>1])',
+          message: 'Take margins, padding and gaps from SPACING.',
+        },
+        {
           selector: 'Property[key.name="fontWeight"][value.value!="normal"]',
           message: 'Each weight is a separate font family on Android. Set fontFamily.',
         },

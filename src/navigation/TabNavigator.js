@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIcon, AppText, useI18n } from '../components';
 import { HomeScreen, MeetsScreen, ProgressScreen, RosterScreen, SettingsScreen } from '../screens';
-import { BOTTOM_BAR_HEIGHT, createStyleHook } from '../theme';
+import { BOTTOM_BAR_HEIGHT, createStyleHook, SPACING } from '../theme';
 
 const Tab = createBottomTabNavigator();
 
@@ -66,8 +66,8 @@ export default function TabNavigator() {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { paddingTop: 3, elevation: 0 },
+  bar: { paddingTop: SPACING.xs, elevation: 0 },
   pill: { width: 56, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
   focusedPill: { backgroundColor: colors.primaryContainer },
-  label: { marginTop: 2 },
+  label: { marginTop: SPACING.xxs },
 }));

@@ -11,6 +11,7 @@ import {
   useI18n,
 } from '../components';
 import { pickSyncFile, shareBackup } from '../redux';
+import { SPACING } from '../theme';
 import MergeScreen from './MergeScreen/MergeScreen';
 
 export default function SyncScreen() {
@@ -65,5 +66,5 @@ export default function SyncScreen() {
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: 4 },
+  note: { paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,7 @@
-export const MARGIN = 16;
-export const GAP = 12;
+/** Every margin, padding and gap. `lg` is the screen margin, and `md` separates cards. */
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const CONTROL_RADIUS = 12;
 export const CARD_RADIUS = 16;
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 720;

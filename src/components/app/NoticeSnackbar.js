@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
-import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, GAP, MARGIN } from '../../theme';
+import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, CONTROL_RADIUS, SPACING } from '../../theme';
 import { useI18n } from '../ui';
 
 const DURATION_MS = 4000;
@@ -44,5 +44,5 @@ export default function NoticeSnackbar() {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: MARGIN, borderRadius: GAP },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: CONTROL_RADIUS },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GAP } from '../../theme';
+import { SPACING } from '../../theme';
 import { ActionButton, AppIcon, AppText, Caption, CircleBadge, Panel, Row } from '../ui';
 
 /** Explains one step of a file transfer. It is marked by `icon` or by `stepNumber`. */
@@ -20,6 +20,6 @@ export default function InstructionPanel({ icon, stepNumber, title, message, act
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: GAP },
+  heading: { gap: SPACING.md },
   title: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 import { AddRow, AppDialog, Caption, CheckRow, SearchField, useI18n } from '../ui';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 20;
@@ -96,6 +96,6 @@ export default function OptionDialog({
 }
 
 const styles = StyleSheet.create({
-  control: { paddingHorizontal: MARGIN, paddingVertical: 8 },
+  control: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   list: { flexGrow: 0 },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatDay, formatItemName, formatMonth, getYear, joinDetails } from '../../domain';
-import { createStyleHook, GAP } from '../../theme';
+import { CONTROL_RADIUS, createStyleHook } from '../../theme';
 import { useRow, useToday } from '../hooks';
 import { AppText, ListRow, useI18n } from '../ui';
 
@@ -46,7 +46,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: GAP,
+    borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.primaryContainer,
   },
   month: { fontSize: 11, lineHeight: 13, textTransform: 'uppercase' },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain';
+import { SPACING } from '../../theme';
 import { useRow } from '../hooks';
 import { Caption } from '../ui';
 
@@ -20,7 +21,7 @@ export default function TeamCaption({ teamId, detail, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 3 },
+  line: { flexDirection: 'row', gap: SPACING.xs },
   school: { flexShrink: 1 },
   team: { flexShrink: 0, maxWidth: '72%' },
 });

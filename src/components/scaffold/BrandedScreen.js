@@ -1,7 +1,7 @@
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import markImage from '../../../assets/mark.png';
-import { createStyleHook, MARGIN } from '../../theme';
+import { createStyleHook, SPACING } from '../../theme';
 import { AppText, InputScrollView, Panel, useI18n } from '../ui';
 
 /**
@@ -41,9 +41,9 @@ const useStyles = createStyleHook((colors) => ({
     maxWidth: 440,
     alignSelf: 'center',
     justifyContent: 'center',
-    padding: MARGIN,
+    padding: SPACING.lg,
   },
-  brand: { alignItems: 'center', marginBottom: 24 },
+  brand: { alignItems: 'center', marginBottom: SPACING.xl },
   mark: { width: 104, height: 104 },
-  panel: { padding: 20 },
+  panel: { padding: SPACING.lg },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, createStyleHook, MARGIN } from '../../theme';
+import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, createStyleHook, SPACING } from '../../theme';
 
 export default function ScreenFooter({ children }) {
   const styles = useStyles();
@@ -27,7 +27,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: BOTTOM_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: MARGIN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
   },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Appbar } from 'react-native-paper';
-import { CENTERED_COLUMN, createStyleHook, GAP } from '../../theme';
+import { CENTERED_COLUMN, createStyleHook, SPACING } from '../../theme';
 import { AppText, useI18n } from '../ui';
 import HeaderAction from './HeaderAction';
 
@@ -45,7 +45,7 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
 const useStyles = createStyleHook((colors) => ({
   background: { backgroundColor: colors.header },
   bar: { backgroundColor: colors.header },
-  titles: { flex: 1, paddingRight: 4 },
-  tabTitles: { paddingLeft: GAP },
+  titles: { flex: 1, paddingRight: SPACING.xs },
+  tabTitles: { paddingLeft: SPACING.md },
   actions: { flexDirection: 'row' },
 }));

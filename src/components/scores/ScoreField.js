@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { formatScore, isUnusuallyHigh } from '../../domain';
 import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 import { AppText, Row, useAnnouncement, useI18n } from '../ui';
 import ScoreInput from './ScoreInput';
 
@@ -113,11 +113,11 @@ const styles = StyleSheet.create({
   container: {
     minHeight: SCORE_FIELD_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: MARGIN,
-    paddingVertical: 6,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
   texts: { flex: 1 },
-  noteLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  noteLine: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   note: { flexShrink: 1 },
   error: { marginTop: 1, textAlign: 'right' },
 });

@@ -2,10 +2,11 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
+  CONTROL_RADIUS,
   createStyleHook,
   FONT_FAMILIES,
-  GAP,
   MAX_COMPACT_FONT_SCALE,
+  SPACING,
   TOUCH_TARGET,
 } from '../../theme';
 import { useCompactFontScale } from '../ui';
@@ -75,9 +76,9 @@ export default function ScoreInput({
 const useStyles = createStyleHook((colors) => ({
   input: {
     height: TOUCH_TARGET,
-    paddingHorizontal: GAP,
+    paddingHorizontal: SPACING.md,
     paddingVertical: 0,
-    borderRadius: GAP,
+    borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
     outlineStyle: 'solid',

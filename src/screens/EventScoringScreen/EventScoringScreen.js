@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { filterEntries, formatDistinctEventName, formatItemName, joinDetails } from '../../domain';
 import { draftsDiscarded, saveAllDrafts, selectMeetSheet } from '../../redux';
-import { CENTERED_COLUMN, MARGIN } from '../../theme';
+import { CENTERED_COLUMN, SPACING } from '../../theme';
 import ScoringList from './ScoringList';
 import useEventPage from './useEventPage';
 
@@ -134,8 +134,8 @@ export default function EventScoringScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { ...CENTERED_COLUMN, paddingHorizontal: MARGIN, paddingTop: 8 },
-  previous: { marginLeft: -12, marginRight: -4 },
+  tabs: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  previous: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
   hint: { flex: 1 },
   next: { minWidth: 152 },
 });

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { Caption, Row, ScoreText, TeamCaption, useI18n } from '../../components';
 import { sumTopScores } from '../../domain';
 import { selectFieldState } from '../../redux';
+import { SPACING } from '../../theme';
 
 export default function TeamHeading({ meet, eventId, section, height }) {
   const { t } = useI18n();
@@ -32,6 +33,6 @@ export default function TeamHeading({ meet, eventId, section, height }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: 4, paddingTop: 6 },
+  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
   title: { flex: 1 },
 });

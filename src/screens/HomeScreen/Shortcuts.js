@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, Tile, useI18n } from '../../components';
+import { SPACING } from '../../theme';
 
 const SHORTCUTS = [
   { routeName: 'MeetForm', icon: 'calendar-plus', labelKey: 'forms.new.meets' },
@@ -32,8 +33,13 @@ export default function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   tile: { flex: 1 },
-  content: { alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 14 },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.md,
+  },
   label: { textAlign: 'center' },
 });

@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
 import { selectMeetProgress } from '../../redux';
+import { SPACING } from '../../theme';
 
 function getActionKey({ scoredCount, expectedCount }) {
   if (scoredCount === 0) return 'home.startScoring';
@@ -50,5 +51,5 @@ export default function TodayCard({ meet, isPrimary, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 9 },
+  panel: { gap: SPACING.sm },
 });

@@ -8,6 +8,7 @@ import {
   TeamFilter,
   useI18n,
 } from '../../components';
+import { SPACING } from '../../theme';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
@@ -60,6 +61,6 @@ export default function EntryFilters({ entries, entriesByStatus, filters, onChan
 }
 
 const styles = StyleSheet.create({
-  chips: { marginVertical: -4, gap: 6 },
-  title: { flexGrow: 1, flexShrink: 0, paddingLeft: 4 },
+  chips: { marginVertical: -SPACING.xs, gap: SPACING.xs },
+  title: { flexGrow: 1, flexShrink: 0, paddingLeft: SPACING.xs },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption, CompletionBar, Tile } from '../../components';
+import { SPACING } from '../../theme';
 
 const MAX_COLUMN_COUNT = 4;
-const TILE_SPACING = 8;
 
 /** Spreads `tiles` evenly over the fewest rows. A tile with a long text widens and may wrap. */
 export default function TileGrid({ tiles, onSelect }) {
@@ -33,10 +33,15 @@ export default function TileGrid({ tiles, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_SPACING / 2 },
-  cell: { flexGrow: 1, maxWidth: '100%', padding: TILE_SPACING / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
   // The texts may run closer to the right edge than the bar, so that four tiles fit a small phone.
-  content: { gap: 3, paddingLeft: 10, paddingRight: 4, paddingVertical: 12 },
+  content: {
+    gap: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xxs,
+    paddingVertical: SPACING.md,
+  },
   name: { fontSize: 16 },
-  bar: { marginRight: 6 },
+  bar: { marginRight: SPACING.md - SPACING.xxs },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppDialog, AppText, CheckRow, useI18n, useTables } from '../../components';
 import { formatDivisionTitle, formatSectionCaption, joinDetails, toggleValue } from '../../domain';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 
 const ATTACHMENT_FORMATS = ['html', 'csv'];
 
@@ -52,5 +52,5 @@ export default function EmailReportDialog({ report, isOpening, onConfirm, onDism
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: MARGIN },
+  error: { paddingHorizontal: SPACING.lg },
 });

@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
 import { selectMeetSheet } from '../../redux';
-import { CENTERED_COLUMN, MARGIN } from '../../theme';
+import { CENTERED_COLUMN, SPACING } from '../../theme';
 import EmailReportDialog from './EmailReportDialog';
 import ReportTable from './ReportTable';
 import SortChip from './SortChip';
@@ -124,5 +124,5 @@ export default function MeetReportScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   chipBar: { ...CENTERED_COLUMN, flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: MARGIN, paddingTop: 8 },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

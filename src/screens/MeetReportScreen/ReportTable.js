@@ -6,7 +6,7 @@ import {
   useMeasuredWidth,
   VIRTUALIZATION_PROPS,
 } from '../../components';
-import { CENTERED_COLUMN, MARGIN } from '../../theme';
+import { CENTERED_COLUMN, SPACING } from '../../theme';
 import TableHeader from './TableHeader';
 import { computeTableLayout } from './tableLayout';
 import TableRow from './TableRow';
@@ -108,5 +108,5 @@ export default function ReportTable({ report, listKey, onSortChange, onRowPress 
 
 const styles = StyleSheet.create({
   container: { ...CENTERED_COLUMN, flex: 1 },
-  content: { paddingBottom: MARGIN },
+  content: { paddingBottom: SPACING.lg },
 });

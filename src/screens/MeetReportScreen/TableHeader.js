@@ -10,7 +10,7 @@ import {
   NAME_COLUMN,
   toggleSort,
 } from '../../domain';
-import { createStyleHook, MARGIN, TOUCH_TARGET } from '../../theme';
+import { createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
 import { RANK_WIDTH } from './tableLayout';
 import TableLine from './TableLine';
 
@@ -130,8 +130,8 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flex: 1,
-    gap: 8,
-    paddingHorizontal: MARGIN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
   },
   title: { flex: 1, fontSize: 14, lineHeight: 16 },
   columns: {
@@ -144,12 +144,12 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: 2,
-    paddingRight: 4,
+    paddingLeft: SPACING.xxs,
+    paddingRight: SPACING.xs,
   },
   label: { flexShrink: 1 },
   ranked: { backgroundColor: colors.primaryContainer },
   nameCell: { flex: 1, marginLeft: RANK_WIDTH },
   name: { justifyContent: 'flex-start', paddingLeft: 0 },
-  total: { paddingRight: 10 },
+  total: { paddingRight: SPACING.sm },
 }));

@@ -10,7 +10,7 @@ import {
   useI18n,
 } from '../../components';
 import { ALL_AROUND, formatGymnastName, formatLevelCode, formatReportRow } from '../../domain';
-import { createStyleHook, FONT_FAMILIES } from '../../theme';
+import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
 import { RANK_WIDTH } from './tableLayout';
 import TableLine from './TableLine';
 
@@ -107,11 +107,11 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outlineVariant,
   },
   rank: { width: RANK_WIDTH, alignItems: 'center' },
-  name: { flex: 1, marginBottom: CAPTION_HEIGHT, marginRight: 2 },
+  name: { flex: 1, marginBottom: CAPTION_HEIGHT, marginRight: SPACING.xxs },
   nameLine: { lineHeight: 18 },
   // Runs on under the event scores, because the name column alone would cut off the team.
-  caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: 4 },
-  score: { marginBottom: CAPTION_HEIGHT, paddingRight: 3, textAlign: 'right' },
+  caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: SPACING.xs },
+  score: { marginBottom: CAPTION_HEIGHT, paddingRight: SPACING.xs, textAlign: 'right' },
   rankedScore: {
     overflow: 'hidden',
     borderRadius: 6,
@@ -122,9 +122,9 @@ const useStyles = createStyleHook((colors) => ({
     alignSelf: 'stretch',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: 10,
+    paddingRight: SPACING.sm,
     paddingBottom: CAPTION_HEIGHT,
   },
   rankedTotal: { backgroundColor: colors.primaryContainer },
-  partial: { position: 'absolute', right: 10, bottom: 7 },
+  partial: { position: 'absolute', right: SPACING.sm, bottom: 7 },
 }));

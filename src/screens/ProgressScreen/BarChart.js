@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { VictoryAxis, VictoryBar } from 'victory-native';
 import { AppText, useI18n } from '../../components';
 import { formatScore } from '../../domain';
-import { FONT_FAMILIES } from '../../theme';
+import { FONT_FAMILIES, SPACING } from '../../theme';
 import ChartFrame from './ChartFrame';
 import useChartAxis, { DATE_LABEL_WIDTH } from './useChartAxis';
 
@@ -48,7 +48,7 @@ export default function BarChart({ points, bestValue, width }) {
                 fontFamily: FONT_FAMILIES.scoreSemiBold,
                 fontSize: 13,
                 fill: colors.onSurface,
-                padding: 4,
+                padding: SPACING.xs,
               },
             }}
           />

@@ -13,7 +13,7 @@ import {
   useMeasuredWidth,
 } from '../../components';
 import { formatScore, summarizeSeries } from '../../domain';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 import BarChart from './BarChart';
 import { CHART_HEIGHT } from './ChartFrame';
 import LineChart from './LineChart';
@@ -33,7 +33,7 @@ function formatTrend({ change, meetCount }, t) {
 
 export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
   const { t } = useI18n();
-  const [width, handleLayout] = useMeasuredWidth(4 * MARGIN);
+  const [width, handleLayout] = useMeasuredWidth(4 * SPACING.lg);
   const fontScale = useCompactFontScale();
   const summary = summarizeSeries(points);
   const trend = formatTrend(summary, t);

@@ -24,6 +24,7 @@ import {
   listScoreColumns,
 } from '../../domain';
 import { selectEvents, selectGymnastHistory } from '../../redux';
+import { SPACING } from '../../theme';
 import ChartPanel from './ChartPanel';
 import GymnastSelector from './GymnastSelector';
 
@@ -117,5 +118,5 @@ export default function GymnastProgress({ gymnast }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { marginVertical: -5 },
+  chips: { marginVertical: -SPACING.xs },
 });

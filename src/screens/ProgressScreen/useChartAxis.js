@@ -1,7 +1,7 @@
 import { useTheme } from 'react-native-paper';
 import { useI18n } from '../../components';
 import { formatMonthAndDay, getYear } from '../../domain';
-import { FONT_FAMILIES } from '../../theme';
+import { FONT_FAMILIES, SPACING } from '../../theme';
 import { computeLabelIndexes } from './chartScales';
 
 export const DATE_AXIS_HEIGHT = 42;
@@ -18,7 +18,7 @@ export default function useChartAxis(points, plotWidth) {
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 12,
     fill: colors.onSurfaceVariant,
-    padding: 8,
+    padding: SPACING.sm,
   };
   // The first and last points stay half a label from the edges, however many there are.
   const pointSpacing = Math.min(

@@ -12,6 +12,7 @@ import {
   useRow,
 } from '../../components';
 import { formatItemName, formatSchoolSummary, formatTeamSummary } from '../../domain';
+import { SPACING } from '../../theme';
 
 export default function RosterItem({ item: { type, row, isExpanded }, onToggle }) {
   const { t } = useI18n();
@@ -87,7 +88,8 @@ export default function RosterItem({ item: { type, row, isExpanded }, onToggle }
 }
 
 const styles = StyleSheet.create({
-  team: { paddingLeft: 32 },
-  gymnast: { paddingLeft: 56 },
-  addGymnast: { paddingLeft: 64, gap: 20 },
+  team: { paddingLeft: SPACING.xxl },
+  gymnast: { paddingLeft: SPACING.xxl + SPACING.xl },
+  // Centres the icon under the avatars, and aligns the label with the names.
+  addGymnast: { paddingLeft: 2 * SPACING.xxl, gap: SPACING.md + SPACING.sm },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AppText, ScoreText, Tag, useI18n } from '../../components';
 import { selectDraftEntry } from '../../redux';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 
 export default function AllAroundPanel({ meetId, gymnastId }) {
   const { t } = useI18n();
@@ -37,9 +37,9 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingHorizontal: MARGIN,
-    paddingBottom: 8,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
   },
-  status: { flex: 1, alignItems: 'flex-end', gap: 4, paddingBottom: 6 },
+  status: { flex: 1, alignItems: 'flex-end', gap: SPACING.xs, paddingBottom: SPACING.sm },
   eventCount: { textAlign: 'right' },
 });

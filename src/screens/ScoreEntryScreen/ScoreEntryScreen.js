@@ -24,6 +24,7 @@ import {
   formatTeamAndLevel,
 } from '../../domain';
 import { noticeShown, selectDraftEntry, shareText } from '../../redux';
+import { SPACING } from '../../theme';
 import AffiliationFields from './AffiliationFields';
 import AllAroundPanel from './AllAroundPanel';
 import EventField from './EventField';
@@ -138,6 +139,6 @@ export default function ScoreEntryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  arrows: { flexDirection: 'row', marginLeft: -14, marginRight: -6 },
+  arrows: { flexDirection: 'row', marginLeft: -SPACING.md, marginRight: -SPACING.sm },
   meet: { textAlign: 'center' },
 });

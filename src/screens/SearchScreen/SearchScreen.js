@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { CardList, EmptyState, ListRow, Screen, SearchField, useI18n } from '../../components';
 import { querySearchIndex } from '../../domain';
 import { selectSearchIndex } from '../../redux';
-import { GAP, MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 import SearchResult from './SearchResult';
 
 const DEBOUNCE_MS = 150;
@@ -77,5 +77,5 @@ export default function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: MARGIN, paddingBottom: GAP },
+  field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

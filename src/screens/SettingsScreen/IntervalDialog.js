@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppDialog, TextField, useI18n } from '../../components';
 import { isValidRandomInterval, RANDOM_INTERVAL_RANGE } from '../../domain';
-import { MARGIN } from '../../theme';
+import { SPACING } from '../../theme';
 
 // The text also lives inside the portal, which updates a frame after its parent and would drop
 // keys.
@@ -62,5 +62,5 @@ export default function IntervalDialog({ minutes, onChange, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: MARGIN, paddingTop: 8 },
+  field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

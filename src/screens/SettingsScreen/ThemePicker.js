@@ -4,7 +4,7 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import { useDispatch } from 'react-redux';
 import { AppText, useCompactFontScale, useI18n, useMeasuredWidth } from '../../components';
 import { changeTheme } from '../../redux';
-import { GAP, MARGIN, THEMES } from '../../theme';
+import { CONTROL_RADIUS, SPACING, THEMES } from '../../theme';
 
 const MIN_SINGLE_ROW_WIDTH = 340;
 
@@ -36,7 +36,7 @@ export default function ThemePicker() {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const selectedId = useTheme().id;
-  const [width, handleLayout] = useMeasuredWidth(2 * MARGIN);
+  const [width, handleLayout] = useMeasuredWidth(2 * SPACING.lg);
   const fitsOneRow = width >= MIN_SINGLE_ROW_WIDTH * useCompactFontScale();
 
   return (
@@ -68,8 +68,8 @@ export default function ThemePicker() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: 8 },
-  option: { width: '33.3%', borderRadius: GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  option: { width: '33.3%', borderRadius: CONTROL_RADIUS },
   singleRowOption: { width: '16.6%' },
-  content: { alignItems: 'center', gap: 4, paddingVertical: 8 },
+  content: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import {
   formatScore,
   joinDetails,
 } from '../../domain';
-import { createStyleHook, FONT_FAMILIES, GAP, MARGIN } from '../../theme';
+import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
 
 const MIN_CELL_WIDTH = 43;
 const PREFERRED_CELL_WIDTH = 52;
@@ -91,14 +91,26 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    rowGap: 2,
-    paddingHorizontal: GAP,
-    paddingVertical: 6,
+    rowGap: SPACING.xxs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  name: { flexGrow: 100, flexBasis: 110, minWidth: 0, paddingLeft: MARGIN - GAP },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, rowGap: 2 },
+  name: { flexGrow: 100, flexBasis: 110, minWidth: 0, paddingLeft: SPACING.xs },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    rowGap: SPACING.xxs,
+  },
   cell: { flexGrow: 1, maxWidth: 72, alignItems: 'center', paddingHorizontal: 1 },
-  score: { width: '100%', maxWidth: 60, fontSize: 14, paddingVertical: 2, textAlign: 'center' },
+  score: {
+    width: '100%',
+    maxWidth: 60,
+    fontSize: 14,
+    paddingVertical: SPACING.xxs,
+    textAlign: 'center',
+  },
   counted: {
     overflow: 'hidden',
     borderRadius: 6,

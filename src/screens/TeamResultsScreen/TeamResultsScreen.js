@@ -22,6 +22,7 @@ import {
   toggleValue,
 } from '../../domain';
 import { selectMeetSheet, shareText, updateFields } from '../../redux';
+import { SPACING } from '../../theme';
 import { CountedScores, CountedScoresHeader } from './CountedScores';
 import TeamSummary from './TeamSummary';
 import TopNStepper from './TopNStepper';
@@ -111,6 +112,6 @@ export default function TeamResultsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  filter: { marginVertical: -6 },
+  filter: { marginVertical: -SPACING.sm },
   hint: { flex: 1, textAlign: 'right' },
 });

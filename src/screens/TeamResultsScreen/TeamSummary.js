@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Caption, ListRow, RankBadge, ScoreText, StatRow, useI18n } from '../../components';
 import { formatScore, listScoreColumns } from '../../domain';
+import { SPACING } from '../../theme';
 
 export default function TeamSummary({ team, events, isExpanded, onPress }) {
   const { t } = useI18n();
@@ -33,6 +34,6 @@ export default function TeamSummary({ team, events, isExpanded, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 14 },
+  heading: { paddingTop: SPACING.md },
   total: { alignItems: 'flex-end' },
 });

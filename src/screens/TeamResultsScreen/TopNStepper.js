@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AppText, CardGroup, IconAction, ListRow, Row, useI18n } from '../../components';
 import { TOP_N_RANGE } from '../../domain';
+import { SPACING } from '../../theme';
 
 export default function TopNStepper({ value, onChange }) {
   const { t } = useI18n();
@@ -46,6 +47,6 @@ export default function TopNStepper({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: 0, paddingHorizontal: 4 },
+  stepper: { gap: 0, paddingHorizontal: SPACING.xs },
   value: { minWidth: 36, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { MARGIN, TOUCH_TARGET } from '../../../theme';
+import { SPACING, TOUCH_TARGET } from '../../../theme';
 import OptionChip from './OptionChip';
 
 /** One line of `options` (`[{ value, label }]`) that scrolls to keep the selected one in view. */
@@ -44,7 +44,7 @@ export default function ChipTabs({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -MARGIN },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: MARGIN },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { createStyleHook, GAP, TOUCH_TARGET } from '../../../theme';
+import { CONTROL_RADIUS, createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
 import { AppIcon } from '../icons';
 import { AppText } from '../text';
 
@@ -40,18 +40,23 @@ export default function OptionChip({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: 220, justifyContent: 'center', borderRadius: GAP },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: 220,
+    justifyContent: 'center',
+    borderRadius: CONTROL_RADIUS,
+  },
   chip: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: SPACING.sm,
     borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
   activeChip: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
-  label: { flexShrink: 1, paddingHorizontal: 4 },
+  label: { flexShrink: 1, paddingHorizontal: SPACING.xs },
 }));

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { createStyleHook, GAP, TOUCH_TARGET } from '../../../theme';
+import { createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
 import { useI18n } from '../hooks';
 import { AppIcon } from '../icons';
 import IconAction from './IconAction';
@@ -49,8 +49,8 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
 const useStyles = createStyleHook((colors) => ({
   container: { justifyContent: 'center' },
   input: { height: TOUCH_TARGET, backgroundColor: colors.surface },
-  text: { marginHorizontal: 28 },
+  text: { marginHorizontal: SPACING.xxl },
   outline: { borderRadius: TOUCH_TARGET / 2 },
-  icon: { position: 'absolute', left: GAP, pointerEvents: 'none' },
+  icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

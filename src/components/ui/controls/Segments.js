@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { createStyleHook, TOUCH_TARGET } from '../../../theme';
+import { createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
 import { AppIcon } from '../icons';
 import { AppText } from '../text';
 
@@ -65,10 +65,15 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: TOUCH_TARGET,
     marginVertical: -1,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
   },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   selected: { backgroundColor: colors.primaryContainer },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

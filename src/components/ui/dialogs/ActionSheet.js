@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { createStyleHook, SPACING } from '../../../theme';
 import { ListRow } from '../lists';
 import { Caption } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
@@ -26,7 +26,7 @@ export default function ActionSheet({ title, actions, onDismiss }) {
   return (
     <HostedModal
       style={styles.overlay}
-      contentContainerStyle={[styles.sheet, { width, paddingBottom: GAP + bottom }]}
+      contentContainerStyle={[styles.sheet, { width, paddingBottom: SPACING.md + bottom }]}
       onDismiss={onDismiss}
     >
       <Caption
@@ -58,10 +58,10 @@ export default function ActionSheet({ title, actions, onDismiss }) {
 const useStyles = createStyleHook((colors) => ({
   overlay: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    paddingHorizontal: 8,
+    paddingHorizontal: SPACING.sm,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     backgroundColor: colors.surface,
   },
-  title: { margin: MARGIN, marginTop: 24, marginBottom: 8 },
+  title: { margin: SPACING.lg, marginTop: SPACING.xl, marginBottom: SPACING.sm },
 }));

@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook, MARGIN } from '../../../theme';
+import { createStyleHook, SPACING } from '../../../theme';
 import { ActionButton } from '../controls';
 import { useI18n } from '../hooks';
 import { AppText, Caption } from '../text';
@@ -29,13 +29,13 @@ export default function AppDialog({
   const insets = useSafeAreaInsets();
   // Absolute sizes, because on iOS Paper splits a surface's style between two nested views.
   const size = {
-    width: Math.min(MAX_WIDTH, bounds.width - 2 * MARGIN),
-    maxHeight: bounds.height - insets.top - insets.bottom - keyboardHeight - 2 * MARGIN,
+    width: Math.min(MAX_WIDTH, bounds.width - 2 * SPACING.lg),
+    maxHeight: bounds.height - insets.top - insets.bottom - keyboardHeight - 2 * SPACING.lg,
   };
 
   return (
     <HostedModal
-      style={[styles.overlay, { paddingBottom: MARGIN + keyboardHeight }]}
+      style={[styles.overlay, { paddingBottom: SPACING.lg + keyboardHeight }]}
       contentContainerStyle={styles.surface}
       onDismiss={onDismiss}
     >
@@ -64,20 +64,20 @@ export default function AppDialog({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  overlay: { alignItems: 'center', padding: MARGIN },
+  overlay: { alignItems: 'center', padding: SPACING.lg },
   surface: {
     borderRadius: 28,
     backgroundColor: colors.surface,
   },
-  dialog: { padding: 8 },
+  dialog: { padding: SPACING.sm },
   body: { flexGrow: 0 },
   fixed: { flexShrink: 0 },
-  heading: { gap: 8, padding: MARGIN, paddingBottom: 8 },
+  heading: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: 8,
-    padding: 8,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
   },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
+import { SPACING } from '../../../theme';
 import { useAnnouncement } from '../hooks';
 import { Caption } from '../text';
 
@@ -29,6 +30,6 @@ export default function Field({ label, error, hint, children }) {
 }
 
 const styles = StyleSheet.create({
-  label: { paddingHorizontal: 4, paddingBottom: 4 },
-  helper: { paddingHorizontal: 4, paddingBottom: 0, fontSize: 14 },
+  label: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  helper: { paddingHorizontal: SPACING.xs, paddingBottom: 0, fontSize: 14 },
 });

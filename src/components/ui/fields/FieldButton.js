@@ -1,5 +1,5 @@
 import { TouchableRipple } from 'react-native-paper';
-import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { CONTROL_RADIUS, createStyleHook, SPACING } from '../../../theme';
 import { AppIcon } from '../icons';
 import { Row } from '../layout';
 import { AppText } from '../text';
@@ -32,12 +32,12 @@ export default function FieldButton({ label, text, placeholder, icon, hasError, 
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: { borderRadius: GAP, backgroundColor: colors.surface },
+  button: { borderRadius: CONTROL_RADIUS, backgroundColor: colors.surface },
   outline: {
     minHeight: FIELD_HEIGHT,
-    paddingLeft: MARGIN,
-    paddingRight: GAP,
-    borderRadius: GAP,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
   },

@@ -1,5 +1,5 @@
 import { TextInput } from 'react-native-paper';
-import { createStyleHook, GAP } from '../../../theme';
+import { CONTROL_RADIUS, createStyleHook } from '../../../theme';
 import Field, { FIELD_HEIGHT } from './Field';
 
 export default function TextField({
@@ -35,5 +35,5 @@ export default function TextField({
 
 const useStyles = createStyleHook((colors) => ({
   input: { height: FIELD_HEIGHT, backgroundColor: colors.surface },
-  outline: { borderRadius: GAP },
+  outline: { borderRadius: CONTROL_RADIUS },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../../theme';
+import { SPACING } from '../../../theme';
 
 /** Stacks its children with the standard gap. */
 export default function Column({ style, ...viewProps }) {
@@ -7,5 +7,5 @@ export default function Column({ style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: GAP },
+  column: { gap: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyleHook, GAP, MARGIN } from '../../../theme';
+import { createStyleHook, SPACING } from '../../../theme';
 import { ActionButton } from '../controls';
 import { AppIcon } from '../icons';
 import { AppText, Caption } from '../text';
@@ -27,16 +27,21 @@ export default function EmptyState({ icon, title, message, action, children }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { alignItems: 'center', gap: 8, paddingTop: 24, paddingBottom: MARGIN },
+  container: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.lg,
+  },
   circle: {
     width: 104,
     height: 104,
-    marginBottom: 6,
+    marginBottom: SPACING.sm,
     borderRadius: 52,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primaryContainer,
   },
   text: { maxWidth: 340, textAlign: 'center' },
-  action: { marginTop: GAP },
+  action: { marginTop: SPACING.md },
 }));

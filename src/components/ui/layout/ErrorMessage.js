@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { CARD_RADIUS, createStyleHook, GAP, MARGIN } from '../../../theme';
+import { CARD_RADIUS, createStyleHook, SPACING } from '../../../theme';
 import { useAnnouncement } from '../hooks';
 import { AppIcon } from '../icons';
 import { AppText } from '../text';
@@ -23,11 +23,11 @@ const useStyles = createStyleHook((colors) => ({
   container: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP,
-    padding: MARGIN,
+    gap: SPACING.md,
+    padding: SPACING.lg,
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.errorContainer,
   },
-  banner: { borderRadius: 0, paddingVertical: 10 },
+  banner: { borderRadius: 0, paddingVertical: SPACING.sm },
   message: { flex: 1 },
 }));

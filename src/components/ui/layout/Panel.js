@@ -1,5 +1,5 @@
 import { Surface } from 'react-native-paper';
-import { CARD_RADIUS, createStyleHook, GAP, MARGIN } from '../../../theme';
+import { CARD_RADIUS, createStyleHook, SPACING } from '../../../theme';
 
 /** A padded card. */
 export default function Panel({ style, children }) {
@@ -12,5 +12,10 @@ export default function Panel({ style, children }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  panel: { gap: GAP, padding: MARGIN, borderRadius: CARD_RADIUS, backgroundColor: colors.surface },
+  panel: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.surface,
+  },
 }));

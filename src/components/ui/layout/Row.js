@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../theme';
 
 /** Lines up its children side by side, vertically centred. */
 export default function Row({ wraps = false, style, ...viewProps }) {
@@ -6,6 +7,6 @@ export default function Row({ wraps = false, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FONT_FAMILIES, GAP } from '../../../theme';
+import { FONT_FAMILIES, SPACING } from '../../../theme';
 import { AppText, Caption } from '../text';
 
 const MAX_STATS_PER_LINE = 5;
@@ -29,9 +29,9 @@ export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge',
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, marginRight: -4 },
-  lineCell: { flexGrow: 1, minWidth: 50, maxWidth: '34%', paddingRight: 4 },
-  gridCell: { minWidth: '25%', paddingRight: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.xs },
+  lineCell: { flexGrow: 1, minWidth: 50, maxWidth: '34%', paddingRight: SPACING.xs },
+  gridCell: { minWidth: '25%', paddingRight: SPACING.xs },
   label: { maxWidth: 96 },
   // As narrow as a score, so that a note does not shift the columns.
   note: { fontFamily: FONT_FAMILIES.scoreMedium, fontSize: 11 },

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { GAP } from '../../../theme';
+import { SPACING } from '../../../theme';
 import { Column, InputScrollView, useScrollProps } from '../layout';
 import { SectionTitle } from '../text';
 import CardCell from './CardCell';
@@ -47,5 +47,5 @@ export default function CardList({
 }
 
 const styles = StyleSheet.create({
-  spaced: { paddingBottom: GAP },
+  spaced: { paddingBottom: SPACING.md },
 });

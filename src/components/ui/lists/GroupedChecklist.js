@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../theme';
 import CardList from './CardList';
 import CheckRow from './CheckRow';
 
@@ -47,5 +48,5 @@ export default function GroupedChecklist({ groups, selectedIds, onChange, ...lis
 }
 
 const styles = StyleSheet.create({
-  indented: { paddingLeft: 36 },
+  indented: { paddingLeft: SPACING.xxl },
 });

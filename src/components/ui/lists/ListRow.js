@@ -1,7 +1,7 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { GAP, MARGIN } from '../../../theme';
+import { SPACING } from '../../../theme';
 import { AppIcon } from '../icons';
 import { AppText, Caption } from '../text';
 
@@ -75,12 +75,12 @@ const styles = StyleSheet.create({
     minHeight: 62,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 8,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
-  details: { paddingHorizontal: MARGIN, paddingBottom: GAP },
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   dense: { minHeight: 52 },
   beforeAction: { paddingRight: 0 },
-  action: { flexDirection: 'row', paddingRight: 4 },
+  action: { flexDirection: 'row', paddingRight: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../theme';
 import { ActionButton } from '../controls';
 import { useI18n } from '../hooks';
 import { Row } from '../layout';
@@ -22,6 +23,6 @@ export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginVertical: -10 },
-  title: { flex: 1, paddingLeft: 4 },
+  bar: { marginVertical: -SPACING.sm },
+  title: { flex: 1, paddingLeft: SPACING.xs },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { GAP } from '../../../theme';
+import { SPACING } from '../../../theme';
 import ListRow from './ListRow';
 
 /** The whole row toggles, but only the switch is exposed to a screen reader. */
@@ -28,5 +28,5 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  switch: { marginHorizontal: GAP },
+  switch: { marginHorizontal: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../theme';
 import Caption from './Caption';
 
 export default function SectionTitle({ children }) {
@@ -10,5 +11,5 @@ export default function SectionTitle({ children }) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: 4, paddingTop: 4, paddingBottom: 8 },
+  title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyleHook } from '../../../theme';
+import { createStyleHook, SPACING } from '../../../theme';
 import AppText from './AppText';
 
 /** `tone` is 'success' or 'warning'. */
@@ -15,7 +15,7 @@ export default function Tag({ tone, label }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tag: { borderRadius: 6, paddingHorizontal: 6, paddingVertical: 1 },
+  tag: { borderRadius: 6, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
   success: { backgroundColor: colors.successContainer },
   warning: { backgroundColor: colors.warningContainer },
 }));
