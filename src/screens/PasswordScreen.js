@@ -8,6 +8,7 @@ import {
   Screen,
   ScrollBody,
   useAsyncAction,
+  useDoubleTapGuard,
   useFocusRegistry,
   useI18n,
   useLockout,
@@ -25,6 +26,7 @@ export default function PasswordScreen({ navigation, route }) {
   const { mode } = route.params;
   const { t } = useI18n();
   const dispatch = useDispatch();
+  const { isDoubleTap } = useDoubleTapGuard();
   const lockoutMessage = useLockout();
   const { registerInput, focusInput } = useFocusRegistry();
   const fields = FIELDS_BY_MODE[mode];
@@ -40,7 +42,7 @@ export default function PasswordScreen({ navigation, route }) {
 
   const submit = useAsyncAction(async () => {
     setShowsErrors(true);
-    if (!navigation.isFocused() || fields.some((field) => errorKeys[field])) return;
+    if (isDoubleTap() || fields.some((field) => errorKeys[field])) return;
     if (mode !== 'enable') await dispatch(verifyPassword(values.currentPassword));
     await save.run();
   });

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAsyncAction } from '../hooks';
+import { useAsyncAction, useDoubleTapGuard } from '../hooks';
 import { ActionButton, AppDialog, useI18n } from '../ui';
 
 /** The buttons under a file's preview. The screen closes once `onConfirm` has finished. */
 export default function PreviewFooter({ confirmLabel, isDisabled = false, onConfirm, onCancel }) {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const { isDoubleTap } = useDoubleTapGuard();
   const confirm = useAsyncAction(async () => {
-    if (!navigation.isFocused()) return;
+    if (isDoubleTap()) return;
     await onConfirm();
     if (navigation.isFocused()) navigation.goBack();
   });

@@ -1,12 +1,7 @@
-import { Field, Segments, useI18n } from '../ui';
+import { SegmentsField, useI18n } from '../ui';
 
-export default function GenderField({ genders, error, hint, value, onChange }) {
+export default function GenderField({ genders, ...fieldProps }) {
   const { t } = useI18n();
-  const label = t('common.gender');
   const options = genders.map((gender) => ({ value: gender, label: t(`genders.${gender}`) }));
-  return (
-    <Field label={label} error={error} hint={hint}>
-      <Segments label={label} options={options} value={value} onChange={onChange} />
-    </Field>
-  );
+  return <SegmentsField label={t('common.gender')} options={options} {...fieldProps} />;
 }

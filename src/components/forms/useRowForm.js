@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
 import { mergeFormWithDuplicate, noticeShown, saveForm, selectTables } from '../../redux';
+import { useDoubleTapGuard } from '../hooks';
 import { useFocusRegistry, useI18n } from '../ui';
 
 // Text inputs hold strings, so a stored number or null is converted for its field.
@@ -24,6 +25,7 @@ export default function useRowForm(tableName, id, defaults) {
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { isDoubleTap } = useDoubleTapGuard();
   const focusRegistry = useFocusRegistry();
   const [values, setValues] = useState(
     id ? { id, ...pickFormValues(tables[tableName][id], defaults) } : defaults,
@@ -58,8 +60,7 @@ export default function useRowForm(tableName, id, defaults) {
 
   /** Returns the id of the saved row, or null if nothing was saved. */
   function saveValues() {
-    // The second tap of a double tap arrives while the screen is closing.
-    if (!navigation.isFocused() || !reportValidity()) return null;
+    if (isDoubleTap() || !reportValidity()) return null;
     savedValuesRef.current = values;
     const changes = dispatch(saveForm(tableName, values));
     return id ?? changes[tableName][0].id;

@@ -3,7 +3,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
 import { SPACING } from '../../theme';
-import { AddRow, AppDialog, Caption, CheckRow, SearchField, useI18n } from '../ui';
+import { AddRow, AppDialog, CheckRow, NoMatches, SearchField, useI18n } from '../ui';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 20;
 
@@ -26,11 +26,7 @@ function OptionList({ options, value, isSearchable, onSelect }) {
         initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
-        ListEmptyComponent={
-          query !== '' && (
-            <Caption style={styles.control}>{t('search.noMatches', { query })}</Caption>
-          )
-        }
+        ListEmptyComponent={query !== '' && <NoMatches query={query} hasIcon={false} />}
         renderItem={({ item }) => (
           <CheckRow
             isDense

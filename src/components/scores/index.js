@@ -5,5 +5,4 @@ export { default as RankBadge } from './RankBadge';
 export { default as ScoreField, SCORE_FIELD_HEIGHT } from './ScoreField';
 export { default as ScoreText } from './ScoreText';
 export { default as TotalScore } from './TotalScore';
-export { default as useDoubleTapGuard } from './useDoubleTapGuard';
 export { default as useScoreFields } from './useScoreFields';

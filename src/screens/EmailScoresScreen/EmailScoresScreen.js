@@ -6,11 +6,10 @@ import {
   ActionButton,
   AppText,
   Caption,
-  Field,
   NoScoresYet,
   Screen,
   ScrollBody,
-  Segments,
+  SegmentsField,
   useI18n,
   useReportEmail,
 } from '../../components';
@@ -76,22 +75,18 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
   ];
   const header = (
     <>
-      <Field label={t('emailScores.format')}>
-        <Segments
-          label={t('emailScores.format')}
-          options={formatOptions}
-          value={format}
-          onChange={setFormat}
-        />
-      </Field>
-      <Field label={t('emailScores.include')}>
-        <Segments
-          label={t('emailScores.include')}
-          options={pickerOptions}
-          value={picker}
-          onChange={setPicker}
-        />
-      </Field>
+      <SegmentsField
+        label={t('emailScores.format')}
+        options={formatOptions}
+        value={format}
+        onChange={setFormat}
+      />
+      <SegmentsField
+        label={t('emailScores.include')}
+        options={pickerOptions}
+        value={picker}
+        onChange={setPicker}
+      />
     </>
   );
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  EmptyState,
   GroupedChecklist,
+  NoMatches,
   Row,
   SearchField,
   TeamCaption,
@@ -78,17 +78,7 @@ export default function GymnastPicker({ header, ...checklistProps }) {
           </Row>
         </>
       }
-      empty={
-        <EmptyState
-          icon="account-search-outline"
-          message={t('filters.noMatches')}
-          action={{
-            emphasis: 'tonal',
-            label: t('filters.showAll'),
-            onPress: () => setFilters(NO_FILTERS),
-          }}
-        />
-      }
+      empty={<NoMatches onShowAll={() => setFilters(NO_FILTERS)} />}
     />
   );
 }

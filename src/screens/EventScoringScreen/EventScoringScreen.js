@@ -57,7 +57,7 @@ export default function EventScoringScreen({ navigation, route }) {
     if (isDoubleTap() || !reportFocusedValidity()) return;
     if (fields.length > 1 && moveFocus(1)) return;
     if (nextEvent) switchEvent(nextEvent.id);
-    else if (navigation.isFocused() && saveDrafts()) navigation.goBack();
+    else if (saveDrafts()) navigation.goBack();
   };
 
   const handleFocus = (key) => setIsOnLastField(key === fields.at(-1).key);

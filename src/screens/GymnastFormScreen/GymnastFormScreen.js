@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppDialog, ScrollBody, useI18n, useRowForm } from '../../components';
+import { AppDialog, ScrollBody, useDoubleTapGuard, useI18n, useRowForm } from '../../components';
 import {
   formatGymnastName,
   formatTeamAndLevel,
@@ -24,6 +24,7 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   const { t } = useI18n();
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
+  const { isDoubleTap } = useDoubleTapGuard();
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
   const history = useSelector((state) => params.id && selectGymnastHistory(state, params.id));
   const [outdatedMeets, setOutdatedMeets] = useState([]);
@@ -50,7 +51,7 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   }
 
   function saveGymnast() {
-    if (!navigation.isFocused()) return;
+    if (isDoubleTap()) return;
     const meets = listOutdatedMeets();
     if (!isBlankAfterAdding() && !form.saveValues()) return;
     if (meets.length > 0) setOutdatedMeets(meets);

@@ -1,15 +1,6 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import {
-  ActionButton,
-  CardList,
-  EmptyState,
-  Row,
-  RowMenu,
-  Screen,
-  useI18n,
-  useToday,
-} from '../../components';
+import { ActionButton, CardList, Row, RowMenu, Screen, useI18n, useToday } from '../../components';
 import {
   filterByQuery,
   filterEntries,
@@ -23,14 +14,9 @@ import EntryFilters from './EntryFilters';
 import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
 import LateEntryDialog from './LateEntryDialog';
+import NoEntries from './NoEntries';
 
 const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
-
-function getEmptyMessageKey(sheet, matchingEntries, status) {
-  if (sheet.entries.length === 0) return 'meetDetail.noGymnasts';
-  if (matchingEntries.length === 0) return 'filters.noMatches';
-  return status === 'unscored' ? 'meetDetail.noneUnscored' : 'meetDetail.nonePartial';
-}
 
 function filterSheet(sheet, filters) {
   const scoredCount = sheet.scoredEntries.length;
@@ -136,16 +122,11 @@ export default function MeetDetailScreen({ navigation, route }) {
         header={header}
         footer={<ActionButton emphasis="text" {...lateEntryAction} />}
         empty={
-          <EmptyState
-            icon={entriesByStatus.all.length > 0 ? 'check-all' : 'account-search-outline'}
-            message={t(getEmptyMessageKey(sheet, entriesByStatus.all, status))}
-            action={
-              sheet.entries.length > 0 && {
-                emphasis: 'tonal',
-                label: t('filters.showAll'),
-                onPress: () => setFilters(NO_FILTERS),
-              }
-            }
+          <NoEntries
+            entryCount={sheet.entries.length}
+            matchCount={entriesByStatus.all.length}
+            status={status}
+            onShowAll={() => setFilters(NO_FILTERS)}
           />
         }
         renderItem={(entry) => <EntryRow entry={entry} onPress={openScoreEntry} />}

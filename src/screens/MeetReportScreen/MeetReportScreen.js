@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
-  EmptyState,
   LevelFilter,
+  NoMatches,
   NoScoresYet,
   Screen,
   ScrollBody,
@@ -103,11 +103,7 @@ export default function MeetReportScreen({ navigation, route }) {
           onRowPress={openScoreEntry}
         />
       ) : (
-        <EmptyState
-          icon="filter-off-outline"
-          message={t('filters.noMatches')}
-          action={{ label: t('filters.showAll'), onPress: () => updateOptions(NO_FILTERS) }}
-        />
+        <NoMatches onShowAll={() => updateOptions(NO_FILTERS)} />
       )}
       {isEmailDialogOpen && (
         <EmailReportDialog

@@ -49,7 +49,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
   const { recordTap, isDoubleTap } = useDoubleTapGuard();
 
   function saveAndClose() {
-    if (!navigation.isFocused() || !reportValidity()) return;
+    if (isDoubleTap() || !reportValidity()) return;
     sheet.saveScores();
     navigation.goBack();
   }

@@ -2,7 +2,15 @@ import debounce from 'lodash.debounce';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { CardList, EmptyState, ListRow, Screen, SearchField, useI18n } from '../../components';
+import {
+  CardList,
+  EmptyState,
+  ListRow,
+  NoMatches,
+  Screen,
+  SearchField,
+  useI18n,
+} from '../../components';
 import { querySearchIndex } from '../../domain';
 import { selectSearchIndex } from '../../redux';
 import { SPACING } from '../../theme';
@@ -66,10 +74,11 @@ export default function SearchScreen() {
         sections={sections}
         renderItem={renderItem}
         empty={
-          <EmptyState
-            icon="magnify"
-            message={query ? t('search.noMatches', { query }) : t('search.prompt')}
-          />
+          query ? (
+            <NoMatches query={query} />
+          ) : (
+            <EmptyState icon="magnify" message={t('search.prompt')} />
+          )
         }
       />
     </Screen>

@@ -9,9 +9,11 @@ export default function EmptyState({ icon, title, message, action, children }) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
-        <AppIcon name={icon} size={56} />
-      </View>
+      {icon && (
+        <View style={styles.circle}>
+          <AppIcon name={icon} size={56} />
+        </View>
+      )}
       {title && (
         <AppText role="heading" aria-level={2} variant="headlineMedium" style={styles.text}>
           {title}

@@ -2,6 +2,7 @@ export { default as Column } from './Column';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorMessage } from './ErrorMessage';
 export { default as InputScrollView } from './InputScrollView';
+export { default as NoMatches } from './NoMatches';
 export { default as Panel } from './Panel';
 export { default as Row } from './Row';
 export { default as ScrollBody } from './ScrollBody';

@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
 import { selectDrafts } from '../../redux';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-/** Detects the second tap on a button that advances, which would otherwise skip a gymnast. */
+/**
+ * `isDoubleTap()` is true while the screen is closing, and just after `recordTap()` unless a score
+ * has been typed since. A button that stays on screen, such as Next, calls `recordTap`.
+ */
 export default function useDoubleTapGuard() {
   const store = useStore();
+  const navigation = useNavigation();
   const lastTapRef = useRef({ timestamp: 0 });
 
   function recordTap() {
@@ -14,6 +19,7 @@ export default function useDoubleTapGuard() {
   }
 
   function isDoubleTap() {
+    if (!navigation.isFocused()) return true;
     const { timestamp, drafts } = lastTapRef.current;
     const hasTypedSince = drafts !== selectDrafts(store.getState());
     return !hasTypedSince && Math.abs(Date.now() - timestamp) < DOUBLE_TAP_INTERVAL_MS;
