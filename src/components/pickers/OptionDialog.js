@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
 import { SPACING } from '../../theme';
 import { AddRow, AppDialog, CheckRow, NoMatches, SearchField, useI18n } from '../ui';
@@ -18,28 +18,28 @@ function OptionList({ options, value, isSearchable, onSelect }) {
           <SearchField label={t('search.title')} value={query} onChange={setQuery} />
         </View>
       )}
-      <Divider />
-      <FlatList
-        persistentScrollbar
-        data={filterByQuery(options, query, (option) => option.label)}
-        keyExtractor={(option) => String(option.value)}
-        initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        ListEmptyComponent={query !== '' && <NoMatches query={query} hasIcon={false} />}
-        renderItem={({ item }) => (
-          <CheckRow
-            isDense
-            wraps
-            role="radio"
-            title={item.label}
-            description={item.description}
-            isChecked={item.value === value}
-            onPress={() => onSelect(item.value)}
-          />
-        )}
-      />
-      <Divider />
+      <Dialog.ScrollArea style={styles.scrollArea}>
+        <FlatList
+          persistentScrollbar
+          data={filterByQuery(options, query, (option) => option.label)}
+          keyExtractor={(option) => String(option.value)}
+          initialNumToRender={MIN_SEARCHABLE_OPTION_COUNT}
+          keyboardShouldPersistTaps="handled"
+          style={styles.list}
+          ListEmptyComponent={query !== '' && <NoMatches query={query} hasIcon={false} />}
+          renderItem={({ item }) => (
+            <CheckRow
+              isDense
+              wraps
+              role="radio"
+              title={item.label}
+              description={item.description}
+              isChecked={item.value === value}
+              onPress={() => onSelect(item.value)}
+            />
+          )}
+        />
+      </Dialog.ScrollArea>
     </>
   );
 }
@@ -93,5 +93,6 @@ export default function OptionDialog({
 
 const styles = StyleSheet.create({
   control: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  scrollArea: { flexGrow: 0, marginBottom: 0, paddingHorizontal: 0 },
   list: { flexGrow: 0 },
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Appbar } from 'react-native-paper';
-import { CENTERED_COLUMN, createStyleHook, SPACING } from '../../theme';
+import { Appbar, useTheme } from 'react-native-paper';
+import { CENTERED_COLUMN, createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
 import { AppText, useI18n } from '../ui';
-import HeaderAction from './HeaderAction';
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { t } = useI18n();
+  const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';
@@ -16,7 +16,12 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
       <View style={CENTERED_COLUMN}>
         <Appbar.Header mode="small" style={styles.bar}>
           {!isTab && (
-            <HeaderAction icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+            <Appbar.BackAction
+              accessibilityLabel={t('common.back')}
+              color={colors.onHeader}
+              style={styles.back}
+              onPress={() => navigation.goBack()}
+            />
           )}
           <View style={[styles.titles, isTab && styles.tabTitles]}>
             <AppText
@@ -45,6 +50,7 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
 const useStyles = createStyleHook((colors) => ({
   background: { backgroundColor: colors.header },
   bar: { backgroundColor: colors.header },
+  back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
   titles: { flex: 1, paddingRight: SPACING.xs },
   tabTitles: { paddingLeft: SPACING.md },
   actions: { flexDirection: 'row' },

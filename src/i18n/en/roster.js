@@ -80,6 +80,7 @@ export default {
     born: 'Born {{year}}',
   },
   search: {
+    startTyping: 'Type a search',
     title: 'Search',
     placeholder: 'Search by name',
     prompt: 'Find a gymnast, team, meet or school.',

@@ -1,10 +1,11 @@
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, SPACING } from '../../../theme';
 import { ActionButton } from '../controls';
 import { useI18n } from '../hooks';
-import { AppText, Caption } from '../text';
+import { Caption } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
 
 const MAX_WIDTH = 420;
@@ -42,9 +43,9 @@ export default function AppDialog({
       <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, size]}>
         <ScrollView keyboardShouldPersistTaps="handled" style={[styles.body, list && styles.fixed]}>
           <View style={styles.heading}>
-            <AppText role="heading" aria-level={2} variant="headlineSmall" numberOfLines={3}>
+            <Dialog.Title role="heading" style={styles.title}>
               {title}
-            </AppText>
+            </Dialog.Title>
             {Boolean(message) && <Caption variant="bodyLarge">{message}</Caption>}
           </View>
           {children}
@@ -73,6 +74,7 @@ const useStyles = createStyleHook((colors) => ({
   body: { flexGrow: 0 },
   fixed: { flexShrink: 0 },
   heading: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  title: { marginTop: 0, marginBottom: 0, marginHorizontal: 0 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,25 +1,22 @@
-import { View } from 'react-native';
-import { createStyleHook } from '../../../theme';
-import { AppText } from '../text';
+import { Avatar, useTheme } from 'react-native-paper';
+import { createStyleHook, MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS } from '../../../theme';
 
 export default function CircleBadge({ label }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.circle}>
-      <AppText isCompact variant="titleSmall" color="onPrimaryContainer">
-        {label}
-      </AppText>
-    </View>
+    <Avatar.Text
+      aria-hidden
+      size={40}
+      label={label}
+      color={colors.onPrimaryContainer}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.circle}
+      labelStyle={TEXT_VARIANTS.titleSmall}
+    />
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  circle: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primaryContainer,
-  },
+  circle: { backgroundColor: colors.primaryContainer },
 }));
