@@ -1,20 +1,19 @@
-import { formatGymnastName, formatItemName } from '../../domain';
-import { useRow } from '../hooks';
+import { formatGymnastName, formatTeamAndLevel } from '../../domain';
+import { useAffiliationTables } from '../hooks';
 import { CircleBadge, ListRow, useI18n } from '../ui';
-import TeamCaption from './TeamCaption';
 
 const getInitial = (name) => [...name][0].toUpperCase();
 
 /** `affiliation` is the team and level to show, if not her current ones. */
 export default function GymnastRow({ gymnast, affiliation, ...rowProps }) {
   const { t } = useI18n();
-  const { teamId, levelId } = affiliation ?? gymnast;
-  const level = useRow('levels', levelId);
+  const shownAffiliation = affiliation ?? gymnast;
+  const tables = useAffiliationTables(shownAffiliation);
   return (
     <ListRow
       leading={<CircleBadge label={getInitial(gymnast.firstName) + getInitial(gymnast.lastName)} />}
       title={formatGymnastName(gymnast)}
-      description={<TeamCaption teamId={teamId} detail={formatItemName(level, t)} />}
+      description={formatTeamAndLevel(shownAffiliation, tables, t)}
       {...rowProps}
     />
   );

@@ -4,16 +4,19 @@ import { SPACING } from '../../theme';
 import { useRow } from '../hooks';
 import { Caption } from '../ui';
 
-/** "School Team · detail" on one line. The school shortens first, as the rest tells teams apart. */
+/**
+ * "School Team · detail" on one line, for rows of a fixed height. The school shortens first, as the
+ * rest tells teams apart.
+ */
 export default function TeamCaption({ teamId, detail, ...textProps }) {
   const team = useRow('teams', teamId);
   const school = useRow('schools', team.schoolId);
   return (
     <View style={styles.line}>
-      <Caption numberOfLines={1} style={styles.school} {...textProps}>
+      <Caption numberOfLines={1} ellipsizeMode="middle" style={styles.school} {...textProps}>
         {school.name}
       </Caption>
-      <Caption numberOfLines={1} style={styles.team} {...textProps}>
+      <Caption numberOfLines={1} ellipsizeMode="middle" style={styles.team} {...textProps}>
         {joinDetails([team.name, detail !== team.name && detail])}
       </Caption>
     </View>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Appbar, useTheme } from 'react-native-paper';
 import { CENTERED_COLUMN, createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
-import { AppText, useI18n } from '../ui';
+import { NameText, useI18n } from '../ui';
+
+const MIN_BAR_HEIGHT = 64;
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { t } = useI18n();
@@ -24,19 +26,13 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
             />
           )}
           <View style={[styles.titles, isTab && styles.tabTitles]}>
-            <AppText
-              isCompact
-              role="heading"
-              variant="titleLarge"
-              color="onHeader"
-              numberOfLines={1}
-            >
+            <NameText isCompact role="heading" variant="titleLarge" color="onHeader">
               {title}
-            </AppText>
+            </NameText>
             {Boolean(subtitle) && (
-              <AppText isCompact color="onHeaderMuted" numberOfLines={1}>
+              <NameText isCompact color="onHeaderMuted">
                 {subtitle}
-              </AppText>
+              </NameText>
             )}
           </View>
           <View style={styles.actions}>{actions}</View>
@@ -49,9 +45,9 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
 
 const useStyles = createStyleHook((colors) => ({
   background: { backgroundColor: colors.header },
-  bar: { backgroundColor: colors.header },
+  bar: { height: 'auto', minHeight: MIN_BAR_HEIGHT, backgroundColor: colors.header },
   back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
-  titles: { flex: 1, paddingRight: SPACING.xs },
+  titles: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   tabTitles: { paddingLeft: SPACING.md },
   actions: { flexDirection: 'row' },
 }));

@@ -28,7 +28,8 @@ function listNotes(field, { gender, levelId, caption }, t) {
 
 /**
  * The row that both scoring screens use for one gymnast on one event. It edits that score's draft;
- * saving is up to the screen. `label` is also the input's accessible name.
+ * saving is up to the screen. `label` is also the input's accessible name. It keeps to one line
+ * unless `wraps` is set, since a virtualized list fixes the row's height.
  */
 export default function ScoreField({
   meetId,
@@ -39,6 +40,7 @@ export default function ScoreField({
   caption,
   tag,
   status,
+  wraps = false,
   focusKey,
   focusRegistry,
   onFocus,
@@ -69,7 +71,12 @@ export default function ScoreField({
     <View style={styles.container}>
       <Row>
         <View style={styles.texts}>
-          <AppText isCompact variant="titleMedium" numberOfLines={1}>
+          <AppText
+            isCompact
+            variant="titleMedium"
+            numberOfLines={wraps ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {label}
           </AppText>
           {notes.map(({ color, text }, index) => (

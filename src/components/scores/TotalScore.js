@@ -8,7 +8,7 @@ export default function TotalScore({ total, isPartial }) {
   return (
     <View style={styles.container}>
       <ScoreText value={total} />
-      {isPartial && <Tag tone="warning" label={t('scores.partial')} />}
+      {isPartial && <Tag label={t('scores.partial')} />}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import {
   NoMatches,
   Row,
   SearchField,
-  TeamCaption,
   TeamFilter,
   useI18n,
   useTables,
@@ -15,7 +14,7 @@ import {
   filterByQuery,
   filterEntries,
   formatGymnastName,
-  formatItemName,
+  formatTeamAndLevel,
   listParticipantIds,
 } from '../../domain';
 import { selectGymnasts, selectParticipation } from '../../redux';
@@ -30,19 +29,14 @@ function buildGymnastItems(gymnasts, participation, tables, t) {
       id: gymnast.id,
       teamId: gymnast.teamId,
       title: formatGymnastName(gymnast),
-      description: (
-        <TeamCaption
-          teamId={gymnast.teamId}
-          detail={formatItemName(tables.levels[gymnast.levelId], t)}
-        />
-      ),
+      description: formatTeamAndLevel(gymnast, tables, t),
     }));
 }
 
 /** Lists the gymnasts who have a score in any meet. */
 export default function GymnastPicker({ header, ...checklistProps }) {
   const { t } = useI18n();
-  const tables = useTables('levels');
+  const tables = useTables('teams', 'schools', 'levels');
   const allGymnasts = useSelector(selectGymnasts);
   const participation = useSelector(selectParticipation);
   const [filters, setFilters] = useState(NO_FILTERS);

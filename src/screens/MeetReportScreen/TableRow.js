@@ -41,6 +41,7 @@ function TableRow({ table, row, onPress }) {
             isCompact
             variant="titleSmall"
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.nameLine}
           >
             {text}

@@ -40,7 +40,7 @@ export default function BarChart({ points, bestValue, width }) {
             style={{
               data: {
                 fill: getFill,
-                stroke: ({ datum }) => (datum.isPartial ? colors.warning : colors.primary),
+                stroke: ({ datum }) => (datum.isPartial ? colors.onSurfaceVariant : colors.primary),
                 strokeWidth: 2,
               },
               labels: {

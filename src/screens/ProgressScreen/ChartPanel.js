@@ -87,7 +87,7 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
       </View>
       {points.some((point) => point.isPartial) && (
         <Row>
-          <AppIcon name="circle-outline" color="warning" size={14} />
+          <AppIcon name="circle-outline" color="onSurfaceVariant" size={14} />
           <Caption style={styles.titles}>{t('progress.partialLegend')}</Caption>
         </Row>
       )}

@@ -70,7 +70,7 @@ export default function LineChart({ points, bestValue, width }) {
           hasPartialLane ? partialData.map((datum) => ({ ...datum, y: laneValue })) : partialData
         }
         size={4.5}
-        style={{ data: { fill: colors.surface, stroke: colors.warning, strokeWidth: 2 } }}
+        style={{ data: { fill: colors.surface, stroke: colors.onSurfaceVariant, strokeWidth: 2 } }}
       />
     </ChartFrame>
   );

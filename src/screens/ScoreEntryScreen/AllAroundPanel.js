@@ -24,7 +24,7 @@ export default function AllAroundPanel({ meetId, gymnastId }) {
         />
       </View>
       <View style={styles.status}>
-        {isPartial && <Tag tone="warning" label={t('scores.partial')} />}
+        {isPartial && <Tag label={t('scores.partial')} />}
         <AppText isCompact color="onHeaderMuted" style={styles.eventCount}>
           {t('scoreEntry.eventsIn', { scoredCount, count: expectedCount })}
         </AppText>

@@ -13,6 +13,7 @@ export default function EventField({ meetId, gymnast, event, bestValue, ...field
 
   return (
     <ScoreField
+      wraps
       meetId={meetId}
       gymnast={gymnast}
       eventId={event.id}

@@ -69,7 +69,7 @@ export function CountedScores({ entry, team, events }) {
       role="group"
       aria-label={joinDetails([name, ...spokenScores])}
       name={
-        <AppText isCompact variant="labelLarge" numberOfLines={1}>
+        <AppText isCompact variant="labelLarge">
           {name}
         </AppText>
       }

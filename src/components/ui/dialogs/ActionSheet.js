@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, SPACING } from '../../../theme';
 import { ListRow } from '../lists';
-import { Caption } from '../text';
+import { NameText } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
 
 const MAX_WIDTH = 520;
@@ -29,15 +29,9 @@ export default function ActionSheet({ title, actions, onDismiss }) {
       contentContainerStyle={[styles.sheet, { width, paddingBottom: SPACING.md + bottom }]}
       onDismiss={onDismiss}
     >
-      <Caption
-        role="heading"
-        aria-level={2}
-        variant="titleSmall"
-        numberOfLines={2}
-        style={styles.title}
-      >
+      <NameText role="heading" variant="titleSmall" color="onSurfaceVariant" style={styles.title}>
         {title}
-      </Caption>
+      </NameText>
       <View role="menu" aria-label={title}>
         {actions.map((action) => (
           <ListRow

@@ -2,7 +2,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { CONTROL_RADIUS, createStyleHook, SPACING } from '../../../theme';
 import { AppIcon } from '../icons';
 import { Row } from '../layout';
-import { AppText } from '../text';
+import { NameText } from '../text';
 import { FIELD_HEIGHT } from './Field';
 
 /** Looks like a text field, and opens a picker. */
@@ -17,14 +17,14 @@ export default function FieldButton({ label, text, placeholder, icon, hasError, 
       onPress={onPress}
     >
       <Row style={[styles.outline, hasError && styles.invalid]}>
-        <AppText
+        <NameText
           variant="bodyLarge"
           color={text ? 'onSurface' : 'onSurfaceVariant'}
-          numberOfLines={1}
+
           style={styles.text}
         >
           {text ?? placeholder}
-        </AppText>
+        </NameText>
         <AppIcon name={icon} color="onSurfaceVariant" />
       </Row>
     </TouchableRipple>
@@ -42,5 +42,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
   },
   invalid: { borderWidth: 2, borderColor: colors.error },
-  text: { flex: 1 },
+  text: { flex: 1, marginVertical: SPACING.sm },
 }));

@@ -18,7 +18,7 @@ export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge',
             {text}
           </AppText>
           {note && (
-            <AppText isCompact variant="bodySmall" color="warning" style={styles.note}>
+            <AppText isCompact variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
               {note}
             </AppText>
           )}

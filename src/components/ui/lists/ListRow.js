@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { SPACING } from '../../../theme';
 import { AppIcon } from '../icons';
-import { AppText, Caption } from '../text';
+import { AppText, NameText } from '../text';
 
 /**
  * `leading` (or `icon`), `trailing` and `children` (a second line) are part of the touch target.
  * `action` is a control beside it, which a screen reader could not reach inside Paper's List.Item.
+ * The texts take two lines each, or with `wraps` as many as they need.
  */
 export default function ListRow({
   icon,
@@ -25,19 +26,20 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
+  const RowText = wraps ? AppText : NameText;
   const content = (
     <View>
       <View style={[styles.content, isDense && styles.dense, action && styles.beforeAction, style]}>
         {icon ? <AppIcon name={icon} color={color} /> : leading}
         <View style={styles.fill}>
-          <AppText variant="titleMedium" color={color} numberOfLines={wraps ? 3 : 1}>
+          <RowText variant="titleMedium" color={color}>
             {title}
-          </AppText>
+          </RowText>
           {Boolean(description) &&
             (isValidElement(description) ? (
               description
             ) : (
-              <Caption numberOfLines={wraps ? undefined : 1}>{description}</Caption>
+              <RowText color="onSurfaceVariant">{description}</RowText>
             ))}
         </View>
         {trailing}
