@@ -25,7 +25,11 @@ export default function LockGate({ children }) {
   return (
     <>
       {lockReason !== 'launch' && (
-        <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
+        <View
+          collapsable={false}
+          aria-hidden={isLocked}
+          style={isLocked ? styles.hidden : styles.visible}
+        >
           <ModalHost>{children}</ModalHost>
           <NoticeSnackbar />
         </View>
@@ -42,5 +46,6 @@ export default function LockGate({ children }) {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' },
+  // `display: 'none'` would destroy the native views on iOS, and their scroll positions with them.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
 });

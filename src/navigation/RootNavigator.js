@@ -40,7 +40,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 export default function RootNavigator() {
   const theme = useTheme();
   return (
-    <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme.navigation}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(COMPONENTS_BY_ROUTE).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

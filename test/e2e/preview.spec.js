@@ -3,12 +3,21 @@ import { test } from './fixtures';
 
 const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
 
+const measureBounds = (locator) =>
+  locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+
 test('on a wide window, a menu stays inside the phone frame', async ({ openApp }) => {
   const app = await openApp('', WIDE_WINDOW);
   await app.pressButton('Load sample season');
   await app.pressButton('Continue scoring');
   await app.pressButton(/^Options/);
-  await expect(app.getByRole('menuitem', 'Edit')).toBeInViewport({ ratio: 1 });
+
+  const frame = await measureBounds(app.page.locator('.phone'));
+  const menu = await measureBounds(app.getByRole('menu'));
+  expect(menu.left).toBeGreaterThanOrEqual(frame.left);
+  expect(menu.top).toBeGreaterThanOrEqual(frame.top);
+  expect(menu.right).toBeLessThanOrEqual(frame.right);
+  expect(menu.bottom).toBeLessThanOrEqual(frame.bottom);
 });
 
 test('a score saved on a full disk is stored once there is space', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { OTHER_PIN, SAMPLE_PIN } from '../../dev/sample/samplePins';
 import { setPassword } from '../../src/redux';
 import { buildMeetDataset } from '../support/buildDataset';
@@ -22,6 +23,7 @@ import { createSeededStore } from '../support/storeHelpers';
 
 const MINUTE_MS = 60000;
 
+const listAncestors = ({ parent }) => (parent ? [parent, ...listAncestors(parent)] : []);
 const queryLock = () => screen.queryByText('Enter your password');
 
 test.each(['ignoringWrites', 'locked'])(
@@ -154,6 +156,14 @@ describe('with a password', () => {
     test('the lock hides the screen and the dialog from a screen reader', () => {
       expect(queryLock()).toBeOnTheScreen();
       expect(screen.queryByText(/Maya/)).not.toBeOnTheScreen();
+    });
+
+    test('the hidden screen keeps its native views', () => {
+      const input = screen.getByLabelText('Vault', { includeHiddenElements: true });
+      const displayValues = listAncestors(input).map(
+        ({ props }) => StyleSheet.flatten(props.style)?.display,
+      );
+      expect(displayValues).not.toContain('none');
     });
 
     test('unlocking returns to the unsaved scores', async () => {

@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, CONTROL_RADIUS, SPACING } from '../../theme';
-import { useI18n } from '../ui';
+import { useAnnouncement, useI18n } from '../ui';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 10000;
@@ -15,6 +15,13 @@ export default function NoticeSnackbar() {
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  const message = notice && t(notice.messageKey, notice.params);
+  const undoAction = notice?.deletedRows && {
+    label: t('notices.undo'),
+    onPress: () => dispatch(undoDeletion()),
+  };
+  useAnnouncement(undoAction ? t('notices.undoAvailable', { message }) : message, { isLive: true });
 
   // Paper's own timer does not restart when one notice replaces another.
   useEffect(() => {
@@ -31,14 +38,12 @@ export default function NoticeSnackbar() {
     <Snackbar
       visible
       duration={Infinity}
-      action={
-        notice.deletedRows && { label: t('notices.undo'), onPress: () => dispatch(undoDeletion()) }
-      }
+      action={undoAction}
       wrapperStyle={[CENTERED_COLUMN, { bottom: BOTTOM_BAR_HEIGHT + keyboardHeight }]}
       style={styles.snackbar}
       onDismiss={() => dispatch(noticeDismissed())}
     >
-      {t(notice.messageKey, notice.params)}
+      {message}
     </Snackbar>
   );
 }

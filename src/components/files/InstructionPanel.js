@@ -8,7 +8,7 @@ export default function InstructionPanel({ icon, stepNumber, title, message, act
     <Panel>
       <Row style={styles.heading}>
         {icon ? <AppIcon name={icon} /> : <CircleBadge label={String(stepNumber)} />}
-        <AppText role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+        <AppText role="heading" variant="titleMedium" style={styles.title}>
           {title}
         </AppText>
       </Row>

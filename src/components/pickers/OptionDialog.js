@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { filterByQuery } from '../../domain';
 import { SPACING } from '../../theme';
@@ -57,10 +57,6 @@ export default function OptionDialog({
   children,
 }) {
   const { t } = useI18n();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   function selectOption(selectedValue) {
     if (closesOnChange) onDismiss();

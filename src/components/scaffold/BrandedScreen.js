@@ -22,7 +22,7 @@ export default function BrandedScreen({ title, children }) {
         </View>
         {children && (
           <Panel style={styles.panel}>
-            <AppText role="heading" aria-level={2} variant="titleLarge">
+            <AppText role="heading" variant="titleLarge">
               {title}
             </AppText>
             {children}

@@ -13,14 +13,7 @@ import { useCompactFontScale } from '../ui';
 
 const INPUT_WIDTH = 100;
 
-export default function ScoreInput({
-  ref,
-
-  hasError,
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
+export default function ScoreInput({ ref, hasError, onFocus, onBlur, ...inputProps }) {
   const styles = useStyles();
   const theme = useTheme();
   const width = INPUT_WIDTH * useCompactFontScale();
@@ -46,12 +39,10 @@ export default function ScoreInput({
         inputMode="decimal"
         // Keeps the keyboard open on Android's return key, which moves to the next field.
         submitBehavior="submit"
-        blurOnSubmit={false}
         // The selection is applied a moment after the focus, and could swallow a quick first digit.
         selectTextOnFocus={!isFocused && inputProps.value !== ''}
         autoComplete="off"
         autoCorrect={false}
-        aria-invalid={hasError}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         cursorColor={theme.colors.primary}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -81,8 +72,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.onSurface,
     fontFamily: FONT_FAMILIES.scoreSemiBold,
     fontSize: 24,

@@ -79,6 +79,7 @@ export default {
   notices: {
     added: '{{name}} added',
     deleted: '{{name}} deleted',
+    undoAvailable: '{{message}}. Undo is available.',
     undo: 'Undo',
     rosterImported_one: 'Roster imported: {{count}} new gymnast',
     rosterImported_other: 'Roster imported: {{count}} new gymnasts',

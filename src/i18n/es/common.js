@@ -79,6 +79,7 @@ export default {
   notices: {
     added: 'Se añadió a {{name}}',
     deleted: 'Se eliminó {{name}}',
+    undoAvailable: '{{message}}. Se puede deshacer.',
     undo: 'Deshacer',
     rosterImported_one: 'Plantilla importada: {{count}} gimnasta más',
     rosterImported_other: 'Plantilla importada: {{count}} gimnastas más',

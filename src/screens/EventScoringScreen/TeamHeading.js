@@ -15,7 +15,7 @@ export default function TeamHeading({ meet, eventId, section, height }) {
   });
 
   return (
-    <Row accessible role="heading" aria-level={2} style={[styles.heading, { height }]}>
+    <Row accessible role="heading" style={[styles.heading, { height }]}>
       <View style={styles.title}>
         <TeamCaption
           isCompact

@@ -31,7 +31,7 @@ export default function TodayCard({ meet, isPrimary, onPress }) {
         <Tag tone="success" label={t('home.today')} />
       </Row>
       <View>
-        <AppText role="heading" aria-level={2} variant="headlineMedium" numberOfLines={2}>
+        <AppText role="heading" variant="headlineMedium" numberOfLines={2}>
           {meet.name}
         </AppText>
         <Caption numberOfLines={1}>

@@ -23,13 +23,7 @@ export default function EntryFilters({ entries, entriesByStatus, filters, onChan
   return (
     <>
       <Row style={styles.chips}>
-        <Caption
-          role="heading"
-          aria-level={2}
-          variant="titleSmall"
-          numberOfLines={1}
-          style={styles.title}
-        >
+        <Caption role="heading" variant="titleSmall" numberOfLines={1} style={styles.title}>
           {t('tables.gymnasts')}
         </Caption>
         <TeamFilter

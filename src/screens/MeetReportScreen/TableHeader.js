@@ -75,7 +75,6 @@ export default function TableHeader({ table, onSortChange }) {
         <Caption
           isCompact
           role="heading"
-          aria-level={2}
           variant="titleSmall"
           numberOfLines={2}
           style={styles.title}

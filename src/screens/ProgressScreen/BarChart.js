@@ -27,7 +27,6 @@ export default function BarChart({ points, bestValue, width }) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        tabIndex={0}
         onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
       >
         <ChartFrame width={chartWidth} domain={{ x: xDomain, y: [0, maxValue] }}>

@@ -60,7 +60,7 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
     <Panel>
       <Row wraps>
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="titleMedium" numberOfLines={1}>
+          <AppText role="heading" variant="titleMedium" numberOfLines={1}>
             {title}
           </AppText>
           <Caption>{trend}</Caption>

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, SPACING } from '../../../theme';
 import { ListRow } from '../lists';
@@ -13,10 +12,6 @@ export default function ActionSheet({ title, actions, onDismiss }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const width = Math.min(MAX_WIDTH, useModalBounds().width);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   function runAction(action) {
     onDismiss();

@@ -1,5 +1,4 @@
 import { ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, SPACING } from '../../../theme';
@@ -7,6 +6,7 @@ import { ActionButton } from '../controls';
 import { useI18n } from '../hooks';
 import { Caption } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
+import useReservedKeyboardHeight from './useReservedKeyboardHeight';
 
 const MAX_WIDTH = 420;
 
@@ -25,7 +25,7 @@ export default function AppDialog({
 }) {
   const { t } = useI18n();
   const styles = useStyles();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const keyboardHeight = useReservedKeyboardHeight();
   const bounds = useModalBounds();
   const insets = useSafeAreaInsets();
   // Absolute sizes, because on iOS Paper splits a surface's style between two nested views.

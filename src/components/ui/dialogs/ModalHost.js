@@ -1,5 +1,5 @@
 import { createContext, useContext, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useI18n } from '../hooks';
@@ -31,12 +31,17 @@ export function ModalHost({ children }) {
 /** The `{ width, height }` that a modal can occupy. */
 export const useModalBounds = () => useContext(ModalHostContext).bounds;
 
-/** Visible while mounted. */
+/**
+ * Visible while mounted. Paper's Dialog wraps the same Modal without passing on its `style` or
+ * `overlayAccessibilityLabel`, so its backdrop is "Close modal" in every language.
+ */
 export function HostedModal(modalProps) {
   const { t } = useI18n();
   const { setModalCount } = useContext(ModalHostContext);
 
   useLayoutEffect(() => {
+    // Runs before the portal mounts its content, so an autoFocus input there keeps the focus.
+    Keyboard.dismiss();
     setModalCount((count) => count + 1);
     return () => setModalCount((count) => count - 1);
   }, [setModalCount]);

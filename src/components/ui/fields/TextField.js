@@ -18,7 +18,6 @@ export default function TextField({
         ref={inputRef}
         mode="outlined"
         aria-label={label}
-        aria-invalid={Boolean(error)}
         error={Boolean(error)}
         autoCapitalize="words"
         autoComplete="off"

@@ -1,15 +1,28 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+// Longer than the pause between two keys, so that a total is spoken once per score.
+const LIVE_DEBOUNCE_MS = 700;
 
 /**
- * Has the screen reader speak `message` when it appears, since iOS has no live regions. Later
- * changes to it, such as a countdown, are not spoken.
+ * Has the screen reader speak `message` when it appears. Later changes to it, such as a countdown,
+ * are not spoken. Set `isLive` for the text of an `aria-live` view: Android speaks each change to
+ * that by itself, and this does the same on iOS, which has no live regions.
  */
-export default function useAnnouncement(message) {
-  const hasMessage = Boolean(message);
-  const announceMessage = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
+export default function useAnnouncement(message, { isLive = false } = {}) {
+  const hasAlert = !isLive && Boolean(message);
+  const announceAlert = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
 
   useEffect(() => {
-    if (hasMessage) announceMessage();
-  }, [hasMessage]);
+    if (hasAlert) announceAlert();
+  }, [hasAlert]);
+
+  useEffect(() => {
+    if (!isLive || !message || Platform.OS !== 'ios') return undefined;
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+      LIVE_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isLive, message]);
 }

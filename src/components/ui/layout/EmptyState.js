@@ -15,7 +15,7 @@ export default function EmptyState({ icon, title, message, action, children }) {
         </View>
       )}
       {title && (
-        <AppText role="heading" aria-level={2} variant="headlineMedium" style={styles.text}>
+        <AppText role="heading" variant="headlineMedium" style={styles.text}>
           {title}
         </AppText>
       )}

@@ -10,7 +10,7 @@ export default function SelectAllBar({ title, allIds, selectedIds, onChange }) {
   const isAllSelected = selectedIds.length === allIds.length;
   return (
     <Row style={styles.bar}>
-      <Caption role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+      <Caption role="heading" variant="titleSmall" style={styles.title}>
         {title}
       </Caption>
       <ActionButton

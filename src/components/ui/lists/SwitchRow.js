@@ -10,7 +10,7 @@ export default function SwitchRow({ title, value, onChange, ...rowProps }) {
       wraps
       role="none"
       accessible={false}
-      tabIndex={-1}
+      focusable={false}
       title={title}
       action={
         <Switch

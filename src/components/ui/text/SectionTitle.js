@@ -4,7 +4,7 @@ import Caption from './Caption';
 
 export default function SectionTitle({ children }) {
   return (
-    <Caption role="heading" aria-level={2} variant="titleSmall" style={styles.title}>
+    <Caption role="heading" variant="titleSmall" style={styles.title}>
       {children}
     </Caption>
   );
