@@ -36,6 +36,7 @@ export default function ScoreField({
   gymnast,
   levelId,
   eventId,
+  leading,
   label,
   caption,
   tag,
@@ -70,6 +71,7 @@ export default function ScoreField({
   return (
     <View style={styles.container}>
       <Row>
+        {leading}
         <View style={styles.texts}>
           <AppText
             isCompact

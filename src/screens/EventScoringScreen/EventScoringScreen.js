@@ -107,6 +107,7 @@ export default function EventScoringScreen({ navigation, route }) {
         <ChipTabs
           options={events.map((option) => ({
             value: option.id,
+            event: option,
             label: formatDistinctEventName(option, events, t),
           }))}
           value={eventId}

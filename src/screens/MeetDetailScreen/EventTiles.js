@@ -23,7 +23,7 @@ export default function EventTiles({ entries, onSelect }) {
   );
 
   const tiles = eventProgress.map(({ event, ...progress }) => ({
-    id: event.id,
+    event,
     groupTitle: joinDetails([
       t('meetDetail.scoreByEvent'),
       hasBothGenders && t(`genders.${event.gender}`),

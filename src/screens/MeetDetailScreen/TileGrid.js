@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Caption, CompletionBar, Tile } from '../../components';
+import { AppText, Caption, CompletionBar, EventIcon, Tile } from '../../components';
 import { SPACING } from '../../theme';
 
 const MAX_COLUMN_COUNT = 4;
@@ -11,13 +11,14 @@ export default function TileGrid({ tiles, onSelect }) {
 
   return (
     <View style={styles.grid}>
-      {tiles.map(({ id, name, distinctName, counts, progress }) => (
-        <View key={id} style={[styles.cell, { minWidth }]}>
+      {tiles.map(({ event, name, distinctName, counts, progress }) => (
+        <View key={event.id} style={[styles.cell, { minWidth }]}>
           <Tile
             label={`${distinctName}, ${counts}`}
             contentStyle={styles.content}
-            onPress={() => onSelect(id)}
+            onPress={() => onSelect(event.id)}
           >
+            <EventIcon event={event} size={28} />
             <AppText isCompact variant="titleMedium" numberOfLines={1} style={styles.name}>
               {name}
             </AppText>

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ScoreField, Tag, useI18n } from '../../components';
+import { EventIcon, ScoreField, Tag, useI18n } from '../../components';
 import { formatItemName, formatScore, joinDetails } from '../../domain';
 import { selectFieldState } from '../../redux';
 
@@ -17,6 +17,7 @@ export default function EventField({ meetId, gymnast, event, bestValue, ...field
       meetId={meetId}
       gymnast={gymnast}
       eventId={event.id}
+      leading={<EventIcon event={event} />}
       label={formatItemName(event, t)}
       caption={joinDetails([
         !event.inAllAround && t('scores.outsideAllAround'),

@@ -3,7 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../../theme';
 import OptionChip from './OptionChip';
 
-/** One line of `options` (`[{ value, label }]`) that scrolls to keep the selected one in view. */
+/**
+ * One line of `options` (`[{ value, label, event? }]`) that scrolls to keep the selected one in
+ * view. An option with an `event` row shows its apparatus.
+ */
 export default function ChipTabs({ options, value, onChange }) {
   const scrollViewRef = useRef(null);
   const [offsets, setOffsets] = useState({});
@@ -33,6 +36,7 @@ export default function ChipTabs({ options, value, onChange }) {
           role="tab"
           aria-selected={option.value === value}
           label={option.label}
+          event={option.event}
           isActive={option.value === value}
           style={styles.chip}
           onLayout={(event) => storeOffset(option.value, event.nativeEvent.layout)}

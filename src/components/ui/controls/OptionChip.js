@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { CONTROL_RADIUS, createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
-import { AppIcon } from '../icons';
+import { AppIcon, EventIcon } from '../icons';
 import { AppText } from '../text';
 
 // Paper's Chip has a 32-point target, and its trailing icon is a second button.
 export default function OptionChip({
   label,
   icon,
+  event,
   trailingIcon,
   isActive,
   style,
@@ -23,6 +24,7 @@ export default function OptionChip({
       {...touchableProps}
     >
       <View style={[styles.chip, isActive && styles.activeChip]}>
+        {event && <EventIcon event={event} color={color} size={20} />}
         {icon && <AppIcon name={icon} color={color} size={18} />}
         <AppText
           isCompact

@@ -1,1 +1,2 @@
 export { default as AppIcon } from './AppIcon';
+export { default as EventIcon } from './EventIcon';
