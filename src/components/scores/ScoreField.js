@@ -82,7 +82,7 @@ export default function ScoreField({
             {label}
           </AppText>
           {notes.map(({ color, text }, index) => (
-            <View key={color} style={styles.noteLine}>
+            <Row key={color} wraps={wraps} style={styles.noteLine}>
               <AppText
                 isCompact
                 color={color}
@@ -92,7 +92,7 @@ export default function ScoreField({
                 {text}
               </AppText>
               {index === 0 && tag}
-            </View>
+            </Row>
           ))}
         </View>
         {status}
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1 },
-  noteLine: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  noteLine: { rowGap: 0 },
   note: { flexShrink: 1 },
   error: { marginTop: 1, textAlign: 'right' },
 });

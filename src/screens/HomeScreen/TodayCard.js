@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
-  AppText,
   Caption,
   CompletionBar,
+  NameText,
   Panel,
   Row,
   Tag,
@@ -31,9 +31,9 @@ export default function TodayCard({ meet, isPrimary, onPress }) {
         <Tag tone="success" label={t('home.today')} />
       </Row>
       <View>
-        <AppText role="heading" variant="headlineMedium" numberOfLines={2}>
+        <NameText role="heading" variant="headlineMedium">
           {meet.name}
-        </AppText>
+        </NameText>
         <Caption numberOfLines={1}>
           {joinDetails([formatItemName(meetType, t), meet.location])}
         </Caption>

@@ -49,6 +49,6 @@ export default function ChipTabs({ options, value, onChange }) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   chip: { flexGrow: 1 },
 });
