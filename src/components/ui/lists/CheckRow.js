@@ -6,7 +6,10 @@ const ICONS = {
   radio: { true: 'radiobox-marked', false: 'radiobox-blank' },
 };
 
-/** `isChecked` is true, false or, for a checkbox, 'mixed'. */
+/**
+ * `isChecked` is true, false or, for a checkbox, 'mixed'. Paper's Checkbox mounts about three times
+ * as many components as an icon, and "Select all" would animate each one on the JavaScript thread.
+ */
 export default function CheckRow({ role = 'checkbox', isChecked, ...rowProps }) {
   return (
     <ListRow
