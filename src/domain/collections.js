@@ -31,3 +31,22 @@ export const toggleValue = (values, value) =>
 
 /** Returns undefined unless there is exactly one item. */
 export const getOnlyItem = (items) => (items.length === 1 ? items[0] : undefined);
+
+/** Applies `transform(value, key)` to each value of `object`. */
+export const mapValues = (object, transform) =>
+  buildObject(Object.keys(object), (key) => transform(object[key], key));
+
+/** Like `items.map`, but returns `items` itself if `transform` changes none of them. */
+export function mapItems(items, transform) {
+  const results = items.map(transform);
+  return results.every((result, index) => result === items[index]) ? items : results;
+}
+
+/** The most frequent of `values`. The first to occur wins a tie. */
+export function findMostCommon(values) {
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.reduce(
+    (largest, group) => (group.length > largest.length ? group : largest),
+    [],
+  )[0];
+}

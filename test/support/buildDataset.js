@@ -1,4 +1,13 @@
-import { DEFAULT_PREFERENCES, formatBackup, INITIAL_DATASET } from '../../src/domain';
+import {
+  buildExpectedEventRows,
+  createRow,
+  DEFAULT_PREFERENCES,
+  formatBackup,
+  getRowKey,
+  INITIAL_DATASET,
+  patchRow,
+  toThousandths,
+} from '../../src/domain';
 
 export const MEET_ID = 'winter-classic';
 export const MAYA_ID = 'maya-alvarez';
@@ -11,7 +20,10 @@ const DEFAULT_MEET = {
   date: '2027-01-09',
   location: '',
   topN: 3,
+  excludedEventIds: [],
   scores: {},
+  entries: {},
+  routines: {},
 };
 
 /**
@@ -20,7 +32,8 @@ const DEFAULT_MEET = {
  *   gymnasts  { 'First Last': { school?, team?, gender?, levelId? } }; scored names are implied
  *   events    custom events: [{ name, gender, inAllAround, createdAt? }]
  *   meets     [{ name?, date?, scores: { 'First Last': points[] } }], with points in the order of
- *             her events and null for none; every team takes part
+ *             her events and null for none; every team takes part. A meet also takes any of its fields,
+ *             `entries` ({ 'First Last': fields }) and `routines` ({ 'First Last': { [eventId]: fields } })
  */
 export function buildDataset({
   gymnasts = {},
@@ -73,21 +86,22 @@ export function buildDataset({
     });
   }
 
-  function addScores(meetId, { id: gymnastId, gender, teamId, levelId }, pointsList) {
+  const addMeetRow = (tableName, fields) =>
+    rowsByTable[tableName].push(createRow(tableName, fields, { now: timestamp }));
+
+  function addScores(meetId, { id: gymnastId, gender }, pointsList) {
     const sheetEvents = rowsByTable.events.filter((event) =>
       [gender, 'Both'].includes(event.gender),
     );
     pointsList.forEach((points, index) => {
       if (points === null) return;
       const eventId = sheetEvents[index].id;
-      const value = Math.round(points * 1000);
+      const value = toThousandths(points);
       rowsByTable.scores.push({
         id: `${meetId}.${gymnastId}.${index}`,
         meetId,
         gymnastId,
         eventId,
-        teamId,
-        levelId,
         value,
         updatedAt: timestamp,
         deleted: false,
@@ -104,17 +118,44 @@ export function buildDataset({
     }),
   );
   Object.keys(gymnasts).forEach(findOrAddGymnast);
-  for (const meet of meets) {
-    const { scores, ...fields } = { ...DEFAULT_MEET, ...meet };
-    const { id } = findOrAddRow('meets', fields.name, {
+  for (const source of meets) {
+    const { scores, entries, routines, ...fields } = { ...DEFAULT_MEET, ...source };
+    const meet = findOrAddRow('meets', fields.name, {
       ...fields,
       meetTypeId: 'meet-type-invitational',
     });
-    for (const [name, pointsList] of Object.entries(scores)) {
-      addScores(id, findOrAddGymnast(name), pointsList);
+    for (const name of Object.keys({ ...scores, ...entries, ...routines })) {
+      const gymnast = findOrAddGymnast(name);
+      const key = { meetId: meet.id, gymnastId: gymnast.id };
+      addScores(meet.id, gymnast, scores[name] ?? []);
+      for (const [eventId, routine] of Object.entries(routines[name] ?? {})) {
+        addMeetRow('routines', { ...key, eventId, ...routine });
+      }
+      if (entries[name] || routines[name] || scores[name].some((points) => points !== null)) {
+        addMeetRow('entries', {
+          ...key,
+          teamId: gymnast.teamId,
+          levelId: gymnast.levelId,
+          ...entries[name],
+        });
+      }
     }
+    const scoredEventIds = rowsByTable.scores
+      .filter((score) => score.meetId === meet.id)
+      .map((score) => score.eventId);
+    if (scoredEventIds.length === 0) continue;
+    rowsByTable.expectedEvents.push(
+      ...buildExpectedEventRows({
+        meet,
+        events: rowsByTable.events,
+        storedRows: [],
+        scoredEventIds,
+      }),
+    );
   }
-  for (const meet of rowsByTable.meets) meet.teamIds = rowsByTable.teams.map((team) => team.id);
+  for (const meet of rowsByTable.meets) {
+    meet.teamIds = rowsByTable.teams.map((team) => team.id).sort();
+  }
   return rowsByTable;
 }
 
@@ -125,8 +166,23 @@ export const buildMeetDataset = (scores, options) =>
 export const toBackupText = (dataset) =>
   formatBackup(dataset, { ...DEFAULT_PREFERENCES, deviceId: 'device-b' }, 1799452800000);
 
-/** Returns a copy of `dataset` in which the row `id` has `fields`. */
-export const patchDataset = (dataset, tableName, id, fields) => ({
+/** Returns a copy of `dataset` in which the row with the id or key `key` has `fields`. */
+export const patchDataset = (dataset, tableName, key, { deleted, ...fields }) => ({
   ...dataset,
-  [tableName]: dataset[tableName].map((row) => (row.id === id ? { ...row, ...fields } : row)),
+  [tableName]: dataset[tableName].map((row) =>
+    getRowKey(tableName, row) === key
+      ? patchRow(row, { ...fields, ...(deleted && { deletedByUser: true }) })
+      : row,
+  ),
+});
+
+/** Returns a copy of `dataset` with a row for each of `fieldsList`. */
+export const addRows = (dataset, tableName, fieldsList) => ({
+  ...dataset,
+  [tableName]: [
+    ...dataset[tableName],
+    ...fieldsList.map((fields, index) =>
+      createRow(tableName, fields, { now: 1000, createId: () => `${tableName}-${index}` }),
+    ),
+  ],
 });

@@ -1,10 +1,12 @@
 import {
+  buildMeetIndex,
   buildMeetSheet,
-  buildScoreIndex,
+  EMPTY_MEET_ROWS,
   indexTables,
   isLive,
-  listContestedEvents,
+  mapValues,
   sortRows,
+  upsertRows,
 } from '../../src/domain';
 import { i18n } from '../../src/i18n';
 
@@ -12,9 +14,9 @@ export const listSortedRows = (dataset, tableName) =>
   sortRows(tableName, dataset[tableName].filter(isLive));
 
 export function buildSheet(dataset, meet = dataset.meets[0]) {
-  const meetScores = buildScoreIndex(dataset.scores)[meet.id];
-  const contestedEvents = listContestedEvents(listSortedRows(dataset, 'events'), meet, meetScores);
-  return buildMeetSheet(meet, listSortedRows(dataset, 'gymnasts'), contestedEvents, meetScores);
+  const meetRows = buildMeetIndex(dataset)[meet.id] ?? EMPTY_MEET_ROWS;
+  const [gymnasts, events] = ['gymnasts', 'events'].map((name) => listSortedRows(dataset, name));
+  return buildMeetSheet(meet, gymnasts, events, meetRows);
 }
 
 export const buildDisplay = (dataset, locale = 'en-US') => ({
@@ -30,12 +32,7 @@ export function createContext(now = 5000) {
 
 /** Upserts a change set without any repair, as the store does. */
 export const applyChanges = (dataset, changes) =>
-  Object.fromEntries(
-    Object.entries(dataset).map(([tableName, rows]) => {
-      const allRows = [...rows, ...(changes[tableName] ?? [])];
-      return [tableName, [...new Map(allRows.map((row) => [row.id, row])).values()]];
-    }),
-  );
+  mapValues(dataset, (rows, tableName) => upsertRows(tableName, rows, changes[tableName] ?? []));
 
 /** Returns the English text of the UserFacingError that `action` throws. */
 export function captureErrorMessage(action) {

@@ -1,2 +1,2 @@
 export { formatCsv, parseCsv } from './csv';
-export { assertFileSize, createTextFile, decodeUtf8 } from './textFiles';
+export { assertTextSize, createTextFile, decodeUtf8, exceedsSize } from './textFiles';

@@ -23,9 +23,16 @@ export const createTextFile = ({ title, date, extension, text }) => ({
   text,
 });
 
-export function assertFileSize(byteCount, maxMegabytes) {
-  if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
-    throw new UserFacingError('fileErrors.tooLarge', { maxMegabytes });
+export const exceedsSize = (byteCount, maxMegabytes) =>
+  byteCount > maxMegabytes * BYTES_PER_MEGABYTE;
+
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Throws a UserFacingError if `text` is too large as UTF-8. Only a text near the limit is encoded. */
+export function assertTextSize(text, maxMegabytes) {
+  if (!exceedsSize(text.length * MAX_BYTES_PER_CODE_UNIT, maxMegabytes)) return;
+  if (exceedsSize(new TextEncoder().encode(text).length, maxMegabytes)) {
+    throw new UserFacingError('backup.tooLarge', { maxMegabytes });
   }
 }
 

@@ -1,5 +1,6 @@
 import { listUnique } from '../collections';
-import { listLiveRows, toNameKey, updateRow } from '../rows';
+import { listLiveRows, updateRow } from '../rows';
+import { toNameKey } from '../text';
 import { createImportSession } from './importSession';
 
 export const LEVEL_PRESETS = {
@@ -26,13 +27,13 @@ export function buildPresetChanges(presetId, tables, context) {
 /**
  * Swaps two of the sorted `items`. The others are renumbered only if some have equal sort orders.
  */
-export function swapItems(items, firstIndex, secondIndex, context) {
+export function swapItems(tableName, items, firstIndex, secondIndex, context) {
   const swapped = [...items];
   swapped[firstIndex] = items[secondIndex];
   swapped[secondIndex] = items[firstIndex];
   const sortOrders = listUnique(items.map((item) => item.sortOrder));
   const hasEqualOrders = sortOrders.length < items.length;
   return swapped.map((item, index) =>
-    updateRow(item, { sortOrder: hasEqualOrders ? index : sortOrders[index] }, context),
+    updateRow(tableName, item, { sortOrder: hasEqualOrders ? index : sortOrders[index] }, context),
   );
 }

@@ -1,4 +1,4 @@
-import { toNameKey } from '../rows';
+import { toNameKey } from '../text';
 
 const GENDER_PATTERNS = {
   F: /^(f|w|female|girl|woman|women|wag|femenino|mujer|mujere)s?$/,

@@ -1,8 +1,14 @@
-import { buildMap } from '../collections';
-import { getUniqueKey, listLiveRows, mapTables, toNameKey, updateRow } from '../rows';
+import { buildMap, mapValues } from '../collections';
+import { listLiveRows, updateRow } from '../rows';
+import { TABLES } from '../tables';
+import { toNameKey } from '../text';
 import { createTableRow } from './rowChanges';
 
 const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
+
+/** Events and gymnasts of one name can differ in gender. */
+const getMatchKey = (tableName, row) =>
+  `${TABLES[tableName].getUniqueKey(row)}/${TABLES[tableName].areDistinct ? row.gender : ''}`;
 
 function expandLevelName(name) {
   const match = NUMBERED_LEVEL_PATTERN.exec(toNameKey(name));
@@ -14,20 +20,21 @@ function expandLevelName(name) {
  * that it has already created. `tables` is not modified.
  */
 export function createImportSession(tables, context) {
-  const workingTables = mapTables(tables, (rowsById) => ({ ...rowsById }));
-  const rowsByKey = mapTables(tables, (rowsById, tableName) =>
-    buildMap(listLiveRows(rowsById), (row) => getUniqueKey(tableName, row)),
+  const workingTables = mapValues(tables, (rowsById) => ({ ...rowsById }));
+  const rowsByKey = mapValues(tables, (rowsById, tableName) =>
+    buildMap(listLiveRows(rowsById), (row) => getMatchKey(tableName, row)),
   );
 
   function putRow(tableName, row) {
     workingTables[tableName][row.id] = row;
-    rowsByKey[tableName].set(getUniqueKey(tableName, row), row);
+    rowsByKey[tableName].set(getMatchKey(tableName, row), row);
     return row;
   }
 
-  const editRow = (tableName, row, fields) => putRow(tableName, updateRow(row, fields, context));
+  const editRow = (tableName, id, fields) =>
+    putRow(tableName, updateRow(tableName, workingTables[tableName][id], fields, context));
 
-  const findRow = (tableName, fields) => rowsByKey[tableName].get(getUniqueKey(tableName, fields));
+  const findRow = (tableName, fields) => rowsByKey[tableName].get(getMatchKey(tableName, fields));
 
   const findOrCreateRow = (tableName, fields) =>
     findRow(tableName, fields) ??
@@ -40,22 +47,21 @@ export function createImportSession(tables, context) {
   const findOrCreateLevel = (name) =>
     findLevel(name) ?? findOrCreateRow('levels', { name: expandLevelName(name) });
 
-  function findOrCreateGymnast(teamId, { firstName, lastName, gender, level }) {
-    const existingGymnast = findRow('gymnasts', { teamId, firstName, lastName });
+  function findOrCreateGymnast(fields) {
+    const existingGymnast = findRow('gymnasts', fields);
     if (existingGymnast) return existingGymnast;
-
-    const team = workingTables.teams[teamId];
-    if (team.gender !== gender) editRow('teams', team, { gender: 'Mixed' });
-    const levelId = findOrCreateLevel(level).id;
-    return findOrCreateRow('gymnasts', { teamId, firstName, lastName, gender, levelId });
+    const team = workingTables.teams[fields.teamId];
+    if (team.gender !== fields.gender) editRow('teams', team.id, { gender: 'Mixed' });
+    return findOrCreateRow('gymnasts', fields);
   }
 
   const getChanges = () =>
-    mapTables(workingTables, (rowsById, tableName) =>
+    mapValues(workingTables, (rowsById, tableName) =>
       Object.values(rowsById).filter((row) => row !== tables[tableName][row.id]),
     );
 
   return {
+    tables: workingTables,
     editRow,
     findRow,
     findLevel,

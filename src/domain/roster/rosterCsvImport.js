@@ -10,13 +10,12 @@ export function buildRosterImportChanges(schools, tables, context, updatesLevels
     const schoolId = session.findOrCreateRow('schools', { name: school.name }).id;
     for (const { name, gender, gymnasts } of school.teams) {
       const teamId = session.findOrCreateRow('teams', { schoolId, name, gender }).id;
-      for (const source of gymnasts) {
-        const gymnast = session.findOrCreateGymnast(teamId, source);
-        if (updatesLevels) {
-          session.editRow('gymnasts', gymnast, {
-            levelId: session.findOrCreateLevel(source.level).id,
-          });
-        }
+      for (const { level, ...fields } of gymnasts) {
+        const existingGymnast = session.findRow('gymnasts', { ...fields, teamId });
+        if (existingGymnast && !updatesLevels) continue;
+        const levelId = session.findOrCreateLevel(level).id;
+        const { id } = session.findOrCreateGymnast({ ...fields, teamId, levelId });
+        session.editRow('gymnasts', id, { levelId });
       }
     }
   }

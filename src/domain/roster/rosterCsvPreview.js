@@ -1,5 +1,7 @@
+import { mapValues } from '../collections';
 import { formatGymnastName } from '../labels';
-import { listLiveRows, mapTables, toNameKey } from '../rows';
+import { listLiveRows } from '../rows';
+import { toNameKey } from '../text';
 import { createImportSession } from './importSession';
 import { buildRosterImportChanges } from './rosterCsvImport';
 
@@ -51,7 +53,7 @@ export function markExistingRows(schools, tables) {
 
 /** Keeps the rows of `changes` that `tables` lacks, leaving out edits. */
 export const filterNewRows = (changes, tables) =>
-  mapTables(changes, (rows, tableName) => rows.filter((row) => !tables[tableName][row.id]));
+  mapValues(changes, (rows, tableName) => rows.filter((row) => !tables[tableName][row.id]));
 
 /** Returns the rows, by table, that the import would create. Their ids are placeholders. */
 export function previewRosterImport(schools, tables, updatesLevels) {

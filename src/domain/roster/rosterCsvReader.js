@@ -1,6 +1,6 @@
 import { buildObject, groupBy, listUnique } from '../collections';
 import { decodeUtf8, parseCsv } from '../files';
-import { normalizeName, toNameKey } from '../rows';
+import { normalizeName, toNameKey } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { parseGender } from './genderText';
 import { ROSTER_CSV_COLUMNS } from './rosterCsvExport';

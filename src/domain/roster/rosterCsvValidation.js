@@ -1,14 +1,14 @@
-import { GYMNAST_GENDERS, MAX_NAME_LENGTHS } from '../rows';
+import { getMaxLength, GYMNAST_GENDERS } from '../tables';
 import { parseGender } from './genderText';
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 const GYMNAST_COLUMNS = ['first_name', 'last_name', 'gender', 'level'];
 const MAX_COLUMN_LENGTHS = {
-  school: MAX_NAME_LENGTHS.schools,
-  team: MAX_NAME_LENGTHS.teams,
-  first_name: MAX_NAME_LENGTHS.gymnasts,
-  last_name: MAX_NAME_LENGTHS.gymnasts,
-  level: MAX_NAME_LENGTHS.levels,
+  school: getMaxLength('schools', 'name'),
+  team: getMaxLength('teams', 'name'),
+  first_name: getMaxLength('gymnasts', 'firstName'),
+  last_name: getMaxLength('gymnasts', 'lastName'),
+  level: getMaxLength('levels', 'name'),
 };
 
 // `cells` is { [column]: text } for one record. Both validators return `{ reasonKey, params? }`

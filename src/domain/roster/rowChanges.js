@@ -1,52 +1,30 @@
-import { createRow, DEFAULT_TOP_N, normalizeName, updateRow } from '../rows';
+import { createRow, updateRow } from '../rows';
+import { TABLES } from '../tables';
 import { predictTeamGender } from './rosterTree';
 
-const CUSTOM_ITEM_FIELDS = { builtIn: false, hidden: false };
+const getNextSortOrder = (rowsById) =>
+  Object.values(rowsById).reduce((max, row) => Math.max(max, row.sortOrder), 0) + 1;
 
-function getSortedItemDefaults(rowsById) {
-  const maxSortOrder = Object.values(rowsById).reduce(
-    (max, row) => Math.max(max, row.sortOrder),
-    0,
-  );
-  return { ...CUSTOM_ITEM_FIELDS, sortOrder: maxSortOrder + 1 };
+/** Like createRow, and puts an item of a sorted list at its end. */
+export function createTableRow(tableName, fields, tables, context) {
+  const sortOrder = TABLES[tableName].fields.sortOrder && getNextSortOrder(tables[tableName]);
+  return createRow(tableName, { sortOrder, ...fields }, context);
 }
 
-const DEFAULT_FIELD_GETTERS = {
-  levels: getSortedItemDefaults,
-  events: getSortedItemDefaults,
-  meetTypes: () => CUSTOM_ITEM_FIELDS,
-  gymnasts: () => ({ birthYear: null }),
-  meets: () => ({ location: '', teamIds: [], topN: DEFAULT_TOP_N }),
-};
-
-/** Creates a row from `fields` and the defaults of its table. */
-export const createTableRow = (tableName, fields, tables, context) =>
-  createRow({ ...DEFAULT_FIELD_GETTERS[tableName]?.(tables[tableName]), ...fields }, context);
-
-const FIELD_PARSERS = {
-  name: normalizeName,
-  firstName: normalizeName,
-  lastName: normalizeName,
-  location: normalizeName,
-  birthYear: (text) => (text.trim() === '' ? null : Number(text)),
-};
-
 const parseFormValues = (values) =>
-  Object.fromEntries(
-    Object.entries(values).map(([field, value]) => [
-      field,
-      field in FIELD_PARSERS ? FIELD_PARSERS[field](value) : value,
-    ]),
-  );
+  'birthYear' in values ? { ...values, birthYear: Number(values.birthYear) || null } : values;
 
 /** Returns the changes that save a validated form. Without an `id`, the row is new. */
 export function buildFormChanges(tableName, { id, ...values }, tables, context) {
   const fields = parseFormValues(values);
   const row = id
-    ? updateRow(tables[tableName][id], fields, context)
+    ? updateRow(tableName, tables[tableName][id], fields, context)
     : createTableRow(tableName, fields, tables, context);
   if (tableName !== 'gymnasts') return { [tableName]: [row] };
 
   const gender = predictTeamGender(row, tables);
-  return { gymnasts: [row], teams: [updateRow(tables.teams[row.teamId], { gender }, context)] };
+  return {
+    gymnasts: [row],
+    teams: [updateRow('teams', tables.teams[row.teamId], { gender }, context)],
+  };
 }

@@ -1,28 +1,7 @@
+import { mapValues } from '../collections';
 import { getYear } from '../dates';
 import { formatRowName } from '../labels';
-import { mapTables } from '../rows';
-
-// Letters that Unicode decomposition leaves intact, and the apostrophe that iOS keyboards insert.
-const CHARACTER_FOLDS = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-  '’': "'",
-};
-const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_FOLDS).join('')}]`, 'g');
-
-/** Removes case and accents. */
-const foldText = (text) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(FOLDED_CHARACTER_PATTERN, (character) => CHARACTER_FOLDS[character]);
+import { foldText } from '../text';
 
 const splitQuery = (query) =>
   foldText(query)
@@ -62,7 +41,7 @@ export function splitByMatches(text, query) {
 
 /** Folds each name once, so that a query over a large roster only compares strings. */
 export const buildSearchIndex = (rowsByTable, tables) =>
-  mapTables(rowsByTable, (rows, tableName) =>
+  mapValues(rowsByTable, (rows, tableName) =>
     rows.map((row) => {
       const name = formatRowName(tableName, row, tables);
       return {
@@ -75,4 +54,4 @@ export const buildSearchIndex = (rowsByTable, tables) =>
   );
 
 export const querySearchIndex = (searchIndex, query) =>
-  mapTables(searchIndex, (items) => filterByFoldedText(items, query, (item) => item.foldedName));
+  mapValues(searchIndex, (items) => filterByFoldedText(items, query, (item) => item.foldedName));

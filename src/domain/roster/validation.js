@@ -1,43 +1,45 @@
 import { getOnlyItem } from '../collections';
 import { getCurrentYear } from '../dates';
-import {
-  getUniqueKey,
-  LIST_TABLE_NAMES,
-  listLiveRows,
-  MAX_NAME_LENGTHS,
-  MIN_BIRTH_YEAR,
-  normalizeName,
-  toNameKey,
-} from '../rows';
-import { isEventForGender } from '../scoring';
+import { listLiveRows } from '../rows';
+import { areDuplicates, getMaxLength, LIST_TABLE_NAMES, MIN_BIRTH_YEAR, TABLES } from '../tables';
+import { normalizeName } from '../text';
 import { listTeamGymnasts, resolveTeamGender } from './rosterTree';
 
 // Each validator returns a translation key, or undefined if the value is valid.
 
-export function validateNameLength(tableName, name) {
-  const { length } = normalizeName(name);
-  if (length === 0) return 'errors.nameRequired';
-  return length > MAX_NAME_LENGTHS[tableName] ? 'errors.nameTooLong' : undefined;
+export function validateTextLength(tableName, fieldName, text = '') {
+  const { length } = normalizeName(text);
+  if (length > getMaxLength(tableName, fieldName)) return 'errors.nameTooLong';
+  return length > 0 || TABLES[tableName].columns[fieldName].isOptional
+    ? undefined
+    : 'errors.nameRequired';
 }
 
-function hasNameConflict(tableName, values, tables) {
-  const otherRows = listLiveRows(tables[tableName]).filter((row) => row.id !== values.id);
-  if (tableName === 'events') {
-    return otherRows.some(
-      (event) =>
-        toNameKey(event.name) === toNameKey(values.name) &&
-        (values.gender === 'Both' || isEventForGender(event, values.gender)),
-    );
-  }
-  const uniqueKey = getUniqueKey(tableName, values);
-  return otherRows.some((row) => getUniqueKey(tableName, row) === uniqueKey);
+/**
+ * The live row whose name the form `values` would take. A sync can keep two gymnasts of one name,
+ * who stay editable as long as they remain distinct.
+ */
+export function findNameConflict(tableName, values, tables) {
+  const { getUniqueKey } = TABLES[tableName];
+  const row = { ...values, birthYear: Number(values.birthYear) };
+  const storedRow = tables[tableName][values.id];
+  const takesNewName =
+    tableName === 'gymnasts' && (!storedRow || getUniqueKey(storedRow) !== getUniqueKey(row));
+  return listLiveRows(tables[tableName]).find(
+    (other) =>
+      other.id !== row.id &&
+      (takesNewName
+        ? getUniqueKey(other) === getUniqueKey(row)
+        : areDuplicates(tableName, row, other)),
+  );
 }
 
 const validateUniqueName = (tableName, values, tables) =>
-  hasNameConflict(tableName, values, tables) ? `errors.nameTaken.${tableName}` : undefined;
+  findNameConflict(tableName, values, tables) && `errors.nameTaken.${tableName}`;
 
 const validateName = (tableName, values, tables) =>
-  validateNameLength(tableName, values.name) ?? validateUniqueName(tableName, values, tables);
+  validateTextLength(tableName, 'name', values.name) ??
+  validateUniqueName(tableName, values, tables);
 
 function validateBirthYear(text) {
   if (text.trim() === '') return undefined;
@@ -56,9 +58,9 @@ function validateTeam(values, tables) {
 }
 
 const validateGymnast = (values, tables) => ({
-  firstName: validateNameLength('gymnasts', values.firstName),
+  firstName: validateTextLength('gymnasts', 'firstName', values.firstName),
   lastName:
-    validateNameLength('gymnasts', values.lastName) ??
+    validateTextLength('gymnasts', 'lastName', values.lastName) ??
     validateUniqueName('gymnasts', values, tables),
   teamId: values.teamId ? undefined : 'errors.teamRequired',
   levelId: values.levelId ? undefined : 'errors.levelRequired',
@@ -67,6 +69,7 @@ const validateGymnast = (values, tables) => ({
 
 const validateMeet = (values, tables) => ({
   name: validateName('meets', values, tables),
+  location: validateTextLength('meets', 'location', values.location),
   meetTypeId: values.meetTypeId ? undefined : 'errors.meetTypeRequired',
   teamIds: values.teamIds.length > 0 ? undefined : 'errors.teamsRequired',
 });

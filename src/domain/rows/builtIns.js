@@ -1,3 +1,5 @@
+import { EMPTY_DATASET } from '../tables';
+
 const NUMBERED_LEVEL_COUNT = 10;
 const WOMENS_EVENT_NAMES = ['Vault', 'Uneven Bars', 'Balance Beam', 'Floor'];
 const MENS_EVENT_NAMES = ['Floor', 'Pommel Horse', 'Rings', 'Vault', 'Parallel Bars', 'High Bar'];
@@ -34,17 +36,13 @@ const numberedLevels = Array.from({ length: NUMBERED_LEVEL_COUNT }, (_, index) =
 
 /** The dataset of a fresh install. */
 export const INITIAL_DATASET = {
+  ...EMPTY_DATASET,
   levels: [
     ...numberedLevels,
     createBuiltInRow('level-elite', { name: 'Elite', sortOrder: NUMBERED_LEVEL_COUNT }),
   ],
   events: [...createEvents('F', WOMENS_EVENT_NAMES), ...createEvents('M', MENS_EVENT_NAMES)],
   meetTypes: MEET_TYPE_NAMES.map((name) => createBuiltInRow(toSlug(`meet type ${name}`), { name })),
-  schools: [],
-  teams: [],
-  gymnasts: [],
-  meets: [],
-  scores: [],
 };
 
 export const findBuiltInRow = (tableName, id) =>

@@ -1,52 +1,50 @@
+import areEqual from 'fast-deep-equal';
 import { buildObject } from '../collections';
-import { ENTITY_TABLE_NAMES } from './schema';
-
-// `context` is `{ now, createId }`: the clock reading and the id generator of one write.
+import { ENTITY_TABLE_NAMES } from '../tables';
 
 export const isLive = (row) => !row.deleted;
 
 export const listLiveRows = (rowsById) => Object.values(rowsById).filter(isLive);
 
-function areValuesEqual(left, right) {
-  if (!Array.isArray(left) || !Array.isArray(right)) return left === right;
-  return left.length === right.length && left.every((value, index) => value === right[index]);
-}
+/** True if `row` was deleted, as opposed to joined into a duplicate or superseded. */
+export const isRemoved = (row) => Boolean(row.deletedByUser || row.deletedWithParent);
 
-/** True if `row` already has every value in `fields`. */
+export const deriveDeleted = (row) => isRemoved(row) || Boolean(row.mergedInto || row.isSuperseded);
+
+/** True if `row` already has every value in `fields`. An undefined value matches an absent field. */
 export const matchesFields = (row, fields) =>
-  Object.keys(fields).every((field) => areValuesEqual(row[field], fields[field]));
-
-/** Returns `row` itself if `fields` changes nothing. Leaves `updatedAt` to the caller. */
-export const patchRow = (row, fields) => (matchesFields(row, fields) ? row : { ...row, ...fields });
-
-export const createRow = (fields, context) => ({
-  id: context.createId(),
-  ...fields,
-  createdAt: context.now,
-  updatedAt: context.now,
-  deleted: false,
-});
+  Object.keys(fields).every((name) => areEqual(row[name], fields[name]));
 
 /**
- * Returns `row` itself if `fields` changes nothing. Otherwise `updatedAt` always increases, so a
- * correction made on a device with a slow clock still wins a merge.
+ * Sets `fields` without changing any timestamp. An undefined value removes its field. Returns `row`
+ * itself if nothing changes.
  */
-export function updateRow(row, fields, context) {
+export function patchRow(row, fields) {
   if (matchesFields(row, fields)) return row;
-  return { ...row, ...fields, updatedAt: Math.max(context.now, row.updatedAt + 1) };
+  const values = { ...row, ...fields };
+  const result = {};
+  for (const name in values) {
+    if (values[name] !== undefined) result[name] = values[name];
+  }
+  result.deleted = deriveDeleted(result);
+  return result;
 }
 
-/** Applies `transform(rows, tableName)` to each table of a dataset or change set. */
-export const mapTables = (dataset, transform) =>
-  Object.fromEntries(
-    Object.entries(dataset).map(([tableName, rows]) => [tableName, transform(rows, tableName)]),
+/** The tables whose row counts mean something to a user. */
+export const COUNTED_TABLE_NAMES = [...ENTITY_TABLE_NAMES, 'scores'];
+
+/** Counts the live rows of a dataset or change set per table, excluding built-in rows. */
+export const countUserRows = (dataset) =>
+  buildObject(
+    COUNTED_TABLE_NAMES,
+    (tableName) => dataset[tableName]?.filter((row) => isLive(row) && !row.builtIn).length ?? 0,
   );
 
-/** Counts the live rows per table, excluding built-in rows. */
-export const countUserRows = (dataset) =>
-  mapTables(dataset, (rows) => rows.filter((row) => isLive(row) && !row.builtIn).length);
-
-export const indexRows = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+export function indexRows(rows) {
+  const rowsById = {};
+  for (const row of rows) rowsById[row.id] = row;
+  return rowsById;
+}
 
 /** Converts a dataset to `tables`. */
 export const indexTables = (dataset) =>

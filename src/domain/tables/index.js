@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './genders';
+export { DEFAULT_TOP_N, MIN_BIRTH_YEAR, TOP_N_RANGE } from './rosterTables';
+export * from './schema';

@@ -1,0 +1,53 @@
+/** The stored form of a name: NFC, trimmed, with single spaces and no control characters. */
+export const normalizeName = (text) =>
+  text
+    .replaceAll('\u200B', '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+
+/** Names recur in every sort and merge, and Unicode normalization is a native call on Hermes. */
+function memoizeByText(transform) {
+  const cache = new Map();
+  return (text) => cache.get(text) ?? cache.set(text, transform(text)).get(text);
+}
+
+/** The form in which names are compared. iOS keyboards type ’ where others type '. */
+export const toNameKey = memoizeByText((text) =>
+  normalizeName(text).normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'"),
+);
+
+// Letters that Unicode decomposition leaves intact, and the apostrophe that iOS keyboards insert.
+const CHARACTER_FOLDS = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+};
+const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_FOLDS).join('')}]`, 'g');
+
+/** Removes case and accents. */
+export const foldText = (text) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => CHARACTER_FOLDS[character]);
+
+const SORTED_DIGIT_COUNT = 12;
+
+// Padding sorts "Level 2" before "Level 10".
+const toSortKey = memoizeByText((text) =>
+  foldText(text).replace(/\d+/g, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0')),
+);
+
+/** Orders numbers by value, and strings by code unit. */
+export const compareValues = (left, right) => Number(left > right) - Number(left < right);
+
+/** Alphabetical order. It avoids Intl.Collator, which makes a JNI call per comparison on Android. */
+export const compareText = (left, right) => compareValues(toSortKey(left), toSortKey(right));
