@@ -1,5 +1,5 @@
-import { computeMeetProgress, isOnScoreSheet } from '../../src/domain';
-import { buildMeetDataset, patchDataset, VAULT_ID } from '../support/buildDataset';
+import { computeMeetProgress } from '../../src/domain';
+import { buildDataset, buildMeetDataset, patchDataset, VAULT_ID } from '../support/buildDataset';
 import { buildSheet } from '../support/domainHelpers';
 
 const FULL_SCORES = [9.5, 9.2, 9.0, 9.3];
@@ -61,9 +61,13 @@ test('hiding a scored event changes no total or partial mark', () => {
 });
 
 test('a hidden event stays only on a sheet that has its score', () => {
-  const event = { id: VAULT_ID, gender: 'F', hidden: true };
-  expect(isOnScoreSheet(event, 'F', {})).toBe(false);
-  expect(isOnScoreSheet(event, 'F', { [VAULT_ID]: 9000 })).toBe(true);
+  const events = [{ ...TUMBLING, inAllAround: false, hidden: true }];
+  const dataset = buildMeetDataset(
+    { 'Maya Alvarez': [...FULL_SCORES, 8], 'Tessa Chen': FULL_SCORES },
+    { events },
+  );
+
+  expect(buildSheet(dataset).entries.map((entry) => entry.routines.length)).toEqual([5, 4]);
 });
 
 test('meet progress expects four routines of a woman and six of a man', () => {
@@ -72,4 +76,72 @@ test('meet progress expects four routines of a woman and six of a man', () => {
     { gymnasts: { 'Theo Marsh': { gender: 'M' } } },
   );
   expect(computeMeetProgress(buildSheet(dataset))).toEqual({ scoredCount: 3, expectedCount: 10 });
+});
+
+describe('after an edit of the event list', () => {
+  const MENS_SCORES = [12, 12, 12, 12, 12, 12];
+
+  test.each([
+    ['an unscored event starts to count', { inAllAround: false }, { inAllAround: true }, null],
+    ['an unscored event is shown again', { hidden: true }, { hidden: false }, null],
+    ['a scored event is widened to both genders', { gender: 'F' }, { gender: 'Both' }, 8],
+    [
+      'an event that only some performed starts to count',
+      { inAllAround: false },
+      { inAllAround: true },
+      8,
+    ],
+  ])('no result is partial if %s', (_description, initialFields, editedFields, points) => {
+    const dataset = buildMeetDataset(
+      { 'Maya Alvarez': [...FULL_SCORES, points], 'Theo Marsh': MENS_SCORES },
+      { gymnasts: { 'Theo Marsh': { gender: 'M' } }, events: [{ ...TUMBLING, ...initialFields }] },
+    );
+
+    expect(listAllArounds(patchDataset(dataset, 'events', 'tumbling', editedFields))).toMatchObject(
+      [{ isPartial: false }, { isPartial: false }],
+    );
+  });
+});
+
+describe('an event that the meet excludes', () => {
+  const buildWithoutVault = (scores) =>
+    buildDataset({ meets: [{ excludedEventIds: [VAULT_ID], scores }] });
+
+  test('is not needed for a full All Around', () => {
+    expect(listAllArounds(buildWithoutVault({ 'Maya Alvarez': [null, 9, 9, 9] }))).toEqual([
+      { total: 27000, scoredCount: 3, expectedCount: 3, isPartial: false },
+    ]);
+  });
+
+  test('is needed again once anybody has a score on it', () => {
+    const dataset = buildWithoutVault({
+      'Maya Alvarez': [null, 9, 9, 9],
+      'Tessa Chen': FULL_SCORES,
+    });
+
+    expect(listAllArounds(dataset)[0].isPartial).toBe(true);
+  });
+});
+
+test('an exhibition is not in the All Around', () => {
+  const routines = { 'Maya Alvarez': { [VAULT_ID]: { isExhibition: true } } };
+  const dataset = buildDataset({ meets: [{ scores: { 'Maya Alvarez': FULL_SCORES }, routines }] });
+
+  expect(listAllArounds(dataset)).toMatchObject([{ total: 27500, isPartial: true }]);
+});
+
+test.each([
+  ['an absent gymnast', { entries: { 'Tessa Chen': { isAbsent: true } } }, 4],
+  ['a scratch', { routines: { 'Tessa Chen': { [VAULT_ID]: { isScratched: true } } } }, 7],
+  [
+    'a gymnast outside the line-up',
+    { routines: { 'Maya Alvarez': { [VAULT_ID]: { order: 1 } } } },
+    7,
+  ],
+])('meet progress does not expect %s', (_description, meet, expectedCount) => {
+  const dataset = buildDataset({
+    meets: [{ ...meet, scores: { 'Maya Alvarez': [9], 'Tessa Chen': [] } }],
+  });
+
+  expect(computeMeetProgress(buildSheet(dataset))).toEqual({ scoredCount: 1, expectedCount });
 });

@@ -1,7 +1,7 @@
 import {
   ALL_AROUND,
   buildHistory,
-  buildScoreIndex,
+  buildMeetIndex,
   buildSeries,
   findBestValue,
   listEarlierEntries,
@@ -29,7 +29,7 @@ const buildMayaHistory = (dataset) =>
     dataset.gymnasts[0],
     listSortedRows(dataset, 'meets'),
     listSortedRows(dataset, 'events'),
-    buildScoreIndex(dataset.scores),
+    buildMeetIndex(dataset),
   );
 
 test('a series is in date order', () => {

@@ -1,9 +1,17 @@
-import { buildMeetReport, buildReportEmail, parseCsv } from '../../src/domain';
-import { buildDataset, buildMeetDataset } from '../support/buildDataset';
+import {
+  buildMeetReport,
+  buildReportEmail,
+  createSort,
+  indexTables,
+  parseCsv,
+} from '../../src/domain';
+import { buildDataset, buildMeetDataset, VAULT_ID } from '../support/buildDataset';
 import { buildDisplay, buildSheet } from '../support/domainHelpers';
 
 function buildEmail(dataset, formats, locale) {
-  const reports = dataset.meets.map((meet) => buildMeetReport(buildSheet(dataset, meet)));
+  const reports = dataset.meets.map((meet) =>
+    buildMeetReport(buildSheet(dataset, meet), indexTables(dataset)),
+  );
   return buildReportEmail(reports, formats, buildDisplay(dataset, locale));
 }
 
@@ -19,9 +27,9 @@ const TWO_GYMNASTS = buildMeetDataset({
 
 test('the CSV is one table with numeric scores and a partial column', () => {
   expect(buildFileText(TWO_GYMNASTS, 'csv').split('\r\n')).toEqual([
-    '\uFEFFPlace,First name,Last name,School,Team,Level,Vault,Uneven Bars,Balance Beam,Floor,All Around,Partial',
-    '1,Maya,Alvarez,Northgate,Varsity,Level 7,9.500,9.200,9.000,9.300,37.000,',
-    '2,Tessa,Chen,Northgate,Varsity,Level 7,8.075,,,,8.075,partial',
+    '\uFEFFPlace,First name,Last name,School,Team,Level,Vault,Uneven Bars,Balance Beam,Floor,All Around,Partial,Vault place,Uneven Bars place,Balance Beam place,Floor place',
+    '1,Maya,Alvarez,Northgate,Varsity,Level 7,9.500,9.200,9.000,9.300,37.000,,1,1,1,1',
+    ',Tessa,Chen,Northgate,Varsity,Level 7,8.075,,,,8.075,partial,2,,,',
     '',
   ]);
 });
@@ -51,10 +59,10 @@ test('the CSV of several meets names the meet on each row', () => {
 });
 
 test('every format states that several levels are ranked together', () => {
-  const dataset = buildMeetDataset(
-    { 'Ann A': [8], 'Bea B': [9] },
-    { gymnasts: { 'Ann A': { levelId: 'level-4' } } },
-  );
+  const dataset = buildDataset({
+    gymnasts: { 'Ann A': { levelId: 'level-4' } },
+    meets: [{ ranksLevelsTogether: true, scores: { 'Ann A': [8], 'Bea B': [9] } }],
+  });
   expect(buildEmail(dataset, ['txt']).body).toContain('All levels ranked together');
   expect(buildFileText(dataset, 'html')).toContain('All levels ranked together');
   expect(buildFileText(dataset, 'csv')).toContain('Place (all levels together)');
@@ -72,6 +80,21 @@ test('every format marks an event outside the All Around', () => {
 
 test('the HTML has no script or external resource', () => {
   expect(buildFileText(TWO_GYMNASTS, 'html')).not.toMatch(/<script|<link|src=|url\(|@import/);
+});
+
+test('the HTML has a place under each event score', () => {
+  expect(buildFileText(TWO_GYMNASTS, 'html')).toContain('8.075<small>2</small>');
+});
+
+test('the CSV’s Place is the All Around place whatever the sort', () => {
+  const dataset = buildMeetDataset({ 'Ann A': [9.9, 8, 8, 8], 'Bea B': [9, 9, 9, 9] });
+  const report = buildMeetReport(buildSheet(dataset), indexTables(dataset), {
+    sort: createSort(VAULT_ID),
+  });
+
+  expect(buildReportEmail([report], ['csv'], buildDisplay(dataset)).files[0].text).toMatch(
+    /\n2,Ann.*\n1,Bea/s,
+  );
 });
 
 test('the HTML follows the language', () => {
@@ -102,7 +125,7 @@ describe('names with special characters', () => {
       {
         name: 'State [L5] 1/2',
         location: '<b>Hall</b>',
-        scores: { 'Zoë Núñez': [9.5], '=1+1 Smith, Jr.': [9] },
+        scores: { 'Zoë Núñez': [9.5, 9, 9, 9], '=1+1 Smith, Jr.': [9, 9, 9, 9] },
       },
     ],
   });

@@ -6,15 +6,20 @@ import {
   formatTeamAndLevel,
   joinDetails,
 } from '../labels';
-import { ALL_AROUND, formatRank, formatScore } from '../scoring';
-import { formatDivisionTitle, formatMeetAndDate, formatSectionCaption } from './reportCaptions';
+import { formatRank, formatScore } from '../scoring';
+import {
+  formatMeetAndDate,
+  formatSectionCaption,
+  formatSectionTitle,
+  formatStandingsTitle,
+} from './reportCaptions';
 
 const joinLines = (lines) => lines.filter(Boolean).join('\n');
 const joinParagraphs = (paragraphs) => paragraphs.join('\n\n');
 
 const appendNote = (text, note) => (note ? `${text} (${note})` : text);
 
-const prependRank = (row, text) => (row.rank === null ? text : `${formatRank(row)}. ${text}`);
+const prependRank = (rank, text) => (rank ? `${formatRank(rank)}. ${text}` : text);
 
 const formatMeetHeading = (meet, { locale }) =>
   joinLines([meet.name, joinDetails([formatDate(meet.date, locale), meet.location])]);
@@ -47,10 +52,10 @@ export function formatEntryText(entry, meet, events, display) {
   ]);
 }
 
-export function formatReportRow(row, events, { tables, t }) {
+export function formatReportRow(row, { events, rankColumnId }, { tables, t }) {
   return joinLines([
     prependRank(
-      row,
+      row.ranks[rankColumnId],
       appendNote(formatGymnastName(row.gymnast), formatTeamAndLevel(row, tables, t)),
     ),
     joinDetails(listEventScores(row, events, formatEventShortName, t)),
@@ -59,10 +64,7 @@ export function formatReportRow(row, events, { tables, t }) {
 }
 
 const formatSectionHeading = (section, report, display) =>
-  joinLines([
-    formatDivisionTitle(section, display),
-    formatSectionCaption(section, report, display),
-  ]);
+  joinLines([formatSectionTitle(section, display), formatSectionCaption(section, report, display)]);
 
 export function formatReportsText(reports, display) {
   return joinParagraphs(
@@ -70,7 +72,7 @@ export function formatReportsText(reports, display) {
       formatMeetHeading(report.meet, display),
       ...report.sections.flatMap((section) => [
         formatSectionHeading(section, report, display),
-        ...section.rows.map((row) => formatReportRow(row, section.events, display)),
+        ...section.rows.map((row) => formatReportRow(row, section, display)),
       ]),
     ]),
   );
@@ -87,25 +89,28 @@ function formatTeamResult(team, events, t) {
   const formatTotal = (label, { total, isIncomplete }) =>
     appendNote(`${label} ${formatScore(total)}`, isIncomplete && t('teamResults.incomplete'));
   return joinLines([
-    prependRank(team, team.name),
+    prependRank(team.rank, team.name),
     formatTotal(t('teamResults.teamTotal'), team),
     joinDetails(
       events.map((event) => formatTotal(formatEventShortName(event, t), team.columns[event.id])),
     ),
-    formatTotal(t('scores.allAround'), team.columns[ALL_AROUND]),
+    appendNote(
+      formatTotal(t('teamResults.teamAllAround'), team.allAround),
+      team.allAround.hasPartial && t('scores.partial'),
+    ),
   ]);
 }
 
-export function formatStandingsText(divisions, meet, display) {
+export function formatStandingsText(standingsList, meet, display) {
   const { t } = display;
   return joinParagraphs([
     joinLines([
       formatMeetHeading(meet, display),
       t('teamResults.shareHeading', { count: meet.topN }),
     ]),
-    ...divisions.flatMap((division) => [
-      formatDivisionTitle(division, display),
-      ...division.teams.map((team) => formatTeamResult(team, division.events, t)),
+    ...standingsList.flatMap((standings) => [
+      formatStandingsTitle(standings, display),
+      ...standings.teams.map((team) => formatTeamResult(team, standings.events, t)),
     ]),
   ]);
 }

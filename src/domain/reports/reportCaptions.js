@@ -8,7 +8,7 @@ import {
   joinDetails,
 } from '../labels';
 import { ALL_AROUND } from '../scoring';
-import { listReportRows, NAME_COLUMN } from './reportModel';
+import { hasMixedLevels, listReportRows, NAME_COLUMN } from './reportModel';
 
 // `display` is `{ tables, t, locale }`: everything needed to turn ids and dates into text.
 
@@ -26,18 +26,53 @@ export function formatSortDirection({ columnId, isDescending }, t) {
 export const formatMeetAndDate = (meet, { locale }) =>
   joinDetails([meet.name, formatDate(meet.date, locale)]);
 
-/** "Women · Level 7", or "Women · All levels ranked together". */
-export function formatDivisionTitle({ gender, hasMixedLevels, entries, events }, { tables, t }) {
-  const levelText = hasMixedLevels
-    ? t('report.mixedLevels')
-    : formatItemName(tables.levels[entries[0].levelId], t);
-  const uncountedNames = events.filter((event) => !event.inAllAround).map((event) => event.name);
-  return joinDetails([
-    t(`genders.${gender}`),
-    levelText,
-    uncountedNames.length > 0 && t('report.uncountedEvents', { names: uncountedNames.join(', ') }),
-  ]);
+/** "Level 4 · Junior A". Blank for a group that is a whole gender. */
+export const formatGroupName = ({ levelId, division }, { tables, t }) =>
+  joinDetails([levelId && formatItemName(tables.levels[levelId], t), division]);
+
+function formatUncountedEvents(events, t) {
+  const names = events.filter((event) => !event.inAllAround).map((event) => event.name);
+  return names.length > 0 && t('report.uncountedEvents', { names: names.join(', ') });
 }
+
+/** Says who is ranked against whom in a table of `groups`. */
+function formatRankingScope({ groups, entries }, display) {
+  const { t } = display;
+  const ranksLevelsTogether = !groups[0].levelId && hasMixedLevels(entries);
+  if (groups.length === 1) {
+    return ranksLevelsTogether
+      ? joinDetails([t('report.mixedLevels'), groups[0].division])
+      : formatGroupName(entries[0], display);
+  }
+  if (ranksLevelsTogether) return t('report.rankedByDivision');
+  if (!hasMixedLevels(entries)) {
+    return joinDetails([
+      formatGroupName({ levelId: entries[0].levelId }, display),
+      t('report.rankedByDivision'),
+    ]);
+  }
+  return t(
+    groups.some((group) => group.division) ? 'report.rankedByGroup' : 'report.rankedByLevel',
+  );
+}
+
+/** "Women · Level 7", or "Women · Placed by level". */
+export const formatSectionTitle = (section, display) =>
+  joinDetails([
+    display.t(`genders.${section.gender}`),
+    formatRankingScope(section, display),
+    formatUncountedEvents(section.events, display.t),
+  ]);
+
+/** "Women · Level 6, Level 7". */
+export const formatStandingsTitle = ({ gender, levelIds, events }, { tables, t }) =>
+  joinDetails([
+    t(`genders.${gender}`),
+    levelIds.map((id) => formatItemName(tables.levels[id], t)).join(', '),
+    formatUncountedEvents(events, t),
+  ]);
+
+const hasComputedRank = (row) => Object.values(row.ranks).some((rank) => rank && !rank.isOfficial);
 
 /** "Northgate Varsity · 10 gymnasts by All Around, highest first". */
 export function formatSectionCaption(section, report, display) {
@@ -52,7 +87,10 @@ export function formatSectionCaption(section, report, display) {
         column: formatColumnName(section.sort.columnId, display),
         direction: formatSortDirection(section.sort, t),
       }),
-    rowCount < entryCount && t('report.fieldSize', { entryCount }),
+    rowCount < entryCount &&
+      section.groups.length === 1 &&
+      section.rows.some(hasComputedRank) &&
+      t('report.fieldSize', { entryCount }),
   ]);
 }
 

@@ -1,8 +1,9 @@
 import { listUnique } from '../collections';
 import { formatCsv } from '../files';
 import { appendGender, formatItemName, joinDetails } from '../labels';
-import { GYMNAST_GENDERS, sortRows } from '../rows';
-import { formatRank, formatScore } from '../scoring';
+import { ALL_AROUND, formatRank, formatScore } from '../scoring';
+import { GYMNAST_GENDERS, sortRows } from '../tables';
+import { hasMixedLevels } from './reportModel';
 
 // A column is `{ header, getText(row, meet) }`.
 
@@ -17,6 +18,7 @@ function listEventColumns(sections, hasBothGenders, t) {
       !event.inAllAround && t('scores.outsideAllAround'),
     ]);
     return {
+      eventId: event.id,
       header:
         hasBothGenders && event.gender !== 'Both' ? appendGender(name, event.gender, t) : name,
       getText: (row) => formatScore(row.values[event.id], ''),
@@ -28,25 +30,36 @@ function listColumns(reports, { tables, t }) {
   const sections = reports.flatMap((report) => report.sections);
   const hasSeveralMeets = reports.length > 1;
   const hasBothGenders = sections.some((section) => section.gender !== sections[0].gender);
-  const hasMixedLevels = sections.some((section) => section.hasMixedLevels);
+  const ranksAcrossLevels = reports.some(
+    (report) =>
+      report.meet.ranksLevelsTogether &&
+      report.sections.some(({ entries }) => hasMixedLevels(entries)),
+  );
+  const eventColumns = listEventColumns(sections, hasBothGenders, t);
   const createColumn = (headerKey, getText) => ({ header: t(headerKey), getText });
   const getTeam = (row) => tables.teams[row.teamId];
 
   return [
     hasSeveralMeets && createColumn('common.meet', (_row, meet) => meet.name),
     hasSeveralMeets && createColumn('common.date', (_row, meet) => meet.date),
-    createColumn(hasMixedLevels ? 'report.rankAcrossLevels' : 'report.rank', formatRank),
+    createColumn(ranksAcrossLevels ? 'report.rankAcrossLevels' : 'report.rank', (row) =>
+      formatRank(row.ranks[ALL_AROUND]),
+    ),
     createColumn('common.firstName', (row) => row.gymnast.firstName),
     createColumn('common.lastName', (row) => row.gymnast.lastName),
     hasBothGenders && createColumn('common.gender', (row) => t(`genders.${row.gymnast.gender}`)),
     createColumn('common.school', (row) => tables.schools[getTeam(row).schoolId].name),
     createColumn('common.team', (row) => getTeam(row).name),
     createColumn('common.level', (row) => formatItemName(tables.levels[row.levelId], t)),
-    ...listEventColumns(sections, hasBothGenders, t),
+    ...eventColumns,
     createColumn('scores.allAround', (row) => formatScore(row.allAround.total, '')),
     createColumn('report.partialColumn', (row) =>
       row.allAround.isPartial ? t('scores.partial') : '',
     ),
+    ...eventColumns.map(({ header, eventId }) => ({
+      header: t('report.eventRank', { event: header }),
+      getText: (row) => formatRank(row.ranks[eventId]),
+    })),
   ].filter(Boolean);
 }
 

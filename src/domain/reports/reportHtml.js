@@ -7,7 +7,7 @@ import {
   joinDetails,
 } from '../labels';
 import { ALL_AROUND, formatRank, formatScore, getMedal } from '../scoring';
-import { formatDivisionTitle, formatReportsTitle, formatSectionCaption } from './reportCaptions';
+import { formatReportsTitle, formatSectionCaption, formatSectionTitle } from './reportCaptions';
 import { REPORT_STYLESHEET } from './reportStylesheet';
 
 const MAX_NARROW_EVENT_COUNT = 4;
@@ -43,18 +43,25 @@ function renderHeaderRow(section, { t }) {
   return `<tr>${cells.join('')}</tr>`;
 }
 
+const renderSmallRank = (rank) =>
+  rank ? `<small${rank.position === 1 ? ' class="first"' : ''}>${formatRank(rank)}</small>` : '';
+
 function renderRow(row, section, { tables, t }) {
   const name = escapeHtml(formatGymnastName(row.gymnast));
-  const teamAndLevel = escapeHtml(formatTeamAndLevel(row, tables, t));
-  const total = formatScore(row.allAround.total);
+  const teamAndLevel = escapeHtml(joinDetails([formatTeamAndLevel(row, tables, t), row.division]));
+  const rank = row.ranks[section.rankColumnId];
+  const total =
+    formatScore(row.allAround.total) +
+    (section.rankColumnId === ALL_AROUND ? '' : renderSmallRank(row.ranks[ALL_AROUND]));
   const partialNote = row.allAround.isPartial
     ? `<small>${escapeHtml(t('scores.partial'))}</small>`
     : '';
   const cells = [
-    `<td class="rank"><span class="${getMedal(row.rank) ?? ''}">${formatRank(row)}</span></td>`,
+    `<td class="rank"><span class="${getMedal(rank) ?? ''}">${formatRank(rank)}</span></td>`,
     `<th scope="row" class="name">${name}<small>${teamAndLevel}</small></th>`,
     ...section.events.map(
-      ({ id }) => `<td class="${getColumnClass(section, id)}">${formatScore(row.values[id])}</td>`,
+      ({ id }) =>
+        `<td class="${getColumnClass(section, id)}">${formatScore(row.values[id])}${renderSmallRank(row.ranks[id])}</td>`,
     ),
     `<td class="total ${getColumnClass(section, ALL_AROUND)}">${total}${partialNote}</td>`,
   ];
@@ -62,7 +69,7 @@ function renderRow(row, section, { tables, t }) {
 }
 
 const renderSection = (section, report, display) => `<section>
-<h2>${escapeHtml(formatDivisionTitle(section, display))}</h2>
+<h2>${escapeHtml(formatSectionTitle(section, display))}</h2>
 <p>${escapeHtml(formatSectionCaption(section, report, display))}</p>
 <div class="scroll"><table${section.events.length > MAX_NARROW_EVENT_COUNT ? ' class="wide"' : ''}>
 <thead>${renderHeaderRow(section, display)}</thead>

@@ -1,18 +1,22 @@
-import { listUnique } from '../collections';
-import { GYMNAST_GENDERS, sortRows } from '../rows';
+import { groupBy } from '../collections';
 import {
   ALL_AROUND,
-  assignRanks,
-  buildDivision,
+  EACH_GROUP,
   filterEntries,
   getEntryValue,
+  listPublishedEntries,
+  listResultEvents,
+  rankEntries,
   sortByValue,
+  sortGroups,
 } from '../scoring';
+import { GYMNAST_GENDERS } from '../tables';
 
 /*
- * A report is `{ meet, teamId, sections }`. Each section is a division plus its `sort`, its
- * `rankColumnId` and its `rows` (ranked entries in display order). The screen and all three export
- * formats only iterate over this model, so their order cannot differ.
+ * A report is `{ meet, teamId, sections }`. A section is one table:
+ *   { id, gender, groups, entries, events, sort, rankColumnId, rows }
+ * `entries` are ranked entries, and `rows` are those shown, in display order. The screen and all
+ * export formats only iterate over this model, so their order cannot differ.
  */
 
 export const NAME_COLUMN = ':name';
@@ -28,60 +32,77 @@ export const toggleSort = (sort, columnId) =>
     ? { columnId, isDescending: !sort.isDescending }
     : createSort(columnId);
 
-function buildSection(division, { columnId, isDescending }, filterRows) {
-  // An event of the other gender has no column here, so this section falls back to All Around.
-  const rankColumnId = division.events.some((event) => event.id === columnId)
-    ? columnId
-    : ALL_AROUND;
-  const getValue = (entry) => getEntryValue(entry, rankColumnId);
-  // Filtering follows ranking, so hiding rows changes no rank. Entries are already in name order.
-  const rows = filterRows(assignRanks(division.entries, getValue));
+/** Returns each Group of `entries` with its `entries`, in display order. */
+export const listEntryGroups = (entries, tables) =>
+  sortGroups(
+    [...groupBy(entries, (entry) => entry.group.key).values()].map((groupEntries) => ({
+      ...groupEntries[0].group,
+      entries: groupEntries,
+    })),
+    tables.levels,
+  );
 
+function buildSection(entries, { sheet, tables, sort: { columnId, isDescending }, filterRows }) {
+  const groups = listEntryGroups(entries, tables);
+  const [{ key, gender }] = groups;
+  const events = listResultEvents(sheet, gender, (event) =>
+    entries.some((entry) => event.id in entry.values),
+  );
+  // An event of the other gender has no column here, so this section falls back to All Around.
+  const rankColumnId = events.some((event) => event.id === columnId) ? columnId : ALL_AROUND;
+  const section = { id: key, gender, groups, entries, events, rankColumnId };
+
+  // Entries are already in name order.
+  const rows = filterRows(entries);
   if (columnId === NAME_COLUMN) {
-    const sort = { columnId, isDescending };
-    return { ...division, sort, rankColumnId, rows: isDescending ? rows.reverse() : rows };
+    return {
+      ...section,
+      sort: { columnId, isDescending },
+      rows: isDescending ? rows.reverse() : rows,
+    };
   }
-  const sort = { columnId: rankColumnId, isDescending };
-  return { ...division, sort, rankColumnId, rows: sortByValue(rows, getValue, isDescending) };
+  return {
+    ...section,
+    sort: { columnId: rankColumnId, isDescending },
+    rows: sortByValue(rows, (row) => getEntryValue(row, rankColumnId), isDescending),
+  };
 }
 
-const buildSections = (sheet, levelIds, sort, filterRows) =>
-  GYMNAST_GENDERS.flatMap((gender) =>
-    levelIds.map((levelId) =>
-      buildSection(buildDivision(sheet, gender, levelId), sort, filterRows),
-    ),
-  ).filter((section) => section.rows.length > 0);
+/** One list of entries per table. `levelId` is null, EACH_GROUP or the only level to show. */
+const splitEntries = (entries, levelId, tables) =>
+  levelId === EACH_GROUP
+    ? listEntryGroups(entries, tables).map((group) => group.entries)
+    : GYMNAST_GENDERS.map((gender) => filterEntries(entries, { gender, levelId }));
 
+const buildSections = (entryLists, options) =>
+  entryLists
+    .filter((entries) => options.filterRows(entries).length > 0)
+    .map((entries) => buildSection(entries, options));
+
+/** Ranks are computed before any filter, so hiding rows changes none. */
 export function buildMeetReport(
   sheet,
+  tables,
   { sort = DEFAULT_SORT, levelId = null, teamId = null } = {},
 ) {
-  const sections = buildSections(sheet, [levelId], sort, (rows) => filterEntries(rows, { teamId }));
-  return { meet: sheet.meet, teamId, sections };
+  const filterRows = (rows) => filterEntries(rows, { teamId });
+  const entryLists = splitEntries(rankEntries(sheet), levelId, tables);
+  return {
+    meet: sheet.meet,
+    teamId,
+    sections: buildSections(entryLists, { sheet, tables, sort, filterRows }),
+  };
 }
 
-/** The rows of `tableName` that `entries` reference through `foreignKey`, in display order. */
-const listReferencedRows = (entries, foreignKey, tableName, tables) =>
-  sortRows(tableName, listUnique(entries.map((entry) => tables[tableName][entry[foreignKey]])));
-
-export const listEntryLevels = (entries, tables) =>
-  listReferencedRows(entries, 'levelId', 'levels', tables);
-
-export const listEntryTeams = (entries, tables) =>
-  listReferencedRows(entries, 'teamId', 'teams', tables);
-
-/** A parent records only one gymnast, who must not appear to have won every meet. */
-const removeUncontestedRank = (section) =>
-  section.entries.length > 1 ? section : { ...section, rows: [{ ...section.rows[0], rank: null }] };
-
-/** A report of the gymnasts in the Set `gymnastIds`, each ranked within her own level. */
-export function buildGymnastReport(sheet, gymnastIds, tables) {
+/** A report of the gymnasts in the Set `gymnastIds`, with their official and hosted ranks only. */
+export function buildGymnastReport(sheet, tables, gymnastIds) {
   const filterRows = (rows) => rows.filter((row) => gymnastIds.has(row.id));
-  const levelIds = listEntryLevels(filterRows(sheet.scoredEntries), tables).map(({ id }) => id);
-  const sections = buildSections(sheet, levelIds, DEFAULT_SORT, filterRows).map(
-    removeUncontestedRank,
-  );
+  const entryLists = splitEntries(listPublishedEntries(sheet), EACH_GROUP, tables);
+  const sections = buildSections(entryLists, { sheet, tables, sort: DEFAULT_SORT, filterRows });
   return { meet: sheet.meet, teamId: null, sections };
 }
 
 export const listReportRows = (report) => report.sections.flatMap((section) => section.rows);
+
+export const hasMixedLevels = (entries) =>
+  entries.some((entry) => entry.levelId !== entries[0].levelId);

@@ -28,6 +28,8 @@ td.rank span { display: inline-block; min-width: 28px; border-radius: 14px; font
 .total { padding-right: 24px; font-weight: 700; }
 .ranked { background: #e3e3fc; color: #1d1b6b; }
 small { display: block; color: #5a5d78; font-size: 12px; font-weight: 400; }
+small.first { color: #3f3db8; font-weight: 700; }
+tbody tr > :not(.rank) { vertical-align: top; }
 .code, .wide .full { display: none; }
 .wide .code { display: inline; }
 .wide .score { padding-inline: 6px; }

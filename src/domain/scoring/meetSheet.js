@@ -1,70 +1,63 @@
-import { sumValues } from '../collections';
-import { EVENT_GENDERS, isLive } from '../rows';
-import { isOnScoreSheet } from './allAround';
-import { buildEntry } from './entries';
-
-export const NO_SCORES = [];
+import { listUnique } from '../collections';
+import { isLive, listMeetRows } from '../rows';
+import { findEntryRow, getEntry } from './entries';
+import { getMeetEvents } from './meetEvents';
+import { getLineupKey, isInLineup } from './routines';
 
 /**
- * A meet sheet has an entry for each gymnast who is on one of the meet's teams or has a score in
- * it. Entries keep the order of `gymnasts`, which must be sorted by name. `createEntry` lets the
- * caller supply a memoized buildEntry.
+ * Everything that a meet records, joined with the roster.
+ *
+ * @typedef {object} MeetSheet
+ * @property {object} meet
+ * @property {object} meetRows The stored rows.
+ * @property {object} meetEvents The result of getMeetEvents.
+ * @property {object[]} events Every live event, in display order.
+ * @property {Entry[]} entries Sorted by name.
+ * @property {Entry[]} scoredEntries
+ * @property {Set<string>} lineupKeys The getLineupKey of each line-up that is set.
  */
-export function buildMeetSheet(
-  meet,
-  gymnasts,
-  contestedEvents,
-  meetScores = {},
-  createEntry = buildEntry,
-) {
+
+/** Those of `gymnasts` who have an entry row in `meet` or are still on one of its teams. */
+function listMeetGymnasts(meet, gymnasts, meetRows) {
   const teamIds = new Set(meet.teamIds);
-  const entries = gymnasts
-    .filter((gymnast) => teamIds.has(gymnast.teamId) || meetScores[gymnast.id]?.some(isLive))
-    .map((gymnast) => createEntry(gymnast, meetScores[gymnast.id] ?? NO_SCORES, contestedEvents));
+  return gymnasts.filter(
+    (gymnast) =>
+      (teamIds.has(gymnast.teamId) && !gymnast.hasLeft) || findEntryRow(meetRows, gymnast.id),
+  );
+}
+
+function collectLineupKeys(entries) {
+  const lineupKeys = new Set();
+  for (const entry of entries) {
+    for (const routine of entry.routines) {
+      if (isInLineup(routine)) lineupKeys.add(getLineupKey(routine, entry));
+    }
+  }
+  return lineupKeys;
+}
+
+/** `gymnasts` are all live ones, sorted by name. See getEntry for `getDefaultLevelId`. */
+export function buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevelId) {
+  const meetEvents = getMeetEvents(meet, events, meetRows);
+  const entries = listMeetGymnasts(meet, gymnasts, meetRows).map((gymnast) =>
+    getEntry(gymnast, meetRows, meetEvents, getDefaultLevelId),
+  );
   return {
     meet,
-    contestedEvents,
+    meetRows,
+    meetEvents,
+    events,
     entries,
     scoredEntries: entries.filter((entry) => entry.hasScores),
+    lineupKeys: collectLineupKeys(entries),
   };
 }
 
-const isEnteredIn = (event, entry) => isOnScoreSheet(event, entry.gymnast.gender, entry.values);
-
-export const listEventEntries = (entries, event) =>
-  entries.filter((entry) => isEnteredIn(event, entry));
-
-/** Women's and men's events have separate sort orders, so a list of both is grouped by gender. */
-function groupEventsByGender(events) {
-  const [womensEvents, mensEvents, sharedEvents] = EVENT_GENDERS.map((gender) =>
-    events.filter((event) => event.gender === gender),
-  );
-  if (womensEvents.length === 0 || mensEvents.length === 0) return events;
-  return [...womensEvents, ...mensEvents, ...sharedEvents];
-}
-
-/** Returns `{ event, scoredCount, expectedCount }` for each event on any entry's score sheet. */
-export function listEventProgress(entries, events) {
-  const sheetEvents = events.filter((event) => entries.some((entry) => isEnteredIn(event, entry)));
-  return groupEventsByGender(sheetEvents).map((event) => ({
-    event,
-    scoredCount: entries.filter((entry) => event.id in entry.values).length,
-    expectedCount: listEventEntries(entries, event).length,
-  }));
-}
-
-export function computeMeetProgress(sheet) {
-  const eventProgress = listEventProgress(sheet.entries, sheet.contestedEvents);
-  return {
-    scoredCount: sumValues(eventProgress.map((progress) => progress.scoredCount)),
-    expectedCount: sumValues(eventProgress.map((progress) => progress.expectedCount)),
-  };
-}
-
-export const groupEntriesByStatus = (entries) => ({
-  unscored: entries.filter((entry) => !entry.hasScores),
-  partial: entries.filter(
-    ({ hasScores, allAround }) => hasScores && allAround.scoredCount < allAround.expectedCount,
-  ),
-  all: entries,
-});
+/** The ids of the live teams of `meet`, and of any other team that a gymnast is entered for. */
+export const listMeetTeamIds = (meet, meetRows, teamsById) =>
+  listUnique([
+    ...meet.teamIds.filter((teamId) => isLive(teamsById[teamId])),
+    ...listMeetRows(meetRows, 'entries')
+      .filter(isLive)
+      .map((entry) => entry.teamId),
+  ]);

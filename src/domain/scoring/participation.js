@@ -1,15 +1,15 @@
 import { listUnique } from '../collections';
 import { isLive } from '../rows';
-import { getAffiliation } from './entries';
+import { findEntryRow } from './entries';
 
-/** Returns `{ meet, gymnasts: [{ id, teamId, levelId }] }` for each of `meets` that has a score. */
-export const listParticipation = (meets, gymnastsById, scoreIndex) =>
+/** Returns `{ meet, gymnasts: [{ id, teamId }] }` for each of `meets` that has a score. */
+export const listParticipation = (meets, meetIndex) =>
   meets
     .map((meet) => ({
       meet,
-      gymnasts: Object.entries(scoreIndex[meet.id] ?? {})
+      gymnasts: Object.entries(meetIndex[meet.id]?.scores ?? {})
         .filter(([, scores]) => scores.some(isLive))
-        .map(([id, scores]) => ({ id, ...getAffiliation(gymnastsById[id], scores) })),
+        .map(([id]) => ({ id, teamId: findEntryRow(meetIndex[meet.id], id).teamId })),
     }))
     .filter(({ gymnasts }) => gymnasts.length > 0);
 

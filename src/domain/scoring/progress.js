@@ -1,18 +1,6 @@
 import { sumValues } from '../collections';
-import { isLive } from '../rows';
-import { ALL_AROUND, listContestedEvents } from './allAround';
-import { buildEntry, getEntryValue } from './entries';
-
-/** Returns the entries of `gymnast` in the order of `meets`, each with its `meet` and that id. */
-export function buildHistory(gymnast, meets, events, scoreIndex) {
-  return meets
-    .filter((meet) => scoreIndex[meet.id]?.[gymnast.id]?.some(isLive))
-    .map((meet) => {
-      const meetScores = scoreIndex[meet.id];
-      const contestedEvents = listContestedEvents(events, meet, meetScores);
-      return { ...buildEntry(gymnast, meetScores[gymnast.id], contestedEvents), id: meet.id, meet };
-    });
-}
+import { ALL_AROUND } from './allAround';
+import { getEntryValue } from './entries';
 
 /** Returns one point per meet with a value in `columnId`. Reverses `history` to oldest first. */
 export const buildSeries = (history, columnId) =>

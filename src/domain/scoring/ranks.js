@@ -1,19 +1,36 @@
 /**
- * Returns a copy of each row with `rank` and `isTied`, in input order. The highest value has rank
- * 1, equal values share a rank (1, 2, 2, 4), and a null value has a null rank.
+ * What users call a place.
+ *
+ * @typedef {object} Rank
+ * @property {number} position 1 is the best.
+ * @property {boolean} isTied
+ * @property {boolean} [isOfficial] It was typed or imported, not computed.
  */
-export function assignRanks(rows, getValue) {
-  const descendingValues = rows
-    .map(getValue)
-    .filter((value) => value !== null)
-    .sort((left, right) => right - left);
 
-  const ranksByValue = new Map([[null, { rank: null, isTied: false }]]);
+function buildRanksByValue(values) {
+  const descendingValues = [...values].sort((left, right) => right - left);
+  const ranksByValue = new Map();
   descendingValues.forEach((value, index) => {
     if (ranksByValue.has(value)) return;
-    ranksByValue.set(value, { rank: index + 1, isTied: descendingValues[index + 1] === value });
+    ranksByValue.set(value, { position: index + 1, isTied: descendingValues[index + 1] === value });
   });
-  return rows.map((row) => Object.assign({}, row, ranksByValue.get(getValue(row))));
+  return ranksByValue;
+}
+
+/**
+ * Returns the Rank, or undefined, of each of `contenders` (`[{ value, officialRank }]`), who are one
+ * column of one group. Equal values share a rank (1, 2, 2, 4), and a null value has none. One
+ * official rank suppresses all computed ones, and so does a false `isComputed`.
+ */
+export function rankContenders(contenders, isComputed) {
+  if (!isComputed || contenders.some((contender) => contender.officialRank)) {
+    return contenders.map(
+      ({ officialRank }) => officialRank && { ...officialRank, isOfficial: true },
+    );
+  }
+  const values = contenders.map((contender) => contender.value);
+  const ranksByValue = buildRanksByValue(values.filter((value) => value !== null));
+  return values.map((value) => ranksByValue.get(value));
 }
 
 /** A stable sort that puts null values last in both directions. */
@@ -26,11 +43,11 @@ export function sortByValue(rows, getValue, isDescending = true) {
   return [...sortedPairs, ...pairs.filter(({ value }) => value === null)].map(({ row }) => row);
 }
 
-export function formatRank({ rank, isTied }) {
-  if (rank === null) return '';
-  return isTied ? `${rank}T` : String(rank);
+export function formatRank(rank) {
+  if (!rank) return '';
+  return rank.isTied ? `${rank.position}T` : String(rank.position);
 }
 
-const MEDALS_BY_RANK = { 1: 'gold', 2: 'silver', 3: 'bronze' };
+const MEDALS_BY_POSITION = { 1: 'gold', 2: 'silver', 3: 'bronze' };
 
-export const getMedal = (rank) => MEDALS_BY_RANK[rank];
+export const getMedal = (rank) => MEDALS_BY_POSITION[rank?.position];

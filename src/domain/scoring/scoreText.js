@@ -1,8 +1,6 @@
-// A score value is an integer number of thousandths, so that sums and ties are exact.
+import { MAX_SCORE_VALUE, toPoints } from '../points';
 
 const DECIMAL_PLACES = 3;
-export const THOUSANDTHS_PER_POINT = 1000;
-const MAX_SCORE_VALUE = 20 * THOUSANDTHS_PER_POINT;
 
 const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Three or more digits without a point: "100" is 10.0, "14566" is 14.566 and "925" is 9.25.
@@ -29,17 +27,6 @@ export function parseScore(text) {
 
 /** True if one more digit would make `text` valid: "91" may become "915", but "21" is final. */
 export const isScorePrefix = (text) => !parseScore(`${text.trim()}0`).errorKey;
-
-export const toPoints = (value) => value / THOUSANDTHS_PER_POINT;
-
-export const toThousandths = (points) => Math.round(points * THOUSANDTHS_PER_POINT);
-
-/** Validates a score in a file: a number from 0 to 20 with at most three decimals. */
-export const isValidPoints = (points) =>
-  typeof points === 'number' &&
-  points >= 0 &&
-  points <= toPoints(MAX_SCORE_VALUE) &&
-  toPoints(toThousandths(points)) === points;
 
 /** Formats `value` with three decimals, or returns `placeholder` if there is no score. */
 export const formatScore = (value, placeholder = '–') =>

@@ -1,0 +1,90 @@
+import { weakMapMemoize } from 'reselect';
+import { ALL_AROUND } from './allAround';
+import { getGroup, getRoutineLevelId } from './groups';
+import { rankContenders } from './ranks';
+import { isCounted, isForOtherTeam } from './routines';
+
+/** Returns a Map from each group key to a Map from each column id to its contenders. */
+function collectContenders(rankedEntries, sheet) {
+  const { meet } = sheet;
+  const groups = new Map();
+
+  function addContender(group, columnId, contender) {
+    if (!groups.has(group.key)) groups.set(group.key, new Map());
+    const columns = groups.get(group.key);
+    if (columns.has(columnId)) columns.get(columnId).push(contender);
+    else columns.set(columnId, [contender]);
+  }
+
+  for (const entry of rankedEntries) {
+    for (const routine of entry.routines.filter(isCounted)) {
+      const group = isForOtherTeam(routine, entry)
+        ? getGroup(meet, entry, getRoutineLevelId(routine, entry, sheet))
+        : entry.group;
+      addContender(group, routine.event.id, {
+        entry,
+        value: routine.value,
+        officialRank: routine.officialRank,
+      });
+    }
+    const { total, isPartial } = entry.allAround;
+    if (total === null) continue;
+    const value = isPartial && !meet.isHosted ? null : total;
+    addContender(entry.group, ALL_AROUND, { entry, value, officialRank: entry.officialRank });
+  }
+  return groups;
+}
+
+function hasSeveralGymnasts(columns) {
+  const contenderLists = [...columns.values()];
+  const firstEntry = contenderLists[0][0].entry;
+  return contenderLists.some((contenders) => contenders.some(({ entry }) => entry !== firstEntry));
+}
+
+/**
+ * The individual results of a meet, which every screen and file shows. Returns the scored entries
+ * of `sheet`, each with its `group` and its `ranks`: `{ [columnId]: Rank | undefined }`.
+ */
+export const rankEntries = weakMapMemoize((sheet) => {
+  const rankedEntries = sheet.scoredEntries.map((entry) => ({
+    ...entry,
+    group: getGroup(sheet.meet, entry),
+    ranks: {},
+  }));
+  for (const columns of collectContenders(rankedEntries, sheet).values()) {
+    // A parent records only one gymnast, who must not appear to have won every meet.
+    const isComputed = sheet.meet.isHosted || hasSeveralGymnasts(columns);
+    columns.forEach((contenders, columnId) =>
+      rankContenders(contenders, isComputed).forEach((rank, index) => {
+        contenders[index].entry.ranks[columnId] = rank;
+      }),
+    );
+  }
+  return rankedEntries;
+});
+
+/** The `ranks` of `entry` that were typed or imported. */
+export function getOfficialRanks(entry) {
+  const ranks = {};
+  const addRank = (columnId, rank) => {
+    if (rank) ranks[columnId] = { ...rank, isOfficial: true };
+  };
+  for (const routine of entry.routines.filter(isCounted)) {
+    addRank(routine.event.id, routine.officialRank);
+  }
+  if (entry.allAround.total !== null) addRank(ALL_AROUND, entry.officialRank);
+  return ranks;
+}
+
+/**
+ * Like rankEntries, with only the ranks that hold outside the meet's report. An ordinary meet may
+ * record just a few of its gymnasts, so its computed ranks are left out.
+ */
+export const listPublishedEntries = (sheet) =>
+  sheet.meet.isHosted
+    ? rankEntries(sheet)
+    : sheet.scoredEntries.map((entry) => ({
+        ...entry,
+        group: getGroup(sheet.meet, entry),
+        ranks: getOfficialRanks(entry),
+      }));
