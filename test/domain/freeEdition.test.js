@@ -1,7 +1,7 @@
 import {
   buildFreeEditionChanges,
-  buildScoreIndex,
-  indexTables,
+  countUserRows,
+  indexDataset,
   INITIAL_DATASET,
   mergeDatasets,
   readFreeEdition,
@@ -36,15 +36,10 @@ const FILE = {
 };
 
 function importFile(file, dataset = INITIAL_DATASET) {
-  const source = readFreeEdition(Buffer.from(JSON.stringify(file)));
+  const source = readFreeEdition(JSON.stringify(file));
   return mergeDatasets(
     dataset,
-    buildFreeEditionChanges(
-      source,
-      indexTables(dataset),
-      buildScoreIndex(dataset.scores),
-      createContext(),
-    ),
+    buildFreeEditionChanges(source, indexDataset(dataset), createContext()),
   );
 }
 
@@ -82,7 +77,7 @@ test('never overwrites a score', () => {
 test('records the file’s level for a gymnast who has moved up since', () => {
   expect(importFile(FILE, buildMeetDataset({ 'Maya Alvarez': [] }))).toMatchObject({
     gymnasts: [{ levelId: 'level-7' }],
-    scores: [{ levelId: 'level-4' }, { levelId: 'level-4' }],
+    entries: [{ levelId: 'level-4' }],
   });
 });
 
@@ -95,6 +90,24 @@ test('does not bring back a cleared score', () => {
 test('adds nothing the second time', () => {
   const dataset = importFile(FILE);
   expect(importFile(FILE, dataset)).toEqual(dataset);
+});
+
+test.each([
+  ['schools', { name: 'Summit' }],
+  ['teams', { name: 'Juniors' }],
+  ['gymnasts', { lastName: 'Ortiz' }],
+  ['meets', { name: 'Snow Cup', date: '2027-01-10' }],
+])('adds nothing the second time after a rename in %s', (tableName, fields) => {
+  const dataset = importFile(FILE);
+  const renamed = patchDataset(dataset, tableName, dataset[tableName][0].id, fields);
+
+  expect(importFile(FILE, renamed)).toEqual(renamed);
+});
+
+test('keeps a girl and a boy of one name apart', () => {
+  const gymnasts = [FILE.gymnasts[0], { ...FILE.gymnasts[0], id: 'g2', gender: 'M' }];
+
+  expect(countUserRows(importFile({ ...FILE, gymnasts })).gymnasts).toBe(2);
 });
 
 test.each([

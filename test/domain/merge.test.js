@@ -1,4 +1,11 @@
-import { countUserRows, diffDatasets, isLive, mapTables, mergeDatasets } from '../../src/domain';
+import {
+  countUserRows,
+  indexDataset,
+  isLive,
+  mapValues,
+  mergeDatasets,
+  planMerge,
+} from '../../src/domain';
 import { buildDataset, buildMeetDataset, MAYA_ID, patchDataset } from '../support/buildDataset';
 import { buildSheet } from '../support/domainHelpers';
 
@@ -10,8 +17,8 @@ const DEVICE_B = { idPrefix: 'b-', timestamp: 2000 };
 
 const patchScore = (fields) => patchDataset(BASE, 'scores', SCORE_ID, fields);
 const mergeLiveRows = (local, incoming) =>
-  mapTables(mergeDatasets(local, incoming), (rows) => rows.filter(isLive));
-const previewMerge = (local, incoming) => diffDatasets(local, mergeDatasets(local, incoming));
+  mapValues(mergeDatasets(local, incoming), (rows) => rows.filter(isLive));
+const previewMerge = (local, incoming) => planMerge(indexDataset(local), incoming);
 
 describe('rows with the same id', () => {
   test('the newer one wins in both directions', () => {
@@ -134,16 +141,16 @@ describe('rows with the same name', () => {
 
 describe('the preview', () => {
   test('lists the old and new value of a changed score', () => {
-    expect(
-      previewMerge(BASE, patchScore({ value: 9300, updatedAt: 2000 })).tables.scores.changed,
-    ).toMatchObject([{ previousRow: { value: 9250 }, row: { value: 9300 } }]);
+    expect(previewMerge(BASE, patchScore({ value: 9300, updatedAt: 2000 })).changed).toMatchObject([
+      { previousRow: { value: 9250 }, row: { value: 9300 } },
+    ]);
   });
 
   test('counts a cleared score as removed', () => {
-    expect(previewMerge(BASE, patchScore({ deleted: true, updatedAt: 2000 })).totals).toEqual({
-      added: 0,
-      changed: 0,
-      removed: 1,
+    expect(previewMerge(BASE, patchScore({ deleted: true, updatedAt: 2000 }))).toMatchObject({
+      added: [],
+      changed: [],
+      removals: [{ row: { value: 9250 } }],
     });
   });
 
@@ -151,11 +158,14 @@ describe('the preview', () => {
     const duplicate = buildMeetDataset({ 'Maya Alvarez': [9.25] }, DEVICE_A);
     expect(previewMerge(BASE, duplicate)).toMatchObject({
       isIdentical: false,
-      totals: { added: 0, changed: 0, removed: 0 },
+      added: [],
+      changed: [],
+      removals: [],
+      conflicts: [],
     });
   });
 
   test('is identical for a copy of the same data', () => {
-    expect(previewMerge(BASE, structuredClone(BASE)).isIdentical).toBe(true);
+    expect(previewMerge(BASE, JSON.parse(JSON.stringify(BASE))).isIdentical).toBe(true);
   });
 });

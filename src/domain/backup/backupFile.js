@@ -1,66 +1,50 @@
-import { buildMapById } from '../collections';
-import { ENTITY_TABLE_NAMES, findBuiltInRow, FOREIGN_KEYS, LIST_TABLE_NAMES } from '../rows';
-import { toPoints } from '../scoring';
+import { mapValues } from '../collections';
+import { isLive } from '../rows';
 import { pickPreferences } from '../settings';
+import { TABLES, TIMESTAMP } from '../tables';
 import { UserFacingError } from '../UserFacingError';
-import { BACKUP_SCHEMA } from './backupSchema';
-import { hasSurvivorPriority } from './duplicates';
-import { BACKUP_TYPE, parseEnvelope } from './envelope';
-import { TIMESTAMP } from './fieldTypes';
-import { createRowError, parseSections } from './rowParser';
+import { assertIntegrity, parseDataset } from './datasetReader';
+import { BACKUP_TYPE, MEET_FILE_TYPE, parseEnvelope } from './envelope';
 
-export function formatBackup(dataset, settings, exportedAt) {
-  return JSON.stringify({
-    format: BACKUP_TYPE.format,
-    version: BACKUP_TYPE.version,
-    deviceId: settings.deviceId,
-    exportedAt,
-    ...dataset,
-    scores: dataset.scores.map((score) => ({ ...score, value: toPoints(score.value) })),
-    settings: [pickPreferences(settings)],
-  });
+function toFileRows(rows, tableName) {
+  const convertedFields = Object.entries(TABLES[tableName].columns).filter(
+    ([, field]) => field.toFile,
+  );
+  return convertedFields.reduce(
+    (fileRows, [name, { toFile }]) =>
+      fileRows.map((row) => (name in row ? { ...row, [name]: toFile(row[name]) } : row)),
+    rows,
+  );
 }
 
-/** A file can hide and reorder a built-in item, but cannot edit it, delete it or declare one. */
-function protectBuiltInItem(tableName, item) {
-  const builtInItem = findBuiltInRow(tableName, item.id);
-  if (!builtInItem) return { ...item, builtIn: false };
-  const { hidden, updatedAt, sortOrder } = item;
-  return { ...builtInItem, hidden, updatedAt, ...('sortOrder' in item && { sortOrder }) };
-}
+const formatFile = ({ format, version }, header, dataset) =>
+  JSON.stringify({ format, version, ...header, ...mapValues(dataset, toFileRows) });
 
-/** `mergedInto` must point at a row of higher priority, which rules out cycles. */
-function assertMergeTargets(tableName, rows) {
-  const rowsById = buildMapById(rows);
-  const index = rows.findIndex((row) => {
-    if (!row.mergedInto) return false;
-    const survivor = rowsById.get(row.mergedInto);
-    return !(row.deleted && survivor && hasSurvivorPriority(survivor, row));
-  });
-  if (index >= 0) throw createRowError('fileErrors.invalidField', tableName, index, 'mergedInto');
-}
+export const formatBackup = (dataset, settings, exportedAt) =>
+  formatFile(
+    BACKUP_TYPE,
+    { deviceId: settings.deviceId, exportedAt, settings: [pickPreferences(settings)] },
+    dataset,
+  );
 
-function fillMissingAffiliations({ gymnasts, scores }) {
-  const gymnastsById = buildMapById(gymnasts);
-  for (const score of scores) {
-    score.teamId ??= gymnastsById.get(score.gymnastId).teamId;
-    score.levelId ??= gymnastsById.get(score.gymnastId).levelId;
-  }
-}
+/** `dataset` is the result of extractMeet. */
+export const formatMeetFile = (dataset, exportedAt) =>
+  formatFile(MEET_FILE_TYPE, { exportedAt }, dataset);
 
-/** Returns `{ dataset, preferences, exportedAt }`, or throws a UserFacingError. */
-export function readBackup(bytes) {
-  const file = parseEnvelope(bytes, BACKUP_TYPE);
+/** Returns `{ dataset, preferences, exportedAt, meetName? }`, or throws a UserFacingError. */
+function readFile(text, acceptedTypes) {
+  const file = parseEnvelope(text, acceptedTypes);
   if (!TIMESTAMP.isValid(file.exportedAt)) {
     throw new UserFacingError('fileErrors.invalidSection', { section: 'exportedAt' });
   }
-  const dataset = parseSections(file, BACKUP_SCHEMA, FOREIGN_KEYS);
-  for (const tableName of LIST_TABLE_NAMES) {
-    dataset[tableName] = dataset[tableName].map((item) => protectBuiltInItem(tableName, item));
-  }
-  for (const tableName of ENTITY_TABLE_NAMES) assertMergeTargets(tableName, dataset[tableName]);
-  fillMissingAffiliations(dataset);
-
+  const dataset = parseDataset(file, file.version);
+  assertIntegrity(dataset);
   const preferences = pickPreferences(file.settings?.[0] ?? {});
-  return { dataset, preferences, exportedAt: file.exportedAt };
+  const meetName =
+    file.format === MEET_FILE_TYPE.format ? dataset.meets.find(isLive)?.name : undefined;
+  return { dataset, preferences, exportedAt: file.exportedAt, meetName };
 }
+
+export const readBackup = (text) => readFile(text, [BACKUP_TYPE]);
+
+export const readSyncFile = (text) => readFile(text, [BACKUP_TYPE, MEET_FILE_TYPE]);

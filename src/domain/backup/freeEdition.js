@@ -1,41 +1,9 @@
-import { groupBy } from '../collections';
+import { buildMap, groupBy, mapValues } from '../collections';
 import { createImportSession } from '../roster';
-import { GYMNAST_GENDERS, toNameKey } from '../rows';
-import { buildScoreChanges } from '../scoring';
-import { FREE_EDITION_TYPE, parseEnvelope } from './envelope';
-import { createEnumType, createNameType, DATE, makeOptional, POINTS, TEXT } from './fieldTypes';
-import { createRowError, parseSections } from './rowParser';
-
-// No real file of the free edition was available, so this schema is an assumption.
-
-const allowIntegers = (type) => ({
-  isValid: (value) => Number.isSafeInteger(value) || (value !== '' && type.isValid(value)),
-  convert: (value) => type.convert(String(value)),
-});
-
-const LOCAL_ID = allowIntegers(TEXT);
-
-const SCHEMA = {
-  gymnasts: {
-    id: LOCAL_ID,
-    firstName: createNameType('gymnasts'),
-    lastName: createNameType('gymnasts'),
-    gender: createEnumType(GYMNAST_GENDERS),
-    level: allowIntegers(createNameType('levels')),
-    team: makeOptional(createNameType('teams'), 'Team'),
-    school: makeOptional(createNameType('schools'), 'My Gym'),
-  },
-  meets: {
-    id: LOCAL_ID,
-    name: createNameType('meets'),
-    date: DATE,
-    type: makeOptional(createNameType('meetTypes'), 'Invitational'),
-    location: makeOptional(TEXT, ''),
-  },
-  scores: { meetId: LOCAL_ID, gymnastId: LOCAL_ID, event: createNameType('events'), value: POINTS },
-};
-
-const FOREIGN_KEYS = { scores: { meetId: 'meets', gymnastId: 'gymnasts' } };
+import { concatChanges, EMPTY_MEET_ROWS, getOwnedRows, listLiveRows } from '../rows';
+import { buildEntryChanges, getEntry, getMeetEvents } from '../scoring';
+import { toNameKey } from '../text';
+import { createRowError } from './rowParser';
 
 const EVENT_ALIASES = new Map([
   ['F/bars', 'Uneven Bars'],
@@ -47,34 +15,59 @@ const EVENT_ALIASES = new Map([
   ['M/horizontal bar', 'High Bar'],
 ]);
 
-export const readFreeEdition = (bytes) =>
-  parseSections(parseEnvelope(bytes, FREE_EDITION_TYPE), SCHEMA, FOREIGN_KEYS);
-
-function importGymnast(session, source) {
-  const schoolId = session.findOrCreateRow('schools', { name: source.school }).id;
-  const team = session.findOrCreateRow('teams', {
-    schoolId,
-    name: source.team,
-    gender: source.gender,
-  });
-  const gymnast = session.findOrCreateGymnast(team.id, source);
-  // Imported scores record the level in the file, even if she has moved up since.
-  return { ...gymnast, levelId: session.findOrCreateLevel(source.level).id };
+/**
+ * Returns `resolveRow(tableName, sourceNames, findOrCreate)`. It gives the row that an earlier import
+ * used for those names, however it has been edited since, and otherwise records the one that
+ * `findOrCreate` returns.
+ */
+function createRowResolver(session, tables) {
+  const rowsByImportKey = mapValues(tables, (rowsById) =>
+    buildMap(listLiveRows(rowsById), (row) => row.importKey),
+  );
+  return function resolveRow(tableName, sourceNames, findOrCreate) {
+    const importKey = toNameKey(sourceNames.join('/'));
+    const row = rowsByImportKey[tableName].get(importKey) ?? findOrCreate();
+    return row.builtIn || row.importKey ? row : session.editRow(tableName, row.id, { importKey });
+  };
 }
 
-function importMeet(session, { name, date, type, location }) {
-  const existingMeet = session.findRow('meets', { name, date });
-  if (existingMeet) return existingMeet;
-  const meetTypeId = session.findOrCreateRow('meetTypes', { name: type }).id;
-  return session.findOrCreateRow('meets', { name, date, meetTypeId, location });
+function importGymnast({ session, resolveRow }, source) {
+  const { school, team, firstName, lastName, gender, level } = source;
+  const levelId = resolveRow('levels', [level], () => session.findOrCreateLevel(level)).id;
+  const resolveSchool = () =>
+    resolveRow('schools', [school], () => session.findOrCreateRow('schools', { name: school }));
+  const resolveTeam = () =>
+    resolveRow('teams', [school, team], () =>
+      session.findOrCreateRow('teams', { schoolId: resolveSchool().id, name: team, gender }),
+    );
+  const gymnast = resolveRow('gymnasts', [school, team, firstName, lastName, gender], () =>
+    session.findOrCreateGymnast({ teamId: resolveTeam().id, firstName, lastName, gender, levelId }),
+  );
+  // Her entries record the level in the file, even if she has moved up since.
+  return { ...gymnast, levelId };
+}
+
+function importMeet({ session, resolveRow }, { name, date, type, location }) {
+  const resolveType = () =>
+    resolveRow('meetTypes', [type], () => session.findOrCreateRow('meetTypes', { name: type }));
+  return resolveRow(
+    'meets',
+    [date, name],
+    () =>
+      session.findRow('meets', { name, date }) ??
+      session.findOrCreateRow('meets', { name, date, meetTypeId: resolveType().id, location }),
+  );
 }
 
 /** An unknown event is created outside the All Around, so that it cannot distort a total. */
-function importEvent(session, sourceName, gender) {
+function importEvent({ session, resolveRow }, sourceName, gender) {
   const name = EVENT_ALIASES.get(`${gender}/${toNameKey(sourceName)}`) ?? sourceName;
-  return (
-    session.findRow('events', { name, gender: 'Both' }) ??
-    session.findOrCreateRow('events', { name, gender, inAllAround: false })
+  return resolveRow(
+    'events',
+    [gender, name],
+    () =>
+      session.findRow('events', { name, gender: 'Both' }) ??
+      session.findOrCreateRow('events', { name, gender, inAllAround: false }),
   );
 }
 
@@ -90,27 +83,39 @@ function collectValues(sourceScores) {
   return values;
 }
 
-/** Returns changes to pass to mergeDatasets, which adds the scored teams to each meet. */
-export function buildFreeEditionChanges(file, tables, scoreIndex, context) {
+function importEntry({ session, events, meetIndex, context }, sourceScores) {
+  const [{ meetId, gymnast }] = sourceScores;
+  const meet = session.tables.meets[meetId];
+  const meetRows = meetIndex[meetId] ?? EMPTY_MEET_ROWS;
+  const values = collectValues(sourceScores);
+  // The import neither overwrites a score nor brings back one that was cleared.
+  for (const { eventId } of getOwnedRows(meetRows, 'scores', gymnast.id)) delete values[eventId];
+
+  const entry = getEntry(gymnast, meetRows, getMeetEvents(meet, events, meetRows));
+  if (!entry.isStored && Object.keys(values).length > 0) {
+    session.editRow('meets', meetId, { teamIds: [...meet.teamIds, entry.teamId] });
+  }
+  return buildEntryChanges({ meet, meetRows, events, entry }, { values }, context);
+}
+
+/** Returns the changes that add `file`, the result of readFreeEdition, to `data`. */
+export function buildFreeEditionChanges(file, { tables, meetIndex }, context) {
   const session = createImportSession(tables, context);
+  const importer = { session, resolveRow: createRowResolver(session, tables) };
   const gymnasts = new Map(
-    file.gymnasts.map((source) => [source.id, importGymnast(session, source)]),
+    file.gymnasts.map((source) => [source.id, importGymnast(importer, source)]),
   );
-  const meets = new Map(file.meets.map((source) => [source.id, importMeet(session, source)]));
+  const meetIds = new Map(file.meets.map((source) => [source.id, importMeet(importer, source).id]));
   const sourceScores = file.scores.map(({ meetId, gymnastId, event, value }, index) => {
     const gymnast = gymnasts.get(gymnastId);
-    const eventId = importEvent(session, event, gymnast.gender).id;
-    return { meet: meets.get(meetId), gymnast, eventId, value, index };
+    const eventId = importEvent(importer, event, gymnast.gender).id;
+    return { meetId: meetIds.get(meetId), gymnast, eventId, value, index };
   });
 
-  const entries = groupBy(sourceScores, ({ meet, gymnast }) => `${meet.id}/${gymnast.id}`);
-  const newScores = [...entries.values()].flatMap((entryScores) => {
-    const { meet, gymnast } = entryScores[0];
-    const scores = scoreIndex[meet.id]?.[gymnast.id] ?? [];
-    const values = collectValues(entryScores);
-    // The import neither overwrites a score nor brings back one that was cleared.
-    for (const { eventId } of scores) delete values[eventId];
-    return buildScoreChanges({ meet, gymnast, scores, values }, context).scores;
-  });
-  return { ...session.getChanges(), scores: newScores };
+  const events = listLiveRows(session.tables.events);
+  const scoresByEntry = groupBy(sourceScores, ({ meetId, gymnast }) => `${meetId}/${gymnast.id}`);
+  const entryChanges = [...scoresByEntry.values()].map((entryScores) =>
+    importEntry({ session, events, meetIndex, context }, entryScores),
+  );
+  return concatChanges([session.getChanges(), ...entryChanges]);
 }

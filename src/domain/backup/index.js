@@ -1,5 +1,8 @@
-export { formatBackup, readBackup } from './backupFile';
-export { diffDatasets } from './diff';
+export * from './backupFile';
+export { assertIntegrity, parseDataset } from './datasetReader';
 export { MAX_BACKUP_MEGABYTES } from './envelope';
-export { buildFreeEditionChanges, readFreeEdition } from './freeEdition';
-export { mergeDatasets } from './merge';
+export { buildFreeEditionChanges } from './freeEdition';
+export { readFreeEdition } from './freeEditionFile';
+export { FORMAT_VERSION } from './migrations';
+export { extractMeet } from './meetFile';
+export { addPlaceholderRows } from './placeholders';

@@ -1,62 +1,65 @@
-import { mapTables } from '../rows';
+import { mapValues } from '../collections';
+import { normalizeValue } from '../tables';
 import { UserFacingError } from '../UserFacingError';
+
+// A schema is `{ [section]: { [name]: Field } }`.
 
 export const createRowError = (messageKey, section, index, field) =>
   new UserFacingError(messageKey, { section, position: index + 1, field });
 
-function parseRows(sourceRows, section, fieldTypes) {
+function parseRows(sourceRows, section, fields) {
   if (!Array.isArray(sourceRows)) {
     throw new UserFacingError('fileErrors.invalidSection', { section });
   }
-  const fields = Object.keys(fieldTypes);
   return sourceRows.map((sourceRow, index) => {
     const row = {};
-    for (const field of fields) {
-      const type = fieldTypes[field];
-      const value = sourceRow?.[field] ?? '';
-      if (value === '' && type.isOptional) {
-        if (type.defaultValue !== undefined) row[field] = type.defaultValue;
-      } else if (type.isValid(value)) {
-        row[field] = type.convert ? type.convert(value) : value;
-      } else {
-        throw createRowError('fileErrors.invalidField', section, index, field);
+    for (const name in fields) {
+      const field = fields[name];
+      const fileValue = sourceRow?.[name] ?? '';
+      let value = field.defaultValue;
+      if (fileValue !== '' || !field.isOptional) {
+        if (!field.isValid(fileValue)) {
+          throw createRowError('fileErrors.invalidField', section, index, name);
+        }
+        value = normalizeValue(field, field.fromFile ? field.fromFile(fileValue) : fileValue);
       }
+      if (value !== undefined) row[name] = value;
     }
     return row;
   });
 }
 
-function collectIds(rows, section) {
-  const ids = new Set();
-  rows.forEach(({ id }, index) => {
-    if (ids.has(id)) throw createRowError('fileErrors.repeatedId', section, index, 'id');
-    if (id !== undefined) ids.add(id);
-  });
-  return ids;
-}
-
-function assertReferences(rows, section, field, targetIds) {
-  const isKnownId = (id) => id === undefined || targetIds.has(id);
-  const index = rows.findIndex((row) =>
-    Array.isArray(row[field]) ? !row[field].every(isKnownId) : !isKnownId(row[field]),
-  );
-  if (index >= 0) throw createRowError('fileErrors.brokenReference', section, index, field);
-}
-
 /**
- * Returns the arrays of `file` that `schema` (`{ [section]: { [field]: fieldType } }`) describes,
- * without unknown fields. Throws a UserFacingError that locates the first invalid field, repeated
- * id or broken reference. `foreignKeys` is `{ [section]: { [field]: targetSection } }`.
+ * Returns the arrays of `file` that `schema` describes, without unknown fields. Throws a
+ * UserFacingError that locates the first invalid field.
  */
-export function parseSections(file, schema, foreignKeys) {
-  const sections = mapTables(schema, (fieldTypes, section) =>
-    parseRows(file[section], section, fieldTypes),
+export const parseSections = (file, schema) =>
+  mapValues(schema, (fields, section) => parseRows(file[section], section, fields));
+
+export function collectKeys(rows, section, getKey) {
+  const keys = new Set();
+  rows.forEach((row, index) => {
+    if (keys.add(getKey(row)).size === index) {
+      throw createRowError('fileErrors.repeatedId', section, index, 'id');
+    }
+  });
+  return keys;
+}
+
+/** Throws a UserFacingError that locates the first repeated id or broken reference. */
+export function assertReferences(sections, schema) {
+  const idsBySection = mapValues(
+    sections,
+    (rows, section) => schema[section].id && collectKeys(rows, section, (row) => row.id),
   );
-  const idsBySection = mapTables(sections, collectIds);
-  for (const [section, targetsByField] of Object.entries(foreignKeys)) {
-    for (const [field, targetSection] of Object.entries(targetsByField)) {
-      assertReferences(sections[section], section, field, idsBySection[targetSection]);
+  for (const [section, rows] of Object.entries(sections)) {
+    for (const [name, { target, isSet }] of Object.entries(schema[section])) {
+      if (!target) continue;
+      const isKnownId = (id) => id === undefined || idsBySection[target].has(id);
+      const index = rows.findIndex(
+        (row) => !(isSet ? row[name].every(isKnownId) : isKnownId(row[name])),
+      );
+      if (index >= 0) throw createRowError('fileErrors.brokenReference', section, index, name);
     }
   }
-  return sections;
 }

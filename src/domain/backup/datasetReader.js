@@ -1,0 +1,96 @@
+import { buildMapById, groupBy, listUnique, mapValues } from '../collections';
+import { deriveDeleted, findBuiltInRow, isLive, patchRow } from '../rows';
+import { buildExpectedEventRows, getEntryKey } from '../scoring';
+import { compareSurvivors } from '../sync';
+import {
+  ENTITY_TABLE_NAMES,
+  getRowKey,
+  LIST_TABLE_NAMES,
+  MEET_TABLE_NAMES,
+  TABLES,
+} from '../tables';
+import { migrateSections } from './migrations';
+import { assertReferences, collectKeys, createRowError, parseSections } from './rowParser';
+
+const SCHEMA = mapValues(TABLES, (table) => table.columns);
+
+const DELETION_FLAGS_REMOVED = {
+  deletedByUser: undefined,
+  deletedWithParent: undefined,
+  isSuperseded: undefined,
+};
+
+/** `deleted` is the specified field, so it decides where the reasons for it are missing or stale. */
+function reconcileDeletion(row) {
+  if (row.deleted === deriveDeleted(row)) return row;
+  return patchRow(row, row.deleted ? { deletedByUser: true } : DELETION_FLAGS_REMOVED);
+}
+
+/** A file can hide and reorder a built-in item, but cannot edit it, delete it or declare one. */
+function protectBuiltInItem(tableName, item) {
+  const builtInItem = findBuiltInRow(tableName, item.id);
+  if (!builtInItem) return patchRow(item, { builtIn: false });
+  const { hidden, sortOrder, updatedAt, fieldTimes } = item;
+  return patchRow(builtInItem, { hidden, sortOrder, updatedAt, fieldTimes });
+}
+
+/** Fixes the events of each scored meet that has none, as its first score would have. */
+function listMissingExpectedEvents({ meets, events, scores, expectedEvents }) {
+  const fixedMeetIds = new Set(expectedEvents.map((row) => row.meetId));
+  const scoresByMeet = groupBy(
+    scores.filter((score) => isLive(score) && !fixedMeetIds.has(score.meetId)),
+    (score) => score.meetId,
+  );
+  return meets
+    .filter((meet) => scoresByMeet.has(meet.id))
+    .flatMap((meet) => {
+      const scoredEventIds = listUnique(scoresByMeet.get(meet.id).map((score) => score.eventId));
+      return buildExpectedEventRows({ meet, events, storedRows: [], scoredEventIds });
+    });
+}
+
+/**
+ * Converts the sections of a file of `version` to a dataset: migrates them, and then validates each
+ * field. References are checked by assertIntegrity.
+ */
+export function parseDataset(sections, version) {
+  const dataset = mapValues(parseSections(migrateSections(sections, version), SCHEMA), (rows) =>
+    rows.map(reconcileDeletion),
+  );
+  for (const tableName of LIST_TABLE_NAMES) {
+    dataset[tableName] = dataset[tableName].map((item) => protectBuiltInItem(tableName, item));
+  }
+  return {
+    ...dataset,
+    expectedEvents: [...dataset.expectedEvents, ...listMissingExpectedEvents(dataset)],
+  };
+}
+
+/** `mergedInto` must point at a row that would survive the join, which rules out cycles. */
+function assertJoinTargets(tableName, rows) {
+  const rowsById = buildMapById(rows);
+  const index = rows.findIndex((row) => {
+    if (!row.mergedInto) return false;
+    const survivor = rowsById.get(row.mergedInto);
+    return !(survivor && compareSurvivors(survivor, row) < 0);
+  });
+  if (index >= 0) throw createRowError('fileErrors.invalidField', tableName, index, 'mergedInto');
+}
+
+function assertEntriesExist(dataset) {
+  const entryKeys = new Set(dataset.entries.map(getEntryKey));
+  for (const tableName of ['scores', 'routines']) {
+    const index = dataset[tableName].findIndex((row) => !entryKeys.has(getEntryKey(row)));
+    if (index >= 0) throw createRowError('fileErrors.brokenReference', tableName, index, 'entry');
+  }
+}
+
+/** Throws a UserFacingError that locates the first repeated key or broken reference. */
+export function assertIntegrity(dataset) {
+  assertReferences(dataset, SCHEMA);
+  for (const tableName of ENTITY_TABLE_NAMES) assertJoinTargets(tableName, dataset[tableName]);
+  for (const tableName of MEET_TABLE_NAMES.filter((name) => !SCHEMA[name].id)) {
+    collectKeys(dataset[tableName], tableName, (row) => getRowKey(tableName, row));
+  }
+  assertEntriesExist(dataset);
+}

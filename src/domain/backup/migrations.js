@@ -1,0 +1,100 @@
+import { buildMapById, groupBy } from '../collections';
+import { getEntryKey } from '../scoring';
+import { EMPTY_DATASET, getMaxLength } from '../tables';
+
+/** The version of the backup file, the meet file and the stored state. */
+export const FORMAT_VERSION = 2;
+
+// A migration receives the sections of a file before they are validated, so it must pass on
+// malformed rows for validation to report.
+
+const listObjects = (rows) => (Array.isArray(rows) ? rows.filter(Boolean) : []);
+
+/** In version 1 the newest live score decided a gymnast's team and level in a meet. */
+function findDecidingScore(scores) {
+  const liveScores = scores.filter((score) => !score.deleted);
+  return (liveScores.length > 0 ? liveScores : scores).reduce((newest, score) =>
+    score.updatedAt > newest.updatedAt ? score : newest,
+  );
+}
+
+/** An entry goes with its deleted meet or gymnast. Version 1 also dropped it with its last score. */
+function getDeletionFields(score, parents) {
+  if (!score.deleted) return { deleted: false };
+  if (!parents.some((parent) => parent?.deleted)) return { deleted: true };
+  return {
+    deleted: true,
+    deletedWithParent: true,
+    fieldTimes: { deletedWithParent: score.updatedAt },
+  };
+}
+
+/** Builds one entry row for each gymnast and meet of `scores`. */
+function deriveEntries({ scores, gymnasts, meets }) {
+  const gymnastsById = buildMapById(listObjects(gymnasts));
+  const meetsById = buildMapById(listObjects(meets));
+  const knownScores = listObjects(scores).filter((score) => gymnastsById.has(score.gymnastId));
+  return [...groupBy(knownScores, getEntryKey).values()].map((entryScores) => {
+    const score = findDecidingScore(entryScores);
+    const { meetId, gymnastId, updatedAt } = score;
+    const gymnast = gymnastsById.get(gymnastId);
+    const deletionFields = getDeletionFields(score, [gymnast, meetsById.get(meetId)]);
+    // A team and level taken from the roster are a guess, which any other device's entry beats.
+    const createdAt = score.teamId || score.levelId ? updatedAt : 0;
+    return {
+      meetId,
+      gymnastId,
+      teamId: score.teamId || gymnast.teamId,
+      levelId: score.levelId || gymnast.levelId,
+      createdAt,
+      updatedAt: deletionFields.fieldTimes ? updatedAt : createdAt,
+      ...deletionFields,
+    };
+  });
+}
+
+const mapRows = (rows, transform) =>
+  Array.isArray(rows) ? rows.map((row) => row && transform(row)) : rows;
+
+/**
+ * Version 1 stamped a row when it was joined. That would now count as an edit, and be applied to
+ * its survivor.
+ */
+const resetJoinTime = (row) => (row.mergedInto ? { ...row, createdAt: 0, updatedAt: 0 } : row);
+
+/** Version 1 had no limit, and one longer location must not make the whole dataset invalid. */
+function truncateLocation(meet) {
+  const maxLength = getMaxLength('meets', 'location');
+  return meet.location?.length > maxLength
+    ? { ...meet, location: meet.location.slice(0, maxLength) }
+    : meet;
+}
+
+const VERSION_1_ENTITY_TABLES = [
+  'events',
+  'levels',
+  'meetTypes',
+  'schools',
+  'teams',
+  'gymnasts',
+  'meets',
+];
+
+// { [version]: (sections of the previous version) => sections }
+const MIGRATIONS = {
+  2: (sections) => ({
+    ...Object.fromEntries(
+      VERSION_1_ENTITY_TABLES.map((name) => [name, mapRows(sections[name], resetJoinTime)]),
+    ),
+    meets: mapRows(sections.meets, (meet) => truncateLocation(resetJoinTime(meet))),
+    scores: sections.scores,
+    entries: deriveEntries(sections),
+  }),
+};
+
+/** A table that a migration does not mention is new, and starts empty. */
+export function migrateSections(sections, version) {
+  return version < FORMAT_VERSION
+    ? migrateSections({ ...EMPTY_DATASET, ...MIGRATIONS[version + 1](sections) }, version + 1)
+    : sections;
+}
