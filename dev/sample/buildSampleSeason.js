@@ -1,10 +1,14 @@
 import { DateTime } from 'luxon';
 import {
-  buildScoreChanges,
+  buildEntryChanges,
+  concatChanges,
   createImportSession,
+  EMPTY_MEET_ROWS,
+  getEntry,
+  getMeetEvents,
   indexTables,
   INITIAL_DATASET,
-  mapTables,
+  mapValues,
   mergeDatasets,
 } from '../../src/domain';
 import { createRandom } from './random';
@@ -20,11 +24,12 @@ function addTeam(session, { school, name, gender, gymnasts }) {
   return {
     id,
     gymnasts: gymnasts.map(([firstName, lastName, level, ownGender = gender]) =>
-      session.findOrCreateGymnast(id, {
+      session.findOrCreateGymnast({
+        teamId: id,
         firstName,
         lastName,
         gender: ownGender,
-        level: String(level),
+        levelId: `level-${level}`,
       }),
     ),
   };
@@ -34,7 +39,7 @@ function addTeam(session, { school, name, gender, gymnasts }) {
 export function buildSampleSeason(context) {
   const getRandomFraction = createRandom(2027);
   const session = createImportSession(indexTables(INITIAL_DATASET), context);
-  const teams = mapTables(SAMPLE_TEAMS, (team) => addTeam(session, team));
+  const teams = mapValues(SAMPLE_TEAMS, (team) => addTeam(session, team));
   const abilities = new Map(
     Object.values(teams).flatMap((team) =>
       team.gymnasts.map(({ id }) => [id, getRandomFraction()]),
@@ -48,7 +53,8 @@ export function buildSampleSeason(context) {
     return Math.round(value / SCORE_STEP) * SCORE_STEP;
   }
 
-  const scores = SAMPLE_MEETS.flatMap(
+  const { events } = INITIAL_DATASET;
+  const entryChanges = SAMPLE_MEETS.flatMap(
     ({ name, daysAgo, type, location, teams: teamKeys }, meetIndex) => {
       const meet = session.findOrCreateRow('meets', {
         name,
@@ -61,15 +67,17 @@ export function buildSampleSeason(context) {
         .flatMap((key) => teams[key].gymnasts)
         .flatMap((gymnast, gymnastIndex) => {
           const values = Object.fromEntries(
-            INITIAL_DATASET.events
+            events
               .filter((event) => event.gender === gymnast.gender)
               .filter((event) => daysAgo > 0 || gymnastIndex < TODAY_SCORED_COUNTS[event.sortOrder])
               .map((event) => [event.id, generateValue(gymnast, meetIndex)]),
           );
-          return buildScoreChanges({ meet, gymnast, scores: [], values }, context).scores;
+          const meetRows = EMPTY_MEET_ROWS;
+          const entry = getEntry(gymnast, meetRows, getMeetEvents(meet, events, meetRows));
+          return buildEntryChanges({ meet, meetRows, events, entry }, { values }, context);
         });
     },
   );
 
-  return mergeDatasets(INITIAL_DATASET, { ...session.getChanges(), scores });
+  return mergeDatasets(INITIAL_DATASET, concatChanges([session.getChanges(), ...entryChanges]));
 }

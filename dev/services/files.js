@@ -5,7 +5,7 @@ import { documentStorage } from './storage';
 async function readDocument(name) {
   const [[, text]] = await documentStorage.multiGet([name]);
   if (text === null) throw new Error(`ENOENT: document "${name}" does not exist.`);
-  return new TextEncoder().encode(text);
+  return text;
 }
 
 async function saveToDirectory(name, _mimeType, text) {

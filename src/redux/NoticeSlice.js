@@ -1,10 +1,11 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { datasetReplaced, rowsChanged } from './actions';
+import { dataExported, dataReplaced, rowsChanged } from './actions';
 
 /*
- * null | { messageKey, params?, deletedRows? }
+ * null | { messageKey, params?, undoRows? }
  *
- * The snackbar's message; not persisted. `deletedRows` is the change set that Undo restores.
+ * The snackbar's message; not persisted. `undoRows` is the change set that Undo writes: the earlier
+ * rows exactly as they were, times included.
  */
 
 export const noticeSlice = createSlice({
@@ -14,10 +15,11 @@ export const noticeSlice = createSlice({
     noticeShown: (_state, { payload }) => payload,
     noticeDismissed: () => null,
   },
-  // After any other change, Undo could restore a duplicate or a row whose parent is deleted.
+  // After any other change, Undo could restore a duplicate or a row whose parent is deleted. Once a
+  // file is written, the change can come back from another device and beat the earlier times.
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(rowsChanged, datasetReplaced), (state) =>
-      state?.deletedRows ? null : state,
+    builder.addMatcher(isAnyOf(rowsChanged, dataReplaced, dataExported), (state) =>
+      state?.undoRows ? null : state,
     ),
 });
 

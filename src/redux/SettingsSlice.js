@@ -1,15 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_PREFERENCES } from '../domain';
-import { datasetReplaced } from './actions';
+import { DEFAULT_PREFERENCES, DEFAULT_TOP_N } from '../domain';
+import { dataReplaced } from './actions';
 
 const initialState = {
   ...DEFAULT_PREFERENCES,
   deviceId: null,
   passwordEnabled: false,
   themeChangedAt: 0,
+  // When a backup was last handed to the share sheet, whose outcome is unknown.
   lastBackupAt: null,
+  lastBackupSavedAt: null,
+  defaultTopN: DEFAULT_TOP_N,
   progressGymnastId: null,
-  // [{ fileName, createdAt, rowCounts }]: copies of the data that restores replaced, newest first.
+  // [{ fileName, createdAt, rowCounts }]: the restore points that version 1 wrote as backup files.
   restorePoints: [],
 };
 
@@ -22,8 +25,8 @@ export const settingsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(datasetReplaced, (state, { payload }) => {
-      Object.assign(state, payload.preferences, { restorePoints: payload.restorePoints });
+    builder.addCase(dataReplaced, (state, { payload }) => {
+      Object.assign(state, payload.preferences);
     }),
 });
 

@@ -1,9 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
-import { datasetReplaced, rowsChanged } from './actions';
+import { dataReplaced, rowsChanged } from './actions';
 
 // The outcome of reads and writes; not persisted. `loadStatus` is 'loading', 'ready' or 'failed'.
-const initialState = { loadStatus: 'loading', hasWriteFailed: false, unsavedScoreIds: [] };
+// After a failed load, `damage.names` are the documents that could not be read.
+const initialState = {
+  loadStatus: 'loading',
+  damage: null,
+  hasWriteFailed: false,
+  unsavedScoreIds: [],
+};
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -19,10 +25,11 @@ export const storageSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(REHYDRATE, (state, action) => {
-        state.loadStatus = action.err ? 'failed' : 'ready';
+      .addCase(REHYDRATE, (state, { payload }) => {
+        state.damage = payload.storage?.damage ?? null;
+        state.loadStatus = state.damage ? 'failed' : 'ready';
       })
-      .addCase(datasetReplaced, (state) => {
+      .addCase(dataReplaced, (state) => {
         state.loadStatus = 'ready';
       })
       .addCase(rowsChanged, (state, { payload: { scores = [] } }) => {
@@ -33,6 +40,8 @@ export const storageSlice = createSlice({
 export const { writeSucceeded, writeFailed } = storageSlice.actions;
 
 export const selectLoadStatus = (state) => state.storage.loadStatus;
+
+export const selectLoadDamage = (state) => state.storage.damage;
 
 export const selectHasWriteFailed = (state) => state.storage.hasWriteFailed;
 

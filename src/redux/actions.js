@@ -5,5 +5,8 @@ import { createAction } from '@reduxjs/toolkit';
 /** An edit or an import. The payload is a change set: `{ [tableName]: row[] }`. */
 export const rowsChanged = createAction('data/rowsChanged');
 
-/** A restore or a merge. The payload is `{ dataset, preferences?, restorePoints }`. */
-export const datasetReplaced = createAction('data/datasetReplaced');
+/** A restore or a merge. The payload is `{ tables, meetIndex, preferences? }`. */
+export const dataReplaced = createAction('data/dataReplaced');
+
+/** A backup or a meet file is about to be written. */
+export const dataExported = createAction('data/dataExported');

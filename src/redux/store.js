@@ -1,21 +1,19 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { buildObject, ENTITY_TABLE_NAMES } from '../domain';
 import { draftsSlice } from './DraftsSlice';
 import { lockoutSlice } from './LockoutSlice';
+import { meetIndexSlice } from './MeetIndexSlice';
 import { noticeSlice } from './NoticeSlice';
-import { migrateState, STATE_VERSION } from './persistence/migrations';
-import { PERSISTED_SLICE_NAMES } from './persistence/stateCodec';
-import { createStorageEngine } from './persistence/storageEngine';
-import { scoresSlice } from './ScoresSlice';
+import { createRestorePointStore } from './persistence/restorePointStore';
+import { createStorageEngine, PERSISTED_SLICE_NAMES } from './persistence/storageEngine';
 import { settingsSlice } from './SettingsSlice';
 import { selectLoadStatus, storageSlice, writeFailed, writeSucceeded } from './StorageSlice';
-import { createTableSlice } from './TableSlice';
-import { ensureDeviceId } from './thunks/settingsThunks';
+import { tablesSlice } from './TablesSlice';
+import { finishLaunch, recoverSettings } from './thunks/launchThunks';
 
 const rootReducer = combineSlices(
-  buildObject(ENTITY_TABLE_NAMES, (tableName) => createTableSlice(tableName).reducer),
-  scoresSlice,
+  tablesSlice,
+  meetIndexSlice,
   settingsSlice,
   lockoutSlice,
   draftsSlice,
@@ -38,15 +36,19 @@ function flushOnChange(store, persistor) {
 
 /** Creates a store and starts loading it. selectLoadStatus reports the outcome. */
 export function createAppStore(services) {
-  const storageEngine = createStorageEngine(services.storage, {
+  const storageEngine = createStorageEngine(services, {
     isWritable: () => selectLoadStatus(store.getState()) === 'ready',
+    onDamage: async (state, damage) => ({
+      ...state,
+      settings: state.settings ?? (await recoverSettings(services)),
+      storage: { damage },
+    }),
     onSuccess: () => store.dispatch(writeSucceeded()),
     onFailure: () => store.dispatch(writeFailed()),
   });
   const persistConfig = {
     key: 'root',
-    version: STATE_VERSION,
-    migrate: migrateState,
+
     whitelist: PERSISTED_SLICE_NAMES,
     storage: storageEngine,
     serialize: false,
@@ -58,7 +60,13 @@ export function createAppStore(services) {
     reducer: persistReducer(persistConfig, rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...services, storageEngine } },
+        thunk: {
+          extraArgument: {
+            ...services,
+            storageEngine,
+            restorePoints: createRestorePointStore(services, storageEngine),
+          },
+        },
         // Both development checks traverse every score on every action.
         immutableCheck: false,
         serializableCheck: false,
@@ -66,7 +74,7 @@ export function createAppStore(services) {
   });
   flushOnChange(
     store,
-    persistStore(store, null, () => store.dispatch(ensureDeviceId())),
+    persistStore(store, null, () => store.dispatch(finishLaunch())),
   );
   return store;
 }

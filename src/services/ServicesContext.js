@@ -12,7 +12,7 @@ import { createContext, useContext } from 'react';
  *   crypto          createId() → UUID; async hashSha256(text) → hex digest
  *   files           async writeExport(name, text) → uri of an export, a temporary file to attach or
  *                   share;
- *                   async writeDocument(name, text), readDocument(name) → bytes,
+ *                   async writeDocument(name, text), readDocument(name) → text,
  *                   deleteDocument(name) and listDocuments() → names, for files that the app keeps.
  *                   A write is not atomic. The list is unordered and can include the system's files;
  *                   async saveToDirectory(name, mimeType, text) → true once written to a directory

@@ -1,11 +1,11 @@
 import { generateDataset } from '../../bench/generateDataset';
 import { loadStore } from '../../dev/loadStore';
-import { indexRows, mapTables } from '../../src/domain';
+import { indexDataset } from '../../src/domain';
 import {
   deleteRow,
+  editEntry,
   restoreBackup,
   saveForm,
-  saveScores,
   selectDataset,
   selectHasWriteFailed,
   selectLoadStatus,
@@ -36,7 +36,7 @@ const DATASET = buildDataset({
 });
 const OTHER_DATASET = buildMeetDataset({ 'Tessa Chen': [7] }, { idPrefix: 'b-' });
 
-const saveVault = (value) => saveScores(MEET_ID, MAYA_ID, { values: { [VAULT_ID]: value } });
+const saveVault = (value) => editEntry(MEET_ID, MAYA_ID, { values: { [VAULT_ID]: value } });
 const findKey = async (storage, text) =>
   (await storage.getAllKeys()).find((key) => key.includes(text));
 
@@ -58,9 +58,7 @@ test('the device id of a fresh install survives a relaunch', async () => {
 test('20,000 scores survive a relaunch within Android’s limits', async () => {
   const dataset = generateDataset(20000);
   const { services } = await createSeededStore(dataset);
-  expect(mapTables(await loadStoredDataset(services), indexRows)).toEqual(
-    mapTables(dataset, indexRows),
-  );
+  expect(indexDataset(await loadStoredDataset(services))).toEqual(indexDataset(dataset));
 });
 
 test('a document over 2 MiB is split without corrupting a surrogate pair', async () => {
@@ -78,7 +76,7 @@ test('saving a score writes only its meet', async () => {
   storage.writtenKeys.length = 0;
   store.dispatch(saveVault(9000));
   await waitForWrites(store);
-  expect(storage.writtenKeys).toEqual([expect.stringContaining(`scores/${MEET_ID}`)]);
+  expect(storage.writtenKeys).toEqual([expect.stringContaining(`meet/${MEET_ID}`)]);
 });
 
 test('an overwritten value stays above the size that iOS inlines in two steps', async () => {
@@ -108,25 +106,24 @@ test('a read that takes a minute still loads', async () => {
 
 describe.each([
   ['a read error', (storage) => Object.assign(storage.faults, { readError: true })],
-  [
-    'corrupt scores',
-    async (storage) => storage.setItem(await findKey(storage, 'scores/'), '[["cut'),
-  ],
+  ['corrupt scores', async (storage) => storage.setItem(await findKey(storage, 'meet/'), '[["cut')],
   [
     'a table of the wrong shape',
     async (storage) => storage.setItem(await findKey(storage, 'teams'), 'null'),
   ],
   ['a corrupt index', async (storage) => storage.setItem(await findKey(storage, 'index'), '{')],
-  ['a missing meet', async (storage) => storage.multiRemove([await findKey(storage, 'scores/')])],
+  ['a missing meet', async (storage) => storage.multiRemove([await findKey(storage, 'meet/')])],
   ['a missing index', async (storage) => storage.multiRemove([await findKey(storage, 'index')])],
   [
     'state from a newer release',
-    async (storage) => storage.setItem(await findKey(storage, 'version'), '99'),
+    async (storage) =>
+      storage.setItem(
+        await findKey(storage, 'teams'),
+        '{"version":99,"revision":"a","content":[]}',
+      ),
   ],
 ])('after %s', (_description, damageStorage) => {
   async function loadDamagedStore() {
-    // redux-persist logs a rejected migration.
-    jest.spyOn(console, 'error').mockImplementation(() => {});
     const { services } = await createSeededStore(DATASET);
     await damageStorage(services.storage);
     return { services, entries: services.storage.listEntries(), store: await loadStore(services) };
@@ -174,8 +171,10 @@ test.each([
     for (let writeCount = 0; writeCount <= 25; writeCount += 1) {
       const { store, services } = await createSeededStore(DATASET);
       services.storage.faults.writesUntilKill = writeCount;
-      await store.dispatch(thunk);
-      const isCommitted = await waitForWrites(store);
+      const isCommitted = await Promise.resolve(store.dispatch(thunk)).then(
+        () => waitForWrites(store),
+        () => false,
+      );
       outcomes.add(isCommitted);
       expect(await loadStoredDataset(copyServices(services))).toEqual(
         isCommitted ? selectDataset(store.getState()) : DATASET,

@@ -19,7 +19,7 @@ import {
   selectSearchIndex,
   selectTeams,
   swapListItems,
-  undoDeletion,
+  undoChange,
 } from '../../src/redux';
 import { buildDataset, MAYA_ID, MEET_ID, patchDataset } from '../support/buildDataset';
 import { buildDisplay } from '../support/domainHelpers';
@@ -38,7 +38,7 @@ const editMaya = (fields) => saveForm('gymnasts', { id: MAYA_ID, ...fields });
 
 function describeWinner(state) {
   const { tables, t } = buildDisplay(selectDataset(state));
-  const [row] = listReportRows(buildMeetReport(selectMeetSheet(state, MEET_ID)));
+  const [row] = listReportRows(buildMeetReport(selectMeetSheet(state, MEET_ID), tables));
   return `${row.gymnast.firstName}, ${formatTeamAndLevel(row, tables, t)}, ${row.allAround.total}`;
 }
 
@@ -78,7 +78,10 @@ test.each([
   ['gymnasts', MAYA_ID, { scores: 2 }],
   ['meets', MEET_ID, { scores: 3 }],
 ])('deleting from %s cascades', (tableName, id, expectedCounts) => {
-  expect(countUserRows(selectDependents(store.getState(), tableName, id))).toEqual(expectedCounts);
+  expect(countUserRows(selectDependents(store.getState(), tableName, id))).toEqual({
+    ...countUserRows({}),
+    ...expectedCounts,
+  });
 });
 
 test('a delete keeps its rows, marked deleted', () => {
@@ -95,7 +98,7 @@ test('Undo restores the cascade but not a score that was cleared before', async 
     patchDataset(DATASET, 'scores', DATASET.scores[0].id, { deleted: true }),
   ));
   store.dispatch(deleteRow('schools', 'northgate'));
-  store.dispatch(undoDeletion());
+  store.dispatch(undoChange());
   expect(selectRowCounts(store.getState())).toMatchObject({
     schools: 2,
     teams: 3,

@@ -62,7 +62,7 @@ export function createFakeFileServices(behavior, calls) {
     },
     async readDocument(name) {
       if (!documents.has(name)) throw new Error(`ENOENT: document "${name}" does not exist.`);
-      return toBytes(documents.get(name));
+      return documents.get(name);
     },
     async deleteDocument(name) {
       documents.delete(name);

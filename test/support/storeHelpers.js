@@ -21,3 +21,11 @@ export const loadStoredDataset = async (services) =>
 
 export const loadStoredValues = async (services) =>
   (await loadStoredDataset(services)).scores.filter(isLive).map((score) => score.value);
+
+/** Overwrites the stored document `name` with text that is not JSON. */
+export async function damageDocument({ storage }, name) {
+  const key = (await storage.getAllKeys()).find((candidate) =>
+    candidate.startsWith(`chalkbook/main/${name}`),
+  );
+  await storage.setItem(key, '{"cut');
+}

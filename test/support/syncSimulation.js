@@ -1,139 +1,104 @@
+import { createRandom } from '../../dev/sample/random';
+import { DEFAULT_MERGE_CHOICES } from '../../src/domain';
+import { shareMeetFile } from '../../src/redux';
+import { buildMeetDataset } from './buildDataset';
+import { createFakeServices } from './fakeServices';
+import { createSeededStore } from './storeHelpers';
+import { USER_ACTIONS } from './syncActions';
 import {
-  buildFormChanges,
-  buildRosterImportChanges,
-  buildScoreChanges,
-  buildScoreIndex,
-  countReferences,
-  indexTables,
-  INITIAL_DATASET,
-  isLive,
-  LIST_TABLE_NAMES,
-  listDependents,
-  setDeletedFlags,
-  updateRow,
-  validateForm,
-} from '../../src/domain';
-import { applyChanges } from './domainHelpers';
+  exportFile,
+  getDataset,
+  listLiveDeviceRows,
+  mergeDevice,
+  mergeFile,
+  previewFile,
+  restoreLatestPoint,
+} from './syncDevices';
 
-// Few names, so that devices often create duplicates.
-const NAMES = ['Ann', 'ANN', 'Bea', 'Cat'];
-const CLOCK_OFFSETS_MS = [0, -3600300, 7200600];
-const SHARED_ROSTER = [
-  {
-    name: 'Ann',
-    teams: [
-      {
-        name: 'Ann',
-        gender: 'F',
-        gymnasts: ['Ann', 'Bea'].map((firstName) => ({
-          firstName,
-          lastName: 'Lee',
-          gender: 'F',
-          level: 'Cat',
-        })),
-      },
-    ],
-  },
-];
+const STEP_COUNT = 50;
+const SYNC_SHARE = 0.25;
+const SKEWED_CLOCK_OFFSETS_MS = [0, -3600300, 7200600];
 
-/** `pickItem` selects from an array, and `pickRow` from the live rows of a table. */
-const FORM_BUILDERS = {
-  schools: () => ({}),
-  levels: () => ({}),
-  meetTypes: () => ({}),
-  events: ({ pickItem }) => ({
-    gender: pickItem(['F', 'M', 'Both']),
-    inAllAround: pickItem([true, false]),
-  }),
-  teams: ({ pickItem, pickRow }) => ({
-    schoolId: pickRow('schools')?.id,
-    gender: pickItem(['F', 'M', 'Mixed']),
-  }),
-  gymnasts: ({ pickItem, pickRow }) => ({
-    lastName: 'Lee',
-    gender: pickItem(['F', 'M']),
-    birthYear: pickItem(['', '2014', '2015']),
-    teamId: pickRow('teams')?.id,
-    levelId: pickRow('levels').id,
-  }),
-  meets: ({ pickRow }, meet) => ({
-    date: '2027-01-09',
-    meetTypeId: pickRow('meetTypes').id,
-    teamIds: meet?.teamIds ?? [pickRow('teams')?.id].filter(Boolean),
-  }),
-};
+// Two devices share a roster, and the third entered the same one separately.
+const ID_PREFIXES = ['m-', 'm-', 'c-'];
 
-function submitForm(device, tableName, row) {
-  const nameField = tableName === 'gymnasts' ? 'firstName' : 'name';
-  const values = {
-    id: row?.id,
-    [nameField]: device.pickItem(NAMES),
-    ...FORM_BUILDERS[tableName](device, row),
-  };
-  if (row?.builtIn || Object.keys(validateForm(tableName, values, device.tables)).length > 0) {
-    return {};
-  }
-  return buildFormChanges(tableName, values, device.tables, device.context);
-}
-
-function writeScore({ pickRow, scoreIndex, context }, value) {
-  const [meet, gymnast, event] = ['meets', 'gymnasts', 'events'].map(pickRow);
-  if (!meet || !gymnast) return {};
-  const scores = scoreIndex[meet.id]?.[gymnast.id] ?? [];
-  return buildScoreChanges({ meet, gymnast, scores, values: { [event.id]: value } }, context);
-}
-
-function deleteRow({ pickRow, dataset, tables, scoreIndex, context }, tableName) {
-  const row = pickRow(tableName);
-  if (!row || row.builtIn) return {};
-  if (LIST_TABLE_NAMES.includes(tableName) && countReferences(tableName, row.id, dataset) > 0) {
-    return {};
-  }
-  return setDeletedFlags(
-    { [tableName]: [row], ...listDependents(tableName, row, tables, scoreIndex) },
-    true,
-    context,
+function createDevice(idPrefix, getRandomFraction) {
+  const services = createFakeServices();
+  services.crypto.createId = () => getRandomFraction().toString(36).slice(2);
+  const dataset = buildMeetDataset(
+    { 'Ann Lee': [], 'Bea Lee': [] },
+    { idPrefix, gymnasts: { 'Bea Lee': { team: 'JV' } } },
   );
+  return createSeededStore(dataset, services);
 }
 
-/** What a user can do on one device. Each returns the change set that the app would write. */
-export const USER_ACTIONS = {
-  addRow: (device, tableName) => submitForm(device, tableName),
-  addMeet: (device) => submitForm(device, 'meets'),
-  editRow: (device, tableName) => submitForm(device, tableName, device.pickRow(tableName)),
-  deleteRow,
-  hideEvent: ({ pickRow, context }) => ({
-    events: [updateRow(pickRow('events'), { hidden: true }, context)],
-  }),
-  importRoster: ({ tables, context }) => buildRosterImportChanges(SHARED_ROSTER, tables, context),
-  enterScore: (device) => writeScore(device, device.pickItem([8000, 8500, 9000, 9500])),
-  clearScore: (device) => writeScore(device, null),
-};
-
-/** Three devices with skewed clocks. `getRandomFraction` drives every choice, including ids. */
-export function createSimulation(getRandomFraction) {
-  const datasets = CLOCK_OFFSETS_MS.map(() => INITIAL_DATASET);
-  let now = 1800000000000;
-
+/**
+ * Runs a random history on three devices, and then passes a file along all of them and back. With
+ * `isChaotic`, clocks are skewed, and users also go back to restore points and overrule previews.
+ *
+ * Resolves to the final `datasets`, each user action as `edits` (`{ before, after }`), and each of
+ * the `merges` (`{ result, repeatedPlan }`). It needs Jest's fake timers.
+ */
+export async function runHistory(seed, { isChaotic }) {
+  const getRandomFraction = createRandom(seed);
   const pickItem = (items) => items[Math.floor(getRandomFraction() * items.length)];
-  const createId = () => `id${getRandomFraction().toString(36).slice(2)}`;
+  const pickIds = (items) => items.filter(() => getRandomFraction() < 0.5).map(({ id }) => id);
+  let now = 1800000000000;
+  jest.setSystemTime(now);
+  const devices = [];
+  for (const idPrefix of ID_PREFIXES) devices.push(await createDevice(idPrefix, getRandomFraction));
+  const files = [];
+  const edits = [];
+  const merges = [];
 
-  function performAction(deviceIndex, actionName) {
-    now += 1000;
-    const dataset = datasets[deviceIndex];
-    const device = {
-      dataset,
-      tables: indexTables(dataset),
-      scoreIndex: buildScoreIndex(dataset.scores),
-      context: { now: now + CLOCK_OFFSETS_MS[deviceIndex], createId },
-      pickItem,
-      // The last rows only, so that built-in items do not crowd out custom ones.
-      pickRow: (tableName) => pickItem(dataset[tableName].filter(isLive).slice(-3)),
-    };
-    const changes = USER_ACTIONS[actionName](device, pickItem(Object.keys(FORM_BUILDERS)));
-    datasets[deviceIndex] = applyChanges(dataset, changes);
-    return changes;
+  const pickChoices = ({ removals, conflicts, namesakes }) => ({
+    ...DEFAULT_MERGE_CHOICES,
+    keptRemovalIds: pickIds(removals),
+    conflictSides: Object.fromEntries(
+      conflicts.map(({ id }) => [id, pickItem(['local', 'incoming'])]),
+    ),
+    joinedNamesakeIds: pickIds(namesakes),
+  });
+
+  /** Merges a new backup or meet file of any device, or a stale one. */
+  async function syncDevice(device) {
+    const source = pickItem(devices);
+    const meet = pickItem([undefined, undefined, ...listLiveDeviceRows(source, 'meets')]);
+    files.push(await exportFile(source, meet && shareMeetFile(meet.id)));
+    const file = pickItem([files.at(-1), files.at(-1), pickItem(files)]);
+    await mergeFile(device, file, isChaotic ? pickChoices : undefined);
+    merges.push({ result: getDataset(device), repeatedPlan: await previewFile(device, file) });
+    if (isChaotic && getRandomFraction() < 0.1) await restoreLatestPoint(device);
   }
 
-  return { datasets, pickItem, performAction };
+  function performAction(device) {
+    const before = getDataset(device);
+    // The last rows only, so that built-in items do not crowd out custom ones.
+    const pickRow = (tableName) => pickItem(listLiveDeviceRows(device, tableName).slice(-3));
+    pickItem([...Object.values(USER_ACTIONS), USER_ACTIONS.enterScore, USER_ACTIONS.editRow])({
+      store: device.store,
+      pickItem,
+      pickRow,
+    });
+    edits.push({ before, after: getDataset(device) });
+  }
+
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+    const device = pickItem(devices);
+    now += 1000;
+    jest.setSystemTime(now + (isChaotic ? SKEWED_CLOCK_OFFSETS_MS[devices.indexOf(device)] : 0));
+    if (getRandomFraction() < SYNC_SHARE) await syncDevice(device);
+    else performAction(device);
+  }
+
+  const [first, second, third] = devices;
+  for (const [target, source] of [
+    [second, first],
+    [third, second],
+    [first, third],
+    [second, third],
+  ]) {
+    await mergeDevice(target, source);
+  }
+  return { seed, datasets: devices.map(getDataset), edits, merges };
 }

@@ -11,6 +11,7 @@
 const KEY_PREFIX = 'chalkbook/';
 const NAMESPACE_KEY = `${KEY_PREFIX}namespace`;
 const DEFAULT_NAMESPACE = 'main';
+const INDEX_NAME = 'index';
 const EMPTY_INDEX = { revision: 0, documents: {} };
 // Android cannot read a value over 2 MiB. This many UTF-16 units are under 1 MB as UTF-8.
 const MAX_PART_LENGTH = 300000;
@@ -31,6 +32,19 @@ function splitIntoParts(text) {
   return parts;
 }
 
+/** Derives an index from key suffixes, taking the latest revision of each document. */
+function rebuildIndex(suffixes) {
+  const documents = {};
+  for (const suffix of suffixes) {
+    const [, name, revisionText] = /^(.+)\/(\d+)\/\d+$/.exec(suffix) ?? [];
+    const revision = Number(revisionText);
+    if (!name || revision < documents[name]?.revision) continue;
+    const partCount = revision === documents[name]?.revision ? documents[name].partCount + 1 : 1;
+    documents[name] = { revision, partCount };
+  }
+  return { ...EMPTY_INDEX, documents };
+}
+
 export function createDocumentStore(storage) {
   let namespace = DEFAULT_NAMESPACE;
   let isNamespaceActive = true;
@@ -48,51 +62,77 @@ export function createDocumentStore(storage) {
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
   /** Returns a Map from name to text. On iOS an unreadable key looks absent, so that throws too. */
-  async function loadDocuments() {
-    namespace = (await storage.getItem(NAMESPACE_KEY)) ?? DEFAULT_NAMESPACE;
-    const indexText = await storage.getItem(getKey('index'));
-    if (!indexText) {
-      const { length } = await listStoredKeys(KEY_PREFIX);
-      if (length > 0) throw new Error(`Storage has ${length} keys but no "${getKey('index')}".`);
-      return new Map();
-    }
-
-    index = JSON.parse(indexText);
-    const partsByKey = new Map(await storage.multiGet(listIndexedKeys()));
-    function getPart(key) {
-      if (!partsByKey.get(key)) {
-        throw new Error(`Storage key "${key}" is in the index but has no value.`);
-      }
-      return partsByKey.get(key);
+  async function readDocuments(names) {
+    const keysByName = names.map((name) => [name, listPartKeys(name, index.documents[name])]);
+    const keys = keysByName.flatMap(([, partKeys]) => partKeys);
+    const partsByKey = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
+    const missingKey = keys.find((key) => !partsByKey.get(key));
+    if (missingKey) {
+      throw new Error(`Storage key "${missingKey}" is in the index but has no value.`);
     }
     return new Map(
-      Object.entries(index.documents).map(([name, entry]) => [
+      keysByName.map(([name, partKeys]) => [
         name,
-        listPartKeys(name, entry).map(getPart).join(''),
+        partKeys.map((key) => partsByKey.get(key)).join(''),
       ]),
     );
+  }
+
+  /** Resolves to null on a fresh install. */
+  async function readIndex() {
+    const indexText = await storage.getItem(getKey(INDEX_NAME));
+    if (!indexText && (await listStoredKeys(KEY_PREFIX)).length === 0) return null;
+    const { revision, documents } = JSON.parse(indexText);
+    if (!Number.isInteger(revision) || !documents) {
+      throw new TypeError(`"${getKey(INDEX_NAME)}" is not an index.`);
+    }
+    return { revision, documents };
+  }
+
+  /** Returns a Map from the name of each document to its text, or to null if that is unreadable. */
+  async function loadDocuments() {
+    namespace = (await storage.getItem(NAMESPACE_KEY)) ?? DEFAULT_NAMESPACE;
+    const unreadableIndex = [];
+    index = await readIndex().catch(async () => {
+      unreadableIndex.push([INDEX_NAME, null]);
+      const keys = await listStoredKeys(getKey(''));
+      return rebuildIndex(keys.map((key) => key.slice(getKey('').length)));
+    });
+    const names = Object.keys(index?.documents ?? {});
+    const readDocument = (name) =>
+      readDocuments([name]).then(
+        (texts) => [name, texts.get(name)],
+        () => [name, null],
+      );
+    // One unreadable key fails a whole multiGet, so the documents are then read one by one.
+    const texts = await readDocuments(names).catch(async () => {
+      const results = [];
+      for (const name of names) results.push(await readDocument(name));
+      return results;
+    });
+    return new Map([...unreadableIndex, ...texts]);
   }
 
   const overwriteKey = (key, text) => storage.setItem(key, text.padEnd(MIN_OVERWRITE_LENGTH));
 
   async function writeIndex(nextIndex) {
-    await overwriteKey(getKey('index'), JSON.stringify(nextIndex));
+    await overwriteKey(getKey(INDEX_NAME), JSON.stringify(nextIndex));
     index = nextIndex;
   }
 
   async function removeUnindexedKeys() {
-    const indexedKeys = new Set([getKey('index'), ...listIndexedKeys()]);
+    const indexedKeys = new Set([getKey(INDEX_NAME), ...listIndexedKeys()]);
     const staleKeys = (await listStoredKeys(getKey(''))).filter((key) => !indexedKeys.has(key));
     if (staleKeys.length > 0) await storage.multiRemove(staleKeys);
   }
 
   /** Writes new keys first and the index last, because multiSet is not atomic on iOS. */
-  async function commitRevision(changes) {
+  async function commitRevision(changes, replacesAll) {
     // With an index present from the start, a missing one always means a failed read.
     if (!index) await writeIndex(EMPTY_INDEX);
 
     const revision = index.revision + 1;
-    const documents = { ...index.documents };
+    const documents = replacesAll ? {} : { ...index.documents };
     const keyValuePairs = [];
     for (const { name, text } of changes) {
       if (text === null) {
@@ -105,23 +145,26 @@ export function createDocumentStore(storage) {
         keyValuePairs.push([key, parts[partIndex]]),
       );
     }
-    await storage.multiSet(keyValuePairs);
-    await writeIndex({ revision, documents });
-    // The commit is complete. The next one removes any key that this cleanup fails to.
-    await removeUnindexedKeys().catch(() => {});
+    try {
+      if (keyValuePairs.length > 0) await storage.multiSet(keyValuePairs);
+      await writeIndex({ revision, documents });
+    } finally {
+      // Frees the replaced keys, or those of a failed commit. The next commit removes any left over.
+      await removeUnindexedKeys().catch(() => {});
+    }
   }
 
   const fitsExistingKey = ({ name, text }) =>
     text !== null && text.length <= MAX_PART_LENGTH && index?.documents[name]?.partCount === 1;
 
-  /** `changes` is `[{ name, text }]`, where a null text deletes the document. */
-  async function commitDocuments(changes) {
+  /** `changes` is `[{ name, text }]`, where a null text deletes the document. `replacesAll` deletes all others. */
+  async function commitDocuments(changes, { replacesAll = false } = {}) {
     if (changes.length === 1 && fitsExistingKey(changes[0])) {
       // A single setItem is atomic by itself. Saving a score takes this path.
       const [{ name, text }] = changes;
       await overwriteKey(listPartKeys(name, index.documents[name])[0], text);
     } else if (changes.length > 0) {
-      await commitRevision(changes);
+      await commitRevision(changes, replacesAll);
     }
     if (!isNamespaceActive) {
       await storage.setItem(NAMESPACE_KEY, namespace);
@@ -136,5 +179,5 @@ export function createDocumentStore(storage) {
     index = null;
   }
 
-  return { loadDocuments, commitDocuments, startNamespace };
+  return { loadDocuments, readDocuments, commitDocuments, startNamespace };
 }

@@ -1,21 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { buildHistory, listParticipation } from '../../domain';
 import { selectSettings } from '../SettingsSlice';
 import {
   selectEvents,
   selectGymnasts,
+  selectMeetIndex,
   selectMeets,
   selectRow,
-  selectScoreIndex,
-  selectTables,
 } from './tableSelectors';
 
 export const selectGymnast = (state, gymnastId) => selectRow(state, 'gymnasts', gymnastId);
 
 /** The gymnast's entries, newest meet first. */
 export const selectGymnastHistory = createSelector(
-  [selectGymnast, selectMeets, selectEvents, selectScoreIndex],
+  [selectGymnast, selectMeets, selectEvents, selectMeetIndex],
   buildHistory,
+  // Saving another gymnast's score then changes nothing for her screens.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** The gymnast last shown on the Progress tab, or the first by name if she has been deleted. */
@@ -26,6 +28,6 @@ export function selectProgressGymnast(state) {
 
 /** Who has scores in which meet, newest meet first. */
 export const selectParticipation = createSelector(
-  [selectMeets, (state) => selectTables(state).gymnasts, selectScoreIndex],
+  [selectMeets, selectMeetIndex],
   listParticipation,
 );

@@ -1,45 +1,71 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { createSelector } from '@reduxjs/toolkit';
 import {
-  buildEntry,
   buildMeetSheet,
+  buildTeamStandings,
   computeMeetProgress,
-  isLive,
-  listContestedEvents,
-  listMeetScores,
-  listUnique,
-  NO_SCORES,
+  EMPTY_MEET_ROWS,
+  findNearestLevelId,
+  getEntry,
+  getMeetEvents,
+  getToday,
+  listMeetTeamIds,
+  listNearbyMeets,
 } from '../../domain';
-import { selectEvents, selectGymnasts, selectRow } from './tableSelectors';
-
-// A save then rebuilds one entry instead of the whole meet.
-const buildCachedEntry = weakMapMemoize(buildEntry);
+import {
+  selectEvents,
+  selectGymnasts,
+  selectMeetIndex,
+  selectMeets,
+  selectRow,
+  selectTables,
+} from './tableSelectors';
 
 export const selectMeet = (state, meetId) => selectRow(state, 'meets', meetId);
 
-const selectMeetScores = (state, meetId) => state.scores[meetId];
+/** Includes deleted rows. */
+export const selectMeetRows = (state, meetId) => selectMeetIndex(state)[meetId] ?? EMPTY_MEET_ROWS;
 
-/** Includes deleted scores. */
-export const selectGymnastScores = (state, meetId, gymnastId) =>
-  selectMeetScores(state, meetId)?.[gymnastId] ?? NO_SCORES;
-
-export const selectContestedEvents = createSelector(
-  [selectEvents, selectMeet, selectMeetScores],
-  listContestedEvents,
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+const selectNearbyMeets = createSelector([selectMeet, selectMeets], (meet, meets) =>
+  listNearbyMeets(meet, meets, getToday()),
 );
 
+// Other meets matter only to a past meet, so today's is not rebuilt when they change.
+const selectNearbyMeetIndex = (state, meetId) =>
+  selectNearbyMeets(state, meetId).length > 0 ? selectMeetIndex(state) : null;
+
+/** The Entry of any gymnast, listed in the meet or not. It keeps its identity until it changes. */
+export function selectEntry(state, meetId, gymnastId) {
+  const meetRows = selectMeetRows(state, meetId);
+  const meetEvents = getMeetEvents(selectMeet(state, meetId), selectEvents(state), meetRows);
+  return getEntry(selectRow(state, 'gymnasts', gymnastId), meetRows, meetEvents, (gymnast) =>
+    findNearestLevelId(gymnast, selectNearbyMeets(state, meetId), selectMeetIndex(state)),
+  );
+}
+
 export const selectMeetSheet = createSelector(
-  [selectMeet, selectGymnasts, selectContestedEvents, selectMeetScores],
-  (...args) => buildMeetSheet(...args, buildCachedEntry),
+  [
+    selectMeet,
+    selectGymnasts,
+    selectEvents,
+    selectMeetRows,
+    selectNearbyMeets,
+    selectNearbyMeetIndex,
+  ],
+  (meet, gymnasts, events, meetRows, nearbyMeets, meetIndex) =>
+    buildMeetSheet(meet, gymnasts, events, meetRows, (gymnast) =>
+      findNearestLevelId(gymnast, nearbyMeets, meetIndex),
+    ),
 );
 
 export const selectMeetProgress = createSelector([selectMeetSheet], computeMeetProgress);
 
-export const selectScoredTeamIds = createSelector([selectMeetScores], (meetScores) =>
-  listUnique(
-    listMeetScores(meetScores)
-      .filter(isLive)
-      .map((score) => score.teamId),
-  ),
+/** See buildTeamStandings for `levelFilter`. */
+export const selectTeamStandings = createSelector(
+  [selectMeetSheet, selectTables, (_state, _meetId, levelFilter = null) => levelFilter],
+  buildTeamStandings,
+);
+
+export const selectMeetTeamIds = createSelector(
+  [selectMeet, selectMeetRows, (state) => selectTables(state).teams],
+  listMeetTeamIds,
 );

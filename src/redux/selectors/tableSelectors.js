@@ -1,40 +1,38 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   buildObject,
   buildRosterTree,
   countReferences,
   countUserRows,
   ENTITY_TABLE_NAMES,
-  LIST_TABLE_NAMES,
-  listAllScores,
+  isLive,
   listDependents,
   listLiveRows,
-  mapTables,
+  listMeetRows,
   sortRows,
+  sumValues,
+  toDataset,
 } from '../../domain';
 
-const createEntitiesSelector = (tableName) => (state) => state[tableName].entities;
+/** Keeps its identity when only the rows of a meet change. */
+export const selectTables = (state) => state.tables;
 
-const createTablesSelector = (tableNames) =>
-  createSelector(tableNames.map(createEntitiesSelector), (...args) =>
-    Object.fromEntries(tableNames.map((tableName, index) => [tableName, args[index]])),
-  );
+export const selectMeetIndex = (state) => state.meetIndex;
 
-/** Keeps its identity when only scores change. */
-export const selectTables = createTablesSelector(ENTITY_TABLE_NAMES);
+export const selectData = createSelector([selectTables, selectMeetIndex], (tables, meetIndex) => ({
+  tables,
+  meetIndex,
+}));
 
-/** The tables that labels refer to. Keeps its identity when gymnasts or meets change too. */
-export const selectLabelTables = createTablesSelector([...LIST_TABLE_NAMES, 'schools', 'teams']);
+export const selectRow = (state, tableName, id) => state.tables[tableName][id];
 
-export const selectScoreIndex = (state) => state.scores;
-
-export const selectRow = (state, tableName, id) => state[tableName].entities[id];
-
-export const selectNewestRow = (state, tableName) =>
-  selectRow(state, tableName, state[tableName].ids.at(-1));
+export const selectNewestRow = createSelector(
+  [(state, tableName) => state.tables[tableName]],
+  (rowsById) => Object.values(rowsById).at(-1),
+);
 
 const liveRowSelectors = buildObject(ENTITY_TABLE_NAMES, (tableName) =>
-  createSelector([createEntitiesSelector(tableName)], (rowsById) =>
+  createSelector([(state) => state.tables[tableName]], (rowsById) =>
     sortRows(tableName, listLiveRows(rowsById)),
   ),
 );
@@ -57,25 +55,22 @@ export const selectRosterTree = createSelector(
 );
 
 /** Copies every score into one array, so it is for whole-file operations only. */
-export const selectDataset = createSelector(
-  [selectTables, selectScoreIndex],
-  (tables, scoreIndex) => ({
-    ...mapTables(tables, (rowsById) => Object.values(rowsById)),
-    scores: listAllScores(scoreIndex),
-  }),
+export const selectDataset = (state) => toDataset(selectData(state));
+
+const countMeetScores = weakMapMemoize(
+  (meetRows) => listMeetRows(meetRows, 'scores').filter(isLive).length,
 );
 
-export const selectRowCounts = createSelector([selectDataset], countUserRows);
+export const selectRowCounts = createSelector([selectData], (data) => ({
+  ...countUserRows(toDataset(data, [])),
+  scores: sumValues(Object.values(data.meetIndex).map((meetRows) => countMeetScores(meetRows))),
+}));
 
 export const selectHasUserData = (state) =>
   Object.values(selectRowCounts(state)).some((count) => count > 0);
 
-export const selectDependents = createSelector(
-  [(_state, tableName) => tableName, selectRow, selectTables, selectScoreIndex],
-  listDependents,
-);
+const ROW_AND_DATA = [(_state, tableName) => tableName, (_state, _tableName, id) => id, selectData];
 
-export const selectReferenceCount = createSelector(
-  [(_state, tableName) => tableName, (_state, _tableName, id) => id, selectDataset],
-  countReferences,
-);
+export const selectDependents = createSelector(ROW_AND_DATA, listDependents);
+
+export const selectReferenceCount = createSelector(ROW_AND_DATA, countReferences);

@@ -1,43 +1,91 @@
-import { INITIAL_DATASET, MAX_BACKUP_MEGABYTES, mergeDatasets, readBackup } from '../../domain';
-import { selectHasUserData } from '../selectors/tableSelectors';
-import { settingsChanged } from '../SettingsSlice';
-import { selectLoadStatus } from '../StorageSlice';
-import { pickFileBytes, throwUnreadableFileError } from './pickFileBytes';
-import { formatCurrentBackup, replaceDataset } from './replaceDataset';
+import {
+  assertTextSize,
+  createTextFile,
+  extractMeet,
+  formatBackup,
+  formatFileTimestamp,
+  formatMeetFile,
+  indexDataset,
+  INITIAL_DATASET,
+  MAX_BACKUP_MEGABYTES,
+  mergeDatasets,
+  readBackup,
+  reuseEqualData,
+  stampRestoredRows,
+  UserFacingError,
+} from '../../domain';
+import { dataExported } from '../actions';
+import { noticeShown } from '../NoticeSlice';
+import { selectMeetSheet } from '../selectors/meetSelectors';
+import { selectData, selectDataset } from '../selectors/tableSelectors';
+import { selectSettings, settingsChanged } from '../SettingsSlice';
+import { createWriteContext } from './commitChanges';
+import { pickAndProcessFile } from './pickFile';
+import { replaceData } from './replaceData';
 import { writeAndShareFile } from './sharingThunks';
 
 const BACKUP_FILE_TITLE = 'Chalkbook backup';
 
-export const shareBackup = () => async (dispatch, getState) => {
-  const now = Date.now();
-  const text = formatCurrentBackup(getState(), now);
-  const hasOpened = await dispatch(writeAndShareFile(BACKUP_FILE_TITLE, 'json', text));
-  if (hasOpened) dispatch(settingsChanged({ lastBackupAt: now }));
+/** Returns the text of a backup, or throws a UserFacingError if Restore would refuse its size. */
+const exportBackupText = () => (dispatch, getState) => {
+  dispatch(dataExported());
+  const text = formatBackup(selectDataset(getState()), selectSettings(getState()), Date.now());
+  assertTextSize(text, MAX_BACKUP_MEGABYTES);
+  return text;
 };
 
-/** Merging into a fresh install adds any missing built-in row and repairs the file's own rows. */
-function prepareRestore(bytes) {
-  const backup = readBackup(bytes);
-  return { ...backup, dataset: mergeDatasets(INITIAL_DATASET, backup.dataset) };
-}
+export const shareBackup = () => async (dispatch) => {
+  const hasOpened = await dispatch(
+    writeAndShareFile(BACKUP_FILE_TITLE, 'json', dispatch(exportBackupText())),
+  );
+  if (hasOpened) dispatch(settingsChanged({ lastBackupAt: Date.now() }));
+};
+
+export const saveBackupToDirectory =
+  () =>
+  async (dispatch, _getState, { files }) => {
+    const now = Date.now();
+    const { name, mimeType, text } = createTextFile({
+      title: BACKUP_FILE_TITLE,
+      date: formatFileTimestamp(now),
+      extension: 'json',
+      text: dispatch(exportBackupText()),
+    });
+    const isSaved = await files.saveToDirectory(name, mimeType, text).catch(() => {
+      throw new UserFacingError('errors.saveFailed');
+    });
+    if (!isSaved) return;
+    dispatch(settingsChanged({ lastBackupSavedAt: now }));
+    dispatch(noticeShown({ messageKey: 'backup.saved' }));
+  };
+
+export const shareMeetFile = (meetId) => (dispatch, getState) => {
+  dispatch(dataExported());
+  const sheet = selectMeetSheet(getState(), meetId);
+  const text = formatMeetFile(extractMeet(sheet, selectData(getState())), Date.now());
+  return dispatch(writeAndShareFile(sheet.meet.name, 'json', text));
+};
 
 /** Resolves to the backup to pass to restoreBackup, or to null if the user cancels. */
-export const pickBackupToRestore = () => async (dispatch) => {
-  const bytes = await dispatch(pickFileBytes(MAX_BACKUP_MEGABYTES));
-  return bytes && prepareRestore(bytes);
-};
-
-export const readRestorePoint =
-  ({ fileName }) =>
-  async (_dispatch, _getState, { files }) =>
-    prepareRestore(await files.readDocument(fileName).catch(throwUnreadableFileError));
+export const pickBackupToRestore = ({ reportStep } = {}) =>
+  pickAndProcessFile({ checking: readBackup }, reportStep);
 
 export const restoreBackup =
   ({ dataset, preferences }) =>
-  (dispatch, getState, { crypto, storageEngine }) => {
-    if (selectLoadStatus(getState()) === 'failed') storageEngine.startNamespace(crypto.createId());
-    const keepsCopy = selectHasUserData(getState());
+  (dispatch, getState, services) => {
+    // Merging into a fresh install adds any missing built-in row and repairs the file's own rows.
+    const restoredDataset = stampRestoredRows(
+      mergeDatasets(INITIAL_DATASET, dataset),
+      selectDataset(getState()),
+      createWriteContext(services),
+    );
+    const data = reuseEqualData(selectData(getState()), indexDataset(restoredDataset));
     return dispatch(
-      replaceDataset({ dataset, preferences, keepsCopy, successKey: 'notices.restored' }),
+      replaceData({
+        data,
+        preferences,
+        reason: 'restore',
+        notice: { messageKey: 'notices.restored' },
+      }),
     );
   };

@@ -1,4 +1,4 @@
-import { mapTables } from '../../domain';
+import { mapValues } from '../../domain';
 import { rowsChanged } from '../actions';
 import { selectTables } from '../selectors/tableSelectors';
 
@@ -13,7 +13,7 @@ export const createWriteContext = (services) => ({
  */
 export const commitChanges = (buildChanges) => (dispatch, getState, services) => {
   const tables = selectTables(getState());
-  const changes = mapTables(
+  const changes = mapValues(
     buildChanges(getState(), createWriteContext(services)),
     (rows, tableName) => rows.filter((row) => row !== tables[tableName]?.[row.id]),
   );

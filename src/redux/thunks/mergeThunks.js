@@ -1,57 +1,70 @@
 import {
   buildFormChanges,
   buildFreeEditionChanges,
-  diffDatasets,
-  MAX_BACKUP_MEGABYTES,
-  mergeDatasets,
-  readBackup,
+  DEFAULT_MERGE_CHOICES,
+  findNameConflict,
+  joinGroups,
+  mergeIntoData,
+  planMerge,
   readFreeEdition,
+  readSyncFile,
+  resolveMergePlan,
 } from '../../domain';
-import { selectDataset, selectScoreIndex, selectTables } from '../selectors/tableSelectors';
+import { selectData } from '../selectors/tableSelectors';
 import { createWriteContext } from './commitChanges';
-import { pickFileBytes } from './pickFileBytes';
-import { replaceDataset } from './replaceDataset';
+import { pickAndProcessFile } from './pickFile';
+import { replaceData } from './replaceData';
 
-// A merge plan is `{ dataset, diff, exportedAt? }`. Nothing changes until it is applied. Both
-// pickers resolve to null if the user cancels.
+// Both pickers resolve to a MergePlan, or to null if the user cancels.
 
-function planMerge(state, incoming) {
-  const current = selectDataset(state);
-  const dataset = mergeDatasets(current, incoming);
-  return { dataset, diff: diffDatasets(current, dataset) };
-}
+/** The plan also has the file's `exportedAt` and, for a meet file, its `meetName`. */
+export const pickSyncFile =
+  ({ reportStep } = {}) =>
+  (dispatch, getState) => {
+    const comparing = ({ dataset, exportedAt, meetName }) => ({
+      ...planMerge(selectData(getState()), dataset),
+      exportedAt,
+      meetName,
+    });
+    return dispatch(pickAndProcessFile({ checking: readSyncFile, comparing }, reportStep));
+  };
 
-export const pickSyncFile = () => async (dispatch, getState) => {
-  const bytes = await dispatch(pickFileBytes(MAX_BACKUP_MEGABYTES));
-  if (!bytes) return null;
-  const { dataset, exportedAt } = readBackup(bytes);
-  return { ...planMerge(getState(), dataset), exportedAt };
-};
+export const pickFreeEditionFile =
+  ({ reportStep } = {}) =>
+  (dispatch, getState, services) => {
+    function planImport(file) {
+      const data = selectData(getState());
+      return planMerge(data, buildFreeEditionChanges(file, data, createWriteContext(services)));
+    }
+    return dispatch(
+      pickAndProcessFile({ checking: readFreeEdition, comparing: planImport }, reportStep),
+    );
+  };
 
-export const pickFreeEditionFile = () => async (dispatch, getState, services) => {
-  const bytes = await dispatch(pickFileBytes(MAX_BACKUP_MEGABYTES));
-  if (!bytes) return null;
-  const state = getState();
-  const changes = buildFreeEditionChanges(
-    readFreeEdition(bytes),
-    selectTables(state),
-    selectScoreIndex(state),
-    createWriteContext(services),
-  );
-  return planMerge(state, changes);
-};
+/** Stores `plan` whole, or throws a UserFacingError. `notice` is the snackbar afterwards. */
+export const applyMergePlan =
+  (plan, { choices = DEFAULT_MERGE_CHOICES, notice } = {}) =>
+  (dispatch, _getState, services) => {
+    const data = resolveMergePlan(plan, choices, createWriteContext(services));
+    return dispatch(replaceData({ data, reason: 'merge', notice }));
+  };
 
-export const applyMergePlan = ({ dataset, diff }, successKey) =>
-  replaceDataset({ dataset, successKey, keepsCopy: diff.totals.changed + diff.totals.removed > 0 });
-
-/** Saves form `values` that duplicate another row, and joins the two as a sync would. */
+/** Saves form `values` that take the name of another row, and joins the two as a sync would. */
 export const mergeFormWithDuplicate = (tableName, values) => (dispatch, getState, services) => {
+  const currentData = selectData(getState());
   const changes = buildFormChanges(
     tableName,
     values,
-    selectTables(getState()),
+    currentData.tables,
     createWriteContext(services),
   );
-  const dataset = mergeDatasets(selectDataset(getState()), changes);
-  return dispatch(replaceDataset({ dataset, keepsCopy: true, successKey: 'notices.merged' }));
+  const duplicates = [
+    ...changes[tableName],
+    findNameConflict(tableName, values, currentData.tables),
+  ];
+  const { data } = mergeIntoData(currentData, {
+    ...changes,
+    [tableName]: joinGroups(tableName, duplicates, [duplicates]),
+  });
+  return dispatch(replaceData({ data, reason: 'merge', notice: { messageKey: 'notices.merged' } }));
 };

@@ -3,7 +3,7 @@ import { lockoutCleared, passwordRejected, selectLockoutEndsAt } from '../Lockou
 import { selectSettings, settingsChanged } from '../SettingsSlice';
 
 // One entry, "<salt>:<hash>", so that the two can never be out of step.
-const CREDENTIAL_KEY = 'chalkbook.password';
+export const CREDENTIAL_KEY = 'chalkbook.password';
 
 async function buildCredential(crypto, salt, password) {
   return `${salt}:${await crypto.hashSha256(salt + password.normalize('NFC'))}`;

@@ -8,7 +8,7 @@ import {
 import { selectTables } from '../selectors/tableSelectors';
 import { commitChanges } from './commitChanges';
 import { showNoticeWhenStored } from './noticeThunks';
-import { pickFileBytes } from './pickFileBytes';
+import { pickFile } from './pickFile';
 import { writeAndShareFile } from './sharingThunks';
 
 /** `schools` is the part of the roster tree to export. */
@@ -19,8 +19,8 @@ export const shareRosterCsv = (title, schools) => (dispatch, getState) =>
 
 /** Resolves to the result of readRosterCsv, or to null if the user cancels. */
 export const pickRosterCsv = () => async (dispatch) => {
-  const bytes = await dispatch(pickFileBytes(MAX_CSV_MEGABYTES));
-  return bytes && readRosterCsv(bytes);
+  const file = await dispatch(pickFile(MAX_CSV_MEGABYTES));
+  return file && readRosterCsv(file.bytes);
 };
 
 export const importRoster = (schools, updatesLevels) => async (dispatch, getState) => {

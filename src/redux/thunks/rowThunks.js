@@ -1,45 +1,56 @@
 import {
+  buildDeletionChanges,
+  buildEntryRemovalChanges,
   buildFormChanges,
   buildPresetChanges,
-  setDeletedFlags,
   swapItems,
   updateRow,
 } from '../../domain';
 import { noticeShown, selectNotice } from '../NoticeSlice';
+import { selectMeetSheet } from '../selectors/meetSelectors';
 import { selectDependents, selectRow, selectTables } from '../selectors/tableSelectors';
 import { commitChanges } from './commitChanges';
 
+/** A team that leaves a meet takes its gymnasts' entries along. It cannot have any scores there. */
+function buildDepartureChanges(state, { id, teamIds }, context) {
+  const { meet, meetRows, entries } = selectMeetSheet(state, id);
+  const hasDeparted = (entry) =>
+    !entry.hasScores && meet.teamIds.includes(entry.teamId) && !teamIds.includes(entry.teamId);
+  return buildEntryRemovalChanges(
+    meetRows,
+    entries.filter(hasDeparted).map((entry) => entry.id),
+    context,
+  );
+}
+
 /** Creates or updates a row from validated form `values`. */
 export const saveForm = (tableName, values) =>
-  commitChanges((state, context) =>
-    buildFormChanges(tableName, values, selectTables(state), context),
-  );
+  commitChanges((state, context) => ({
+    ...buildFormChanges(tableName, values, selectTables(state), context),
+    ...(values.id && values.teamIds && buildDepartureChanges(state, values, context)),
+  }));
 
 export const updateFields = (tableName, id, fields) =>
   commitChanges((state, context) => ({
-    [tableName]: [updateRow(selectRow(state, tableName, id), fields, context)],
+    [tableName]: [updateRow(tableName, selectRow(state, tableName, id), fields, context)],
   }));
 
 /** Soft-deletes a row and its dependents, and offers Undo. `name` appears in the snackbar. */
 export const deleteRow = (tableName, id, name) => (dispatch, getState) => {
-  const rows = {
-    [tableName]: [selectRow(getState(), tableName, id)],
-    ...selectDependents(getState(), tableName, id),
-  };
-  const deletedRows = dispatch(
-    commitChanges((_state, context) => setDeletedFlags(rows, true, context)),
+  const row = selectRow(getState(), tableName, id);
+  const dependents = selectDependents(getState(), tableName, id);
+  dispatch(
+    commitChanges((_state, context) => buildDeletionChanges(tableName, row, dependents, context)),
   );
-  dispatch(noticeShown({ messageKey: 'notices.deleted', params: { name }, deletedRows }));
+  const undoRows = { [tableName]: [row], ...dependents };
+  dispatch(noticeShown({ messageKey: 'notices.deleted', params: { name }, undoRows }));
 };
 
-export const undoDeletion = () =>
-  commitChanges((state, context) =>
-    setDeletedFlags(selectNotice(state)?.deletedRows ?? {}, false, context),
-  );
+export const undoChange = () => commitChanges((state) => selectNotice(state)?.undoRows ?? {});
 
 export const swapListItems = (tableName, items, firstIndex, secondIndex) =>
   commitChanges((_state, context) => ({
-    [tableName]: swapItems(items, firstIndex, secondIndex, context),
+    [tableName]: swapItems(tableName, items, firstIndex, secondIndex, context),
   }));
 
 export const addPresetLevels = (presetId) =>

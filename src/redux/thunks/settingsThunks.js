@@ -2,14 +2,6 @@ import { isRandomThemeDue, pickRandomTheme } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
 import { selectSettings, settingsChanged } from '../SettingsSlice';
 
-export const ensureDeviceId =
-  () =>
-  (dispatch, getState, { crypto }) => {
-    if (!selectSettings(getState()).deviceId) {
-      dispatch(settingsChanged({ deviceId: crypto.createId() }));
-    }
-  };
-
 export const changeTheme = (themeId) => (dispatch) =>
   dispatch(settingsChanged({ themeId, themeChangedAt: Date.now() }));
 

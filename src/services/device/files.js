@@ -54,7 +54,7 @@ export const files = {
     return file.uri;
   },
   writeDocument: async (name, text) => getDocumentFile(name).write(text),
-  readDocument: async (name) => getDocumentFile(name).bytes(),
+  readDocument: async (name) => getDocumentFile(name).text(),
   deleteDocument: async (name) => deleteFile(getDocumentFile(name)),
   listDocuments: async () =>
     Paths.document

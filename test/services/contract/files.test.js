@@ -8,10 +8,10 @@ describeImplementations((harness) => {
   });
 
   describe('documents', () => {
-    test('readDocument returns the last text written, as UTF-8 bytes', async () => {
+    test('readDocument returns the last text written', async () => {
       await files.writeDocument('copy.json', 'longer text');
       await files.writeDocument('copy.json', 'ñ');
-      expect([...(await files.readDocument('copy.json'))]).toEqual([0xc3, 0xb1]);
+      expect(await files.readDocument('copy.json')).toBe('ñ');
     });
 
     test('readDocument rejects after deleteDocument', async () => {

@@ -1,0 +1,31 @@
+import { buildEntryChanges, buildEntryRemovalChanges, concatChanges } from '../../domain';
+import { selectEntry, selectMeet, selectMeetRows } from '../selectors/meetSelectors';
+import { selectEvents } from '../selectors/tableSelectors';
+import { commitChanges } from './commitChanges';
+
+/** Applies `{ [gymnastId]: EntryEdit }` to one meet, in a single write. */
+export const editEntries = (meetId, editsByGymnastId) =>
+  commitChanges((state, context) => {
+    const source = {
+      meet: selectMeet(state, meetId),
+      meetRows: selectMeetRows(state, meetId),
+      events: selectEvents(state),
+    };
+    return concatChanges(
+      Object.entries(editsByGymnastId).map(([gymnastId, edit]) =>
+        buildEntryChanges(
+          { ...source, entry: selectEntry(state, meetId, gymnastId) },
+          edit,
+          context,
+        ),
+      ),
+    );
+  });
+
+export const editEntry = (meetId, gymnastId, edit) => editEntries(meetId, { [gymnastId]: edit });
+
+/** Takes a gymnast who has no score out of a meet. She stays listed if she is on one of its teams. */
+export const removeEntry = (meetId, gymnastId) =>
+  commitChanges((state, context) =>
+    buildEntryRemovalChanges(selectMeetRows(state, meetId), [gymnastId], context),
+  );
