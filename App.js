@@ -4,7 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, I18nProvider, PreferencesProvider } from './src/components';
-import { LockGate, RootNavigator, StartupGate } from './src/navigation';
+import { RootNavigator, StartupGate } from './src/navigation';
 import { createAppStore } from './src/redux';
 import { ServicesContext } from './src/services';
 
@@ -21,9 +21,7 @@ export default function App({ services }) {
                 <I18nProvider>
                   <ErrorBoundary>
                     <StartupGate onRetry={() => setStore(createAppStore(services))}>
-                      <LockGate>
-                        <RootNavigator />
-                      </LockGate>
+                      <RootNavigator />
                     </StartupGate>
                   </ErrorBoundary>
                 </I18nProvider>

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
+import { useAutomaticRestorePoint } from '../components';
 import * as screens from '../screens';
 import TabNavigator from './TabNavigator';
 
@@ -39,6 +40,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 export default function RootNavigator() {
   const theme = useTheme();
+  useAutomaticRestorePoint();
   return (
     <NavigationContainer theme={theme.navigation}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

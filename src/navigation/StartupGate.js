@@ -5,8 +5,12 @@ import { selectLoadStatus } from '../redux';
 import { RecoveryScreen } from '../screens';
 import { useServices } from '../services';
 import { FONT_ASSETS } from '../theme';
+import LockGate from './LockGate';
 
-/** Keeps the splash screen up until the fonts and the stored state have loaded. */
+/**
+ * Keeps the splash screen up until the fonts and the stored state have loaded. The lock comes before
+ * both the app and its recovery screen.
+ */
 export default function StartupGate({ onRetry, children }) {
   const { splashScreen } = useServices();
   const loadStatus = useSelector(selectLoadStatus);
@@ -18,5 +22,7 @@ export default function StartupGate({ onRetry, children }) {
   }, [isLoading, splashScreen]);
 
   if (isLoading) return null;
-  return loadStatus === 'failed' ? <RecoveryScreen onRetry={onRetry} /> : children;
+  return (
+    <LockGate>{loadStatus === 'failed' ? <RecoveryScreen onRetry={onRetry} /> : children}</LockGate>
+  );
 }

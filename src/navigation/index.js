@@ -1,3 +1,2 @@
-export { default as LockGate } from './LockGate';
 export { default as RootNavigator } from './RootNavigator';
 export { default as StartupGate } from './StartupGate';

@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAppStateListener } from '../components';
 import { getMinutesBetween } from '../domain';
 import { selectSettings } from '../redux';
+import { useServices } from '../services';
 
 const BACKGROUND_TIMEOUT_MINUTES = 5;
 
@@ -16,6 +17,12 @@ export default function useLockState() {
 
   // Cleared here, so that turning the password on later does not lock the app at once.
   if (!passwordEnabled && lockReason) setLockReason(null);
+
+  // React Native draws nothing while an Android app is paused, so a cover cannot hide it in Recents.
+  const { screen } = useServices();
+  useEffect(() => {
+    screen.setPrivate(passwordEnabled);
+  }, [screen, passwordEnabled]);
 
   useAppStateListener((appState) => {
     setIsForeground(appState === 'active');

@@ -1,4 +1,4 @@
-import { ActionButton, ErrorMessage, Screen, ScrollBody, useI18n } from '../components';
+import { ActionButton, FileStatus, Screen, ScrollBody, useI18n } from '../components';
 
 /** Instructions above a "Choose file" button. `file` comes from useFilePreview. */
 export default function FilePickerScreen({ title, file, children }) {
@@ -16,7 +16,7 @@ export default function FilePickerScreen({ title, file, children }) {
         />
       }
     >
-      <ErrorMessage isBanner message={file.errorMessage} />
+      <FileStatus file={file} />
       <ScrollBody>{children}</ScrollBody>
     </Screen>
   );

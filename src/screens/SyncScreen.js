@@ -1,8 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   Caption,
   ErrorMessage,
+  FileStatus,
   InstructionPanel,
   Screen,
   ScrollBody,
@@ -14,12 +16,18 @@ import { pickSyncFile, shareBackup } from '../redux';
 import { SPACING } from '../theme';
 import MergeScreen from './MergeScreen/MergeScreen';
 
-export default function SyncScreen() {
+/** With the route parameter `picksFile`, it opens the file picker at once. */
+export default function SyncScreen({ route }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const share = useAsyncAction(() => dispatch(shareBackup()));
   const file = useFilePreview(pickSyncFile);
   const title = t('sync.title');
+
+  const pickRequestedFile = useEffectEvent(() => route.params?.picksFile && file.run());
+  useEffect(() => {
+    pickRequestedFile();
+  }, []);
 
   if (file.preview) {
     return (
@@ -34,7 +42,8 @@ export default function SyncScreen() {
   }
   return (
     <Screen title={title}>
-      <ErrorMessage isBanner message={file.errorMessage} />
+      <FileStatus file={file} />
+      <ErrorMessage isBanner message={share.errorMessage} />
       <ScrollBody>
         <InstructionPanel
           stepNumber={1}

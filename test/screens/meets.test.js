@@ -89,11 +89,39 @@ test('a late entry from the roster scores for the chosen team and keeps her own'
   await pressControl('radio', /Ann Lee/);
   typeText('Vault', '7');
   await pressButton('Save');
-  const { scores, gymnasts } = await loadStoredDataset(services);
-  expect([scores.at(-1), gymnasts[0]]).toMatchObject([
+  const { entries, gymnasts } = await loadStoredDataset(services);
+  expect([entries.at(-1), gymnasts[0]]).toMatchObject([
     { gymnastId: 'ann-lee', teamId: 'northgate-varsity' },
     { id: 'ann-lee', teamId: 'northgate-jv' },
   ]);
+});
+
+test('a late entry stays in the meet without a score', async () => {
+  await launchApp(patchDataset(DATASET, 'meets', MEET_ID, { teamIds: ['northgate-varsity'] }));
+  await openMeet();
+  await pressButton('Add a late entry');
+  await pressControl('radio', 'Northgate Varsity');
+  await pressControl('radio', /Ann Lee/);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /Ann Lee/ })).toHaveTextContent(/Northgate Varsity/);
+});
+
+test('a meet does not count the teams of a deleted school', async () => {
+  await launchApp(
+    buildMeetDataset(
+      {},
+      { gymnasts: { 'A A': {}, 'B B': { team: 'JV' }, 'C C': { school: 'Elm' } } },
+    ),
+  );
+  await openTab('Roster');
+  await selectMenuItem('Northgate', 'Delete');
+  await pressButton('Delete');
+
+  await openTab('Meets');
+
+  expect(screen.getByText(/1 team$/)).toBeOnTheScreen();
 });
 
 describe('Meet detail', () => {

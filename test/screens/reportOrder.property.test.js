@@ -46,7 +46,7 @@ async function checkOrder(gymnasts, columnLabel, isDescending) {
   await pressButton('Open email');
   screen.unmount();
 
-  const report = buildMeetReport(buildSheet(dataset), {
+  const report = buildMeetReport(buildSheet(dataset), buildDisplay(dataset).tables, {
     sort: { columnId: COLUMN_IDS_BY_LABEL[columnLabel], isDescending },
   });
   const { body } = buildReportEmail([report], ['txt'], buildDisplay(dataset));

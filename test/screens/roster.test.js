@@ -91,7 +91,7 @@ describe('with a roster', () => {
     await fillGymnastForm('Maya', 'Alvarez');
     await pressButton('Save');
     await pressButton('Update');
-    expect((await loadStoredDataset(services)).scores.map((score) => score.levelId)).toEqual([
+    expect((await loadStoredDataset(services)).entries.map((entry) => entry.levelId)).toEqual([
       'level-4',
       'level-7',
     ]);

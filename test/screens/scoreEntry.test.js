@@ -142,7 +142,7 @@ test('corrects her level for this meet only', async () => {
   await pressButton('Save');
   expect(await loadStoredDataset(services)).toMatchObject({
     gymnasts: [{ levelId: 'level-7' }],
-    scores: [{ levelId: 'level-4' }, { levelId: 'level-4' }],
+    entries: [{ levelId: 'level-4' }],
   });
 });
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { noticeDismissed, selectNotice, undoDeletion } from '../../redux';
+import { noticeDismissed, selectNotice, undoChange } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, CONTROL_RADIUS, SPACING } from '../../theme';
 import { useAnnouncement, useI18n } from '../ui';
 
@@ -17,9 +17,9 @@ export default function NoticeSnackbar() {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
   const message = notice && t(notice.messageKey, notice.params);
-  const undoAction = notice?.deletedRows && {
+  const undoAction = notice?.undoRows && {
     label: t('notices.undo'),
-    onPress: () => dispatch(undoDeletion()),
+    onPress: () => dispatch(undoChange()),
   };
   useAnnouncement(undoAction ? t('notices.undoAvailable', { message }) : message, { isLive: true });
 
@@ -28,7 +28,7 @@ export default function NoticeSnackbar() {
     if (!notice) return undefined;
     const timer = setTimeout(
       () => dispatch(noticeDismissed()),
-      notice.deletedRows ? UNDO_DURATION_MS : DURATION_MS,
+      notice.undoRows ? UNDO_DURATION_MS : DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notice, dispatch]);

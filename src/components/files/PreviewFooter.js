@@ -9,8 +9,10 @@ export default function PreviewFooter({ confirmLabel, isDisabled = false, onConf
   const { isDoubleTap } = useDoubleTapGuard();
   const confirm = useAsyncAction(async () => {
     if (isDoubleTap()) return;
-    await onConfirm();
-    if (navigation.isFocused()) navigation.goBack();
+    // An edit on another screen meanwhile would be replaced by the data that is being written.
+    const allowLeaving = navigation.addListener('beforeRemove', (event) => event.preventDefault());
+    await onConfirm().finally(allowLeaving);
+    navigation.goBack();
   });
 
   return (

@@ -1,8 +1,19 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts, formatTimestamp } from '../../domain';
-import { restoreBackup, selectRowCounts } from '../../redux';
+import { restoreBackup, selectRowCounts, selectSettings } from '../../redux';
 import { useAsyncAction } from '../hooks';
 import { AppDialog, ErrorMessage, ListRow, useI18n } from '../ui';
+
+/** "Language: Español", for each preference that the user would see change. */
+function listPreferenceChanges(preferences, settings, t) {
+  const isChanged = (name) => name in preferences && preferences[name] !== settings[name];
+  return [
+    isChanged('language') && `${t('settings.language')}: ${t(`languages.${preferences.language}`)}`,
+    isChanged('themeId') && `${t('settings.theme')}: ${t(`themes.${preferences.themeId}`)}`,
+    isChanged('randomTheme') &&
+      `${t('settings.randomTheme')}: ${t(preferences.randomTheme ? 'changes.yes' : 'changes.no')}`,
+  ].filter(Boolean);
+}
 
 export default function RestoreDialog({ backup, onRestored, onDismiss }) {
   const { t, locale } = useI18n();
@@ -10,6 +21,11 @@ export default function RestoreDialog({ backup, onRestored, onDismiss }) {
   const currentCounts = formatRowCounts(useSelector(selectRowCounts), t);
   const fileCounts = formatRowCounts(countUserRows(backup.dataset), t);
 
+  const preferenceChanges = listPreferenceChanges(
+    backup.preferences,
+    useSelector(selectSettings),
+    t,
+  );
   const restore = useAsyncAction(async () => {
     await dispatch(restoreBackup(backup));
     onDismiss();
@@ -25,7 +41,7 @@ export default function RestoreDialog({ backup, onRestored, onDismiss }) {
         loading: restore.isRunning,
         onPress: restore.run,
       }}
-      onDismiss={onDismiss}
+      onDismiss={() => !restore.isRunning && onDismiss()}
     >
       <ListRow
         wraps
@@ -39,6 +55,14 @@ export default function RestoreDialog({ backup, onRestored, onDismiss }) {
           icon="cellphone"
           title={t('restore.replaces')}
           description={t('restore.replacedCounts', { counts: currentCounts })}
+        />
+      )}
+      {preferenceChanges.length > 0 && (
+        <ListRow
+          wraps
+          icon="cog-outline"
+          title={t('restore.alsoChanges')}
+          description={preferenceChanges.join('\n')}
         />
       )}
       <ErrorMessage message={restore.errorMessage} />

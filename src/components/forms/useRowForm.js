@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { isMergeableConflict, matchesFields, MAX_NAME_LENGTHS, validateForm } from '../../domain';
+import { getMaxLength, isMergeableConflict, matchesFields, validateForm } from '../../domain';
 import { mergeFormWithDuplicate, noticeShown, saveForm, selectTables } from '../../redux';
 import { useDoubleTapGuard } from '../hooks';
 import { useFocusRegistry, useI18n } from '../ui';
@@ -39,7 +39,7 @@ export default function useRowForm(tableName, id, defaults) {
 
   const getFieldProps = (field) => ({
     value: values[field],
-    error: errors[field] && t(errors[field], { maxLength: MAX_NAME_LENGTHS[tableName] }),
+    error: errors[field] && t(errors[field], { maxLength: getMaxLength(tableName, field) }),
     inputRef: (input) => focusRegistry.registerInput(field, input),
     onChange: (value) => setFields({ [field]: value }),
   });

@@ -3,7 +3,7 @@ import { UserFacingError } from '../../domain';
 import { useI18n } from '../ui';
 
 // Parsing or formatting a large file blocks the JavaScript thread, so the spinner must draw first.
-const waitForPaint = () =>
+export const waitForPaint = () =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 async function settleAction(action) {

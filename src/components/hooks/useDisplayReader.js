@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { selectLabelTables } from '../../redux';
+import { selectTables } from '../../redux';
 import { useI18n } from '../ui';
 
 /**
@@ -9,5 +9,5 @@ import { useI18n } from '../ui';
 export default function useDisplayReader() {
   const store = useStore();
   const { t, locale } = useI18n();
-  return () => ({ tables: selectLabelTables(store.getState()), t, locale });
+  return () => ({ tables: selectTables(store.getState()), t, locale });
 }

@@ -12,6 +12,8 @@ export default function TeamFilter({ entries, value, onChange }) {
   const tables = useTables('teams', 'schools');
   const allTeams = { value: null, label: t('filters.allTeams') };
   const team = tables.teams[value];
+  if (value === null && entries.every((entry) => entry.teamId === entries[0].teamId)) return null;
+
   return (
     <SelectChip
       title={t('filters.byTeam')}

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { formatDay, formatItemName, formatMonth, getYear, joinDetails } from '../../domain';
+import { selectMeetTeamIds } from '../../redux';
 import { CONTROL_RADIUS, createStyleHook } from '../../theme';
 import { useRow, useToday } from '../hooks';
 import { AppText, ListRow, useI18n } from '../ui';
@@ -10,13 +12,14 @@ import { AppText, ListRow, useI18n } from '../ui';
 export default function MeetRow({ meet, details, showsYear, ...rowProps }) {
   const { t, locale } = useI18n();
   const meetType = useRow('meetTypes', meet.meetTypeId);
+  const teamCount = useSelector((state) => selectMeetTeamIds(state, meet.id).length);
   const styles = useStyles();
   const today = useToday();
   const year = getYear(meet.date);
   const isYearShown = showsYear ?? year !== getYear(today);
   const shownDetails = details ?? [
     formatItemName(meetType, t),
-    t('counts.teams', { count: meet.teamIds.length }),
+    t('counts.teams', { count: teamCount }),
   ];
 
   const dateBadge = (

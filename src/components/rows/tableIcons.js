@@ -6,5 +6,6 @@ export const TABLE_ICONS = {
   teams: 'account-group-outline',
   gymnasts: 'account-outline',
   meets: 'podium',
+  targets: 'flag-outline',
   scores: 'scoreboard-outline',
 };

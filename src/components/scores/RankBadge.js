@@ -3,14 +3,14 @@ import { formatRank, getMedal } from '../../domain';
 import { createStyleHook } from '../../theme';
 import { AppText } from '../ui';
 
-/** `row` has the `rank` and `isTied` of assignRanks. */
-export default function RankBadge({ row }) {
+/** Without a `rank` it is blank, and keeps its width. */
+export default function RankBadge({ rank }) {
   const styles = useStyles();
-  const medal = getMedal(row.rank);
+  const medal = getMedal(rank);
   return (
     <View style={[styles.badge, styles[medal]]}>
       <AppText isCompact variant="labelMedium" color={medal ? 'onMedal' : 'onSurfaceVariant'}>
-        {formatRank(row)}
+        {formatRank(rank)}
       </AppText>
     </View>
   );

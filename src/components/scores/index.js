@@ -6,3 +6,4 @@ export { default as ScoreField, SCORE_FIELD_HEIGHT } from './ScoreField';
 export { default as ScoreText } from './ScoreText';
 export { default as TotalScore } from './TotalScore';
 export { default as useScoreFields } from './useScoreFields';
+export { default as TopNStepper } from './TopNStepper';

@@ -43,6 +43,7 @@ export default {
     events: 'Events',
     levels: 'Levels',
     meetTypes: 'Meet types',
+    targets: 'Targets',
   },
   counts: {
     schools_one: '{{count}} school',
@@ -61,6 +62,8 @@ export default {
     levels_other: '{{count}} levels',
     meetTypes_one: '{{count}} meet type',
     meetTypes_other: '{{count}} meet types',
+    targets_one: '{{count}} target',
+    targets_other: '{{count}} targets',
   },
   add: {
     schools: 'Add school',
@@ -69,6 +72,7 @@ export default {
     events: 'Add event',
     levels: 'Add level',
     meetTypes: 'Add meet type',
+    targets: 'Add target',
   },
   genders: {
     F: 'Women',

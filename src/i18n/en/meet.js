@@ -22,5 +22,13 @@ export default {
     byName: 'Filter by name',
     noMatches: 'No gymnast matches these filters.',
     showAll: 'Show everyone',
+    eachGroup: 'Each group',
+  },
+  meetForm: {
+    topNHint: '3 at club meets, 4 in high school, 5 in college',
+    moreOptions: 'Places and events',
+    ranksLevelsTogether: 'Rank all levels together',
+    ranksLevelsTogetherHint: 'Otherwise each level has its own places',
+    eventHasScores: 'Has scores in this meet',
   },
 };

@@ -20,6 +20,10 @@ export default {
     partialColumn: 'Partial',
     scrollHint: 'Swipe for {{hiddenCount}} more',
     footer: 'Scored with Chalkbook · T marks a tie',
+    eventRank: '{{event}} place',
+    rankedByLevel: 'Placed by level',
+    rankedByDivision: 'Placed by division',
+    rankedByGroup: 'Placed by level and division',
   },
   email: {
     action: 'Email',

@@ -6,6 +6,7 @@ export default {
   },
   forms: {
     new: {
+      targets: 'New Target',
       schools: 'New School',
       teams: 'New Team',
       gymnasts: 'New Gymnast',
@@ -15,6 +16,7 @@ export default {
       meetTypes: 'New Meet Type',
     },
     edit: {
+      targets: 'Edit Target',
       schools: 'Edit School',
       teams: 'Edit Team',
       gymnasts: 'Edit Gymnast',
@@ -47,6 +49,7 @@ export default {
     nameRequired: 'Enter a name',
     nameTooLong: 'Use at most {{maxLength}} characters',
     nameTaken: {
+      targets: 'This level already has a target with this name',
       schools: 'There is already a school with this name',
       teams: 'This school already has a team with this name',
       gymnasts: 'This team already has a gymnast with this name',

@@ -15,8 +15,6 @@ export default {
     passwordOff: 'Off',
     yourData: 'Your data',
     backup: 'Backup',
-    lastBackup: 'Last backup {{date}}',
-    neverBackedUp: 'No backup yet',
     freeEdition: 'Import from the free edition',
     customLists: 'Custom lists',
     about: 'About',

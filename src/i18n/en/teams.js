@@ -14,5 +14,6 @@ export default {
     share: 'Share standings',
     shareHeading_one: 'Team results, top score on each event',
     shareHeading_other: 'Team results, top {{count}} scores on each event',
+    teamAllAround: 'Team All Around',
   },
 };

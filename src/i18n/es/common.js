@@ -43,6 +43,7 @@ export default {
     events: 'Aparatos',
     levels: 'Niveles',
     meetTypes: 'Tipos de torneo',
+    targets: 'Objetivos',
   },
   counts: {
     schools_one: '{{count}} escuela',
@@ -61,6 +62,8 @@ export default {
     levels_other: '{{count}} niveles',
     meetTypes_one: '{{count}} tipo de torneo',
     meetTypes_other: '{{count}} tipos de torneo',
+    targets_one: '{{count}} objetivo',
+    targets_other: '{{count}} objetivos',
   },
   add: {
     schools: 'Añadir escuela',
@@ -69,6 +72,7 @@ export default {
     events: 'Añadir aparato',
     levels: 'Añadir nivel',
     meetTypes: 'Añadir tipo de torneo',
+    targets: 'Añadir objetivo',
   },
   genders: {
     F: 'Femenino',

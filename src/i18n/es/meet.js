@@ -22,5 +22,13 @@ export default {
     byName: 'Filtrar por nombre',
     noMatches: 'Nadie coincide con estos filtros.',
     showAll: 'Mostrar a todos',
+    eachGroup: 'Cada grupo',
+  },
+  meetForm: {
+    topNHint: '3 en clubes, 4 en secundaria, 5 en la universidad',
+    moreOptions: 'Puestos y aparatos',
+    ranksLevelsTogether: 'Clasificar todos los niveles juntos',
+    ranksLevelsTogetherHint: 'Si no, cada nivel tiene sus puestos',
+    eventHasScores: 'Tiene notas en este torneo',
   },
 };

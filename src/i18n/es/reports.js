@@ -20,6 +20,10 @@ export default {
     partialColumn: 'Parcial',
     scrollHint: 'Desliza: {{hiddenCount}} más',
     footer: 'Anotado con Chalkbook · La T indica empate',
+    eventRank: 'Puesto en {{event}}',
+    rankedByLevel: 'Puestos por nivel',
+    rankedByDivision: 'Puestos por categoría',
+    rankedByGroup: 'Puestos por nivel y categoría',
   },
   email: {
     action: 'Enviar',

@@ -6,6 +6,7 @@ export default {
   },
   forms: {
     new: {
+      targets: 'Nuevo objetivo',
       schools: 'Nueva escuela',
       teams: 'Nuevo equipo',
       gymnasts: 'Nuevo gimnasta',
@@ -15,6 +16,7 @@ export default {
       meetTypes: 'Nuevo tipo de torneo',
     },
     edit: {
+      targets: 'Editar objetivo',
       schools: 'Editar escuela',
       teams: 'Editar equipo',
       gymnasts: 'Editar gimnasta',
@@ -47,6 +49,7 @@ export default {
     nameRequired: 'Escribe un nombre',
     nameTooLong: 'Usa {{maxLength}} caracteres como máximo',
     nameTaken: {
+      targets: 'Este nivel ya tiene un objetivo con este nombre',
       schools: 'Ya hay una escuela con este nombre',
       teams: 'Esta escuela ya tiene un equipo con este nombre',
       gymnasts: 'En este equipo ya hay alguien con este nombre',

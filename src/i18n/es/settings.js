@@ -15,8 +15,6 @@ export default {
     passwordOff: 'Desactivada',
     yourData: 'Tus datos',
     backup: 'Copia de seguridad',
-    lastBackup: 'Última copia: {{date}}',
-    neverBackedUp: 'Aún no hay copias',
     freeEdition: 'Importar de la edición gratuita',
     customLists: 'Listas personalizadas',
     about: 'Acerca de',

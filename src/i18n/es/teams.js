@@ -14,5 +14,6 @@ export default {
     share: 'Compartir clasificación',
     shareHeading_one: 'Resultados por equipos, la mejor nota por aparato',
     shareHeading_other: 'Resultados por equipos, las {{count}} mejores notas por aparato',
+    teamAllAround: 'General del equipo',
   },
 };

@@ -45,7 +45,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
 
   const email = useReportEmail(() =>
     results.map(({ meet }) =>
-      buildGymnastReport(selectMeetSheet(store.getState(), meet.id), gymnastIdSet, tables),
+      buildGymnastReport(selectMeetSheet(store.getState(), meet.id), tables, gymnastIdSet),
     ),
   );
 

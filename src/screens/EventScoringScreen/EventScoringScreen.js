@@ -30,7 +30,7 @@ export default function EventScoringScreen({ navigation, route }) {
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   // The rows are fixed on opening, so that clearing a score cannot remove the row being edited.
   const [entries] = useState(() => filterEntries(sheet.entries, { teamId, levelId }));
-  const { event, events, nextEvent, cells, fields } = useEventPage(entries, eventId);
+  const { event, events, nextEvent, cells, fields } = useEventPage(sheet, entries, eventId);
   const { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity } =
     useScoreFields({
       meetId,

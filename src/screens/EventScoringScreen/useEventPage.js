@@ -1,17 +1,15 @@
-import { useSelector } from 'react-redux';
 import { listCells, useI18n, useRow, useTables } from '../../components';
 import { listEventEntries, listEventProgress } from '../../domain';
-import { selectEvents } from '../../redux';
 import { buildTeamSections } from './teamSections';
 
 /** The events of `entries`, and the list cells and score fields of `eventId`. */
-export default function useEventPage(entries, eventId) {
+export default function useEventPage(sheet, entries, eventId) {
   const { t } = useI18n();
   const tables = useTables('teams', 'schools', 'levels');
-  const allEvents = useSelector(selectEvents);
+
   const event = useRow('events', eventId);
 
-  const events = listEventProgress(entries, allEvents).map((progress) => progress.event);
+  const events = listEventProgress(sheet, entries).map((progress) => progress.event);
   const cells = listCells(buildTeamSections(listEventEntries(entries, event), { tables, t }));
   const fields = cells.map(({ item }, index) => ({
     key: item.id,

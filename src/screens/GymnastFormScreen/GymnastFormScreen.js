@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { AppDialog, ScrollBody, useDoubleTapGuard, useI18n, useRowForm } from '../../components';
 import {
   formatGymnastName,
@@ -9,8 +9,10 @@ import {
   matchesFields,
 } from '../../domain';
 import {
-  saveScores,
+  editEntry,
+  selectEntry,
   selectGymnastHistory,
+  selectMeets,
   selectTables,
   selectTeams,
   showNoticeWhenStored,
@@ -23,6 +25,7 @@ const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
 export default function GymnastFormScreen({ navigation, route: { params = {} } }) {
   const { t } = useI18n();
   const tables = useSelector(selectTables);
+  const store = useStore();
   const dispatch = useDispatch();
   const { isDoubleTap } = useDoubleTapGuard();
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
@@ -42,12 +45,15 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   const isBlankAfterAdding = () =>
     hasAddedRef.current && matchesFields(form.values, PERSONAL_FIELDS);
 
-  /** Her meets from today on whose scores record another team or level. */
+  /** Her meets from today on whose entries record another team or level. */
   function listOutdatedMeets() {
     if (form.isNew || matchesFields(tables.gymnasts[params.id], affiliation)) return [];
-    return history
-      .filter((entry) => entry.meet.date >= getToday() && !matchesFields(entry, affiliation))
-      .map((entry) => entry.meet);
+    const state = store.getState();
+    return selectMeets(state).filter((meet) => {
+      if (meet.date < getToday()) return false;
+      const entry = selectEntry(state, meet.id, params.id);
+      return entry.isStored && !matchesFields(entry, affiliation);
+    });
   }
 
   function saveGymnast() {
@@ -77,7 +83,9 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   }
 
   function updateOutdatedMeets() {
-    for (const meet of outdatedMeets) dispatch(saveScores(meet.id, params.id, { affiliation }));
+    for (const meet of outdatedMeets) {
+      dispatch(editEntry(meet.id, params.id, { fields: affiliation }));
+    }
     closeDialog();
   }
 

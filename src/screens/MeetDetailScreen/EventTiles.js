@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { SectionTitle, useI18n } from '../../components';
 import {
   formatDistinctEventName,
@@ -9,14 +8,13 @@ import {
   joinDetails,
   listEventProgress,
 } from '../../domain';
-import { selectEvents } from '../../redux';
 import TileGrid from './TileGrid';
 
 /** One tile per event. A meet with women's and men's events has a group for each gender. */
-export default function EventTiles({ entries, onSelect }) {
+export default function EventTiles({ sheet, entries, onSelect }) {
   const { t } = useI18n();
-  const allEvents = useSelector(selectEvents);
-  const eventProgress = listEventProgress(entries, allEvents);
+
+  const eventProgress = listEventProgress(sheet, entries);
   const events = eventProgress.map(({ event }) => event);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>
     events.some((event) => event.gender === gender),

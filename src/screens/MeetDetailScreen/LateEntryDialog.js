@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   buildGymnastOptions,
   buildTeamOptions,
@@ -9,7 +9,7 @@ import {
   useTables,
 } from '../../components';
 import { isLive } from '../../domain';
-import { selectGymnasts } from '../../redux';
+import { editEntry, selectGymnasts } from '../../redux';
 
 /**
  * Asks for one of the meet's teams, and then for a new gymnast or one from elsewhere on the roster,
@@ -18,6 +18,7 @@ import { selectGymnasts } from '../../redux';
 export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss }) {
   const { t } = useI18n();
   const tables = useTables('teams', 'schools');
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const [selectedTeamId, setSelectedTeamId] = useState(null);
   const enteredIds = new Set(entries.map((entry) => entry.id));
@@ -30,6 +31,11 @@ export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss })
       onDismiss();
       navigation.navigate('GymnastForm', { teamId });
     }
+  }
+
+  function enterGymnast(gymnastId) {
+    dispatch(editEntry(meet.id, gymnastId, { fields: { teamId: selectedTeamId } }));
+    navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId });
   }
 
   if (!selectedTeamId) {
@@ -58,9 +64,7 @@ export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss })
         label: t('forms.new.gymnasts'),
         onPress: () => navigation.navigate('GymnastForm', { teamId: selectedTeamId }),
       }}
-      onChange={(gymnastId) =>
-        navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId, teamId: selectedTeamId })
-      }
+      onChange={enterGymnast}
       onDismiss={onDismiss}
     />
   );

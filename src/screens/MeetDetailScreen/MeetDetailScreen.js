@@ -1,6 +1,15 @@
 import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { ActionButton, CardList, Row, RowMenu, Screen, useI18n, useToday } from '../../components';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import {
+  ActionButton,
+  CardList,
+  Row,
+  RowMenu,
+  Screen,
+  useAsyncAction,
+  useI18n,
+  useToday,
+} from '../../components';
 import {
   filterByQuery,
   filterEntries,
@@ -9,7 +18,7 @@ import {
   groupEntriesByStatus,
   joinDetails,
 } from '../../domain';
-import { selectMeetSheet } from '../../redux';
+import { selectMeetSheet, shareMeetFile } from '../../redux';
 import EntryFilters from './EntryFilters';
 import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
@@ -24,6 +33,7 @@ function filterSheet(sheet, filters) {
   const status = filters.status ?? (isEveryoneScored ? 'all' : 'unscored');
   const filteredEntries = filterEntries(sheet.entries, filters);
   const entriesByStatus = groupEntriesByStatus(
+    sheet,
     filterByQuery(filteredEntries, filters.query, (entry) => formatGymnastName(entry.gymnast)),
   );
   return { status, filteredEntries, entriesByStatus, listedEntries: entriesByStatus[status] };
@@ -33,6 +43,7 @@ export default function MeetDetailScreen({ navigation, route }) {
   const { t, locale } = useI18n();
   const store = useStore();
   const today = useToday();
+  const dispatch = useDispatch();
   const meetId = route.params.id;
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;
@@ -68,6 +79,16 @@ export default function MeetDetailScreen({ navigation, route }) {
     onPress: () => navigation.navigate('EmailScores', { meetIds: [meetId] }),
   };
 
+  const sendMeet = useAsyncAction(() => dispatch(shareMeetFile(meetId)));
+  const fileActions = [
+    { icon: 'send-outline', label: t('sync.sendMeet'), onPress: sendMeet.run },
+    {
+      icon: 'sync',
+      label: t('sync.mergeScores'),
+      onPress: () => navigation.navigate('Sync', { picksFile: true }),
+    },
+  ];
+
   const header = (
     <>
       <Row wraps>
@@ -87,6 +108,7 @@ export default function MeetDetailScreen({ navigation, route }) {
         />
       </Row>
       <EventTiles
+        sheet={sheet}
         entries={filteredEntries}
         onSelect={(eventId) =>
           navigation.navigate('EventScoring', { meetId, eventId, teamId, levelId })
@@ -110,7 +132,7 @@ export default function MeetDetailScreen({ navigation, route }) {
           isInHeader
           tableName="meets"
           row={meet}
-          extraActions={[lateEntryAction, emailAction]}
+          extraActions={[lateEntryAction, emailAction, ...fileActions]}
         />
       }
     >

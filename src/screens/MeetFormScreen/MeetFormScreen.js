@@ -1,4 +1,5 @@
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   ActionButton,
   Field,
@@ -11,13 +12,28 @@ import {
   useRowForm,
   useToday,
 } from '../../components';
-import { DEFAULT_MEET_TYPE_ID, formatTeamSummary, getOnlyItem, listUnique } from '../../domain';
-import { selectMeetTypes, selectRosterTree, selectScoredTeamIds, selectTeams } from '../../redux';
+import {
+  DEFAULT_MEET_TYPE_ID,
+  formatTeamSummary,
+  getOnlyItem,
+  listScoredTeamIds,
+  listUnique,
+} from '../../domain';
+import {
+  selectMeetSheet,
+  selectMeetTypes,
+  selectRosterTree,
+  selectSettings,
+  selectTeams,
+  settingsChanged,
+} from '../../redux';
 import FormScreen from '../FormScreen/FormScreen';
 import DateField from './DateField';
+import ScoringOptions from './ScoringOptions';
 
 function useMeetDefaults() {
   const today = useToday();
+  const topN = useSelector((state) => selectSettings(state).defaultTopN);
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
   const meetTypes = useSelector(selectMeetTypes).filter((meetType) => !meetType.hidden);
   const meetType = meetTypes.find(({ id }) => id === DEFAULT_MEET_TYPE_ID) ?? meetTypes[0];
@@ -27,6 +43,9 @@ function useMeetDefaults() {
     meetTypeId: meetType?.id,
     location: '',
     teamIds: onlyTeam ? [onlyTeam.id] : [],
+    topN,
+    ranksLevelsTogether: false,
+    excludedEventIds: [],
   };
 }
 
@@ -34,16 +53,23 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
   const { t } = useI18n();
   const form = useRowForm('meets', params.id, useMeetDefaults());
   const schools = useSelector(selectRosterTree).filter((school) => school.teams.length > 0);
-  const scoredTeamIds = useSelector((state) => selectScoredTeamIds(state, params.id));
+  const sheet = useSelector((state) => params.id && selectMeetSheet(state, params.id));
+  const scoredTeamIds = sheet ? listScoredTeamIds(sheet) : [];
+  const dispatch = useDispatch();
+  const [initialTopN] = useState(form.values.topN);
   const teamField = form.getFieldProps('teamIds');
 
   useNewRowListener('teams', (team) =>
     teamField.onChange(listUnique([...teamField.value, team.id])),
   );
 
-  function saveAndOpen() {
+  function saveMeet() {
     const id = form.saveValues();
-    if (id) navigation.replace('MeetDetail', { id });
+    if (!id) return;
+    const { topN } = form.values;
+    if (topN !== initialTopN) dispatch(settingsChanged({ defaultTopN: topN }));
+    if (form.isNew) navigation.replace('MeetDetail', { id });
+    else navigation.goBack();
   }
 
   const describeTeam = (team) =>
@@ -59,12 +85,13 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
         {...form.getFieldProps('meetTypeId')}
       />
       <TextField label={t('forms.location')} {...form.getFieldProps('location')} />
+      <ScoringOptions form={form} />
       <Field label={t('tables.teams')} error={teamField.error} hint={t('forms.teamsHint')} />
     </>
   );
 
   return (
-    <FormScreen form={form} onSave={form.isNew ? saveAndOpen : form.saveAndClose}>
+    <FormScreen form={form} onSave={saveMeet}>
       <RosterChecklist
         hasInputs
         schools={schools}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppDialog, AppText, CheckRow, useI18n, useTables } from '../../components';
-import { formatDivisionTitle, formatSectionCaption, joinDetails, toggleValue } from '../../domain';
+import { formatSectionCaption, formatSectionTitle, joinDetails, toggleValue } from '../../domain';
 import { SPACING } from '../../theme';
 
 const ATTACHMENT_FORMATS = ['html', 'csv'];
@@ -15,7 +15,7 @@ export default function EmailReportDialog({ report, isOpening, onConfirm, onDism
   const summary = report.sections
     .map((section) =>
       joinDetails([
-        formatDivisionTitle(section, display),
+        formatSectionTitle(section, display),
         formatSectionCaption(section, report, display),
       ]),
     )

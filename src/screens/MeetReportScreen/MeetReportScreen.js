@@ -11,6 +11,7 @@ import {
   TeamFilter,
   useI18n,
   useReportEmail,
+  useTables,
 } from '../../components';
 import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
 import { selectMeetSheet } from '../../redux';
@@ -27,7 +28,8 @@ export default function MeetReportScreen({ navigation, route }) {
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const [options, setOptions] = useState({ sort: DEFAULT_SORT, ...NO_FILTERS });
   const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
-  const report = buildMeetReport(sheet, options);
+  const tables = useTables('levels');
+  const report = buildMeetReport(sheet, tables, options);
   const email = useReportEmail(() => [report]);
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
@@ -85,6 +87,7 @@ export default function MeetReportScreen({ navigation, route }) {
           onChange={(sort) => updateOptions({ sort })}
         />
         <LevelFilter
+          offersEachGroup
           entries={sheet.scoredEntries}
           value={options.levelId}
           onChange={(levelId) => updateOptions({ levelId })}

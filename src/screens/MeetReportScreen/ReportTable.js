@@ -35,7 +35,7 @@ function useSectionTables(report, width, scrollX) {
 }
 
 const listTableCells = (table) => [
-  { key: table.section.gender, table },
+  { key: table.section.id, table },
   ...table.section.rows.map((row) => ({ key: row.id, table, row })),
 ];
 

@@ -4,8 +4,8 @@ import { AppIcon, AppText, Caption, useI18n, useTables } from '../../components'
 import {
   ALL_AROUND,
   formatColumnName,
-  formatDivisionTitle,
   formatEventCode,
+  formatSectionTitle,
   formatSortDirection,
   NAME_COLUMN,
   toggleSort,
@@ -79,7 +79,7 @@ export default function TableHeader({ table, onSortChange }) {
           numberOfLines={2}
           style={styles.title}
         >
-          {formatDivisionTitle(section, { tables, t })}
+          {formatSectionTitle(section, { tables, t })}
         </Caption>
         {layout.hiddenEventCount > 0 && (
           <AppText isCompact variant="labelSmall" color="primary">

@@ -9,12 +9,33 @@ import {
   useAffiliationTables,
   useI18n,
 } from '../../components';
-import { ALL_AROUND, formatGymnastName, formatLevelCode, formatReportRow } from '../../domain';
+import {
+  ALL_AROUND,
+  formatLevelCode,
+  formatRank,
+  formatReportRow,
+  joinDetails,
+} from '../../domain';
 import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
 import { RANK_WIDTH } from './tableLayout';
 import TableLine from './TableLine';
 
 const CAPTION_HEIGHT = 16;
+
+/** Without a `rank` it is a blank line, so that the scores of a row stay level. */
+function SmallRank({ rank, style }) {
+  const isFirst = rank?.position === 1;
+  return (
+    <AppText
+      isCompact
+      variant={isFirst ? 'labelSmall' : 'bodySmall'}
+      color={isFirst ? 'primary' : 'onSurfaceVariant'}
+      style={style}
+    >
+      {formatRank(rank) || '\u00A0'}
+    </AppText>
+  );
+}
 
 function TableRow({ table, row, onPress }) {
   const { t } = useI18n();
@@ -25,17 +46,14 @@ function TableRow({ table, row, onPress }) {
   const getColor = (columnId) => (isRanked(columnId) ? 'onPrimaryContainer' : 'onSurface');
 
   const { gymnast } = row;
-  const nameLines = layout.stacksNames
-    ? [gymnast.firstName, gymnast.lastName]
-    : [formatGymnastName(gymnast)];
 
   const leading = (
     <>
       <View style={styles.rank}>
-        <RankBadge row={row} />
+        <RankBadge rank={row.ranks[section.rankColumnId]} />
       </View>
       <View style={styles.name}>
-        {nameLines.map((text, index) => (
+        {[gymnast.firstName, gymnast.lastName].map((text, index) => (
           <AppText
             key={index}
             isCompact
@@ -53,20 +71,22 @@ function TableRow({ table, row, onPress }) {
           isCompact
           variant="bodySmall"
           teamId={row.teamId}
-          detail={formatLevelCode(tables.levels[row.levelId], t)}
+          detail={joinDetails([formatLevelCode(tables.levels[row.levelId], t), row.division])}
         />
       </View>
     </>
   );
 
   const eventCells = section.events.map(({ id }) => (
-    <ScoreText
-      key={id}
-      value={row.values[id]}
-      variant="scoreCell"
-      color={getColor(id)}
-      style={[styles.score, isRanked(id) && styles.rankedScore, { width: layout.eventWidth }]}
-    />
+    <View key={id} style={[styles.event, { width: layout.eventWidth }]}>
+      <ScoreText
+        value={row.values[id]}
+        variant="scoreCell"
+        color={getColor(id)}
+        style={[styles.score, isRanked(id) && styles.rankedScore]}
+      />
+      <SmallRank rank={row.ranks[id]} style={styles.score} />
+    </View>
   ));
 
   const trailing = (
@@ -78,6 +98,7 @@ function TableRow({ table, row, onPress }) {
       ]}
     >
       <ScoreText value={row.allAround.total} variant="scoreSmall" color={getColor(ALL_AROUND)} />
+      <SmallRank rank={isRanked(ALL_AROUND) ? undefined : row.ranks[ALL_AROUND]} />
       {row.allAround.isPartial && (
         <AppText isCompact variant="labelSmall" color={getColor(ALL_AROUND)} style={styles.partial}>
           {t('scores.partial')}
@@ -89,7 +110,7 @@ function TableRow({ table, row, onPress }) {
   return (
     <TouchableRipple
       role="button"
-      aria-label={formatReportRow(row, section.events, { tables, t })}
+      aria-label={formatReportRow(row, section, { tables, t })}
       style={[styles.row, { height: layout.rowHeight }]}
       onPress={() => onPress(row.id)}
     >
@@ -112,7 +133,8 @@ const useStyles = createStyleHook((colors) => ({
   nameLine: { lineHeight: 18 },
   // Runs on under the event scores, because the name column alone would cut off the team.
   caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: SPACING.xs },
-  score: { marginBottom: CAPTION_HEIGHT, paddingRight: SPACING.xs, textAlign: 'right' },
+  event: { marginBottom: CAPTION_HEIGHT },
+  score: { paddingRight: SPACING.xs, textAlign: 'right' },
   rankedScore: {
     overflow: 'hidden',
     borderRadius: 6,

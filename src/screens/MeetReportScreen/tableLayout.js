@@ -1,4 +1,4 @@
-import { formatGymnastName, THOUSANDTHS_PER_POINT } from '../../domain';
+import { THOUSANDTHS_PER_POINT } from '../../domain';
 
 export const RANK_WIDTH = 42;
 const MIN_NAME_WIDTH = 84;
@@ -10,10 +10,8 @@ const MAX_EVENT_WIDTH = 72;
 // Spare width is shared as if the name were this many events.
 const NAME_SHARE = 2.3;
 
-const NAME_CHARACTER_WIDTH = 7.5;
 const HEADER_HEIGHT = 86;
-const ROW_HEIGHT = 53;
-const STACKED_ROW_HEIGHT = 66;
+const ROW_HEIGHT = 66;
 
 const hasTwoDigitScore = (row) =>
   Object.values(row.values).some((value) => value >= 10 * THOUSANDTHS_PER_POINT);
@@ -34,16 +32,11 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
     Math.min(MAX_EVENT_WIDTH, flexibleWidth / (visibleCount + NAME_SHARE)),
   );
   const hiddenEventCount = events.length - visibleCount;
-  const nameWidth = flexibleWidth - visibleCount * eventWidth;
-  // If one name needs two lines, all get two, so that the rows are of equal height.
-  const stacksNames = rows.some(
-    (row) => formatGymnastName(row.gymnast).length * NAME_CHARACTER_WIDTH * fontScale > nameWidth,
-  );
+
   return {
     tableWidth,
-    stacksNames,
     headerHeight: HEADER_HEIGHT * fontScale,
-    rowHeight: (stacksNames ? STACKED_ROW_HEIGHT : ROW_HEIGHT) * fontScale,
+    rowHeight: ROW_HEIGHT * fontScale,
     eventWidth,
     eventsWidth: visibleCount * eventWidth,
     totalWidth,

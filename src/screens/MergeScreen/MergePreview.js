@@ -1,47 +1,16 @@
-import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  CardList,
-  EmptyState,
-  ListRow,
-  Panel,
-  Row,
-  ScoreText,
-  StatRow,
-  useI18n,
-} from '../../components';
+import { CardList, EmptyState, Panel, StatRow, useI18n } from '../../components';
 import { buildMergeSections } from './mergeSections';
 
-function ScoreChange({ values: [previousValue, value] }) {
-  const { t } = useI18n();
-  return (
-    <Row>
-      {previousValue !== value && (
-        <ScoreText
-          value={previousValue}
-          variant="scoreCell"
-          color="onSurfaceVariant"
-          style={styles.replaced}
-        />
-      )}
-      {value === null ? (
-        <AppText isCompact variant="scoreMedium">
-          {t('merge.cleared')}
-        </AppText>
-      ) : (
-        <ScoreText value={value} />
-      )}
-    </Row>
-  );
-}
+const COUNTED_KINDS = ['added', 'changed', 'removals', 'conflicts'];
 
-export default function MergePreview({ plan }) {
-  const { t } = useI18n();
-  const sections = buildMergeSections(plan, t);
+export default function MergePreview({ plan, choices, onChange }) {
+  const { t, locale } = useI18n();
+  const labels = { conflicts: t('merge.conflicts'), incoming: t('merge.theirs') };
+  const sections = buildMergeSections({ plan, choices, onChange, labels }, { t, locale });
   const hasVisibleChanges = sections.some((section) => section.items.length > 0);
-  const stats = Object.entries(plan.diff.totals).map(([kind, count]) => ({
+  const stats = COUNTED_KINDS.map((kind) => ({
     label: t(`merge.totals.${kind}`),
-    text: String(count),
+    text: String(plan[kind].length),
   }));
 
   return (
@@ -50,10 +19,7 @@ export default function MergePreview({ plan }) {
       header={
         hasVisibleChanges && (
           <Panel>
-            <StatRow stats={stats} color="primary" />
-            {plan.diff.totals.removed > 0 && (
-              <AppText color="warning">{t('merge.removalWarning')}</AppText>
-            )}
+            <StatRow stats={stats} />
           </Panel>
         )
       }
@@ -61,22 +27,10 @@ export default function MergePreview({ plan }) {
         <EmptyState
           icon="check-circle-outline"
           title={t('merge.upToDate')}
-          message={t(plan.diff.isIdentical ? 'merge.nothingToDo' : 'merge.onlyMatching')}
+          message={t(plan.isIdentical ? 'merge.nothingToDo' : 'merge.onlyMatching')}
         />
       }
-      renderItem={({ icon, title, description, values }) => (
-        <ListRow
-          wraps
-          icon={icon}
-          title={title}
-          description={description}
-          trailing={values && <ScoreChange values={values} />}
-        />
-      )}
+      renderItem={(item, section) => section.renderItem(item)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  replaced: { textDecorationLine: 'line-through' },
-});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   CardList,
   ChipTabs,
@@ -19,7 +19,7 @@ import {
   filterEntries,
   formatColumnName,
   formatItemName,
-  isOnScoreSheet,
+  isEventForGender,
   listEntryLevels,
   listScoreColumns,
 } from '../../domain';
@@ -30,23 +30,11 @@ import GymnastSelector from './GymnastSelector';
 
 const MIN_CHART_POINT_COUNT = 2;
 
-const isSameEntry = (left, right) =>
-  left.meet === right.meet &&
-  left.levelId === right.levelId &&
-  shallowEqual(left.values, right.values) &&
-  shallowEqual(left.allAround, right.allAround);
-
-// The tab stays mounted during a meet, and saving another gymnast's score must not redraw the
-// chart.
-const isSameHistory = (left, right) =>
-  left === right ||
-  (left.length === right.length && left.every((entry, index) => isSameEntry(entry, right[index])));
-
 export default function GymnastProgress({ gymnast }) {
   const { t } = useI18n();
   const tables = useTables('events', 'levels');
   const navigation = useNavigation();
-  const history = useSelector((state) => selectGymnastHistory(state, gymnast.id), isSameHistory);
+  const history = useSelector((state) => selectGymnastHistory(state, gymnast.id));
   const allEvents = useSelector(selectEvents);
   const [selection, setSelection] = useState({
     columnId: ALL_AROUND,
@@ -56,7 +44,10 @@ export default function GymnastProgress({ gymnast }) {
   const updateSelection = (changed) => setSelection({ ...selection, ...changed });
 
   const scoredValues = history.reduce((values, entry) => Object.assign(values, entry.values), {});
-  const events = allEvents.filter((event) => isOnScoreSheet(event, gymnast.gender, scoredValues));
+  const events = allEvents.filter(
+    (event) =>
+      event.id in scoredValues || (!event.hidden && isEventForGender(event, gymnast.gender)),
+  );
   const columns = listScoreColumns(events, t);
   const levels = listEntryLevels(history, tables);
   // A selection that does not apply to this gymnast falls back to the default.

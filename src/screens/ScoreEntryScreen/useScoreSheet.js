@@ -1,59 +1,39 @@
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import {
-  getAffiliation,
-  getScoreValues,
-  isOnScoreSheet,
-  listEarlierEntries,
-  matchesFields,
-} from '../../domain';
+import { listEarlierEntries, matchesFields } from '../../domain';
 import {
   saveGymnastDrafts,
-  selectEvents,
-  selectGymnast,
+  selectEntry,
   selectGymnastHistory,
-  selectGymnastScores,
   selectHasUnsavedDrafts,
   selectMeet,
 } from '../../redux';
 
-/**
- * The data of one gymnast's score sheet, and its unsaved correction of team and level. `teamId` is
- * set for a late entry who competes for a team other than her own.
- */
-export default function useScoreSheet({ meetId, gymnastId, teamId }) {
+/** The data of one gymnast's score sheet, and its unsaved correction of team and level. */
+export default function useScoreSheet({ meetId, gymnastId }) {
   const store = useStore();
   const dispatch = useDispatch();
   const meet = useSelector((state) => selectMeet(state, meetId));
-  const gymnast = useSelector((state) => selectGymnast(state, gymnastId));
-  const selectScores = (state) => selectGymnastScores(state, meetId, gymnastId);
-  const scores = useSelector(selectScores);
+  const entry = useSelector((state) => selectEntry(state, meetId, gymnastId));
   const history = useSelector((state) => selectGymnastHistory(state, gymnastId));
-  const storedValues = getScoreValues(scores);
-  const events = useSelector(selectEvents).filter((event) =>
-    isOnScoreSheet(event, gymnast.gender, storedValues),
-  );
 
   // Keyed by gymnast, so that "Save & next" does not carry a correction over.
-  const [corrections, setCorrections] = useState(
-    teamId ? { [gymnastId]: { teamId, levelId: gymnast.levelId } } : {},
-  );
+  const [corrections, setCorrections] = useState({});
   const correction = corrections[gymnastId];
-  const affiliation = correction ?? getAffiliation(gymnast, scores);
+  const affiliation = correction ?? { teamId: entry.teamId, levelId: entry.levelId };
 
   // Reads the store, because it is called after a save and before the next render.
   function hasUnsavedChanges() {
     const state = store.getState();
     const isCorrectionSaved =
-      !correction ||
-      selectScores(state).every((score) => score.deleted || matchesFields(score, correction));
+      !correction || matchesFields(selectEntry(state, meetId, gymnastId), correction);
     return !isCorrectionSaved || selectHasUnsavedDrafts(state, meetId, gymnastId);
   }
 
   return {
     meet,
-    gymnast,
-    events,
+    gymnast: entry.gymnast,
+    events: entry.routines.map((routine) => routine.event),
     affiliation,
     earlierEntries: listEarlierEntries(history, meet, affiliation.levelId),
     setAffiliation: (value) => setCorrections({ [gymnastId]: value }),

@@ -1,38 +1,24 @@
-import { ActivityIndicator } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
-  AppIcon,
   CardGroup,
   ListRow,
   Screen,
   ScrollBody,
   SwitchRow,
   TABLE_ICONS,
-  useAsyncAction,
   useI18n,
 } from '../../components';
 import { formatTimestamp, LIST_TABLE_NAMES } from '../../domain';
-import { openHelp, selectSettings, shareBackup } from '../../redux';
+import { openHelp, saveBackupToDirectory, selectSettings, shareBackup } from '../../redux';
 import { useServices } from '../../services';
 import AppearanceSettings from './AppearanceSettings';
-
-/** A row that runs `action` (from useAsyncAction) and shows a spinner meanwhile. */
-function AsyncRow({ action, trailingIcon, ...rowProps }) {
-  const trailing = action.isRunning ? (
-    <ActivityIndicator aria-label={rowProps.title} />
-  ) : (
-    <AppIcon name={trailingIcon} color="onSurfaceVariant" size={20} />
-  );
-  return <ListRow wraps trailing={trailing} onPress={action.run} {...rowProps} />;
-}
+import AsyncRow from './AsyncRow';
 
 export default function SettingsScreen({ navigation }) {
   const { t, locale } = useI18n();
-  const dispatch = useDispatch();
+
   const { appInfo } = useServices();
-  const { passwordEnabled, lastBackupAt } = useSelector(selectSettings);
-  const backup = useAsyncAction(() => dispatch(shareBackup()));
-  const help = useAsyncAction(() => dispatch(openHelp()));
+  const { passwordEnabled, lastBackupAt, lastBackupSavedAt } = useSelector(selectSettings);
 
   const getLinkProps = (routeName, params) => ({
     hasChevron: true,
@@ -69,10 +55,21 @@ export default function SettingsScreen({ navigation }) {
             title={t('settings.backup')}
             description={
               lastBackupAt
-                ? t('settings.lastBackup', { date: formatTimestamp(lastBackupAt, locale) })
-                : t('settings.neverBackedUp')
+                ? t('backup.lastShared', { date: formatTimestamp(lastBackupAt, locale) })
+                : t('backup.shareHint')
             }
-            action={backup}
+            createThunk={shareBackup}
+          />
+          <AsyncRow
+            icon="folder-outline"
+            trailingIcon="tray-arrow-down"
+            title={t('backup.saveTitle')}
+            description={
+              lastBackupSavedAt
+                ? t('backup.lastSaved', { date: formatTimestamp(lastBackupSavedAt, locale) })
+                : t('backup.neverSaved')
+            }
+            createThunk={saveBackupToDirectory}
           />
           <ListRow
             icon="backup-restore"
@@ -108,7 +105,7 @@ export default function SettingsScreen({ navigation }) {
             trailingIcon="open-in-new"
             title={t('settings.help')}
             description={t('settings.helpHint')}
-            action={help}
+            createThunk={openHelp}
           />
           <ListRow
             wraps

@@ -9,35 +9,34 @@ import {
   NoScoresYet,
   Row,
   Screen,
+  TopNStepper,
   useAsyncAction,
   useI18n,
   useTables,
 } from '../../components';
 import {
-  buildTeamStandings,
-  formatDivisionTitle,
   formatMeetAndDate,
   formatStandingsText,
+  formatStandingsTitle,
   sortByValue,
   toggleValue,
 } from '../../domain';
-import { selectMeetSheet, shareText, updateFields } from '../../redux';
+import { selectMeetSheet, selectTeamStandings, shareText, updateFields } from '../../redux';
 import { SPACING } from '../../theme';
 import { CountedScores, CountedScoresHeader } from './CountedScores';
 import TeamSummary from './TeamSummary';
-import TopNStepper from './TopNStepper';
 
 const SUMMARY_ITEM = { id: ':summary' };
 const HEADER_ITEM = { id: ':header' };
 
-/** One card per team. The first card of each division carries its title. */
-const buildSections = (divisions, expandedIds, display) =>
-  divisions.flatMap((division) =>
-    division.teams.map((team, index) => ({
+/** One card per team. The first card of each Standings carries its title. */
+const buildSections = (standingsList, expandedIds, display) =>
+  standingsList.flatMap((standings) =>
+    standings.teams.map((team, index) => ({
       id: team.id,
-      title: index === 0 && formatDivisionTitle(division, display),
+      title: index === 0 && formatStandingsTitle(standings, display),
       team,
-      events: division.events,
+      events: standings.events,
       items: expandedIds.includes(team.id)
         ? [
             SUMMARY_ITEM,
@@ -58,9 +57,9 @@ export default function TeamResultsScreen({ route }) {
   const { meet } = sheet;
   const [levelId, setLevelId] = useState(null);
   const [expandedIds, setExpandedIds] = useState([]);
-  const divisions = buildTeamStandings(sheet, tables, levelId);
+  const standingsList = useSelector((state) => selectTeamStandings(state, meetId, levelId));
   const share = useAsyncAction(() =>
-    dispatch(shareText(meet.name, formatStandingsText(divisions, meet, display))),
+    dispatch(shareText(meet.name, formatStandingsText(standingsList, meet, display))),
   );
 
   function renderItem(item, { team, events }) {
@@ -79,11 +78,17 @@ export default function TeamResultsScreen({ route }) {
   const header = sheet.scoredEntries.length > 0 && (
     <>
       <TopNStepper
+        hint={t('teamResults.topScoresHint')}
         value={meet.topN}
         onChange={(topN) => dispatch(updateFields('meets', meetId, { topN }))}
       />
       <Row style={styles.filter}>
-        <LevelFilter entries={sheet.scoredEntries} value={levelId} onChange={setLevelId} />
+        <LevelFilter
+          offersEachGroup
+          entries={sheet.scoredEntries}
+          value={levelId}
+          onChange={setLevelId}
+        />
         <Caption style={styles.hint}>{t('teamResults.expandHint')}</Caption>
       </Row>
     </>
@@ -94,7 +99,7 @@ export default function TeamResultsScreen({ route }) {
       title={t('teamResults.title')}
       subtitle={formatMeetAndDate(meet, display)}
       actions={
-        divisions.length > 0 && (
+        standingsList.length > 0 && (
           <HeaderAction icon="share-variant" label={t('teamResults.share')} onPress={share.run} />
         )
       }
@@ -102,7 +107,7 @@ export default function TeamResultsScreen({ route }) {
       <CardList
         initialNumToRender={4}
         windowSize={3}
-        sections={buildSections(divisions, expandedIds, display)}
+        sections={buildSections(standingsList, expandedIds, display)}
         header={header}
         empty={<NoScoresYet meetId={meetId} />}
         renderItem={renderItem}

@@ -6,7 +6,7 @@ import { SPACING } from '../../theme';
 export default function TeamSummary({ team, events, isExpanded, onPress }) {
   const { t } = useI18n();
   const stats = listScoreColumns(events, t).map(({ value: columnId, label }) => {
-    const { total, isIncomplete } = team.columns[columnId];
+    const { total, isIncomplete } = team.columns[columnId] ?? team.allAround;
     return { label, text: formatScore(total), note: isIncomplete && t('teamResults.incomplete') };
   });
 
@@ -14,7 +14,7 @@ export default function TeamSummary({ team, events, isExpanded, onPress }) {
     <ListRow
       wraps
       aria-expanded={isExpanded}
-      leading={<RankBadge row={team} />}
+      leading={team.rank && <RankBadge rank={team.rank} />}
       title={team.name}
       description={t('counts.gymnasts', { count: team.entries.length })}
       trailing={

@@ -1,8 +1,13 @@
-import { ENTITY_TABLE_NAMES, EVENT_GENDERS, TABLE_NAMES, TEAM_GENDERS } from '../../../src/domain';
+import {
+  COUNTED_TABLE_NAMES,
+  ENTITY_TABLE_NAMES,
+  EVENT_GENDERS,
+  TEAM_GENDERS,
+} from '../../../src/domain';
 
 export default {
   add: ENTITY_TABLE_NAMES.filter((tableName) => tableName !== 'meets'),
-  counts: TABLE_NAMES,
+  counts: COUNTED_TABLE_NAMES,
   genders: [...TEAM_GENDERS, ...EVENT_GENDERS],
   tables: ENTITY_TABLE_NAMES,
 };

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { AppText, CardGroup, IconAction, ListRow, Row, useI18n } from '../../components';
 import { TOP_N_RANGE } from '../../domain';
 import { SPACING } from '../../theme';
+import { AppText, CardGroup, IconAction, ListRow, Row, useI18n } from '../ui';
 
-export default function TopNStepper({ value, onChange }) {
+export default function TopNStepper({ hint, value, onChange }) {
   const { t } = useI18n();
   const buttonProps = { isTonal: true, color: 'onPrimaryContainer' };
   const stepper = (
@@ -36,12 +36,7 @@ export default function TopNStepper({ value, onChange }) {
 
   return (
     <CardGroup>
-      <ListRow
-        wraps
-        title={t('teamResults.topScores')}
-        description={t('teamResults.topScoresHint')}
-        action={stepper}
-      />
+      <ListRow wraps title={t('teamResults.topScores')} description={hint} action={stepper} />
     </CardGroup>
   );
 }
