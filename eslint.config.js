@@ -19,6 +19,8 @@ const COMPONENT_DIRECTORIES = [
   'email',
   'files',
   'forms',
+  'season',
+  'results',
   'scores',
   'rows',
   'pickers',

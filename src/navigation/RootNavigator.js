@@ -2,7 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useAutomaticRestorePoint } from '../components';
-import * as screens from '../screens';
+import meetRoutes from './routes/meetRoutes';
+import reportRoutes from './routes/reportRoutes';
+import rosterRoutes from './routes/rosterRoutes';
+import scoringRoutes from './routes/scoringRoutes';
+import settingsRoutes from './routes/settingsRoutes';
+import spreadsheetRoutes from './routes/spreadsheetRoutes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -10,29 +15,12 @@ const Stack = createStackNavigator();
 // Every screen here covers the tab bar. The first is the initial route.
 const COMPONENTS_BY_ROUTE = {
   Tabs: TabNavigator,
-  Search: screens.SearchScreen,
-  SchoolForm: screens.SchoolFormScreen,
-  TeamForm: screens.TeamFormScreen,
-  GymnastForm: screens.GymnastFormScreen,
-  MeetForm: screens.MeetFormScreen,
-  SchoolDetail: screens.SchoolDetailScreen,
-  TeamDetail: screens.TeamDetailScreen,
-  GymnastDetail: screens.GymnastDetailScreen,
-  GymnastProgress: screens.ProgressScreen,
-  MeetDetail: screens.MeetDetailScreen,
-  ScoreEntry: screens.ScoreEntryScreen,
-  EventScoring: screens.EventScoringScreen,
-  MeetReport: screens.MeetReportScreen,
-  TeamResults: screens.TeamResultsScreen,
-  EmailScores: screens.EmailScoresScreen,
-  ImportCsv: screens.ImportCsvScreen,
-  ExportCsv: screens.ExportCsvScreen,
-  CustomList: screens.CustomListScreen,
-  ListItemForm: screens.ListItemFormScreen,
-  Password: screens.PasswordScreen,
-  Restore: screens.RestoreScreen,
-  Sync: screens.SyncScreen,
-  FreeEdition: screens.FreeEditionScreen,
+  ...meetRoutes,
+  ...scoringRoutes,
+  ...reportRoutes,
+  ...rosterRoutes,
+  ...spreadsheetRoutes,
+  ...settingsRoutes,
 };
 
 // `flex: 1` bounds each card's height, so that its lists scroll instead of growing.

@@ -1,4 +1,4 @@
-export { draftEdited, draftFinalized, draftsDiscarded, selectDrafts } from './DraftsSlice';
+export * from './DraftsSlice';
 export { LOCKOUT_DURATION_MS, lockoutCleared, selectLockoutEndsAt } from './LockoutSlice';
 export { noticeDismissed, noticeShown, selectNotice } from './NoticeSlice';
 export * from './selectors/draftSelectors';
@@ -17,9 +17,9 @@ export * from './thunks/noticeThunks';
 export * from './thunks/passwordThunks';
 export * from './thunks/recoveryThunks';
 export * from './thunks/restorePointThunks';
-export * from './thunks/rosterCsvThunks';
 export * from './thunks/rowThunks';
 export * from './thunks/scoreThunks';
 export * from './thunks/settingsThunks';
 export * from './thunks/sharingThunks';
+export * from './thunks/spreadsheetThunks';
 export * from './thunks/teamThunks';

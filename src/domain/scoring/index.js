@@ -1,5 +1,4 @@
 export * from './allAround';
-export * from './drafts';
 export * from './entries';
 export * from './entryChanges';
 export * from './entryRanks';
@@ -9,8 +8,8 @@ export * from './meetEvents';
 export * from './meetProgress';
 export * from './meetSheet';
 export * from './participation';
-export * from './progress';
 export * from './ranks';
+export * from './routineMarks';
 export * from './routines';
 export * from './scoreText';
 export * from './teamChanges';

@@ -38,6 +38,13 @@ export function computeMeetProgress(sheet) {
   };
 }
 
+/** A meet is over once its day has passed or every expected routine has a score. */
+export function isMeetInProgress(sheet, today) {
+  if (sheet.meet.date < today) return false;
+  const { scoredCount, expectedCount } = computeMeetProgress(sheet);
+  return scoredCount < expectedCount;
+}
+
 /** The routines that `entry` still has to perform. Optional events count only in a line-up. */
 export const listPendingRoutines = (entry, sheet) =>
   entry.routines.filter((routine) => isPending(routine, entry, sheet) && isContested(routine));

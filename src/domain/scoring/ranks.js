@@ -48,6 +48,15 @@ export function formatRank(rank) {
   return rank.isTied ? `${rank.position}T` : String(rank.position);
 }
 
+const RANK_PATTERN =
+  /^(t|=)?[ -]*([1-9]\d{0,3})(?:st|nd|rd|th|\.?[ºª°]|[.,]0+|\.)?[ -]*(t|=|\*)?$/i;
+
+/** Reads "3", "3rd", "3T", "T3" or "3*". Returns undefined for any other text. */
+export function parseRank(text) {
+  const match = RANK_PATTERN.exec(text.trim());
+  return match ? { position: Number(match[2]), isTied: Boolean(match[1] ?? match[3]) } : undefined;
+}
+
 const MEDALS_BY_POSITION = { 1: 'gold', 2: 'silver', 3: 'bronze' };
 
 export const getMedal = (rank) => MEDALS_BY_POSITION[rank?.position];

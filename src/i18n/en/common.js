@@ -98,4 +98,11 @@ export default {
     message: 'Everything that you saved is still on this device.',
     goHome: 'Back to Home',
   },
+  marks: {
+    exhibition: 'Exhibition',
+    exhibitionCode: 'EX',
+    scratch: 'Scratch',
+    scratchCode: 'SCR',
+    countsFor: 'Counts for {{team}}',
+  },
 };

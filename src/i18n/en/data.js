@@ -2,15 +2,6 @@ export default {
   fileErrors: {
     unreadable: 'This file could not be read. Save it to this device and try again.',
     tooLarge: 'This file is too large. The limit is {{maxMegabytes}} MB.',
-    workbook:
-      'This is a spreadsheet workbook, not a CSV file. Save it as “CSV UTF-8” and try again.',
-    notUtf8: 'This file is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
-    emptyCsv: 'This file has no rows to import. Add one gymnast per row under the column names.',
-    missingColumns_one:
-      'The column {{columns}} is missing. Add it to the header row and save as “CSV UTF-8”.',
-    missingColumns_other:
-      'These columns are missing: {{columns}}. Add them to the header row and save as “CSV UTF-8”.',
-    repeatedColumn: 'Line {{line}} has the column {{column}} twice. Remove one of them.',
     notBackup: 'This file is not a recognised backup.',
     newerVersion: 'This file is from a newer version. Update Chalkbook to open it.',
     isFreeEdition:

@@ -30,5 +30,7 @@ export default {
     ranksLevelsTogether: 'Rank all levels together',
     ranksLevelsTogetherHint: 'Otherwise each level has its own places',
     eventHasScores: 'Has scores in this meet',
+    isHosted: 'I’m hosting this meet',
+    isHostedHint: 'Adds divisions, numbers and awards',
   },
 };

@@ -59,4 +59,15 @@ export default {
     spreadsheetError: '{{column}} holds the spreadsheet error {{value}}',
     unmatchedQuote: 'A quotation mark is not closed',
   },
+  sheetErrors: {
+    workbook:
+      'This is a spreadsheet workbook, not a CSV file. Save it as “CSV UTF-8” and try again.',
+    notUtf8: 'This file is not UTF-8 text. Save it as “CSV UTF-8” and try again.',
+    emptyCsv: 'This file has no rows to import. Add one gymnast per row under the column names.',
+    missingColumns_one:
+      'The column {{columns}} is missing. Add it to the header row and save as “CSV UTF-8”.',
+    missingColumns_other:
+      'These columns are missing: {{columns}}. Add them to the header row and save as “CSV UTF-8”.',
+    repeatedColumn: 'Line {{line}} has the column {{column}} twice. Remove one of them.',
+  },
 };

@@ -98,4 +98,11 @@ export default {
     message: 'Todo lo que guardaste sigue en este dispositivo.',
     goHome: 'Volver al inicio',
   },
+  marks: {
+    exhibition: 'Exhibición',
+    exhibitionCode: 'EX',
+    scratch: 'Retirada',
+    scratchCode: 'RET',
+    countsFor: 'Cuenta para {{team}}',
+  },
 };

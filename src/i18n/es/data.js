@@ -2,16 +2,6 @@ export default {
   fileErrors: {
     unreadable: 'No se pudo leer el archivo. Guárdalo en este dispositivo e inténtalo de nuevo.',
     tooLarge: 'El archivo es demasiado grande. El límite es de {{maxMegabytes}} MB.',
-    workbook:
-      'Esto es un libro de hoja de cálculo, no un CSV. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
-    notUtf8: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
-    emptyCsv:
-      'El archivo no tiene filas que importar. Añade un gimnasta por fila bajo los nombres de las columnas.',
-    missingColumns_one:
-      'Falta la columna {{columns}}. Añádela al encabezado y guarda como «CSV UTF-8».',
-    missingColumns_other:
-      'Faltan estas columnas: {{columns}}. Añádelas al encabezado y guarda como «CSV UTF-8».',
-    repeatedColumn: 'La línea {{line}} tiene dos veces la columna {{column}}. Quita una.',
     notBackup: 'Este archivo no es una copia de seguridad reconocida.',
     newerVersion: 'El archivo es de una versión más reciente. Actualiza Chalkbook para abrirlo.',
     isFreeEdition:

@@ -30,5 +30,7 @@ export default {
     ranksLevelsTogether: 'Clasificar todos los niveles juntos',
     ranksLevelsTogetherHint: 'Si no, cada nivel tiene sus puestos',
     eventHasScores: 'Tiene notas en este torneo',
+    isHosted: 'Organizo este torneo',
+    isHostedHint: 'Añade categorías, dorsales y premios',
   },
 };

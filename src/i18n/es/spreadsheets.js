@@ -59,4 +59,16 @@ export default {
     spreadsheetError: '{{column}} contiene el error de hoja de cálculo {{value}}',
     unmatchedQuote: 'Hay unas comillas sin cerrar',
   },
+  sheetErrors: {
+    workbook:
+      'Esto es un libro de hoja de cálculo, no un CSV. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
+    notUtf8: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» e inténtalo de nuevo.',
+    emptyCsv:
+      'El archivo no tiene filas que importar. Añade un gimnasta por fila bajo los nombres de las columnas.',
+    missingColumns_one:
+      'Falta la columna {{columns}}. Añádela al encabezado y guarda como «CSV UTF-8».',
+    missingColumns_other:
+      'Faltan estas columnas: {{columns}}. Añádelas al encabezado y guarda como «CSV UTF-8».',
+    repeatedColumn: 'La línea {{line}} tiene dos veces la columna {{column}}. Quita una.',
+  },
 };

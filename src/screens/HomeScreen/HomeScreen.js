@@ -9,7 +9,9 @@ import {
   useToday,
 } from '../../components';
 import { selectGymnasts, selectMeets } from '../../redux';
+import DraftCards from './DraftCards';
 import FirstSteps from './FirstSteps';
+import FollowedGymnasts from './FollowedGymnasts';
 import Shortcuts from './Shortcuts';
 import TodayCard from './TodayCard';
 
@@ -26,6 +28,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen title={t('common.appName')}>
       <ScrollBody>
+        <DraftCards />
         {!hasGymnasts && <FirstSteps />}
         {hasGymnasts && meets.length === 0 && <NoMeetsYet />}
         {meets
@@ -38,6 +41,7 @@ export default function HomeScreen({ navigation }) {
               onPress={() => openMeet(meet)}
             />
           ))}
+        <FollowedGymnasts />
         <Shortcuts />
         {meets.length > 0 && (
           <CardGroup title={t('home.recentMeets')}>

@@ -44,6 +44,7 @@ function useMeetDefaults() {
     location: '',
     teamIds: onlyTeam ? [onlyTeam.id] : [],
     topN,
+    isHosted: false,
     ranksLevelsTogether: false,
     excludedEventIds: [],
   };

@@ -67,6 +67,12 @@ export default function ScoringOptions({ form: { values, setFields } }) {
         />
       )}
       {isExpanded && events.map(renderEvent)}
+      <SwitchRow
+        title={t('meetForm.isHosted')}
+        description={t('meetForm.isHostedHint')}
+        value={Boolean(values.isHosted)}
+        onChange={(isHosted) => setFields({ isHosted })}
+      />
     </CardGroup>
   );
 }

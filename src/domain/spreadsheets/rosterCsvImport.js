@@ -1,4 +1,4 @@
-import { createImportSession } from './importSession';
+import { createImportSession } from '../roster';
 
 /**
  * Returns the changes that create whatever `tables` lacks of `schools`, the roster tree from

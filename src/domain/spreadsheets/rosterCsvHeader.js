@@ -20,13 +20,13 @@ const countKnownColumns = ({ columns }) => new Set(columns.filter(Boolean)).size
 function assertValidHeader({ columns, line }) {
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new UserFacingError('fileErrors.missingColumns', {
+    throw new UserFacingError('sheetErrors.missingColumns', {
       count: missingColumns.length,
       columns: missingColumns.join(', '),
     });
   }
   const column = columns.find((name, index) => name && columns.indexOf(name) !== index);
-  if (column) throw new UserFacingError('fileErrors.repeatedColumn', { column, line });
+  if (column) throw new UserFacingError('sheetErrors.repeatedColumn', { column, line });
 }
 
 /** Returns `{ delimiter, line, columns }` for the record that names the most roster columns. */
@@ -38,7 +38,7 @@ export function findHeader(text) {
       columns: identifyColumns(fields),
     })),
   );
-  if (candidates.length === 0) throw new UserFacingError('fileErrors.emptyCsv');
+  if (candidates.length === 0) throw new UserFacingError('sheetErrors.emptyCsv');
 
   const header = candidates.reduce((best, candidate) =>
     countKnownColumns(candidate) > countKnownColumns(best) ? candidate : best,

@@ -1,12 +1,12 @@
 import { buildObject, groupBy, listUnique } from '../collections';
 import { decodeUtf8, parseCsv } from '../files';
+import { resolveTeamGender } from '../roster';
 import { normalizeName, toNameKey } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { parseGender } from './genderText';
 import { ROSTER_CSV_COLUMNS } from './rosterCsvExport';
 import { findHeader, identifyColumns } from './rosterCsvHeader';
 import { hasGymnast, validateCells, validateRecord } from './rosterCsvValidation';
-import { resolveTeamGender } from './rosterTree';
 
 export const MAX_CSV_MEGABYTES = 5;
 
@@ -81,12 +81,12 @@ export function readRosterCsv(bytes) {
   if (
     WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))
   ) {
-    throw new UserFacingError('fileErrors.workbook');
+    throw new UserFacingError('sheetErrors.workbook');
   }
-  const text = decodeUtf8(bytes, 'fileErrors.notUtf8');
+  const text = decodeUtf8(bytes, 'sheetErrors.notUtf8');
   const header = findHeader(text);
   const records = parseCsv(text, header.delimiter).filter((record) => record.line > header.line);
-  if (records.length === 0) throw new UserFacingError('fileErrors.emptyCsv');
+  if (records.length === 0) throw new UserFacingError('sheetErrors.emptyCsv');
 
   const { validRows, skippedRows } = partitionRecords(records, header);
   return { schools: [...groupBy(validRows, getSchoolKey)].map(buildSchoolNode), skippedRows };

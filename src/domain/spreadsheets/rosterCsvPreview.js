@@ -1,8 +1,8 @@
 import { mapValues } from '../collections';
 import { formatGymnastName } from '../labels';
+import { createImportSession } from '../roster';
 import { listLiveRows } from '../rows';
 import { toNameKey } from '../text';
-import { createImportSession } from './importSession';
 import { buildRosterImportChanges } from './rosterCsvImport';
 
 // `schools` is the roster tree from readRosterCsv.

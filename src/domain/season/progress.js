@@ -1,6 +1,5 @@
 import { sumValues } from '../collections';
-import { ALL_AROUND } from './allAround';
-import { getEntryValue } from './entries';
+import { ALL_AROUND, getEntryValue } from '../scoring';
 
 /** Returns one point per meet with a value in `columnId`. Reverses `history` to oldest first. */
 export const buildSeries = (history, columnId) =>
@@ -32,6 +31,9 @@ export function summarizeSeries(points) {
 
 export const findBestValue = (history, columnId) =>
   summarizeSeries(buildSeries(history, columnId)).best;
+
+export const findAverageValue = (history, columnId) =>
+  summarizeSeries(buildSeries(history, columnId)).average;
 
 const isEarlierMeet = (meet, referenceMeet) =>
   meet.date === referenceMeet.date

@@ -1,6 +1,6 @@
 import { THOUSANDTHS_PER_POINT } from '../points';
 import { isNumberedLevel } from '../rows';
-import { formatScore, isScorePrefix, parseScore } from './scoreText';
+import { formatScore, isScorePrefix, parseScore } from '../scoring';
 
 // A draft is `{ text, isFinal, previousValue }`: the text typed into a score field, whether the
 // user has left it, and the value it had before. `drafts` is { [eventId]: draft } for one gymnast.

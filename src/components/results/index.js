@@ -1,0 +1,2 @@
+export { default as CompletionBar } from './CompletionBar';
+export { default as TopNStepper } from './TopNStepper';

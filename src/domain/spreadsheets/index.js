@@ -1,0 +1,4 @@
+export * from './rosterCsvExport';
+export * from './rosterCsvImport';
+export * from './rosterCsvPreview';
+export * from './rosterCsvReader';

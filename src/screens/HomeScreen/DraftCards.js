@@ -1,0 +1,3 @@
+export default function DraftCards() {
+  return null;
+}
