@@ -12,6 +12,7 @@ export { selectHasWriteFailed, selectLoadStatus } from './StorageSlice';
 export { createAppStore } from './store';
 export * from './thunks/backupThunks';
 export * from './thunks/entryThunks';
+export * from './thunks/listThunks';
 export * from './thunks/mergeThunks';
 export * from './thunks/noticeThunks';
 export * from './thunks/passwordThunks';

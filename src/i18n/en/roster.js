@@ -91,28 +91,4 @@ export default {
     showAll: 'Show all {{totalCount}}',
     clear: 'Clear text',
   },
-  lists: {
-    custom: 'Custom',
-    hidden: 'Hidden',
-    hide: 'Hide',
-    moveUp: 'Move {{name}} up',
-    moveDown: 'Move {{name}} down',
-    inUse_one: 'In use by {{count}} record',
-    inUse_other: 'In use by {{count}} records',
-    cannotDelete:
-      '{{name}} cannot be deleted while it is in use. Hiding it keeps it out of new entries and changes no result.',
-    presets: { xcel: 'Add the Xcel divisions', highSchool: 'Add Varsity and JV' },
-    presetHints: {
-      xcel: 'All six, from Bronze to Sapphire',
-      highSchool: 'As levels, they can be ranked apart',
-    },
-    countsInAllAround: 'Counts in All Around',
-    countsHint: 'It then counts in team totals too',
-    changeTotalsTitle: 'Change past totals?',
-    changeTotalsMessage_one:
-      'This event has {{count}} score. The All Around and team total that go with it will change.',
-    changeTotalsMessage_other:
-      'This event has {{count}} scores. The All Arounds and team totals that go with them will change.',
-    changeTotals: 'Change totals',
-  },
 };

@@ -72,4 +72,28 @@ export default {
     mismatch: 'The two do not match',
     notStored: 'The password could not be saved, so nothing changed. Try again.',
   },
+  lists: {
+    custom: 'Custom',
+    hidden: 'Hidden',
+    hide: 'Hide',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
+    inUse_one: 'In use by {{count}} record',
+    inUse_other: 'In use by {{count}} records',
+    cannotDelete:
+      '{{name}} cannot be deleted while it is in use. Hiding it keeps it out of new entries and changes no result.',
+    presets: { xcel: 'Add the Xcel divisions', highSchool: 'Add Varsity and JV' },
+    presetHints: {
+      xcel: 'All six, from Bronze to Sapphire',
+      highSchool: 'As levels, they can be ranked apart',
+    },
+    countsInAllAround: 'Counts in All Around',
+    countsHint: 'It then counts in team totals too',
+    changeTotalsTitle: 'Change past totals?',
+    changeTotalsMessage_one:
+      'This event has {{count}} score. The All Around and team total that go with it will change.',
+    changeTotalsMessage_other:
+      'This event has {{count}} scores. The All Arounds and team totals that go with them will change.',
+    changeTotals: 'Change totals',
+  },
 };

@@ -92,28 +92,4 @@ export default {
     showAll: 'Mostrar los {{totalCount}}',
     clear: 'Borrar texto',
   },
-  lists: {
-    custom: 'Propio',
-    hidden: 'Oculto',
-    hide: 'Ocultar',
-    moveUp: 'Subir {{name}}',
-    moveDown: 'Bajar {{name}}',
-    inUse_one: 'En uso en {{count}} registro',
-    inUse_other: 'En uso en {{count}} registros',
-    cannotDelete:
-      'No se puede eliminar {{name}} mientras esté en uso. Al ocultarlo deja de ofrecerse y no cambia ningún resultado.',
-    presets: { xcel: 'Añadir las divisiones Xcel', highSchool: 'Añadir Varsity y JV' },
-    presetHints: {
-      xcel: 'Las seis, de Bronze a Sapphire',
-      highSchool: 'Como niveles, se clasifican por separado',
-    },
-    countsInAllAround: 'Cuenta en la general',
-    countsHint: 'También contará en el total del equipo',
-    changeTotalsTitle: '¿Cambiar totales anteriores?',
-    changeTotalsMessage_one:
-      'Este aparato tiene {{count}} nota. Cambiarán su general y el total de su equipo.',
-    changeTotalsMessage_other:
-      'Este aparato tiene {{count}} notas. Cambiarán sus generales y los totales de sus equipos.',
-    changeTotals: 'Cambiar totales',
-  },
 };

@@ -2,8 +2,6 @@ import {
   buildDeletionChanges,
   buildEntryRemovalChanges,
   buildFormChanges,
-  buildPresetChanges,
-  swapItems,
   updateRow,
 } from '../../domain';
 import { noticeShown, selectNotice } from '../NoticeSlice';
@@ -47,11 +45,3 @@ export const deleteRow = (tableName, id, name) => (dispatch, getState) => {
 };
 
 export const undoChange = () => commitChanges((state) => selectNotice(state)?.undoRows ?? {});
-
-export const swapListItems = (tableName, items, firstIndex, secondIndex) =>
-  commitChanges((_state, context) => ({
-    [tableName]: swapItems(tableName, items, firstIndex, secondIndex, context),
-  }));
-
-export const addPresetLevels = (presetId) =>
-  commitChanges((state, context) => buildPresetChanges(presetId, selectTables(state), context));
