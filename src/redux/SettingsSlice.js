@@ -12,6 +12,8 @@ const initialState = {
   lastBackupSavedAt: null,
   defaultTopN: DEFAULT_TOP_N,
   progressGymnastId: null,
+  // { [gymnastId]: isFollowed }
+  followChoices: {},
   // [{ fileName, createdAt, rowCounts }]: the restore points that version 1 wrote as backup files.
   restorePoints: [],
 };

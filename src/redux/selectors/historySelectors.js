@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { buildHistory, listParticipation } from '../../domain';
+import { buildHistory, listFollowedGymnasts, listParticipation } from '../../domain';
 import { selectSettings } from '../SettingsSlice';
 import {
   selectEvents,
@@ -8,6 +8,7 @@ import {
   selectMeetIndex,
   selectMeets,
   selectRow,
+  selectTables,
 } from './tableSelectors';
 
 export const selectGymnast = (state, gymnastId) => selectRow(state, 'gymnasts', gymnastId);
@@ -30,4 +31,15 @@ export function selectProgressGymnast(state) {
 export const selectParticipation = createSelector(
   [selectMeets, selectMeetIndex],
   listParticipation,
+);
+
+/** The live gymnast rows that this device follows, sorted by name. */
+export const selectFollowedGymnasts = createSelector(
+  [
+    selectGymnasts,
+    (state) => selectTables(state).gymnasts,
+    (state) => selectSettings(state).followChoices,
+  ],
+  listFollowedGymnasts,
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
