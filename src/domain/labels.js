@@ -17,12 +17,45 @@ export const formatItemName = (item, t) =>
 export const formatLevelCode = (level, t) =>
   level.builtIn ? t(`builtIn.codes.${level.id}`) : level.name;
 
-/** A column header: "UB", or for custom events "MUSH" (Mushroom) and "DM" (Double Mini). */
+/** In a table, use buildEventCodes.  "UB", or for custom events "MUSH" (Mushroom) and "DM" (Double Mini). */
 export function formatEventCode(event, t) {
   if (event.builtIn) return t(`builtIn.codes.${event.id}`);
   const words = event.name.split(' ').map((word) => [...word]);
   const characters = words.length > 1 ? words.map(([initial]) => initial) : words[0];
   return characters.slice(0, MAX_EVENT_CODE_LENGTH).join('').toUpperCase();
+}
+
+/** The first code for a custom `event` that is not in the Set `usedCodes`. */
+function findUnusedCode(event, usedCodes, t) {
+  const words = event.name
+    .toUpperCase()
+    .split(' ')
+    .map((word) => [...word]);
+  const characters = words.flat();
+  const prefix = characters.slice(0, MAX_EVENT_CODE_LENGTH - 1).join('');
+  const candidates = [
+    formatEventCode(event, t),
+    words.length > 1
+      ? [words[0], words.at(-1)].flatMap((word) => word.slice(0, 2)).join('')
+      : prefix + characters.at(-1),
+    ...Array.from({ length: usedCodes.size }, (_, index) => `${prefix}${index + 2}`),
+  ];
+  return candidates.find((code) => !usedCodes.has(code));
+}
+
+/** Returns `{ [eventId]: code }` for the columns of one table. No two of them share a code. */
+export function buildEventCodes(events, t) {
+  const builtInCodes = events
+    .filter((event) => event.builtIn)
+    .map((event) => formatEventCode(event, t));
+  const usedCodes = new Set([t('scores.allAroundCode'), ...builtInCodes]);
+  const codesByEventId = {};
+  for (const event of events) {
+    const code = event.builtIn ? formatEventCode(event, t) : findUnusedCode(event, usedCodes, t);
+    usedCodes.add(code);
+    codesByEventId[event.id] = code;
+  }
+  return codesByEventId;
 }
 
 export const formatEventShortName = (event, t) =>

@@ -12,8 +12,8 @@ export default function ShareFilesDialog({ files, onDismiss }) {
 
   return (
     <AppDialog
-      title={t('email.noMailApp')}
-      message={t('email.shareInstead')}
+      title={t('email.shareTitle')}
+      message={t('email.shareHint')}
       dismissLabel={t('common.done')}
       onDismiss={onDismiss}
     >

@@ -1,1 +1,4 @@
-export { default as useReportEmail } from './useReportEmail';
+export { default as SendButtons } from './SendButtons';
+export { default as SendDialog } from './SendDialog';
+export { default as useMessageSharing } from './useMessageSharing';
+export { default as useStandingsSharing } from './useStandingsSharing';

@@ -1,3 +1,5 @@
+export * from './htmlPage';
+export * from './marksCell';
 export * from './reportCaptions';
 export * from './reportEmail';
 export * from './reportModel';

@@ -3,6 +3,7 @@ import { formatCsv } from '../files';
 import { appendGender, formatItemName, joinDetails } from '../labels';
 import { ALL_AROUND, formatRank, formatScore } from '../scoring';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
+import { formatMarksCell } from './marksCell';
 import { hasMixedLevels } from './reportModel';
 
 // A column is `{ header, getText(row, meet) }`.
@@ -37,6 +38,9 @@ function listColumns(reports, { tables, t }) {
   );
   const eventColumns = listEventColumns(sections, hasBothGenders, t);
   const createColumn = (headerKey, getText) => ({ header: t(headerKey), getText });
+  const createOptionalColumn = (headerKey, getText) =>
+    sections.some(({ rows }) => rows.some(getText)) && createColumn(headerKey, getText);
+  const headersByEventId = new Map(eventColumns.map(({ eventId, header }) => [eventId, header]));
   const getTeam = (row) => tables.teams[row.teamId];
 
   return [
@@ -60,6 +64,9 @@ function listColumns(reports, { tables, t }) {
       header: t('report.eventRank', { event: header }),
       getText: (row) => formatRank(row.ranks[eventId]),
     })),
+    createOptionalColumn('report.division', (row) => row.division ?? ''),
+    createOptionalColumn('report.number', (row) => row.number ?? ''),
+    createOptionalColumn('report.marks', (row) => formatMarksCell(row, headersByEventId, tables)),
   ].filter(Boolean);
 }
 

@@ -7,13 +7,10 @@ import {
   joinDetails,
 } from '../labels';
 import { ALL_AROUND, formatRank, formatScore, getMedal } from '../scoring';
+import { escapeHtml, renderArticle, renderHtmlPage } from './htmlPage';
 import { formatReportsTitle, formatSectionCaption, formatSectionTitle } from './reportCaptions';
-import { REPORT_STYLESHEET } from './reportStylesheet';
 
 const MAX_NARROW_EVENT_COUNT = 4;
-const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
-
-const escapeHtml = (text) => text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character]);
 
 const getColumnClass = (section, columnId) =>
   section.rankColumnId === columnId ? 'ranked' : 'score';
@@ -86,23 +83,18 @@ function renderReport(report, display) {
     meet.location,
     formatItemName(display.tables.meetTypes[meet.meetTypeId], display.t),
   ]);
-  return `<article>
-<header><h1>${escapeHtml(meet.name)}</h1><p>${escapeHtml(details)}</p></header>
-${report.sections.map((section) => renderSection(section, report, display)).join('\n')}
-</article>`;
+  return renderArticle({
+    title: meet.name,
+    subtitle: details,
+    bodyHtml: report.sections.map((section) => renderSection(section, report, display)).join('\n'),
+  });
 }
 
-export const formatReportsHtml = (reports, display) => `<!doctype html>
-<html lang="${escapeHtml(display.locale)}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(formatReportsTitle(reports, display))}</title>
-<style>${REPORT_STYLESHEET}</style>
-</head>
-<body>
-${reports.map((report) => renderReport(report, display)).join('\n')}
-<footer>${escapeHtml(display.t('report.footer'))}</footer>
-</body>
-</html>
-`;
+export const formatReportsHtml = (reports, display) =>
+  renderHtmlPage(
+    {
+      title: formatReportsTitle(reports, display),
+      bodyHtml: reports.map((report) => renderReport(report, display)).join('\n'),
+    },
+    display,
+  );

@@ -24,11 +24,13 @@ export default {
     rankedByLevel: 'Placed by level',
     rankedByDivision: 'Placed by division',
     rankedByGroup: 'Placed by level and division',
+    division: 'Division',
+    number: 'Number',
+    marks: 'Marks',
   },
   email: {
     action: 'Email',
     open: 'Open email',
-    reportTitle: 'Email report',
     formats: {
       txt: 'Text',
       html: 'HTML',
@@ -43,9 +45,11 @@ export default {
     fileTitle: 'Results',
     resultsAttached: 'The results are attached.',
     textAttached: 'The results are too long for this message, so they are attached as a text file.',
-    noMailApp: 'No mail app',
-    shareInstead: 'Send the files with another app, one at a time.',
     shareFile: 'Share {{format}}',
+    reportTitle: 'Send report',
+    share: 'Share',
+    shareTitle: 'Send with another app',
+    shareHint: 'Share the files one at a time.',
   },
   emailScores: {
     title: 'Email scores',

@@ -24,11 +24,13 @@ export default {
     rankedByLevel: 'Puestos por nivel',
     rankedByDivision: 'Puestos por categoría',
     rankedByGroup: 'Puestos por nivel y categoría',
+    division: 'Categoría',
+    number: 'Dorsal',
+    marks: 'Marcas',
   },
   email: {
     action: 'Enviar',
     open: 'Abrir correo',
-    reportTitle: 'Enviar resultados',
     formats: {
       txt: 'Texto',
       html: 'HTML',
@@ -44,9 +46,11 @@ export default {
     resultsAttached: 'Se adjuntan los resultados.',
     textAttached:
       'Los resultados no caben en este mensaje, así que van adjuntos como archivo de texto.',
-    noMailApp: 'No hay app de correo',
-    shareInstead: 'Envía los archivos con otra app, de uno en uno.',
     shareFile: 'Compartir {{format}}',
+    reportTitle: 'Enviar resultados',
+    share: 'Compartir',
+    shareTitle: 'Enviar con otra app',
+    shareHint: 'Comparte los archivos de uno en uno.',
   },
   emailScores: {
     title: 'Enviar notas',

@@ -64,11 +64,27 @@ async function tryOpenComposer(mail, message) {
   }
 }
 
+const shareExports = (subject, body, exportedFiles) => async (dispatch) => {
+  if (exportedFiles.length > 1) return { isOpened: false, unsharedFiles: exportedFiles };
+  const isOpened = await dispatch(
+    exportedFiles.length === 1 ? shareExport(exportedFiles[0]) : shareText(subject, body),
+  );
+  return { isOpened };
+};
+
 /**
- * Opens the mail composer, or the share sheet if there is no mail app, and resolves to
- * `{ isOpened }`. A share sheet takes one file, so several come back as `unsharedFiles` for the
- * caller to offer one by one.
+ * Opens the share sheet, and resolves to `{ isOpened }`. A share sheet takes one file, so several
+ * come back as `unsharedFiles` for the caller to offer one by one.
  */
+export const shareMessage =
+  ({ subject, body, files }) =>
+  async (dispatch) => {
+    const exportedFiles = await dispatch(writeExports(files));
+    if (exportedFiles === null) return { isOpened: false };
+    return dispatch(shareExports(subject, body, exportedFiles));
+  };
+
+/** Like shareMessage, but opens the mail composer if there is one. */
 export const openEmail =
   ({ subject, body, files }) =>
   async (dispatch, _getState, { mail }) => {
@@ -77,10 +93,5 @@ export const openEmail =
 
     const attachments = exportedFiles.map((file) => file.uri);
     if (await tryOpenComposer(mail, { subject, body, attachments })) return { isOpened: true };
-    if (exportedFiles.length > 1) return { isOpened: false, unsharedFiles: exportedFiles };
-
-    const isOpened = await dispatch(
-      exportedFiles.length === 1 ? shareExport(exportedFiles[0]) : shareText(subject, body),
-    );
-    return { isOpened };
+    return dispatch(shareExports(subject, body, exportedFiles));
   };

@@ -10,11 +10,14 @@ import {
   Screen,
   ScrollBody,
   SegmentsField,
+  SendButtons,
+  useDisplayReader,
   useI18n,
-  useReportEmail,
+  useMessageSharing,
 } from '../../components';
 import {
   buildGymnastReport,
+  buildReportEmail,
   filterParticipation,
   formatGymnastName,
   formatNameList,
@@ -43,17 +46,18 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
   const results = filterParticipation(selectedMeets, ({ id }) => gymnastIdSet.has(id));
   const resultCount = sumValues(results.map(({ gymnasts }) => gymnasts.length));
 
-  const email = useReportEmail(() =>
-    results.map(({ meet }) =>
-      buildGymnastReport(selectMeetSheet(store.getState(), meet.id), tables, gymnastIdSet),
-    ),
+  const readDisplay = useDisplayReader();
+  const sharing = useMessageSharing(
+    () =>
+      buildReportEmail(
+        results.map(({ meet }) =>
+          buildGymnastReport(selectMeetSheet(store.getState(), meet.id), tables, gymnastIdSet),
+        ),
+        [format],
+        readDisplay(),
+      ),
+    () => !params.gymnastIds && setGymnastIds([]),
   );
-
-  async function openEmail() {
-    const isOpened = await email.run([format]);
-    // A selection that stayed would go out again with the next family's email.
-    if (isOpened && !params.gymnastIds) setGymnastIds([]);
-  }
 
   if (participation.length === 0) {
     return (
@@ -107,12 +111,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
             : t('emailScores.nothingSelected')}
         </Caption>
       </View>
-      <ActionButton
-        label={t('email.open')}
-        disabled={resultCount === 0}
-        loading={email.isRunning}
-        onPress={openEmail}
-      />
+      <SendButtons sharing={sharing} disabled={resultCount === 0} />
     </>
   );
 
@@ -137,7 +136,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
       ) : (
         <MeetPicker header={header} selectedIds={meetIds} onChange={setMeetIds} />
       )}
-      {email.fallbackDialog}
+      {sharing.filesDialog}
     </Screen>
   );
 }

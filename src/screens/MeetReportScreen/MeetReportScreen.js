@@ -8,15 +8,21 @@ import {
   NoScoresYet,
   Screen,
   ScrollBody,
+  SendDialog,
   TeamFilter,
+  useDisplayReader,
   useI18n,
-  useReportEmail,
   useTables,
 } from '../../components';
-import { buildMeetReport, DEFAULT_SORT, formatMeetAndDate, listReportRows } from '../../domain';
+import {
+  buildMeetReport,
+  buildReportEmail,
+  DEFAULT_SORT,
+  formatMeetAndDate,
+  listReportRows,
+} from '../../domain';
 import { selectMeetSheet } from '../../redux';
 import { CENTERED_COLUMN, SPACING } from '../../theme';
-import EmailReportDialog from './EmailReportDialog';
 import ReportTable from './ReportTable';
 import SortChip from './SortChip';
 
@@ -30,7 +36,7 @@ export default function MeetReportScreen({ navigation, route }) {
   const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
   const tables = useTables('levels');
   const report = buildMeetReport(sheet, tables, options);
-  const email = useReportEmail(() => [report]);
+  const readDisplay = useDisplayReader();
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
 
@@ -40,11 +46,6 @@ export default function MeetReportScreen({ navigation, route }) {
       gymnastId,
       gymnastIds: listReportRows(report).map(({ id }) => id),
     });
-
-  async function openEmail(formats) {
-    await email.run(formats);
-    setIsEmailDialogOpen(false);
-  }
 
   const headerProps = {
     title: t('report.title'),
@@ -109,14 +110,12 @@ export default function MeetReportScreen({ navigation, route }) {
         <NoMatches onShowAll={() => updateOptions(NO_FILTERS)} />
       )}
       {isEmailDialogOpen && (
-        <EmailReportDialog
-          report={report}
-          isOpening={email.isRunning}
-          onConfirm={openEmail}
+        <SendDialog
+          title={t('email.reportTitle')}
+          buildMessage={(formats) => buildReportEmail([report], formats, readDisplay())}
           onDismiss={() => setIsEmailDialogOpen(false)}
         />
       )}
-      {email.fallbackDialog}
     </Screen>
   );
 }
