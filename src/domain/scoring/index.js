@@ -13,5 +13,8 @@ export * from './routineMarks';
 export * from './routines';
 export * from './scoreText';
 export * from './teamChanges';
+export * from './teamOutcomes';
+export * from './teamRecords';
 export * from './teamResults';
+export * from './teamScoreboards';
 export * from './teamStandings';

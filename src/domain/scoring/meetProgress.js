@@ -1,11 +1,22 @@
-import { sumValues } from '../collections';
+import { weakMapMemoize } from 'reselect';
+import { groupBy, sumValues } from '../collections';
+import { getOwnedRows, isLive } from '../rows';
+import { getGroup } from './groups';
 import { groupEventsByGender } from './meetEvents';
-import { findRoutine, hasScore, isExpected, isInLineup, isPending } from './routines';
+import { findRoutine, hasScore, isInLineup, isPending } from './routines';
+import { listRosterlessTeamIds, listTeamRecords } from './teamRecords';
 
 export const listEventEntries = (entries, event) =>
   entries.filter((entry) => findRoutine(entry, event.id));
 
 const isContested = (routine) => routine.isRequired || hasScore(routine) || isInLineup(routine);
+
+/** True if `routine` is still to be scored. A typed team total stands for all routines on its event. */
+const isAwaited = (routine, entry, sheet) =>
+  isPending(routine, entry, sheet) &&
+  !getOwnedRows(sheet.meetRows, 'teamTotals', routine.teamId).some(
+    (row) => isLive(row) && row.eventId === routine.event.id && row.gender === entry.gymnast.gender,
+  );
 
 /**
  * Returns `{ event, scoredCount, expectedCount, isContested }` for each event on the score sheet of
@@ -21,7 +32,7 @@ export function listEventProgress(sheet, entries = sheet.entries) {
       }
       const progress = progressByEvent.get(event);
       if (hasScore(routine)) progress.scoredCount += 1;
-      if (isExpected(routine, entry, sheet)) progress.expectedCount += 1;
+      if (hasScore(routine) || isAwaited(routine, entry, sheet)) progress.expectedCount += 1;
       progress.isContested ||= isContested(routine);
     }
   }
@@ -38,16 +49,49 @@ export function computeMeetProgress(sheet) {
   };
 }
 
-/** A meet is over once its day has passed or every expected routine has a score. */
-export function isMeetInProgress(sheet, today) {
-  if (sheet.meet.date < today) return false;
-  const { scoredCount, expectedCount } = computeMeetProgress(sheet);
-  return scoredCount < expectedCount;
-}
-
 /** The routines that `entry` still has to perform. Optional events count only in a line-up. */
 export const listPendingRoutines = (entry, sheet) =>
-  entry.routines.filter((routine) => isPending(routine, entry, sheet) && isContested(routine));
+  entry.routines.filter((routine) => isAwaited(routine, entry, sheet) && isContested(routine));
+
+/**
+ * Returns a predicate for the entries that are presumed not to compete: they have no score and are
+ * in no line-up, although their group has started and their team has its top N without them. In a
+ * hosted meet absences are recorded, so none is presumed.
+ */
+function createNoShowPredicate({ meet, scoredEntries }) {
+  if (meet.isHosted) return () => false;
+  const getTeamKey = (entry) => `${entry.teamId}/${entry.gymnast.gender}`;
+  const scoredEntriesByTeam = groupBy(scoredEntries, getTeamKey);
+  const startedGroupKeys = new Set(scoredEntries.map((entry) => getGroup(meet, entry).key));
+  return (entry) =>
+    !entry.hasScores &&
+    !entry.routines.some(isInLineup) &&
+    startedGroupKeys.has(getGroup(meet, entry).key) &&
+    (scoredEntriesByTeam.get(getTeamKey(entry)) ?? []).length >= meet.topN;
+}
+
+/** True if a team without gymnasts has no typed totals yet, or lacks one on a required event. */
+function isAwaitingTotals(teamId, sheet) {
+  const records = listTeamRecords(sheet).filter((record) => record.teamId === teamId);
+  const lacksTotal = ({ gender, teamTotals }) =>
+    sheet.meetEvents[gender].some(
+      ({ event, isRequired }) => isRequired && !teamTotals.some((row) => row.eventId === event.id),
+    );
+  return records.length === 0 || records.some(lacksTotal);
+}
+
+const isAwaitingResults = weakMapMemoize((sheet) => {
+  const isNoShow = createNoShowPredicate(sheet);
+  return (
+    sheet.entries.some(
+      (entry) => listPendingRoutines(entry, sheet).length > 0 && !isNoShow(entry),
+    ) || listRosterlessTeamIds(sheet).some((teamId) => isAwaitingTotals(teamId, sheet))
+  );
+});
+
+/** A meet is over once its day has passed, or no score or typed total is still to come. */
+export const isMeetInProgress = (sheet, today) =>
+  sheet.meet.date >= today && isAwaitingResults(sheet);
 
 export function groupEntriesByStatus(sheet, entries) {
   const pendingEntries = entries.filter((entry) => listPendingRoutines(entry, sheet).length > 0);

@@ -15,6 +15,7 @@ import { getLineupKey, isInLineup } from './routines';
  * @property {Entry[]} entries Sorted by name.
  * @property {Entry[]} scoredEntries
  * @property {Set<string>} lineupKeys The getLineupKey of each line-up that is set.
+ * @property {string[]} teamIds The meet's teams that are not deleted.
  */
 
 /** Those of `gymnasts` who have an entry row in `meet` or are still on one of its teams. */
@@ -36,8 +37,22 @@ function collectLineupKeys(entries) {
   return lineupKeys;
 }
 
-/** `gymnasts` are all live ones, sorted by name. See getEntry for `getDefaultLevelId`. */
-export function buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevelId) {
+/** Those of `gymnasts` whom `meet` lists without a stored entry row. */
+export const listUnstoredGymnasts = (meet, gymnasts, meetRows) =>
+  listMeetGymnasts(meet, gymnasts, meetRows).filter(({ id }) => !findEntryRow(meetRows, id));
+
+/**
+ * `gymnasts` are all live ones, sorted by name. See getEntry for `getDefaultLevelId`, and
+ * listLiveTeamIds for `teamIds`.
+ */
+export function buildMeetSheet(
+  meet,
+  gymnasts,
+  events,
+  meetRows,
+  getDefaultLevelId,
+  teamIds = meet.teamIds,
+) {
   const meetEvents = getMeetEvents(meet, events, meetRows);
   const entries = listMeetGymnasts(meet, gymnasts, meetRows).map((gymnast) =>
     getEntry(gymnast, meetRows, meetEvents, getDefaultLevelId),
@@ -50,13 +65,20 @@ export function buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevel
     entries,
     scoredEntries: entries.filter((entry) => entry.hasScores),
     lineupKeys: collectLineupKeys(entries),
+    teamIds,
   };
+}
+
+/** Returns `meet.teamIds` itself unless one of the teams is deleted. */
+export function listLiveTeamIds(meet, teamsById) {
+  const liveIds = meet.teamIds.filter((teamId) => isLive(teamsById[teamId]));
+  return liveIds.length === meet.teamIds.length ? meet.teamIds : liveIds;
 }
 
 /** The ids of the live teams of `meet`, and of any other team that a gymnast is entered for. */
 export const listMeetTeamIds = (meet, meetRows, teamsById) =>
   listUnique([
-    ...meet.teamIds.filter((teamId) => isLive(teamsById[teamId])),
+    ...listLiveTeamIds(meet, teamsById),
     ...listMeetRows(meetRows, 'entries')
       .filter(isLive)
       .map((entry) => entry.teamId),

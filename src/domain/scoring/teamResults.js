@@ -1,47 +1,6 @@
 import { buildObject, groupBy, listUnique, sumValues } from '../collections';
-import { isLive, listMeetRows } from '../rows';
-import { getRoutineLevelId } from './groups';
 import { sortByValue } from './ranks';
-import { hasScore, isCounted } from './routines';
-
-/**
- * What one team did in one meet. A Mixed team has one for each gender.
- *
- * @typedef {object} TeamRecord
- * @property {string} teamId
- * @property {'F' | 'M'} gender
- * @property {{ entry, routine, levelId }[]} performances Its scored routines, exhibitions included.
- * @property {object[]} teamTotals Its live rows of that table.
- * @property {object[]} deductions Its live rows of that table.
- * @property {Rank} [officialRank]
- */
-
-/** Returns a TeamRecord for each team with a score or a typed total. */
-export function listTeamRecords(sheet) {
-  const records = new Map();
-  function getRecord({ teamId, gender }) {
-    const key = `${gender}/${teamId}`;
-    if (!records.has(key)) {
-      records.set(key, { teamId, gender, performances: [], teamTotals: [], deductions: [] });
-    }
-    return records.get(key);
-  }
-
-  for (const entry of sheet.scoredEntries) {
-    for (const routine of entry.routines.filter(hasScore)) {
-      const { performances } = getRecord({ teamId: routine.teamId, gender: entry.gymnast.gender });
-      performances.push({ entry, routine, levelId: getRoutineLevelId(routine, entry, sheet) });
-    }
-  }
-  const listRows = (tableName) => listMeetRows(sheet.meetRows, tableName).filter(isLive);
-  for (const row of listRows('teamTotals')) getRecord(row).teamTotals.push(row);
-  for (const row of listRows('deductions')) getRecord(row).deductions.push(row);
-  for (const row of listRows('teamEntries')) getRecord(row).officialRank = row.officialRank;
-
-  return [...records.values()].filter(
-    ({ performances, teamTotals }) => performances.length + teamTotals.length > 0,
-  );
-}
+import { isCounted } from './routines';
 
 /** Sums the `topN` highest values. Exactly `topN` count even if the last one is tied. */
 export function sumTopScores(items, getValue, topN) {
@@ -109,9 +68,3 @@ export function buildTeamResult(record, events, topN) {
     isIncomplete: summedColumns.some((column) => column.isIncomplete),
   };
 }
-
-/** Those of the meet's teams that have a score or a typed total in it. */
-export const listScoredTeamIds = (sheet) =>
-  listTeamRecords(sheet)
-    .map((record) => record.teamId)
-    .filter((teamId) => sheet.meet.teamIds.includes(teamId));

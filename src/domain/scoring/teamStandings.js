@@ -5,7 +5,8 @@ import { compareText, toNameKey } from '../text';
 import { EACH_GROUP, findTeamLevelId, listResultEvents } from './groups';
 import { rankContenders, sortByValue } from './ranks';
 import { isCounted } from './routines';
-import { buildTeamResult, listTeamRecords } from './teamResults';
+import { listTeamRecords } from './teamRecords';
+import { buildTeamResult } from './teamResults';
 
 /**
  * The teams that are ranked against one another.
@@ -31,13 +32,16 @@ function listTeamLevelIds({ teamId, gender, performances }, sheet, tables) {
   const getNameKey = (id) => toNameKey(tables.teams[id].name);
   const entries = sheet.entries.filter((entry) => entry.gymnast.gender === gender);
   const namesake = entries.find((entry) => getNameKey(entry.teamId) === getNameKey(teamId));
+  const findHighestLevelId = (candidates) =>
+    sortLevelIds(
+      candidates.map((entry) => entry.levelId),
+      tables,
+    ).at(-1);
   const levelId =
     findTeamLevelId(sheet, teamId, gender) ??
     findTeamLevelId(sheet, namesake?.teamId, gender) ??
-    sortLevelIds(
-      entries.map((entry) => entry.levelId),
-      tables,
-    ).at(-1);
+    findHighestLevelId(entries.filter((entry) => entry.hasScores)) ??
+    findHighestLevelId(entries);
   return levelId ? [levelId] : [];
 }
 
@@ -75,6 +79,16 @@ function groupBySharedLevels(records) {
   return [...groupBy(records, findLevelSet).values()];
 }
 
+/** The events that are required of `records`, which share a gender, or on which one has a result. */
+export const listTeamEvents = (records, sheet) =>
+  listResultEvents(sheet, records[0].gender, (event) =>
+    records.some(
+      ({ performances, teamTotals }) =>
+        performances.some(({ routine }) => routine.event === event) ||
+        teamTotals.some((row) => row.eventId === event.id),
+    ),
+  );
+
 function buildStandings(records, sheet, tables) {
   const { gender } = records[0];
   const levelIds = sortLevelIds(
@@ -82,13 +96,7 @@ function buildStandings(records, sheet, tables) {
     tables,
   );
   const id = [gender, ...levelIds].join('/');
-  const events = listResultEvents(sheet, gender, (event) =>
-    records.some(
-      ({ performances, teamTotals }) =>
-        performances.some(({ routine }) => routine.event === event) ||
-        teamTotals.some((row) => row.eventId === event.id),
-    ),
-  );
+  const events = listTeamEvents(records, sheet);
   const results = records
     .map((record) => ({
       ...buildTeamResult(record, events, sheet.meet.topN),
@@ -105,12 +113,9 @@ function buildStandings(records, sheet, tables) {
   return { id, gender, levelIds, events, teams };
 }
 
-/**
- * The team results of a meet, which every screen and file shows. Returns a list of Standings.
- * `levelFilter` is null to sum each team whole, EACH_GROUP to split teams by level, or a level id.
- */
-export function buildTeamStandings(sheet, tables, levelFilter = null) {
-  const wholeRecords = listTeamRecords(sheet).map((record) => ({
+/** Groups `teamRecords` into a list of Standings. See buildTeamStandings for `levelFilter`. */
+export function rankTeamRecords(teamRecords, sheet, tables, levelFilter = null) {
+  const wholeRecords = teamRecords.map((record) => ({
     ...record,
     levelIds: listTeamLevelIds(record, sheet, tables),
   }));
@@ -134,3 +139,10 @@ export function buildTeamStandings(sheet, tables, levelFilter = null) {
     );
   });
 }
+
+/**
+ * The team results of a meet, which every screen and file shows. Returns a list of Standings.
+ * `levelFilter` is null to sum each team whole, EACH_GROUP to split teams by level, or a level id.
+ */
+export const buildTeamStandings = (sheet, tables, levelFilter = null) =>
+  rankTeamRecords(listTeamRecords(sheet), sheet, tables, levelFilter);

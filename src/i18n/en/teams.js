@@ -16,4 +16,30 @@ export default {
     shareHeading_other: 'Team results, top {{count}} scores on each event',
     teamAllAround: 'Team All Around',
   },
+  scoreboard: {
+    title: 'Scoreboard',
+    leadsBy: '{{name}} leads by {{margin}}',
+    wonBy: '{{name}} won by {{margin}}',
+    won: '{{name}} won',
+    tied: 'Tied: {{names}}',
+  },
+  outcomes: {
+    wonBy: 'Won by {{margin}}',
+    lostBy: 'Lost by {{margin}}',
+    tiedFor: 'Tied for {{ordinal}}',
+    rank: '{{ordinal}} place',
+    rankOf: '{{ordinal}} of {{teamCount}}',
+  },
+  ordinals: {
+    first: '{{position}}st',
+    second: '{{position}}nd',
+    third: '{{position}}rd',
+    nth: '{{position}}th',
+  },
+  teamRank: {
+    title: 'Official place',
+    label: 'Place',
+    hint: 'As announced. Add T for a tie: 2T.',
+    invalid: 'Enter a place such as 3, or 3T for a tie',
+  },
 };

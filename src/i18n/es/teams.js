@@ -16,4 +16,30 @@ export default {
     shareHeading_other: 'Resultados por equipos, las {{count}} mejores notas por aparato',
     teamAllAround: 'General del equipo',
   },
+  scoreboard: {
+    title: 'Marcador',
+    leadsBy: '{{name}} lidera por {{margin}}',
+    wonBy: '{{name}} ganó por {{margin}}',
+    won: 'Ganó {{name}}',
+    tied: 'Empate: {{names}}',
+  },
+  outcomes: {
+    wonBy: 'Ganó por {{margin}}',
+    lostBy: 'Perdió por {{margin}}',
+    tiedFor: '{{ordinal}} con empate',
+    rank: 'Quedó {{ordinal}}',
+    rankOf: '{{ordinal}} de {{teamCount}}',
+  },
+  ordinals: {
+    first: '{{position}}.º',
+    second: '{{position}}.º',
+    third: '{{position}}.º',
+    nth: '{{position}}.º',
+  },
+  teamRank: {
+    title: 'Puesto oficial',
+    label: 'Puesto',
+    hint: 'El que se anunció. Añade T si hay empate: 2T.',
+    invalid: 'Escribe un puesto como 3, o 3T si hay empate',
+  },
 };

@@ -8,8 +8,10 @@ import {
   getEntry,
   getMeetEvents,
   getToday,
+  listLiveTeamIds,
   listMeetTeamIds,
   listNearbyMeets,
+  listUnstoredGymnasts,
 } from '../../domain';
 import {
   selectEvents,
@@ -29,9 +31,28 @@ const selectNearbyMeets = createSelector([selectMeet, selectMeets], (meet, meets
   listNearbyMeets(meet, meets, getToday()),
 );
 
-// Other meets matter only to a past meet, so today's is not rebuilt when they change.
-const selectNearbyMeetIndex = (state, meetId) =>
-  selectNearbyMeets(state, meetId).length > 0 ? selectMeetIndex(state) : null;
+const selectUnstoredGymnasts = createSelector(
+  [selectMeet, selectGymnasts, selectMeetRows],
+  listUnstoredGymnasts,
+);
+
+// JSON compares by value, so a save in one meet does not rebuild the sheets of the meets near it.
+const selectNearestLevelsJson = createSelector(
+  [selectUnstoredGymnasts, selectNearbyMeets, selectMeetIndex],
+  (gymnasts, nearbyMeets, meetIndex) =>
+    JSON.stringify(
+      gymnasts.map((gymnast) => [gymnast.id, findNearestLevelId(gymnast, nearbyMeets, meetIndex)]),
+    ),
+);
+
+/** The `[gymnastId, levelId]` pairs that replace roster levels. Only a past meet has any. */
+const selectDefaultLevelsJson = (state, meetId) =>
+  selectNearbyMeets(state, meetId).length > 0 ? selectNearestLevelsJson(state, meetId) : '[]';
+
+const selectLiveTeamIds = createSelector(
+  [selectMeet, (state) => selectTables(state).teams],
+  listLiveTeamIds,
+);
 
 /** The Entry of any gymnast, listed in the meet or not. It keeps its identity until it changes. */
 export function selectEntry(state, meetId, gymnastId) {
@@ -48,13 +69,14 @@ export const selectMeetSheet = createSelector(
     selectGymnasts,
     selectEvents,
     selectMeetRows,
-    selectNearbyMeets,
-    selectNearbyMeetIndex,
+    selectDefaultLevelsJson,
+    selectLiveTeamIds,
   ],
-  (meet, gymnasts, events, meetRows, nearbyMeets, meetIndex) =>
-    buildMeetSheet(meet, gymnasts, events, meetRows, (gymnast) =>
-      findNearestLevelId(gymnast, nearbyMeets, meetIndex),
-    ),
+  (meet, gymnasts, events, meetRows, defaultLevelsJson, teamIds) => {
+    const levelIds = new Map(JSON.parse(defaultLevelsJson));
+    const getDefaultLevelId = (gymnast) => levelIds.get(gymnast.id) ?? gymnast.levelId;
+    return buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevelId, teamIds);
+  },
 );
 
 export const selectMeetProgress = createSelector([selectMeetSheet], computeMeetProgress);

@@ -12,3 +12,5 @@ export const addDeduction = (deduction) =>
   commitChanges((state, context) =>
     buildDeductionChanges(selectMeetRows(state, deduction.meetId), deduction, context),
   );
+
+export * from '../selectors/resultSelectors';
