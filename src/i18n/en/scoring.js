@@ -45,4 +45,9 @@ export default {
     keepEditing: 'Keep editing',
     discard: 'Discard',
   },
+  routineMenu: {
+    absent: 'Absent',
+    clearAbsent: 'Not absent',
+    removeEntry: 'Remove from this meet',
+  },
 };

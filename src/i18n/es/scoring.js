@@ -45,4 +45,9 @@ export default {
     keepEditing: 'Seguir editando',
     discard: 'Descartar',
   },
+  routineMenu: {
+    absent: 'Ausente',
+    clearAbsent: 'No está ausente',
+    removeEntry: 'Quitar de este torneo',
+  },
 };
