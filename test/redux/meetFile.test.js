@@ -58,10 +58,10 @@ test('the file that comes back adds only the new score', async () => {
   });
 });
 
-test('merging it reads no score of another meet', async () => {
+test('merging it reads no score but those of the gymnast that it changes', async () => {
   const { merged } = await returnVolunteerScore();
 
-  expect(merged.scores.map((score) => score.meetId)).toEqual([MEET_ID, MEET_ID]);
+  expect(merged.scores.map((score) => score.gymnastId)).toEqual(['tessa-chen']);
 });
 
 test('Restore refuses it', async () => {

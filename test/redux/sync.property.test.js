@@ -7,6 +7,8 @@ import {
   isLive,
   joinKeyFields,
   mapValues,
+  mergeDatasets,
+  readSyncFile,
   TABLES,
   toDataset,
 } from '../../src/domain';
@@ -45,14 +47,14 @@ const expectNoMergeFaults = (listFaults) =>
     merges.flatMap(listFaults),
   );
 
+const indexByKey = (dataset) =>
+  mapValues(dataset, (rows, tableName) =>
+    Object.fromEntries(rows.map((row) => [getRowKey(tableName, row), row])),
+  );
+
 test('all devices hold the same data once they have exchanged files', () => {
   for (const { seed, datasets } of [...orderlyHistories, ...chaoticHistories]) {
-    const [first, second, third] = datasets.map((dataset) => ({
-      seed,
-      ...mapValues(dataset, (rows, tableName) =>
-        Object.fromEntries(rows.map((row) => [getRowKey(tableName, row), row])),
-      ),
-    }));
+    const [first, second, third] = datasets.map((dataset) => ({ seed, ...indexByKey(dataset) }));
     expect([first, second]).toEqual([third, third]);
   }
 });
@@ -100,6 +102,18 @@ test('no merge leaves a live score without a live entry', () => {
       (score) => isLive(score) && !entryKeys.includes(joinKeyFields('entries', score)),
     );
   });
+});
+
+test('a merge of only the affected rows equals a merge of all rows', () => {
+  for (const { seed, merges } of [...orderlyHistories, ...chaoticHistories]) {
+    for (const { local, file, plan } of merges) {
+      const expectedDataset = mergeDatasets(local, readSyncFile(file).dataset);
+      expect({ seed, ...indexByKey(toDataset(plan.data)) }).toEqual({
+        seed,
+        ...indexByKey(expectedDataset),
+      });
+    }
+  }
 });
 
 test('merging a file again changes nothing', () => {

@@ -37,7 +37,7 @@ function createDevice(idPrefix, getRandomFraction) {
  * `isChaotic`, clocks are skewed, and users also go back to restore points and overrule previews.
  *
  * Resolves to the final `datasets`, each user action as `edits` (`{ before, after }`), and each of
- * the `merges` (`{ result, repeatedPlan }`). It needs Jest's fake timers.
+ * the `merges` (`{ local, file, plan, result, repeatedPlan }`). It needs Jest's fake timers.
  */
 export async function runHistory(seed, { isChaotic }) {
   const getRandomFraction = createRandom(seed);
@@ -66,8 +66,15 @@ export async function runHistory(seed, { isChaotic }) {
     const meet = pickItem([undefined, undefined, ...listLiveDeviceRows(source, 'meets')]);
     files.push(await exportFile(source, meet && shareMeetFile(meet.id)));
     const file = pickItem([files.at(-1), files.at(-1), pickItem(files)]);
-    await mergeFile(device, file, isChaotic ? pickChoices : undefined);
-    merges.push({ result: getDataset(device), repeatedPlan: await previewFile(device, file) });
+    const local = getDataset(device);
+    const plan = await mergeFile(device, file, isChaotic ? pickChoices : undefined);
+    merges.push({
+      local,
+      file,
+      plan,
+      result: getDataset(device),
+      repeatedPlan: await previewFile(device, file),
+    });
     if (isChaotic && getRandomFraction() < 0.1) await restoreLatestPoint(device);
   }
 

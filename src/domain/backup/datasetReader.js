@@ -77,10 +77,16 @@ function assertJoinTargets(tableName, rows) {
   if (index >= 0) throw createRowError('fileErrors.invalidField', tableName, index, 'mergedInto');
 }
 
+const isSameEntry = (row, other) =>
+  row.gymnastId === other?.gymnastId && row.meetId === other.meetId;
+
 function assertEntriesExist(dataset) {
   const entryKeys = new Set(dataset.entries.map(getEntryKey));
   for (const tableName of ['scores', 'routines']) {
-    const index = dataset[tableName].findIndex((row) => !entryKeys.has(getEntryKey(row)));
+    const index = dataset[tableName].findIndex(
+      (row, rowIndex, rows) =>
+        !isSameEntry(row, rows[rowIndex - 1]) && !entryKeys.has(getEntryKey(row)),
+    );
     if (index >= 0) throw createRowError('fileErrors.brokenReference', tableName, index, 'entry');
   }
 }

@@ -87,7 +87,7 @@ const MIGRATIONS = {
       VERSION_1_ENTITY_TABLES.map((name) => [name, mapRows(sections[name], resetJoinTime)]),
     ),
     meets: mapRows(sections.meets, (meet) => truncateLocation(resetJoinTime(meet))),
-    scores: sections.scores,
+    scores: mapRows(sections.scores, ({ teamId, levelId, ...score }) => score),
     entries: deriveEntries(sections),
   }),
 };

@@ -7,30 +7,55 @@ import { UserFacingError } from '../UserFacingError';
 export const createRowError = (messageKey, section, index, field) =>
   new UserFacingError(messageKey, { section, position: index + 1, field });
 
-function parseRows(sourceRows, section, fields) {
-  if (!Array.isArray(sourceRows)) {
-    throw new UserFacingError('fileErrors.invalidSection', { section });
-  }
-  return sourceRows.map((sourceRow, index) => {
-    const row = {};
-    for (const name in fields) {
-      const field = fields[name];
-      const fileValue = sourceRow?.[name] ?? '';
-      let value = field.defaultValue;
-      if (fileValue !== '' || !field.isOptional) {
-        if (!field.isValid(fileValue)) {
-          throw createRowError('fileErrors.invalidField', section, index, name);
-        }
-        value = normalizeValue(field, field.fromFile ? field.fromFile(fileValue) : fileValue);
-      }
-      if (value !== undefined) row[name] = value;
-    }
-    return row;
-  });
+/** Converts the field `name` of `row` to its stored form. Returns false if it is invalid. */
+function parseValue(row, name, field) {
+  const fileValue = row?.[name] ?? '';
+  const isBlank = fileValue === '';
+  if (!(isBlank && field.isOptional) && !field.isValid(fileValue)) return false;
+  const value = isBlank
+    ? field.defaultValue
+    : normalizeValue(field, field.fromFile?.(fileValue) ?? fileValue);
+  if (value === undefined) delete row[name];
+  else row[name] = value;
+  return true;
 }
 
 /**
- * Returns the arrays of `file` that `schema` describes, without unknown fields. Throws a
+ * Converts the rows in place, so that a large file is in memory once. Only the fields that a row has
+ * or needs are visited, since most optional ones are absent.
+ */
+function parseRows(rows, section, fields) {
+  if (!Array.isArray(rows)) throw new UserFacingError('fileErrors.invalidSection', { section });
+  const neededNames = Object.keys(fields).filter(
+    (name) => !fields[name].isOptional || fields[name].defaultValue !== undefined,
+  );
+
+  function parseField(index, name) {
+    if (!parseValue(rows[index], name, fields[name])) {
+      throw createRowError('fileErrors.invalidField', section, index, name);
+    }
+  }
+
+  for (const name of neededNames) {
+    const { isValid, isOptional, fromFile, normalize } = fields[name];
+    const isStoredAsIs = !isOptional && !fromFile && !normalize;
+    for (let index = 0; index < rows.length; index += 1) {
+      if (!isStoredAsIs || !isValid(rows[index]?.[name])) parseField(index, name);
+    }
+  }
+  rows.forEach((row, index) => {
+    const names = Object.keys(row);
+    if (names.length === neededNames.length) return;
+    for (const name of names.filter((candidate) => !neededNames.includes(candidate))) {
+      if (Object.hasOwn(fields, name)) parseField(index, name);
+      else delete row[name];
+    }
+  });
+  return rows;
+}
+
+/**
+ * Converts and returns the arrays of `file` that `schema` describes, dropping unknown fields. Throws a
  * UserFacingError that locates the first invalid field.
  */
 export const parseSections = (file, schema) =>
@@ -56,9 +81,13 @@ export function assertReferences(sections, schema) {
     for (const [name, { target, isSet }] of Object.entries(schema[section])) {
       if (!target) continue;
       const isKnownId = (id) => id === undefined || idsBySection[target].has(id);
-      const index = rows.findIndex(
-        (row) => !(isSet ? row[name].every(isKnownId) : isKnownId(row[name])),
-      );
+      // Consecutive rows mostly share their references, and comparing is quicker than a look-up.
+      let checkedValue;
+      const index = rows.findIndex(({ [name]: value }) => {
+        if (value === checkedValue) return false;
+        checkedValue = value;
+        return !(isSet ? value.every(isKnownId) : isKnownId(value));
+      });
       if (index >= 0) throw createRowError('fileErrors.brokenReference', section, index, name);
     }
   }

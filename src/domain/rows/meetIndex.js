@@ -25,9 +25,13 @@ export function buildMeetIndex(dataset) {
   const meetIndex = {};
   for (const tableName of MEET_TABLE_NAMES) {
     const { ownerField } = TABLES[tableName];
+    let ownerRows = NO_ROWS;
     for (const row of dataset[tableName] ?? NO_ROWS) {
-      const rowsByOwner = (meetIndex[row.meetId] ??= createMeetRows())[tableName];
-      (rowsByOwner[row[ownerField]] ??= []).push(row);
+      // Consecutive rows mostly share their owner, and comparing is quicker than a look-up.
+      if (ownerRows[0]?.[ownerField] !== row[ownerField] || ownerRows[0].meetId !== row.meetId) {
+        ownerRows = (meetIndex[row.meetId] ??= createMeetRows())[tableName][row[ownerField]] ??= [];
+      }
+      ownerRows.push(row);
     }
   }
   return meetIndex;

@@ -53,7 +53,9 @@ function writeFields(tableName, row, fields, getTime) {
       updatedAt = Math.max(updatedAt, fieldTimes[key]);
     }
   }
-  return patchRow(row, { ...values, fieldTimes, updatedAt });
+  // A removed score is not superseded, as the next merge would also find.
+  const isSuperseded = isRemoved(values) ? undefined : row.isSuperseded;
+  return patchRow(row, { ...values, isSuperseded, fieldTimes, updatedAt });
 }
 
 /**

@@ -1,5 +1,6 @@
 export * from './changeText';
-export { mergeIntoData, reuseEqualData } from './dataMerge';
+export { reuseEqualData } from './dataEquality';
+export { mergeIntoData } from './dataMerge';
 export { joinGroups } from './duplicates';
 export { compareSurvivors } from './joins';
 export { mergeDatasets } from './merge';

@@ -17,7 +17,11 @@ import { normalizeName } from '../text';
  * @property {boolean} [isSet] The value is a set of ids, whose elements are merged one by one.
  */
 
-const ID_PATTERN = /^[A-Za-z0-9][\w.:-]{0,99}$/;
+const ID_PATTERN = /^[A-Za-z0-9][\w.:-]*$/;
+const MAX_ID_LENGTH = 100;
+
+// Ids become object keys, so names such as "constructor" are rejected.
+const RESERVED_IDS = new Set(Object.getOwnPropertyNames(Object.prototype));
 
 // The last millisecond of the year 9999.
 const MAX_TIMESTAMP = 253402300799999;
@@ -104,9 +108,12 @@ export function createObjectField(fields) {
   };
 }
 
-// Ids become object keys, so names such as "constructor" are rejected.
 export const ID = {
-  isValid: (value) => isString(value) && ID_PATTERN.test(value) && !(value in Object.prototype),
+  isValid: (value) =>
+    isString(value) &&
+    value.length <= MAX_ID_LENGTH &&
+    ID_PATTERN.test(value) &&
+    !RESERVED_IDS.has(value),
 };
 
 export const BOOLEAN = createEnumField([true, false]);

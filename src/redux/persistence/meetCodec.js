@@ -28,12 +28,11 @@ const LAYOUTS = buildObject(MEET_TABLE_NAMES, createLayout);
 
 function packRow(row, { columnNames, packedNames }) {
   const values = columnNames.map((name) => row[name]);
-  let extras = row.deleted ? { deleted: true } : null;
-  for (const name in row) {
-    if (!packedNames.has(name)) (extras ??= {})[name] = row[name];
-  }
-  if (extras) values.push(extras);
-  return values;
+  if (!row.deleted && Object.keys(row).length === packedNames.size) return values;
+  const extraNames = Object.keys(row).filter(
+    (name) => !packedNames.has(name) || (name === 'deleted' && row.deleted),
+  );
+  return [...values, buildObject(extraNames, (name) => row[name])];
 }
 
 // A save changes one owner's array in one table, so the text of all the others is reused.

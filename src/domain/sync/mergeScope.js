@@ -1,0 +1,97 @@
+import areEqual from 'fast-deep-equal';
+import { buildObject, mapValues } from '../collections';
+import { EMPTY_MEET_ROWS, getOwnedRows } from '../rows';
+import { ENTITY_TABLE_NAMES, MEET_TABLE_NAMES, TABLES } from '../tables';
+import { areRowsEqual } from './dataEquality';
+
+// The rows of one gymnast or team in one meet can be merged without any other's. A scope lists such
+// owners: it is a Map from each meet id to a Set of owner ids.
+
+function collectScope(meetIndex, isIncluded) {
+  const scope = new Map();
+  for (const meetId in meetIndex) {
+    const ownerIds = new Set();
+    for (const tableName of MEET_TABLE_NAMES) {
+      for (const ownerId in meetIndex[meetId][tableName]) {
+        if (isIncluded(meetId, tableName, ownerId)) ownerIds.add(ownerId);
+      }
+    }
+    if (ownerIds.size > 0) scope.set(meetId, ownerIds);
+  }
+  return scope;
+}
+
+/** The owners for whom `incomingIndex` has a row that `meetIndex` lacks or has in another version. */
+export const findChangedScope = (meetIndex, incomingIndex) =>
+  collectScope(incomingIndex, (meetId, tableName, ownerId) => {
+    const rows = getOwnedRows(meetIndex[meetId] ?? EMPTY_MEET_ROWS, tableName, ownerId);
+    return !incomingIndex[meetId][tableName][ownerId].every(
+      (incomingRow, index) =>
+        areRowsEqual(rows[index], incomingRow) ||
+        rows.some((row) => areRowsEqual(row, incomingRow)),
+    );
+  });
+
+export const flattenScope = (meetIndex, scope) =>
+  buildObject(MEET_TABLE_NAMES, (tableName) =>
+    [...scope].flatMap(([meetId, ownerIds]) =>
+      [...ownerIds].flatMap((ownerId) =>
+        getOwnedRows(meetIndex[meetId] ?? EMPTY_MEET_ROWS, tableName, ownerId),
+      ),
+    ),
+  );
+
+/** The local rows that a merge joined, deleted or undeleted. */
+const listLifecycleChanges = (tables, mergedTables) =>
+  ENTITY_TABLE_NAMES.flatMap((tableName) =>
+    Object.values(tables[tableName])
+      .filter(({ id, deleted, mergedInto }) => {
+        const mergedRow = mergedTables[tableName][id];
+        return deleted !== mergedRow.deleted || mergedInto !== mergedRow.mergedInto;
+      })
+      .map(({ id }) => ({ tableName, id })),
+  );
+
+/**
+ * The owners outside `scope` that its merge depends on: those that rows were redirected to, and those
+ * with a row that refers to a joined, deleted or undeleted one.
+ */
+export function findDependentScope({ tables, meetIndex }, mergedData, scope) {
+  const changes = listLifecycleChanges(tables, mergedData.tables);
+  const changedIds = new Set(changes.map(({ id }) => id));
+  // A gymnast is referred to only as an owner, so no row needs to be read for her.
+  const readsRows = changes.some(({ tableName }) => tableName !== 'gymnasts');
+  const refersToChange = (tableName, row) =>
+    TABLES[tableName].references.some(({ name }) => changedIds.has(row[name]));
+  const meetIds = Object.keys(changes.length > 0 ? meetIndex : mergedData.meetIndex);
+
+  return collectScope(
+    buildObject(meetIds, (id) => meetIndex[id] ?? EMPTY_MEET_ROWS),
+    (meetId, tableName, ownerId) =>
+      !scope.get(meetId)?.has(ownerId) &&
+      (changedIds.has(ownerId) ||
+        hasOwner(mergedData.meetIndex[meetId], ownerId) ||
+        (readsRows &&
+          meetIndex[meetId][tableName][ownerId].some((row) => refersToChange(tableName, row)))),
+  );
+}
+
+const hasOwner = (meetRows, ownerId) =>
+  meetRows && MEET_TABLE_NAMES.some((name) => ownerId in meetRows[name]);
+
+/** Replaces the rows of the owners in `scope` by those of `mergedIndex`. */
+export function replaceScope(meetIndex, scope, mergedIndex) {
+  const result = { ...meetIndex };
+  for (const meetId of new Set([...scope.keys(), ...Object.keys(mergedIndex)])) {
+    result[meetId] = mapValues(meetIndex[meetId] ?? EMPTY_MEET_ROWS, (rowsByOwner, tableName) => {
+      const mergedOwners = (mergedIndex[meetId] ?? EMPTY_MEET_ROWS)[tableName];
+      const nextOwners = { ...rowsByOwner, ...mergedOwners };
+      for (const ownerId of scope.get(meetId) ?? []) {
+        if (!(ownerId in mergedOwners)) delete nextOwners[ownerId];
+      }
+      return nextOwners;
+    });
+    if (areEqual(result[meetId], EMPTY_MEET_ROWS)) delete result[meetId];
+  }
+  return result;
+}
