@@ -1,7 +1,12 @@
+/* A stack card that has the size of the body grows like a web page, so its lists would not scroll. */
+html body {
+  height: 0;
+}
+
 .preview {
+  position: fixed;
+  inset: 0;
   display: flex;
-  flex: 1;
-  min-width: 0;
   align-items: center;
   justify-content: center;
   gap: 48px;

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useAutomaticRestorePoint } from '../components';
+import { renderScreenLayout } from './FocusedStoreProvider';
 import meetRoutes from './routes/meetRoutes';
 import reportRoutes from './routes/reportRoutes';
 import rosterRoutes from './routes/rosterRoutes';
@@ -23,15 +24,14 @@ const COMPONENTS_BY_ROUTE = {
   ...settingsRoutes,
 };
 
-// `flex: 1` bounds each card's height, so that its lists scroll instead of growing.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = { headerShown: false };
 
 export default function RootNavigator() {
   const theme = useTheme();
   useAutomaticRestorePoint();
   return (
     <NavigationContainer theme={theme.navigation}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
         {Object.entries(COMPONENTS_BY_ROUTE).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

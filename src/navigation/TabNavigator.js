@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIcon, AppText, useI18n } from '../components';
 import { HomeScreen, MeetsScreen, ProgressScreen, RosterScreen, SettingsScreen } from '../screens';
 import { BOTTOM_BAR_HEIGHT, createStyleHook, SPACING } from '../theme';
+import { renderScreenLayout } from './FocusedStoreProvider';
 
 const Tab = createBottomTabNavigator();
 
@@ -52,7 +53,7 @@ export default function TabNavigator() {
   };
 
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenLayout={renderScreenLayout} screenOptions={screenOptions}>
       {TABS.map(({ name, component, icon, labelKey }) => (
         <Tab.Screen
           key={name}
