@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import {
   CardList,
   HeaderAction,
-  MeetRow,
+  MeetResultRow,
   NoMeetsYet,
   RowMenu,
   Screen,
@@ -38,11 +38,10 @@ export default function MeetsScreen({ navigation }) {
         sections={sections}
         empty={<NoMeetsYet />}
         renderItem={(meet) => (
-          <MeetRow
+          <MeetResultRow
             meet={meet}
             showsYear={false}
             action={<RowMenu tableName="meets" row={meet} />}
-            onPress={() => navigation.navigate('MeetDetail', { id: meet.id })}
           />
         )}
       />

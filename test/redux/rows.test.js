@@ -6,7 +6,7 @@ import {
   querySearchIndex,
 } from '../../src/domain';
 import {
-  addPresetLevels,
+  addPresetItems,
   deleteRow,
   saveForm,
   selectDataset,
@@ -131,8 +131,8 @@ test('reordering two events writes no other event', () => {
 });
 
 test('the Xcel divisions are added once, in order', () => {
-  store.dispatch(addPresetLevels('xcel'));
-  store.dispatch(addPresetLevels('xcel'));
+  store.dispatch(addPresetItems('xcel'));
+  store.dispatch(addPresetItems('xcel'));
   expect(
     selectLiveRows(store.getState(), 'levels')
       .slice(10)

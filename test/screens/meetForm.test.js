@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 test('the rarer options are folded away', () => {
-  expect(screen.queryByText('Rank all levels together')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Rank all levels together|I’m hosting/)).not.toBeOnTheScreen();
 });
 
 test('a top N chosen on the form is the next meet’s default', async () => {
@@ -35,7 +35,13 @@ test('a top N chosen on the form is the next meet’s default', async () => {
 });
 
 describe('unfolded', () => {
-  beforeEach(() => pressButton('Places and events'));
+  beforeEach(() => pressButton('Hosting, places and events'));
+
+  test('hosting adds the Awards tile to the meet', async () => {
+    await toggleSwitch('I’m hosting this meet');
+    await pressButton('Save');
+    expect(screen.getByRole('button', { name: 'Awards' })).toBeOnTheScreen();
+  });
 
   test('an event with scores cannot be unticked', () => {
     expect(screen.getByRole('checkbox', { name: /^Vault/ })).toBeDisabled();

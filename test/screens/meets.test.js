@@ -35,7 +35,7 @@ test('a new meet opens with the picked date', async () => {
   await pressButton('New Meet');
   typeText('Name', 'Spring Cup');
   await pressButton(/^Date/);
-  await pressControl('checkbox', /JV/);
+  await pressControl('checkbox', /Varsity/);
   await pressButton('Save');
   expect(screen.getByText('Mar 14, 2027')).toBeOnTheScreen();
 });
@@ -70,13 +70,13 @@ test('renaming a meet to another’s name can merge their scores', async () => {
     { scores: { 'Maya Alvarez': [9] } },
     { name: 'Dual', scores: { 'Maya Alvarez': [null, 8] } },
   ];
-  await launchApp(buildDataset({ meets }));
+  await launchApp(buildDataset({ gymnasts: { 'Tessa Chen': {} }, meets }));
   await openMeet(/Dual/);
   await selectMenuItem('Dual', 'Edit');
   typeText('Name', 'Winter Classic');
   await pressButton('Save');
   await pressButton('Merge');
-  expect(listTexts(/routines scored/)).toEqual(['2 of 4 routines scored']);
+  expect(listTexts(/routines scored/)).toEqual(['2 of 8 routines scored']);
 });
 
 test('a late entry from the roster scores for the chosen team and keeps her own', async () => {
@@ -141,9 +141,19 @@ describe('Meet detail', () => {
 
   test('filters by level', async () => {
     await pressControl('radio', 'All 3');
+    await pressButton('Filters');
     await pressButton(/^All levels/);
     await pressControl('radio', 'Level 7');
     expect(listGymnastNames()).toEqual(['Maya Alvarez', 'Tessa Chen']);
+  });
+
+  test('clears the filters when they are folded away', async () => {
+    await pressControl('radio', 'All 3');
+    await pressButton('Filters');
+    await pressButton(/^All teams/);
+    await pressControl('radio', 'Northgate JV');
+    await pressButton('Clear filters');
+    expect(listGymnastNames()).toHaveLength(3);
   });
 
   test('adds a late entry to a team', async () => {
@@ -153,4 +163,16 @@ describe('Meet detail', () => {
     await pressButton('Save');
     expect(listGymnastNames()).toEqual(['Ann Lee', 'Bo Lee']);
   });
+});
+
+test('the Dual preset adds a meet type that the meet form offers', async () => {
+  await launchApp(DATASET);
+  await openTab('Settings');
+  await pressButton('Meet types');
+  await pressButton('Add Dual');
+  await pressButton('Back');
+  await openTab('Home');
+  await pressButton('New Meet');
+  await pressButton(/^Meet type/);
+  expect(screen.getByRole('radio', { name: 'Dual' })).toBeOnTheScreen();
 });

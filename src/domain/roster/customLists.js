@@ -1,26 +1,30 @@
 import { listUnique } from '../collections';
-import { listLiveRows, updateRow } from '../rows';
+import { updateRow } from '../rows';
 import { toNameKey } from '../text';
 import { createImportSession } from './importSession';
 
-export const LEVEL_PRESETS = {
-  xcel: ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Sapphire'].map(
-    (division) => `Xcel ${division}`,
-  ),
-  highSchool: ['JV', 'Varsity'],
+const XCEL_DIVISIONS = ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Sapphire'];
+
+/** The sets of list items that Settings adds with one tap. */
+export const LIST_PRESETS = {
+  xcel: { tableName: 'levels', names: XCEL_DIVISIONS.map((division) => `Xcel ${division}`) },
+  highSchool: { tableName: 'levels', names: ['JV', 'Varsity'] },
+  dual: { tableName: 'meetTypes', names: ['Dual'] },
 };
 
-/** The ids of the presets that have a level missing from `tables`. */
-export function listMissingPresets(tables) {
-  const nameKeys = listLiveRows(tables.levels).map((level) => toNameKey(level.name));
-  return Object.keys(LEVEL_PRESETS).filter((presetId) =>
-    LEVEL_PRESETS[presetId].some((name) => !nameKeys.includes(toNameKey(name))),
-  );
+/** The ids of the presets of `tableName` that have a name missing from its live `items`. */
+export function listMissingPresets(tableName, items) {
+  const nameKeys = items.map((item) => toNameKey(item.name));
+  const isMissing = (name) => !nameKeys.includes(toNameKey(name));
+  return Object.entries(LIST_PRESETS)
+    .filter(([, preset]) => preset.tableName === tableName && preset.names.some(isMissing))
+    .map(([presetId]) => presetId);
 }
 
 export function buildPresetChanges(presetId, tables, context) {
+  const { tableName, names } = LIST_PRESETS[presetId];
   const session = createImportSession(tables, context);
-  for (const name of LEVEL_PRESETS[presetId]) session.findOrCreateRow('levels', { name });
+  for (const name of names) session.findOrCreateRow(tableName, { name });
   return session.getChanges();
 }
 

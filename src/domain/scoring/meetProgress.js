@@ -1,9 +1,9 @@
 import { weakMapMemoize } from 'reselect';
-import { groupBy, sumValues } from '../collections';
+import { buildObject, groupBy, sumValues } from '../collections';
 import { getOwnedRows, isLive } from '../rows';
 import { getGroup } from './groups';
 import { groupEventsByGender } from './meetEvents';
-import { findRoutine, hasScore, isInLineup, isPending } from './routines';
+import { findRoutine, hasScore, isCounted, isInLineup, isPending } from './routines';
 import { listRosterlessTeamIds, listTeamRecords } from './teamRecords';
 
 export const listEventEntries = (entries, event) =>
@@ -19,8 +19,8 @@ const isAwaited = (routine, entry, sheet) =>
   );
 
 /**
- * Returns `{ event, scoredCount, expectedCount, isContested }` for each event on the score sheet of
- * any of `entries`. An optional event is not contested until it has a score or a line-up.
+ * Returns `{ event, scoredCount, expectedCount, bestValue, isContested }` for each event on the score
+ * sheet of any of `entries`. An optional event is not contested until it has a score or a line-up.
  */
 export function listEventProgress(sheet, entries = sheet.entries) {
   const progressByEvent = new Map();
@@ -28,11 +28,18 @@ export function listEventProgress(sheet, entries = sheet.entries) {
     for (const routine of entry.routines) {
       const { event } = routine;
       if (!progressByEvent.has(event)) {
-        progressByEvent.set(event, { event, scoredCount: 0, expectedCount: 0, isContested: false });
+        progressByEvent.set(event, {
+          event,
+          scoredCount: 0,
+          expectedCount: 0,
+          bestValue: null,
+          isContested: false,
+        });
       }
       const progress = progressByEvent.get(event);
       if (hasScore(routine)) progress.scoredCount += 1;
       if (hasScore(routine) || isAwaited(routine, entry, sheet)) progress.expectedCount += 1;
+      if (isCounted(routine)) progress.bestValue = Math.max(progress.bestValue ?? 0, routine.value);
       progress.isContested ||= isContested(routine);
     }
   }
@@ -92,6 +99,25 @@ const isAwaitingResults = weakMapMemoize((sheet) => {
 /** A meet is over once its day has passed, or no score or typed total is still to come. */
 export const isMeetInProgress = (sheet, today) =>
   sheet.meet.date >= today && isAwaitingResults(sheet);
+
+export const countPendingRoutines = (sheet) =>
+  sumValues(sheet.entries.map((entry) => listPendingRoutines(entry, sheet).length));
+
+/**
+ * Returns the EntryEdits, by gymnast id, after which no routine is pending: a gymnast without a score
+ * is absent, and any other scratches what she has left.
+ */
+export function buildFinishingEdits(sheet) {
+  const edits = {};
+  for (const entry of sheet.entries) {
+    const eventIds = listPendingRoutines(entry, sheet).map((routine) => routine.event.id);
+    if (eventIds.length === 0) continue;
+    edits[entry.id] = entry.hasScores
+      ? { routineFields: buildObject(eventIds, () => ({ isScratched: true })) }
+      : { fields: { isAbsent: true } };
+  }
+  return edits;
+}
 
 export function groupEntriesByStatus(sheet, entries) {
   const pendingEntries = entries.filter((entry) => listPendingRoutines(entry, sheet).length > 0);

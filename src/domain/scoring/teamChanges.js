@@ -1,13 +1,16 @@
 import {
+  concatChanges,
   createRow,
   getOwnedRows,
   isLive,
+  listMeetRows,
   NOT_REMOVED,
   removeRow,
   stampFields,
   updateRow,
 } from '../rows';
 import { getRowKey } from '../tables';
+import { buildExpectedEventRows } from './meetEvents';
 
 function findStoredRow(tableName, meetRows, row) {
   const key = getRowKey(tableName, row);
@@ -42,4 +45,36 @@ export function buildDeductionChanges(meetRows, deduction, context) {
     findStoredRow('deductions', meetRows, createRow('deductions', key, context))?.deleted === false;
   while (isTaken()) key.occurrence += 1;
   return buildTeamRowChanges('deductions', meetRows, key, {}, context);
+}
+
+/** The value and reason of a deduction are its key, so an edit replaces the stored row. */
+export function buildDeductionEditChanges(meetRows, deduction, { value, reason }, context) {
+  const { meetId, teamId, gender, occurrence } = deduction;
+  const fields = { meetId, teamId, gender, value, reason };
+  const editedRow = createRow('deductions', { ...fields, occurrence }, context);
+  if (getRowKey('deductions', editedRow) === getRowKey('deductions', deduction)) return {};
+  return concatChanges([
+    buildTeamRowChanges('deductions', meetRows, deduction, null, context),
+    buildDeductionChanges(meetRows, fields, context),
+  ]);
+}
+
+/**
+ * `teamKey` is `{ meetId, teamId, gender }`, and `values` has a total or null for each event id.
+ * Like a score, the first total fixes the meet's expected events.
+ */
+export function buildTeamTotalChanges({ meet, meetRows, events }, teamKey, values, context) {
+  const changes = concatChanges(
+    Object.entries(values).map(([eventId, value]) => {
+      const fields = value === null ? null : { value };
+      return buildTeamRowChanges('teamTotals', meetRows, { ...teamKey, eventId }, fields, context);
+    }),
+  );
+  const scoredEventIds = Object.keys(values).filter((eventId) => values[eventId] !== null);
+  if (scoredEventIds.length === 0) return changes;
+  const storedRows = listMeetRows(meetRows, 'expectedEvents');
+  return {
+    ...changes,
+    expectedEvents: buildExpectedEventRows({ meet, events, storedRows, scoredEventIds }),
+  };
 }

@@ -1,4 +1,5 @@
 import { buildObject, groupBy, listUnique, sumValues } from '../collections';
+import { listResultEvents } from './groups';
 import { sortByValue } from './ranks';
 import { isCounted } from './routines';
 
@@ -67,4 +68,32 @@ export function buildTeamResult(record, events, topN) {
     ),
     isIncomplete: summedColumns.some((column) => column.isIncomplete),
   };
+}
+
+/** The events that are required of `records`, which share a gender, or on which one has a result. */
+export const listTeamEvents = (records, sheet) =>
+  listResultEvents(sheet, records[0].gender, (event) =>
+    records.some(
+      ({ performances, teamTotals }) =>
+        performances.some(({ routine }) => routine.event === event) ||
+        teamTotals.some((row) => row.eventId === event.id),
+    ),
+  );
+
+export const computeTeamTotal = (record, sheet) =>
+  buildTeamResult(record, listTeamEvents([record], sheet), sheet.meet.topN).total;
+
+/**
+ * The entries to list under a `team` of a Standings, best All Around first: those with a score for
+ * it, and its own gymnasts who only scratched or scored for another team.
+ */
+export function listTeamCompetitors(team, sheet) {
+  const members = sheet.entries.filter(
+    (entry) =>
+      entry.teamId === team.teamId &&
+      entry.gymnast.gender === team.gender &&
+      team.levelIds.includes(entry.levelId) &&
+      (entry.hasScores || entry.routines.some((routine) => routine.isScratched)),
+  );
+  return sortByValue(listUnique([...team.entries, ...members]), (entry) => entry.allAround.total);
 }

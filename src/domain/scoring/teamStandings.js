@@ -2,11 +2,11 @@ import { groupBy, listUnique } from '../collections';
 import { formatTeamName } from '../labels';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
 import { compareText, toNameKey } from '../text';
-import { EACH_GROUP, findTeamLevelId, listResultEvents } from './groups';
+import { EACH_GROUP, findTeamLevelId } from './groups';
 import { rankContenders, sortByValue } from './ranks';
 import { isCounted } from './routines';
 import { listTeamRecords } from './teamRecords';
-import { buildTeamResult } from './teamResults';
+import { buildTeamResult, listTeamEvents } from './teamResults';
 
 /**
  * The teams that are ranked against one another.
@@ -78,16 +78,6 @@ function groupBySharedLevels(records) {
     levelSets.find((levelSet) => levelSet.includes(levelIds[0]));
   return [...groupBy(records, findLevelSet).values()];
 }
-
-/** The events that are required of `records`, which share a gender, or on which one has a result. */
-export const listTeamEvents = (records, sheet) =>
-  listResultEvents(sheet, records[0].gender, (event) =>
-    records.some(
-      ({ performances, teamTotals }) =>
-        performances.some(({ routine }) => routine.event === event) ||
-        teamTotals.some((row) => row.eventId === event.id),
-    ),
-  );
 
 function buildStandings(records, sheet, tables) {
   const { gender } = records[0];

@@ -18,10 +18,16 @@ export default {
     continueScoring: 'Continue scoring',
     openMeet: 'Open meet',
     recentMeets: 'Recent meets',
+    nextMeet: 'Next meet',
   },
   meets: {
     emptyTitle: 'No meets yet',
     emptyMessage: 'Create a meet, pick its teams and start scoring.',
     createFirst: 'Create a meet',
+    inProgress: 'In progress',
+    wonBy: '{{name}} by {{margin}}',
+    tomorrow: 'Tomorrow',
+    inDays: 'In {{dayCount}} days',
+    inWeeks: 'In {{weekCount}} weeks',
   },
 };

@@ -82,10 +82,11 @@ export default {
     inUse_other: 'In use by {{count}} records',
     cannotDelete:
       '{{name}} cannot be deleted while it is in use. Hiding it keeps it out of new entries and changes no result.',
-    presets: { xcel: 'Add the Xcel divisions', highSchool: 'Add Varsity and JV' },
+    presets: { xcel: 'Add the Xcel divisions', highSchool: 'Add Varsity and JV', dual: 'Add Dual' },
     presetHints: {
       xcel: 'All six, from Bronze to Sapphire',
       highSchool: 'As levels, they can be ranked apart',
+      dual: 'One school or club against another',
     },
     countsInAllAround: 'Counts in All Around',
     countsHint: 'It then counts in team totals too',
@@ -95,5 +96,6 @@ export default {
     changeTotalsMessage_other:
       'This event has {{count}} scores. The All Arounds and team totals that go with them will change.',
     changeTotals: 'Change totals',
+    meetTypeAdded: 'Meet type added',
   },
 };

@@ -18,10 +18,16 @@ export default {
     continueScoring: 'Seguir anotando',
     openMeet: 'Abrir torneo',
     recentMeets: 'Torneos recientes',
+    nextMeet: 'Próximo torneo',
   },
   meets: {
     emptyTitle: 'Aún no hay torneos',
     emptyMessage: 'Crea un torneo, elige sus equipos y empieza a anotar.',
     createFirst: 'Crear un torneo',
+    inProgress: 'En curso',
+    wonBy: 'Ganó {{name}} por {{margin}}',
+    tomorrow: 'Mañana',
+    inDays: 'En {{dayCount}} días',
+    inWeeks: 'En {{weekCount}} semanas',
   },
 };

@@ -82,10 +82,15 @@ export default {
     inUse_other: 'En uso en {{count}} registros',
     cannotDelete:
       'No se puede eliminar {{name}} mientras esté en uso. Al ocultarlo deja de ofrecerse y no cambia ningún resultado.',
-    presets: { xcel: 'Añadir las divisiones Xcel', highSchool: 'Añadir Varsity y JV' },
+    presets: {
+      xcel: 'Añadir las divisiones Xcel',
+      highSchool: 'Añadir Varsity y JV',
+      dual: 'Añadir Dual',
+    },
     presetHints: {
       xcel: 'Las seis, de Bronze a Sapphire',
       highSchool: 'Como niveles, se clasifican por separado',
+      dual: 'Una escuela o un club contra otro',
     },
     countsInAllAround: 'Cuenta en la general',
     countsHint: 'También contará en el total del equipo',
@@ -95,5 +100,6 @@ export default {
     changeTotalsMessage_other:
       'Este aparato tiene {{count}} notas. Cambiarán sus generales y los totales de sus equipos.',
     changeTotals: 'Cambiar totales',
+    meetTypeAdded: 'Tipo de torneo añadido',
   },
 };

@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
+  buildMeetResult,
   buildScoreboards,
   getOwnedRows,
   isLive,
   isMeetInProgress,
   removeComputedRanks,
 } from '../../domain';
+import { selectFollowedGymnasts } from './historySelectors';
 import { selectMeetRows, selectMeetSheet, selectTeamStandings } from './meetSelectors';
 import { selectTables } from './tableSelectors';
 
@@ -27,6 +29,12 @@ export const selectPublishedStandings = createSelector(
 export const selectScoreboards = createSelector(
   [selectMeetSheet, selectTables, selectIsMeetInProgress],
   buildScoreboards,
+);
+
+/** The MeetResult so far, or null. It is final only once the meet is no longer in progress. */
+export const selectMeetResult = createSelector(
+  [selectMeetSheet, selectTeamStandings, (state) => selectFollowedGymnasts(state), selectTables],
+  buildMeetResult,
 );
 
 export const selectOfficialTeamRank = (state, { meetId, teamId, gender }) =>

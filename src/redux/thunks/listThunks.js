@@ -7,5 +7,5 @@ export const swapListItems = (tableName, items, firstIndex, secondIndex) =>
     [tableName]: swapItems(tableName, items, firstIndex, secondIndex, context),
   }));
 
-export const addPresetLevels = (presetId) =>
+export const addPresetItems = (presetId) =>
   commitChanges((state, context) => buildPresetChanges(presetId, selectTables(state), context));

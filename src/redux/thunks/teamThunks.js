@@ -1,6 +1,17 @@
-import { buildDeductionChanges, buildTeamRowChanges } from '../../domain';
-import { selectMeetRows } from '../selectors/meetSelectors';
-import { commitChanges } from './commitChanges';
+import {
+  buildDeductionChanges,
+  buildDeductionEditChanges,
+  buildFinishingEdits,
+  buildTeamRowChanges,
+  buildTeamTotalChanges,
+  planOpponent,
+  removeRow,
+} from '../../domain';
+import { noticeShown } from '../NoticeSlice';
+import { selectMeetRows, selectMeetSheet } from '../selectors/meetSelectors';
+import { selectTables } from '../selectors/tableSelectors';
+import { commitChanges, createWriteContext } from './commitChanges';
+import { editEntries } from './entryThunks';
 
 /** See buildTeamRowChanges. `key` includes `meetId`, `teamId` and `gender`. */
 export const editTeamRow = (tableName, key, fields) =>
@@ -12,5 +23,38 @@ export const addDeduction = (deduction) =>
   commitChanges((state, context) =>
     buildDeductionChanges(selectMeetRows(state, deduction.meetId), deduction, context),
   );
+
+/** Gives `fields` (`{ value, reason }`) to the stored `deduction`. */
+export const editDeduction = (deduction, fields) =>
+  commitChanges((state, context) =>
+    buildDeductionEditChanges(selectMeetRows(state, deduction.meetId), deduction, fields, context),
+  );
+
+/** See buildTeamTotalChanges. */
+export const saveTeamTotals = (teamKey, values) =>
+  commitChanges((state, context) =>
+    buildTeamTotalChanges(selectMeetSheet(state, teamKey.meetId), teamKey, values, context),
+  );
+
+/** Deletes stored `rows` of a team table, and offers Undo with the text of `messageKey`. */
+export const removeTeamRows = (tableName, rows, messageKey) => (dispatch) => {
+  dispatch(
+    commitChanges((_state, context) => ({
+      [tableName]: rows.map((row) => removeRow(tableName, row, context)),
+    })),
+  );
+  dispatch(noticeShown({ messageKey, undoRows: { [tableName]: rows } }));
+};
+
+/** Stores the opponent of planOpponent, and returns the ids of its teams. */
+export const addOpponent = (opponent, t) => (dispatch, getState, services) => {
+  const display = { tables: selectTables(getState()), t };
+  const { teamIds, changes } = planOpponent(opponent, display, createWriteContext(services));
+  dispatch(commitChanges(() => changes));
+  return teamIds;
+};
+
+export const finishMeet = (meetId) => (dispatch, getState) =>
+  dispatch(editEntries(meetId, buildFinishingEdits(selectMeetSheet(getState(), meetId))));
 
 export * from '../selectors/resultSelectors';

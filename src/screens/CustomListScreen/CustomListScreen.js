@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, CardList, Screen, useI18n, useTables } from '../../components';
+import { ActionButton, CardList, Screen, useI18n } from '../../components';
 import { GYMNAST_GENDERS, isEventForGender, listMissingPresets } from '../../domain';
 import { selectLiveRows, swapListItems } from '../../redux';
-import LevelPresets from './LevelPresets';
 import ListItemRow from './ListItemRow';
+import ListPresets from './ListPresets';
 
 /** Events are ordered per gender, and one for both genders appears in each section. */
 function buildSections(tableName, items, t) {
@@ -18,7 +18,6 @@ function buildSections(tableName, items, t) {
 export default function CustomListScreen({ navigation, route }) {
   const { tableName } = route.params;
   const { t } = useI18n();
-  const tables = useTables('levels');
   const dispatch = useDispatch();
   const liveItems = useSelector((state) => selectLiveRows(state, tableName));
 
@@ -35,7 +34,7 @@ export default function CustomListScreen({ navigation, route }) {
     );
   }
 
-  const presetIds = tableName === 'levels' ? listMissingPresets(tables) : [];
+  const presetIds = listMissingPresets(tableName, liveItems);
 
   return (
     <Screen
@@ -51,7 +50,7 @@ export default function CustomListScreen({ navigation, route }) {
     >
       <CardList
         sections={buildSections(tableName, liveItems, t)}
-        header={presetIds.length > 0 && <LevelPresets presetIds={presetIds} />}
+        header={presetIds.length > 0 && <ListPresets tableName={tableName} presetIds={presetIds} />}
         renderItem={renderItem}
       />
     </Screen>

@@ -1,27 +1,16 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  AppDialog,
-  DeleteDialog,
-  IconAction,
-  ListRow,
-  OverflowMenu,
-  useI18n,
-  useRowActions,
-} from '../../components';
+import { useDispatch } from 'react-redux';
+import { IconAction, ListRow, OverflowMenu, useI18n, useRowActions } from '../../components';
 import { formatItemName, joinDetails } from '../../domain';
-import { selectReferenceCount, updateFields } from '../../redux';
+import { updateFields } from '../../redux';
+import DeleteItemDialog from './DeleteItemDialog';
 
 /** `onMove` receives -1 for up and 1 for down. */
 export default function ListItemRow({ tableName, item, isFirst, isLast, onMove }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const [isDeleting, setIsDeleting] = useState(false);
-  const referenceCount = useSelector((state) =>
-    item.builtIn ? 0 : selectReferenceCount(state, tableName, item.id),
-  );
   const name = formatItemName(item, t);
-  const usage = referenceCount > 0 && t('lists.inUse', { count: referenceCount });
 
   function setHidden(hidden) {
     setIsDeleting(false);
@@ -71,24 +60,14 @@ export default function ListItemRow({ tableName, item, isFirst, isLast, onMove }
           item.hidden && t('lists.hidden'),
           !item.builtIn && t('lists.custom'),
           item.inAllAround === false && t('scores.outsideAllAround'),
-          usage,
         ])}
         action={controls}
       />
-      {isDeleting && !usage && (
-        <DeleteDialog
+      {isDeleting && (
+        <DeleteItemDialog
           tableName={tableName}
-          id={item.id}
-          name={name}
-          onDismiss={() => setIsDeleting(false)}
-        />
-      )}
-      {isDeleting && usage && (
-        <AppDialog
-          title={usage}
-          message={t('lists.cannotDelete', { name })}
-          dismissLabel={t('common.close')}
-          confirmAction={!item.hidden && visibilityAction}
+          item={item}
+          hideAction={!item.hidden && visibilityAction}
           onDismiss={() => setIsDeleting(false)}
         />
       )}

@@ -1,13 +1,14 @@
 import { useSelector } from 'react-redux';
 import {
   CardGroup,
-  MeetRow,
+  MeetResultRow,
   NoMeetsYet,
   Screen,
   ScrollBody,
   useI18n,
   useToday,
 } from '../../components';
+import { buildMeetSchedule } from '../../domain';
 import { selectGymnasts, selectMeets } from '../../redux';
 import DraftCards from './DraftCards';
 import FirstSteps from './FirstSteps';
@@ -15,15 +16,12 @@ import FollowedGymnasts from './FollowedGymnasts';
 import Shortcuts from './Shortcuts';
 import TodayCard from './TodayCard';
 
-const RECENT_MEET_COUNT = 5;
-
-export default function HomeScreen({ navigation }) {
+export default function HomeScreen() {
   const { t } = useI18n();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
   const today = useToday();
-
-  const openMeet = (meet) => navigation.navigate('MeetDetail', { id: meet.id });
+  const { todayMeets, nextMeet, recentMeets } = buildMeetSchedule(meets, today);
 
   return (
     <Screen title={t('common.appName')}>
@@ -31,22 +29,20 @@ export default function HomeScreen({ navigation }) {
         <DraftCards />
         {!hasGymnasts && <FirstSteps />}
         {hasGymnasts && meets.length === 0 && <NoMeetsYet />}
-        {meets
-          .filter((meet) => meet.date === today)
-          .map((meet, index) => (
-            <TodayCard
-              key={meet.id}
-              meet={meet}
-              isPrimary={index === 0}
-              onPress={() => openMeet(meet)}
-            />
-          ))}
+        {todayMeets.map((meet) => (
+          <TodayCard key={meet.id} meet={meet} />
+        ))}
         <FollowedGymnasts />
         <Shortcuts />
-        {meets.length > 0 && (
+        {nextMeet && (
+          <CardGroup title={t('home.nextMeet')}>
+            <MeetResultRow meet={nextMeet} />
+          </CardGroup>
+        )}
+        {recentMeets.length > 0 && (
           <CardGroup title={t('home.recentMeets')}>
-            {meets.slice(0, RECENT_MEET_COUNT).map((meet) => (
-              <MeetRow key={meet.id} hasChevron meet={meet} onPress={() => openMeet(meet)} />
+            {recentMeets.map((meet) => (
+              <MeetResultRow key={meet.id} meet={meet} />
             ))}
           </CardGroup>
         )}

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { AppIcon, AppText, Tile, useI18n } from '../../components';
-import { SPACING } from '../../theme';
+import { ActionTiles, useI18n } from '../../components';
 
 const SHORTCUTS = [
   { routeName: 'MeetForm', icon: 'calendar-plus', labelKey: 'forms.new.meets' },
@@ -12,34 +10,10 @@ const SHORTCUTS = [
 export default function Shortcuts() {
   const { t } = useI18n();
   const navigation = useNavigation();
-  return (
-    <View style={styles.row}>
-      {SHORTCUTS.map(({ routeName, icon, labelKey }) => (
-        <Tile
-          key={routeName}
-          label={t(labelKey)}
-          style={styles.tile}
-          contentStyle={styles.content}
-          onPress={() => navigation.navigate(routeName)}
-        >
-          <AppIcon name={icon} />
-          <AppText isCompact variant="titleSmall" style={styles.label}>
-            {t(labelKey)}
-          </AppText>
-        </Tile>
-      ))}
-    </View>
-  );
+  const actions = SHORTCUTS.map(({ routeName, icon, labelKey }) => ({
+    icon,
+    label: t(labelKey),
+    onPress: () => navigation.navigate(routeName),
+  }));
+  return <ActionTiles actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  tile: { flex: 1 },
-  content: {
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xxs,
-    paddingVertical: SPACING.md,
-  },
-  label: { textAlign: 'center' },
-});

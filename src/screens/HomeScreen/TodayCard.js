@@ -1,55 +1,82 @@
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useTheme } from 'react-native-paper';
 import {
   ActionButton,
-  Caption,
+  AppText,
   CompletionBar,
   NameText,
   Panel,
   Row,
+  Scoreboard,
+  ScoreboardRow,
   Tag,
+  useFocusedSelector,
   useI18n,
-  useRow,
+  useMeetOpener,
+  useToday,
 } from '../../components';
-import { formatItemName, joinDetails } from '../../domain';
-import { selectMeetProgress } from '../../redux';
-import { SPACING } from '../../theme';
+import { formatMeetResult } from '../../domain';
+import {
+  selectIsMeetInProgress,
+  selectMeetProgress,
+  selectMeetResult,
+  selectScoreboards,
+} from '../../redux';
+import { createStyleHook, SPACING } from '../../theme';
 
-function getActionKey({ scoredCount, expectedCount }) {
-  if (scoredCount === 0) return 'home.startScoring';
-  return scoredCount < expectedCount ? 'home.continueScoring' : 'home.openMeet';
+function getActionProps(hasResult, isInProgress, t) {
+  if (!isInProgress) return { icon: 'trophy-outline', label: t('home.openMeet') };
+  return { icon: 'pencil', label: t(hasResult ? 'home.continueScoring' : 'home.startScoring') };
 }
 
-export default function TodayCard({ meet, isPrimary, onPress }) {
+function RoutineProgress({ meetId }) {
   const { t } = useI18n();
-  const meetType = useRow('meetTypes', meet.meetTypeId);
-  const progress = useSelector((state) => selectMeetProgress(state, meet.id));
+  const progress = useFocusedSelector((state) => selectMeetProgress(state, meetId));
+  return (
+    <>
+      <CompletionBar isOnHeader {...progress} />
+      <AppText color="onHeaderMuted">{t('home.routinesScored', { ...progress })}</AppText>
+    </>
+  );
+}
+
+export default function TodayCard({ meet }) {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const openMeet = useMeetOpener();
+  const scoreboards = useFocusedSelector((state) => selectScoreboards(state, meet.id, today));
+  const isInProgress = useFocusedSelector((state) => selectIsMeetInProgress(state, meet.id, today));
+  const result = useFocusedSelector((state) => selectMeetResult(state, meet.id));
+
+  function renderStatus() {
+    if (scoreboards.length > 0) return <Scoreboard scoreboards={scoreboards} />;
+    if (isInProgress || !result) return <RoutineProgress meetId={meet.id} />;
+    const text = formatMeetResult(result, t);
+    if (result.total === null) return <AppText color="onHeaderMuted">{text}</AppText>;
+    return <ScoreboardRow isLarge isLeading name={text} total={result.total} />;
+  }
 
   return (
     <Panel style={styles.panel}>
       <Row>
-        <Tag tone="success" label={t('home.today')} />
-      </Row>
-      <View>
-        <NameText role="heading" variant="headlineMedium">
+        <NameText role="heading" variant="titleLarge" color="onHeader" style={styles.name}>
           {meet.name}
         </NameText>
-        <Caption numberOfLines={1}>
-          {joinDetails([formatItemName(meetType, t), meet.location])}
-        </Caption>
-      </View>
-      <CompletionBar {...progress} />
-      <Caption>{t('home.routinesScored', { ...progress })}</Caption>
+        <Tag tone="success" label={t('home.today')} />
+      </Row>
+      {renderStatus()}
       <ActionButton
-        emphasis={isPrimary ? 'filled' : 'tonal'}
-        icon="pencil"
-        label={t(getActionKey(progress))}
-        onPress={onPress}
+        {...getActionProps(result !== null, isInProgress, t)}
+        buttonColor={colors.gold}
+        textColor={colors.onMedal}
+        onPress={() => openMeet(meet.id)}
       />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm },
-});
+const useStyles = createStyleHook((colors) => ({
+  panel: { gap: SPACING.sm, backgroundColor: colors.header },
+  name: { flex: 1 },
+}));

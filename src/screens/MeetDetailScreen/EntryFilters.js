@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
-  Caption,
+  IconAction,
   LevelFilter,
   Row,
   SearchField,
@@ -13,48 +14,73 @@ import { SPACING } from '../../theme';
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
 /** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
-export default function EntryFilters({ entries, entriesByStatus, filters, onChange }) {
+export default function EntryFilters({ entries, entriesByStatus, hasNumbers, filters, onChange }) {
   const { t } = useI18n();
+  const [isExpanded, setIsExpanded] = useState(false);
   const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
     value: status,
     label: `${t(`meetDetail.statuses.${status}`)} ${length}`,
   }));
+  const isSearchable =
+    entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || hasNumbers || filters.query !== '';
+  const hasChoice = entries.some(
+    ({ teamId, levelId }) => teamId !== entries[0].teamId || levelId !== entries[0].levelId,
+  );
+
+  // Collapsing clears the filters, so that none applies unseen.
+  function toggleFilters() {
+    if (isExpanded) onChange({ teamId: null, levelId: null });
+    setIsExpanded(!isExpanded);
+  }
 
   return (
     <>
-      <Row style={styles.chips}>
-        <Caption role="heading" variant="titleSmall" numberOfLines={1} style={styles.title}>
-          {t('tables.gymnasts')}
-        </Caption>
-        <TeamFilter
-          entries={entries}
-          value={filters.teamId}
-          onChange={(teamId) => onChange({ teamId })}
-        />
-        <LevelFilter
-          entries={entries}
-          value={filters.levelId}
-          onChange={(levelId) => onChange({ levelId })}
-        />
-      </Row>
-      {(entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || filters.query !== '') && (
+      {isSearchable && (
         <SearchField
-          label={t('filters.byName')}
+          label={t(hasNumbers ? 'filters.byNameOrNumber' : 'filters.byName')}
           value={filters.query}
           onChange={(query) => onChange({ query })}
         />
       )}
-      <Segments
-        label={t('common.show')}
-        options={statusOptions}
-        value={filters.status}
-        onChange={(status) => onChange({ status })}
-      />
+      <Row style={styles.statusRow}>
+        <View style={styles.segments}>
+          <Segments
+            label={t('common.show')}
+            options={statusOptions}
+            value={filters.status}
+            onChange={(status) => onChange({ status })}
+          />
+        </View>
+        {(hasChoice || isExpanded) && (
+          <IconAction
+            icon={isExpanded ? 'filter-variant-remove' : 'filter-variant'}
+            color={isExpanded ? 'onPrimaryContainer' : 'primary'}
+            isTonal={isExpanded}
+            label={t(isExpanded ? 'filters.clear' : 'filters.show')}
+            onPress={toggleFilters}
+          />
+        )}
+      </Row>
+      {isExpanded && (
+        <Row style={styles.chips}>
+          <TeamFilter
+            entries={entries}
+            value={filters.teamId}
+            onChange={(teamId) => onChange({ teamId })}
+          />
+          <LevelFilter
+            entries={entries}
+            value={filters.levelId}
+            onChange={(levelId) => onChange({ levelId })}
+          />
+        </Row>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { marginVertical: -SPACING.xs, gap: SPACING.xs },
-  title: { flexGrow: 1, flexShrink: 0, paddingLeft: SPACING.xs },
+  statusRow: { gap: SPACING.xs },
+  segments: { flex: 1 },
+  chips: { marginVertical: -SPACING.xs },
 });

@@ -1,22 +1,40 @@
 import { memo } from 'react';
-import { AppIcon, GymnastRow, TotalScore } from '../../components';
+import {
+  AppIcon,
+  GymnastRow,
+  Tag,
+  TotalScore,
+  useAffiliationTables,
+  useI18n,
+} from '../../components';
+import { formatGymnastName, formatTeamAndLevel, joinDetails } from '../../domain';
 
-function EntryRow({ entry, onPress }) {
+function EntryStatus({ entry }) {
+  const { t } = useI18n();
+  if (entry.hasScores) return <TotalScore {...entry.allAround} />;
+  if (entry.isAbsent) return <Tag label={t('meetDetail.absent')} />;
+  return <AppIcon name="plus-circle-outline" />;
+}
+
+/** A hosted meet also shows her number and division. */
+function EntryRow({ entry, isHosted, detail, onPress }) {
+  const { t } = useI18n();
+  const tables = useAffiliationTables(entry);
   return (
     <GymnastRow
       gymnast={entry.gymnast}
       affiliation={entry}
-      trailing={
-        entry.hasScores ? (
-          <TotalScore {...entry.allAround} />
-        ) : (
-          <AppIcon name="plus-circle-outline" />
-        )
-      }
+      title={joinDetails([isHosted && entry.number, formatGymnastName(entry.gymnast)])}
+      description={joinDetails([
+        formatTeamAndLevel(entry, tables, t),
+        isHosted && entry.division,
+        detail,
+      ])}
+      trailing={<EntryStatus entry={entry} />}
       onPress={() => onPress(entry.id)}
     />
   );
 }
 
-// This list stays mounted behind both scoring screens, and each save changes only one row.
+// A save usually changes only one row of the list.
 export default memo(EntryRow);

@@ -3,6 +3,7 @@ import { SectionTitle, useI18n } from '../../components';
 import {
   formatDistinctEventName,
   formatEventShortName,
+  formatScore,
   groupBy,
   GYMNAST_GENDERS,
   joinDetails,
@@ -10,8 +11,28 @@ import {
 } from '../../domain';
 import TileGrid from './TileGrid';
 
-/** One tile per event. A meet with women's and men's events has a group for each gender. */
-export default function EventTiles({ sheet, entries, onSelect }) {
+function describeProgress({ scoredCount, expectedCount }, t) {
+  const counts = t('meetDetail.eventProgress', { scoredCount, expectedCount });
+  const isDone = scoredCount > 0 && scoredCount === expectedCount;
+  return {
+    caption: isDone ? t('common.done') : counts,
+    spokenStatus: counts,
+    progress: { scoredCount, expectedCount },
+  };
+}
+
+function describeBest({ bestValue }, t) {
+  const caption = t('meetDetail.best');
+  const spokenStatus =
+    bestValue === null ? t('meetDetail.statuses.unscored') : `${caption} ${formatScore(bestValue)}`;
+  return { caption, spokenStatus, bestValue };
+}
+
+/**
+ * One tile per event, with its progress or, if `showsBest`, its best score. A meet with women's and
+ * men's events has a group for each gender.
+ */
+export default function EventTiles({ sheet, entries, showsBest, onSelect }) {
   const { t } = useI18n();
 
   const eventProgress = listEventProgress(sheet, entries);
@@ -28,8 +49,7 @@ export default function EventTiles({ sheet, entries, onSelect }) {
     ]),
     name: formatEventShortName(event, t),
     distinctName: formatDistinctEventName(event, events, t),
-    counts: t('meetDetail.eventProgress', progress),
-    progress,
+    ...(showsBest ? describeBest(progress, t) : describeProgress(progress, t)),
   }));
 
   return [...groupBy(tiles, (tile) => tile.groupTitle)].map(([title, groupTiles]) => (

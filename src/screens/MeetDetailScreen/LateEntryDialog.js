@@ -13,16 +13,18 @@ import { editEntry, selectGymnasts } from '../../redux';
 
 /**
  * Asks for one of the meet's teams, and then for a new gymnast or one from elsewhere on the roster,
- * such as a former member of that team.
+ * such as a former member of that team. Gymnasts who have left are offered only if the meet `isPast`.
  */
-export default function LateEntryDialog({ sheet: { meet, entries }, onDismiss }) {
+export default function LateEntryDialog({ sheet: { meet, entries }, isPast, onDismiss }) {
   const { t } = useI18n();
   const tables = useTables('teams', 'schools');
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [selectedTeamId, setSelectedTeamId] = useState(null);
   const enteredIds = new Set(entries.map((entry) => entry.id));
-  const otherGymnasts = useSelector(selectGymnasts).filter(({ id }) => !enteredIds.has(id));
+  const otherGymnasts = useSelector(selectGymnasts).filter(
+    ({ id, hasLeft }) => !enteredIds.has(id) && (isPast || !hasLeft),
+  );
 
   function selectTeam(teamId) {
     if (otherGymnasts.length > 0) {

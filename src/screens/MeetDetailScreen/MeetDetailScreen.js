@@ -1,58 +1,58 @@
 import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import {
   ActionButton,
   CardList,
-  Row,
-  RowMenu,
+  Scoreboard,
   Screen,
-  useAsyncAction,
+  useFocusedSelector,
   useI18n,
   useToday,
 } from '../../components';
 import {
-  filterByQuery,
-  filterEntries,
+  countPendingRoutines,
   formatDate,
-  formatGymnastName,
-  groupEntriesByStatus,
+  formatEventShortName,
+  isInLineup,
+  isMeetInProgress,
   joinDetails,
+  listPendingRoutines,
 } from '../../domain';
-import { selectMeetSheet, shareMeetFile } from '../../redux';
+import { selectMeetSheet, selectScoreboards } from '../../redux';
+import { SPACING } from '../../theme';
 import EntryFilters from './EntryFilters';
+import { filterSheet, NO_FILTERS } from './entryList';
 import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
 import LateEntryDialog from './LateEntryDialog';
+import MeetMenu from './MeetMenu';
+import MeetTiles from './MeetTiles';
 import NoEntries from './NoEntries';
+import RosterlessTeams from './RosterlessTeams';
 
-const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
-
-function filterSheet(sheet, filters) {
-  const scoredCount = sheet.scoredEntries.length;
-  const isEveryoneScored = scoredCount > 0 && scoredCount === sheet.entries.length;
-  const status = filters.status ?? (isEveryoneScored ? 'all' : 'unscored');
-  const filteredEntries = filterEntries(sheet.entries, filters);
-  const entriesByStatus = groupEntriesByStatus(
-    sheet,
-    filterByQuery(filteredEntries, filters.query, (entry) => formatGymnastName(entry.gymnast)),
-  );
-  return { status, filteredEntries, entriesByStatus, listedEntries: entriesByStatus[status] };
-}
+/** "Beam, Floor": the line-ups in which `entry` is still to go. */
+const formatPendingLineups = (entry, sheet, t) =>
+  listPendingRoutines(entry, sheet)
+    .filter(isInLineup)
+    .map(({ event }) => formatEventShortName(event, t))
+    .join(', ');
 
 export default function MeetDetailScreen({ navigation, route }) {
+  const meetId = route.params.id;
   const { t, locale } = useI18n();
   const store = useStore();
   const today = useToday();
-  const dispatch = useDispatch();
-  const meetId = route.params.id;
-  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const sheet = useFocusedSelector((state) => selectMeetSheet(state, meetId));
+  const scoreboards = useFocusedSelector((state) => selectScoreboards(state, meetId, today));
   const { meet } = sheet;
+  const isPast = meet.date < today;
   const hasScores = sheet.scoredEntries.length > 0;
-  // A past meet is opened to read its results. Otherwise the status is null until one is chosen.
-  const [filters, setFilters] = useState({
+  // A finished meet is opened to read its results.
+  const [filters, setFilters] = useState(() => ({
     ...NO_FILTERS,
-    status: hasScores && meet.date < today ? 'all' : null,
-  });
+    status: hasScores && !isMeetInProgress(sheet, today) ? 'all' : null,
+  }));
   const [isAddingEntry, setIsAddingEntry] = useState(false);
 
   const { teamId, levelId } = filters;
@@ -73,50 +73,23 @@ export default function MeetDetailScreen({ navigation, route }) {
     label: t('meetDetail.addLateEntry'),
     onPress: () => setIsAddingEntry(true),
   };
-  const emailAction = {
-    icon: 'email-outline',
-    label: t('emailScores.title'),
-    onPress: () => navigation.navigate('EmailScores', { meetIds: [meetId] }),
-  };
-
-  const sendMeet = useAsyncAction(() => dispatch(shareMeetFile(meetId)));
-  const fileActions = [
-    { icon: 'send-outline', label: t('sync.sendMeet'), onPress: sendMeet.run },
-    {
-      icon: 'sync',
-      label: t('sync.mergeScores'),
-      onPress: () => navigation.navigate('Sync', { picksFile: true }),
-    },
-  ];
 
   const header = (
     <>
-      <Row wraps>
-        <ActionButton
-          grows
-          emphasis="tonal"
-          icon="table"
-          label={t('report.title')}
-          onPress={() => navigation.navigate('MeetReport', { meetId })}
-        />
-        <ActionButton
-          grows
-          emphasis="tonal"
-          icon="trophy-outline"
-          label={t('teamResults.title')}
-          onPress={() => navigation.navigate('TeamResults', { meetId })}
-        />
-      </Row>
       <EventTiles
         sheet={sheet}
         entries={filteredEntries}
+        showsBest={isPast}
         onSelect={(eventId) =>
           navigation.navigate('EventScoring', { meetId, eventId, teamId, levelId })
         }
       />
+      <MeetTiles meet={meet} entryCount={sheet.entries.length} />
+      <RosterlessTeams sheet={sheet} />
       <EntryFilters
         entries={sheet.entries}
         entriesByStatus={entriesByStatus}
+        hasNumbers={Boolean(meet.isHosted) && sheet.entries.some((entry) => entry.number)}
         filters={{ ...filters, status }}
         onChange={(changed) => setFilters({ ...filters, ...changed })}
       />
@@ -128,12 +101,18 @@ export default function MeetDetailScreen({ navigation, route }) {
       title={meet.name}
       subtitle={joinDetails([formatDate(meet.date, locale), meet.location])}
       actions={
-        <RowMenu
-          isInHeader
-          tableName="meets"
-          row={meet}
-          extraActions={[lateEntryAction, emailAction, ...fileActions]}
+        <MeetMenu
+          meet={meet}
+          pendingCount={hasScores && !isPast ? countPendingRoutines(sheet) : 0}
+          lateEntryAction={lateEntryAction}
         />
+      }
+      headerContent={
+        scoreboards.length > 0 && (
+          <View style={styles.scoreboard}>
+            <Scoreboard scoreboards={scoreboards} teamId={teamId} />
+          </View>
+        )
       }
     >
       <CardList
@@ -151,9 +130,22 @@ export default function MeetDetailScreen({ navigation, route }) {
             onShowAll={() => setFilters(NO_FILTERS)}
           />
         }
-        renderItem={(entry) => <EntryRow entry={entry} onPress={openScoreEntry} />}
+        renderItem={(entry) => (
+          <EntryRow
+            entry={entry}
+            isHosted={Boolean(meet.isHosted)}
+            detail={formatPendingLineups(entry, sheet, t)}
+            onPress={openScoreEntry}
+          />
+        )}
       />
-      {isAddingEntry && <LateEntryDialog sheet={sheet} onDismiss={() => setIsAddingEntry(false)} />}
+      {isAddingEntry && (
+        <LateEntryDialog sheet={sheet} isPast={isPast} onDismiss={() => setIsAddingEntry(false)} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scoreboard: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

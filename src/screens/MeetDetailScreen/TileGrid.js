@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Caption, CompletionBar, EventIcon, Tile } from '../../components';
+import { AppText, Caption, CompletionBar, EventIcon, ScoreText, Tile } from '../../components';
 import { SPACING } from '../../theme';
 
 const MAX_COLUMN_COUNT = 4;
@@ -11,10 +11,10 @@ export default function TileGrid({ tiles, onSelect }) {
 
   return (
     <View style={styles.grid}>
-      {tiles.map(({ event, name, distinctName, counts, progress }) => (
+      {tiles.map(({ event, name, distinctName, caption, spokenStatus, progress, bestValue }) => (
         <View key={event.id} style={[styles.cell, { minWidth }]}>
           <Tile
-            label={`${distinctName}, ${counts}`}
+            label={`${distinctName}, ${spokenStatus}`}
             contentStyle={styles.content}
             onPress={() => onSelect(event.id)}
           >
@@ -22,10 +22,21 @@ export default function TileGrid({ tiles, onSelect }) {
             <AppText isCompact variant="titleMedium" numberOfLines={1} style={styles.name}>
               {name}
             </AppText>
-            <Caption isCompact>{counts}</Caption>
-            <View style={styles.bar}>
-              <CompletionBar {...progress} />
-            </View>
+            {progress ? (
+              <>
+                <Caption isCompact>{caption}</Caption>
+                <View style={styles.bar}>
+                  <CompletionBar {...progress} />
+                </View>
+              </>
+            ) : (
+              <View>
+                <Caption isCompact variant="bodySmall">
+                  {caption}
+                </Caption>
+                <ScoreText value={bestValue} variant="scoreSmall" color="primary" />
+              </View>
+            )}
           </Tile>
         </View>
       ))}

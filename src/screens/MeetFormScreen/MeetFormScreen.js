@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  ActionButton,
   Field,
   NameField,
   RosterChecklist,
   RowSelectField,
   TextField,
   useI18n,
+  useMeetOpener,
   useNewRowListener,
   useRowForm,
   useToday,
@@ -30,6 +30,7 @@ import {
 import FormScreen from '../FormScreen/FormScreen';
 import DateField from './DateField';
 import ScoringOptions from './ScoringOptions';
+import TeamActions from './TeamActions';
 
 function useMeetDefaults() {
   const today = useToday();
@@ -57,6 +58,7 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
   const sheet = useSelector((state) => params.id && selectMeetSheet(state, params.id));
   const scoredTeamIds = sheet ? listScoredTeamIds(sheet) : [];
   const dispatch = useDispatch();
+  const openMeet = useMeetOpener();
   const [initialTopN] = useState(form.values.topN);
   const teamField = form.getFieldProps('teamIds');
 
@@ -69,7 +71,7 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
     if (!id) return;
     const { topN } = form.values;
     if (topN !== initialTopN) dispatch(settingsChanged({ defaultTopN: topN }));
-    if (form.isNew) navigation.replace('MeetDetail', { id });
+    if (form.isNew) openMeet(id, { replacesScreen: true });
     else navigation.goBack();
   }
 
@@ -100,14 +102,7 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
         lockedTeamIds={scoredTeamIds}
         selectedIds={teamField.value}
         header={fields}
-        footer={
-          <ActionButton
-            emphasis="tonal"
-            icon="plus"
-            label={t('add.teams')}
-            onPress={() => navigation.push('TeamForm')}
-          />
-        }
+        footer={<TeamActions selectedTeamIds={teamField.value} onChange={teamField.onChange} />}
         onChange={teamField.onChange}
       />
     </FormScreen>

@@ -11,13 +11,14 @@ import {
 } from '../../components';
 import {
   formatDistinctEventName,
+  joinDetails,
   listExcludableEvents,
   listScoredEventIds,
   toggleValue,
 } from '../../domain';
 import { selectEvents, selectMeetRows, selectTables } from '../../redux';
 
-/** The meet's top N, with its rarer scoring options folded away below. */
+/** The meet's top N, with its rarer options folded away below. */
 export default function ScoringOptions({ form: { values, setFields } }) {
   const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -53,11 +54,26 @@ export default function ScoringOptions({ form: { values, setFields } }) {
         isDense
         aria-expanded={isExpanded}
         title={t('meetForm.moreOptions')}
+        description={
+          !isExpanded &&
+          joinDetails([
+            values.isHosted && t('meetForm.isHosted'),
+            values.ranksLevelsTogether && t('meetForm.ranksLevelsTogether'),
+          ])
+        }
         trailing={
           <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="onSurfaceVariant" />
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />
+      {isExpanded && (
+        <SwitchRow
+          title={t('meetForm.isHosted')}
+          description={t('meetForm.isHostedHint')}
+          value={Boolean(values.isHosted)}
+          onChange={(isHosted) => setFields({ isHosted })}
+        />
+      )}
       {isExpanded && (
         <SwitchRow
           title={t('meetForm.ranksLevelsTogether')}
@@ -67,12 +83,6 @@ export default function ScoringOptions({ form: { values, setFields } }) {
         />
       )}
       {isExpanded && events.map(renderEvent)}
-      <SwitchRow
-        title={t('meetForm.isHosted')}
-        description={t('meetForm.isHostedHint')}
-        value={Boolean(values.isHosted)}
-        onChange={(isHosted) => setFields({ isHosted })}
-      />
     </CardGroup>
   );
 }

@@ -1,11 +1,14 @@
 import { View } from 'react-native';
-import { AppText, Caption, ScoreText, useCompactFontScale, useI18n } from '../../components';
+import { AppText, Caption, useCompactFontScale, useI18n, useTables } from '../../components';
 import {
   formatEventCode,
+  formatEventShortName,
   formatGymnastName,
   formatItemName,
   formatScore,
+  hasScore,
   joinDetails,
+  listRoutineMarks,
 } from '../../domain';
 import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
 
@@ -13,7 +16,7 @@ const MIN_CELL_WIDTH = 43;
 const PREFERRED_CELL_WIDTH = 52;
 
 /** If the cells do not fit beside the name, they move to a line of their own. */
-function ScoreLine({ name, events, renderCell, ...viewProps }) {
+function ScoreLine({ name, events, note, renderCell, ...viewProps }) {
   const styles = useStyles();
   const fontScale = useCompactFontScale();
   return (
@@ -26,6 +29,11 @@ function ScoreLine({ name, events, renderCell, ...viewProps }) {
           </View>
         ))}
       </View>
+      {Boolean(note) && (
+        <Caption variant="bodySmall" style={styles.note}>
+          {note}
+        </Caption>
+      )}
     </View>
   );
 }
@@ -49,20 +57,49 @@ export function CountedScoresHeader({ events }) {
   );
 }
 
-/** One gymnast's scores, with those that count for `team` highlighted. */
+/** "Bars: Exhibition" for each mark of `routines`, which belong to `entry`. */
+const listMarkNotes = (routines, entry, display) =>
+  routines.flatMap((routine) =>
+    listRoutineMarks(routine, entry, display).map(
+      (mark) => `${formatEventShortName(routine.event, display.t)}: ${mark.label}`,
+    ),
+  );
+
+/**
+ * One gymnast's scores and marks, with the scores that count for `team` highlighted. A borrowed
+ * gymnast shows only her routines for `team`.
+ */
 export function CountedScores({ entry, team, events }) {
   const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const styles = useStyles();
   const name = formatGymnastName(entry.gymnast);
-  const isCounted = (event) => team.columns[event.id].countedIds.includes(entry.id);
-  const spokenScores = events
-    .filter((event) => event.id in entry.values)
-    .map((event) =>
-      t(isCounted(event) ? 'teamResults.counted' : 'teamResults.notCounted', {
-        event: formatItemName(event, t),
-        score: formatScore(entry.values[event.id]),
-      }),
+  const routines = entry.routines.filter(
+    (routine) =>
+      events.includes(routine.event) && [entry.teamId, routine.teamId].includes(team.teamId),
+  );
+  const note = joinDetails(listMarkNotes(routines, entry, { tables, t }));
+  const isInTotal = (event) => team.columns[event.id].countedIds.includes(entry.id);
+  const spokenScores = routines.filter(hasScore).map(({ event, value }) =>
+    t(isInTotal(event) ? 'teamResults.counted' : 'teamResults.notCounted', {
+      event: formatItemName(event, t),
+      score: formatScore(value),
+    }),
+  );
+
+  function renderScore(event) {
+    const routine = routines.find((candidate) => candidate.event === event);
+    return (
+      <AppText
+        isCompact
+        variant="scoreCell"
+        color={isInTotal(event) ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+        style={[styles.score, isInTotal(event) && styles.counted]}
+      >
+        {routine?.isScratched ? t('marks.scratchCode') : formatScore(routine?.value)}
+      </AppText>
     );
+  }
 
   return (
     <ScoreLine
@@ -74,14 +111,8 @@ export function CountedScores({ entry, team, events }) {
         </AppText>
       }
       events={events}
-      renderCell={(event) => (
-        <ScoreText
-          value={entry.values[event.id]}
-          variant="scoreCell"
-          color={isCounted(event) ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-          style={[styles.score, isCounted(event) && styles.counted]}
-        />
-      )}
+      note={note}
+      renderCell={renderScore}
     />
   );
 }
@@ -96,6 +127,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
   },
   name: { flexGrow: 100, flexBasis: 110, minWidth: 0, paddingLeft: SPACING.xs },
+  note: { width: '100%', paddingLeft: SPACING.xs },
   cells: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
 export { default as ActionButton } from './ActionButton';
+export { default as ActionTiles } from './ActionTiles';
 export { default as ChipTabs } from './ChipTabs';
 export { default as IconAction } from './IconAction';
 export { default as OptionChip } from './OptionChip';

@@ -1,19 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES, SPACING } from '../../../theme';
+import { EventIcon } from '../icons';
 import { AppText, Caption } from '../text';
 
 const MAX_STATS_PER_LINE = 5;
 
-/** `stats` is `[{ label, text, note? }]`. More than five wrap into a grid. */
+/** `stats` is `[{ label, text, note?, event? }]`. An `event` shows its apparatus. More than five wrap. */
 export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge', color }) {
   const cellStyle = isGrid || stats.length > MAX_STATS_PER_LINE ? styles.gridCell : styles.lineCell;
   return (
     <View style={styles.row}>
-      {stats.map(({ label, text, note }, index) => (
+      {stats.map(({ label, text, note, event }, index) => (
         <View key={index} accessible style={cellStyle}>
-          <Caption isCompact variant="bodySmall" numberOfLines={1} style={styles.label}>
-            {label}
-          </Caption>
+          <View style={styles.heading}>
+            {event && <EventIcon event={event} color="onSurfaceVariant" size={16} />}
+            <Caption isCompact variant="bodySmall" numberOfLines={1} style={styles.label}>
+              {label}
+            </Caption>
+          </View>
           <AppText isCompact variant={variant} color={color}>
             {text}
           </AppText>
@@ -32,6 +36,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.xs },
   lineCell: { flexGrow: 1, minWidth: 50, maxWidth: '34%', paddingRight: SPACING.xs },
   gridCell: { minWidth: '25%', paddingRight: SPACING.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { maxWidth: 96 },
   // As narrow as a score, so that a note does not shift the columns.
   note: { fontFamily: FONT_FAMILIES.scoreMedium, fontSize: 11 },

@@ -1,14 +1,15 @@
 import { useDispatch } from 'react-redux';
 import { CardGroup, ListRow, useI18n } from '../../components';
-import { addPresetLevels, showNoticeWhenStored } from '../../redux';
+import { addPresetItems, showNoticeWhenStored } from '../../redux';
 
-export default function LevelPresets({ presetIds }) {
+export default function ListPresets({ tableName, presetIds }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
 
-  function addLevels(presetId) {
-    dispatch(addPresetLevels(presetId));
-    dispatch(showNoticeWhenStored({ messageKey: 'notices.levelsAdded' }));
+  function addItems(presetId) {
+    dispatch(addPresetItems(presetId));
+    const messageKey = tableName === 'levels' ? 'notices.levelsAdded' : 'lists.meetTypeAdded';
+    dispatch(showNoticeWhenStored({ messageKey }));
   }
 
   return (
@@ -21,7 +22,7 @@ export default function LevelPresets({ presetIds }) {
           color="primary"
           title={t(`lists.presets.${presetId}`)}
           description={t(`lists.presetHints.${presetId}`)}
-          onPress={() => addLevels(presetId)}
+          onPress={() => addItems(presetId)}
         />
       ))}
     </CardGroup>

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../theme';
+import { AppIcon } from '../icons';
+import { AppText } from '../text';
+import Tile from './Tile';
+
+/** One tile for each of `actions` (`[{ icon, label, onPress }]`), at most three to a line. */
+export default function ActionTiles({ actions }) {
+  const tileStyle = actions.length === 4 ? styles.half : styles.third;
+  return (
+    <View style={styles.grid}>
+      {actions.map(({ icon, label, onPress }) => (
+        <Tile
+          key={label}
+          label={label}
+          style={tileStyle}
+          contentStyle={styles.content}
+          onPress={() => onPress()}
+        >
+          <AppIcon name={icon} />
+          <AppText isCompact variant="titleSmall" style={styles.label}>
+            {label}
+          </AppText>
+        </Tile>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  third: { flexGrow: 1, flexBasis: '30%' },
+  half: { flexGrow: 1, flexBasis: '45%' },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.md,
+  },
+  label: { textAlign: 'center' },
+});

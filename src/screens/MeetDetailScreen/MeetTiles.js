@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionTiles, useI18n } from '../../components';
+
+const REPORT_TILE = { routeName: 'MeetReport', icon: 'table', labelKey: 'report.title' };
+const TEAM_RESULTS_TILE = {
+  routeName: 'TeamResults',
+  icon: 'trophy-outline',
+  labelKey: 'teamResults.title',
+};
+const LINEUP_TILE = {
+  routeName: 'Lineup',
+  icon: 'format-list-numbered',
+  labelKey: 'meetDetail.lineups',
+};
+const HOSTING_TILES = [
+  { routeName: 'MeetEntries', icon: 'clipboard-account-outline', labelKey: 'meetDetail.entries' },
+  { routeName: 'Awards', icon: 'medal-outline', labelKey: 'meetDetail.awards' },
+];
+
+export default function MeetTiles({ meet, entryCount }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const tiles = [
+    REPORT_TILE,
+    TEAM_RESULTS_TILE,
+    ...(entryCount > 1 ? [LINEUP_TILE] : []),
+    ...(meet.isHosted ? HOSTING_TILES : []),
+  ];
+  const actions = tiles.map(({ routeName, icon, labelKey }) => ({
+    icon,
+    label: t(labelKey),
+    onPress: () => navigation.navigate(routeName, { meetId: meet.id }),
+  }));
+  return <ActionTiles actions={actions} />;
+}

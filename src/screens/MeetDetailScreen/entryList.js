@@ -1,0 +1,38 @@
+import {
+  filterByQuery,
+  filterEntries,
+  formatGymnastName,
+  groupEntriesByStatus,
+  toNameKey,
+} from '../../domain';
+
+export const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
+
+/** A whole number finds its gymnast alone, so that 12 does not also list 120. */
+function searchEntries(entries, query) {
+  const queryKey = toNameKey(query);
+  const numberMatches = entries.filter(({ number }) => number && toNameKey(number) === queryKey);
+  if (numberMatches.length > 0) return numberMatches;
+  return filterByQuery(
+    entries,
+    query,
+    (entry) => `${formatGymnastName(entry.gymnast)} ${entry.number ?? ''}`,
+  );
+}
+
+function getDefaultStatus({ entries, scoredEntries }, query) {
+  const isEveryoneScored =
+    scoredEntries.length > 0 && entries.every((entry) => entry.hasScores || entry.isAbsent);
+  return isEveryoneScored || query !== '' ? 'all' : 'unscored';
+}
+
+/** `filters` has the shape of NO_FILTERS. Its `status` is null until the user chooses one. */
+export function filterSheet(sheet, filters) {
+  const status = filters.status ?? getDefaultStatus(sheet, filters.query);
+  const filteredEntries = filterEntries(sheet.entries, filters);
+  const entriesByStatus = groupEntriesByStatus(
+    sheet,
+    searchEntries(filteredEntries, filters.query),
+  );
+  return { status, filteredEntries, entriesByStatus, listedEntries: entriesByStatus[status] };
+}

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { buildDataset, patchDataset } from '../support/buildDataset';
+import { launchApp, openMeet, pressButton, pressControl, typeText } from '../support/renderApp';
+
+const SCORES = { 'Maya Alvarez': [9.25], 'Tessa Chen': [8], 'Ann Lee': [] };
+const ENTRIES = {
+  'Maya Alvarez': { number: '12', division: 'Junior A' },
+  'Ann Lee': { number: '120', isAbsent: true },
+};
+const PAST_DATE = '2027-01-02';
+
+const buildMeet = (fields) => buildDataset({ meets: [{ scores: SCORES, ...fields }] });
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function launchMeet(dataset) {
+  await launchApp(dataset);
+  await openMeet();
+}
+
+test('a past meet’s event tiles show the best score in place of a count', async () => {
+  await launchMeet(buildMeet({ date: PAST_DATE }));
+  expect(getButton(/^Vault/)).toHaveTextContent('VaultBest9.250');
+  expect(screen.queryByText(/\d of \d/)).not.toBeOnTheScreen();
+});
+
+describe('an ordinary meet', () => {
+  beforeEach(async () => {
+    await launchMeet(buildMeet({ entries: ENTRIES }));
+    await pressControl('radio', 'All 3');
+  });
+
+  test('shows nothing about hosting', () => {
+    expect(screen.queryByText(/Entries|Awards|Junior A|12/)).not.toBeOnTheScreen();
+  });
+
+  test('marks an absent gymnast', () => {
+    expect(getButton('Ann Lee')).toHaveTextContent(/Absent$/);
+  });
+
+  test('calls an event done without its absent gymnasts', () => {
+    expect(getButton(/^Vault/)).toHaveTextContent('VaultDone');
+  });
+});
+
+describe('a hosted meet', () => {
+  beforeEach(() => launchMeet(buildMeet({ entries: ENTRIES, isHosted: true })));
+
+  test('finds a gymnast by her number, and shows her division', () => {
+    typeText('Name or number', '12');
+    expect(getButton(/Northgate Varsity/)).toHaveTextContent(/12 · Maya Alvarez.*Junior A/);
+  });
+});
+
+test.each([
+  ['2027-01-09', 0],
+  [PAST_DATE, 1],
+])('a late entry on %s offers a gymnast who has left %i times', async (date, expectedCount) => {
+  await launchMeet(patchDataset(buildMeet({ date }), 'gymnasts', 'ann-lee', { hasLeft: true }));
+  await pressButton('Add a late entry');
+  await pressControl('radio', 'Northgate Varsity');
+  expect(screen.queryAllByRole('radio', { name: /Ann Lee/ })).toHaveLength(expectedCount);
+});
