@@ -121,7 +121,7 @@ describe('a meet’s result', () => {
   });
 
   test('names the level where several have a winner', () => {
-    expect(describeResult(DUAL_DATASET)).toEqual(['Level 7 · Northgate by 0.100', 69800]);
+    expect(describeResult(DUAL_DATASET)).toEqual(['Northgate by 0.100 · Level 7', 69800]);
   });
 
   test('is a followed gymnast’s All Around', () => {

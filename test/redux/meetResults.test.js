@@ -11,6 +11,8 @@ import { DUAL_DATASET } from '../support/dualDataset';
 import { createSeededStore } from '../support/storeHelpers';
 import { listLiveDeviceRows, mergeDevice } from '../support/syncDevices';
 
+const TODAY = '2027-01-09';
+
 test('a save in one past meet keeps the cached result of another', async () => {
   const scores = { 'Maya Alvarez': [9], 'Tessa Chen': [] };
   const meets = [
@@ -18,15 +20,15 @@ test('a save in one past meet keeps the cached result of another', async () => {
     { name: 'Second', date: '2020-01-08', scores },
   ];
   const { store } = await createSeededStore(buildDataset({ meets }));
-  const cachedResult = selectMeetResult(store.getState(), 'first');
+  const cachedResult = selectMeetResult(store.getState(), 'first', TODAY);
   store.dispatch(editEntry('second', MAYA_ID, { values: { [VAULT_ID]: 8000 } }));
-  expect(selectMeetResult(store.getState(), 'first')).toBe(cachedResult);
+  expect(selectMeetResult(store.getState(), 'first', TODAY)).toBe(cachedResult);
 });
 
 test('a meet does not wait for a deleted team', async () => {
   const { store } = await createSeededStore(DUAL_DATASET);
   store.dispatch(deleteRow('teams', 'northgate-varsity', 'Varsity'));
-  expect(selectIsMeetInProgress(store.getState(), MEET_ID, '2027-01-09')).toBe(false);
+  expect(selectIsMeetInProgress(store.getState(), MEET_ID, TODAY)).toBe(false);
 });
 
 describe('editing a deduction', () => {

@@ -5,7 +5,7 @@ import { advanceTime, launchApp, openTab, setAppState } from '../support/renderA
 
 const HOUR_MS = 60 * 60 * 1000;
 
-const getMeetRow = () => screen.getByRole('button', { name: /Winter Classic/ });
+const getMeetRow = () => screen.getByRole('button', { name: 'Winter Classic' });
 
 test('six future meets leave the past ones on Home, below the next', async () => {
   const futureMeets = [1, 2, 3, 4, 5, 6].map((day) => ({

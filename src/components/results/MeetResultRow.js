@@ -1,6 +1,8 @@
-import { formatMeetResult, formatTimeUntilMeet } from '../../domain';
-import { selectIsMeetInProgress, selectMeetResult } from '../../redux';
-import { useFocusedSelector, useToday } from '../hooks';
+import { useDeferredValue } from 'react';
+import { useSelector } from 'react-redux';
+import { formatMeetResult, formatTimeUntilMeet, isDistantMeet } from '../../domain';
+import { selectHasMeetStarted, selectIsMeetInProgress, selectMeetResult } from '../../redux';
+import { useToday } from '../hooks';
 import { MeetRow } from '../rows';
 import { RankBadge, TotalScore } from '../scores';
 import { Row, useI18n } from '../ui';
@@ -11,12 +13,22 @@ export default function MeetResultRow({ meet, ...rowProps }) {
   const { t } = useI18n();
   const today = useToday();
   const openMeet = useMeetOpener();
-  const result = useFocusedSelector((state) => selectMeetResult(state, meet.id));
-  const isInProgress = useFocusedSelector((state) => selectIsMeetInProgress(state, meet.id, today));
-  const showsTotal = result !== null && result.total !== null && !isInProgress;
+  // The first render skips the result, so that ranking a large meet does not delay the list.
+  const isPainted = useDeferredValue(true, false);
+  const result = useSelector((state) =>
+    isPainted ? selectMeetResult(state, meet.id, today) : null,
+  );
+  const isRunning = useSelector(
+    (state) =>
+      isPainted &&
+      selectIsMeetInProgress(state, meet.id, today) &&
+      selectHasMeetStarted(state, meet.id),
+  );
+  const showsTotal = result !== null && result.total !== null;
 
   function listDetails() {
-    if (result) return [isInProgress ? t('meets.inProgress') : formatMeetResult(result, t)];
+    if (result) return [formatMeetResult(result, t)];
+    if (isRunning) return [t('meets.inProgress')];
     return meet.date > today ? [formatTimeUntilMeet(meet, today, t), meet.location] : undefined;
   }
 
@@ -24,6 +36,7 @@ export default function MeetResultRow({ meet, ...rowProps }) {
     <MeetRow
       meet={meet}
       details={listDetails()}
+      showsYear={isDistantMeet(meet, today)}
       trailing={
         showsTotal && (
           <Row>

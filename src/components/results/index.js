@@ -1,4 +1,5 @@
 export { default as CompletionBar } from './CompletionBar';
+export { default as MeetResultLine } from './MeetResultLine';
 export { default as MeetResultRow } from './MeetResultRow';
 export { default as Scoreboard, ScoreboardRow } from './Scoreboard';
 export { default as TeamRankDialog } from './TeamRankDialog';

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 import { buildObject, groupBy, sumValues } from '../collections';
-import { getOwnedRows, isLive } from '../rows';
+import { getOwnedRows, isLive, listMeetRows } from '../rows';
 import { getGroup } from './groups';
 import { groupEventsByGender } from './meetEvents';
 import { findRoutine, hasScore, isCounted, isInLineup, isPending } from './routines';
@@ -95,6 +95,10 @@ const isAwaitingResults = weakMapMemoize((sheet) => {
     ) || listRosterlessTeamIds(sheet).some((teamId) => isAwaitingTotals(teamId, sheet))
   );
 });
+
+/** True once the meet has a score or a typed total. */
+export const hasMeetStarted = (sheet) =>
+  sheet.scoredEntries.length > 0 || listMeetRows(sheet.meetRows, 'teamTotals').some(isLive);
 
 /** A meet is over once its day has passed, or no score or typed total is still to come. */
 export const isMeetInProgress = (sheet, today) =>

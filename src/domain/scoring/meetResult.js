@@ -44,7 +44,9 @@ function buildGymnastResult(entries, sheet, tables) {
 
 /** The winner of the highest level that has one, or else a team with a rank or a complete total. */
 function buildTeamsResult(standingsList, tables) {
-  const decidedStandings = standingsList.find((standings) => listWinners(standings).length > 0);
+  const [decidedStandings, ...otherDecidedStandings] = standingsList.filter(
+    (standings) => listWinners(standings).length > 0,
+  );
   const teamCount = decidedStandings ? listTeamsWithTotal(decidedStandings).length : 0;
   if (teamCount < 2) {
     const teams = standingsList.flatMap(listTeamsWithTotal);
@@ -53,7 +55,7 @@ function buildTeamsResult(standingsList, tables) {
   }
 
   const winners = listWinners(decidedStandings);
-  const hasOtherLevels = standingsList.length > 1;
+  const hasOtherLevels = otherDecidedStandings.length > 0;
   return {
     teamNames: winners.map((team) => formatShortTeamName(team, decidedStandings, tables)),
     total: winners[0].total,
@@ -95,7 +97,7 @@ function formatTeamsResult({ teamNames, hasWon, margin, teamCount }, t) {
 export function formatMeetResult(result, t) {
   const { gymnasts, level } = result;
   const levelName = level && formatItemName(level, t);
-  if (!gymnasts) return joinDetails([levelName, formatTeamsResult(result, t)]);
+  if (!gymnasts) return joinDetails([formatTeamsResult(result, t), levelName]);
   return joinDetails(
     gymnasts.length === 1
       ? [formatGymnastName(gymnasts[0].gymnast), levelName]

@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 
 const RECENT_MEET_COUNT = 5;
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_WITHOUT_YEAR = 300;
 
 /** What Home lists of `meets`, which are sorted newest first. `recentMeets` include today's. */
 export const buildMeetSchedule = (meets, today) => ({
@@ -10,10 +11,16 @@ export const buildMeetSchedule = (meets, today) => ({
   recentMeets: meets.filter((meet) => meet.date <= today).slice(0, RECENT_MEET_COUNT),
 });
 
+const countDaysUntil = (meet, today) =>
+  Math.round(DateTime.fromISO(meet.date).diff(DateTime.fromISO(today), 'days').days);
+
+/** True if the day and month of `meet` do not tell its year. */
+export const isDistantMeet = (meet, today) =>
+  Math.abs(countDaysUntil(meet, today)) > MAX_DAYS_WITHOUT_YEAR;
+
 /** "Tomorrow", "In 5 days" or "In 2 weeks", for a `meet` after `today`. */
 export function formatTimeUntilMeet(meet, today, t) {
-  const { days } = DateTime.fromISO(meet.date).diff(DateTime.fromISO(today), 'days');
-  const dayCount = Math.round(days);
+  const dayCount = countDaysUntil(meet, today);
   if (dayCount === 1) return t('meets.tomorrow');
   return dayCount < 2 * DAYS_PER_WEEK
     ? t('meets.inDays', { dayCount })

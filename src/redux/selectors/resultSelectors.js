@@ -3,6 +3,7 @@ import {
   buildMeetResult,
   buildScoreboards,
   getOwnedRows,
+  hasMeetStarted,
   isLive,
   isMeetInProgress,
   removeComputedRanks,
@@ -15,6 +16,8 @@ import { selectTables } from './tableSelectors';
 
 export const selectIsMeetInProgress = (state, meetId, today) =>
   isMeetInProgress(selectMeetSheet(state, meetId), today);
+
+export const selectHasMeetStarted = createSelector([selectMeetSheet], hasMeetStarted);
 
 /** Like selectTeamStandings, without computed ranks while the meet is in progress. */
 export const selectPublishedStandings = createSelector(
@@ -31,11 +34,14 @@ export const selectScoreboards = createSelector(
   buildScoreboards,
 );
 
-/** The MeetResult so far, or null. It is final only once the meet is no longer in progress. */
-export const selectMeetResult = createSelector(
+const selectResultSoFar = createSelector(
   [selectMeetSheet, selectTeamStandings, (state) => selectFollowedGymnasts(state), selectTables],
   buildMeetResult,
 );
+
+/** The MeetResult, or null if the meet has none or is still in progress. */
+export const selectMeetResult = (state, meetId, today) =>
+  selectIsMeetInProgress(state, meetId, today) ? null : selectResultSoFar(state, meetId);
 
 export const selectOfficialTeamRank = (state, { meetId, teamId, gender }) =>
   getOwnedRows(selectMeetRows(state, meetId), 'teamEntries', teamId).find(

@@ -1,21 +1,21 @@
 import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import {
   ActionButton,
   AppText,
   CompletionBar,
+  MeetResultLine,
   NameText,
   Panel,
   Row,
   Scoreboard,
-  ScoreboardRow,
   Tag,
-  useFocusedSelector,
   useI18n,
   useMeetOpener,
   useToday,
 } from '../../components';
-import { formatMeetResult } from '../../domain';
 import {
+  selectHasMeetStarted,
   selectIsMeetInProgress,
   selectMeetProgress,
   selectMeetResult,
@@ -23,14 +23,14 @@ import {
 } from '../../redux';
 import { createStyleHook, SPACING } from '../../theme';
 
-function getActionProps(hasResult, isInProgress, t) {
+function getActionProps(hasStarted, isInProgress, t) {
   if (!isInProgress) return { icon: 'trophy-outline', label: t('home.openMeet') };
-  return { icon: 'pencil', label: t(hasResult ? 'home.continueScoring' : 'home.startScoring') };
+  return { icon: 'pencil', label: t(hasStarted ? 'home.continueScoring' : 'home.startScoring') };
 }
 
 function RoutineProgress({ meetId }) {
   const { t } = useI18n();
-  const progress = useFocusedSelector((state) => selectMeetProgress(state, meetId));
+  const progress = useSelector((state) => selectMeetProgress(state, meetId));
   return (
     <>
       <CompletionBar isOnHeader {...progress} />
@@ -45,16 +45,14 @@ export default function TodayCard({ meet }) {
   const styles = useStyles();
   const today = useToday();
   const openMeet = useMeetOpener();
-  const scoreboards = useFocusedSelector((state) => selectScoreboards(state, meet.id, today));
-  const isInProgress = useFocusedSelector((state) => selectIsMeetInProgress(state, meet.id, today));
-  const result = useFocusedSelector((state) => selectMeetResult(state, meet.id));
+  const scoreboards = useSelector((state) => selectScoreboards(state, meet.id, today));
+  const isInProgress = useSelector((state) => selectIsMeetInProgress(state, meet.id, today));
+  const result = useSelector((state) => selectMeetResult(state, meet.id, today));
+  const hasStarted = useSelector((state) => selectHasMeetStarted(state, meet.id));
 
   function renderStatus() {
     if (scoreboards.length > 0) return <Scoreboard scoreboards={scoreboards} />;
-    if (isInProgress || !result) return <RoutineProgress meetId={meet.id} />;
-    const text = formatMeetResult(result, t);
-    if (result.total === null) return <AppText color="onHeaderMuted">{text}</AppText>;
-    return <ScoreboardRow isLarge isLeading name={text} total={result.total} />;
+    return result ? <MeetResultLine result={result} /> : <RoutineProgress meetId={meet.id} />;
   }
 
   return (
@@ -67,7 +65,7 @@ export default function TodayCard({ meet }) {
       </Row>
       {renderStatus()}
       <ActionButton
-        {...getActionProps(result !== null, isInProgress, t)}
+        {...getActionProps(hasStarted, isInProgress, t)}
         buttonColor={colors.gold}
         textColor={colors.onMedal}
         onPress={() => openMeet(meet.id)}

@@ -1,15 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'react-redux';
-import {
-  ActionButton,
-  CardList,
-  Scoreboard,
-  Screen,
-  useFocusedSelector,
-  useI18n,
-  useToday,
-} from '../../components';
+import { useSelector, useStore } from 'react-redux';
+import { ActionButton, CardList, Screen, useI18n, useToday } from '../../components';
 import {
   countPendingRoutines,
   formatDate,
@@ -19,14 +10,14 @@ import {
   joinDetails,
   listPendingRoutines,
 } from '../../domain';
-import { selectMeetSheet, selectScoreboards } from '../../redux';
-import { SPACING } from '../../theme';
+import { selectMeetSheet } from '../../redux';
 import EntryFilters from './EntryFilters';
 import { filterSheet, NO_FILTERS } from './entryList';
 import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
 import LateEntryDialog from './LateEntryDialog';
 import MeetMenu from './MeetMenu';
+import MeetScore from './MeetScore';
 import MeetTiles from './MeetTiles';
 import NoEntries from './NoEntries';
 import RosterlessTeams from './RosterlessTeams';
@@ -43,8 +34,7 @@ export default function MeetDetailScreen({ navigation, route }) {
   const { t, locale } = useI18n();
   const store = useStore();
   const today = useToday();
-  const sheet = useFocusedSelector((state) => selectMeetSheet(state, meetId));
-  const scoreboards = useFocusedSelector((state) => selectScoreboards(state, meetId, today));
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;
   const isPast = meet.date < today;
   const hasScores = sheet.scoredEntries.length > 0;
@@ -107,13 +97,7 @@ export default function MeetDetailScreen({ navigation, route }) {
           lateEntryAction={lateEntryAction}
         />
       }
-      headerContent={
-        scoreboards.length > 0 && (
-          <View style={styles.scoreboard}>
-            <Scoreboard scoreboards={scoreboards} teamId={teamId} />
-          </View>
-        )
-      }
+      headerContent={<MeetScore meetId={meetId} teamId={teamId} />}
     >
       <CardList
         hasInputs
@@ -145,7 +129,3 @@ export default function MeetDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scoreboard: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-});
