@@ -7,6 +7,7 @@ const MIME_TYPES = {
   csv: 'text/csv',
   html: 'text/html',
   json: 'application/json',
+  pdf: 'application/pdf',
   txt: 'text/plain',
 };
 

@@ -1,5 +1,5 @@
 import { getOnlyItem, listUnique } from '../collections';
-import { formatDate } from '../dates';
+import { formatDate, formatLongDate } from '../dates';
 import {
   formatDistinctEventName,
   formatGymnastName,
@@ -7,7 +7,8 @@ import {
   formatTeamName,
   joinDetails,
 } from '../labels';
-import { ALL_AROUND } from '../scoring';
+import { ALL_AROUND, formatScore } from '../scoring';
+import { appendNotes } from './plainText';
 import { hasMixedLevels, listReportRows, NAME_COLUMN } from './reportModel';
 
 // `display` is `{ tables, t, locale }`: everything needed to turn ids and dates into text.
@@ -25,6 +26,29 @@ export function formatSortDirection({ columnId, isDescending }, t) {
 
 export const formatMeetAndDate = (meet, { locale }) =>
   joinDetails([meet.name, formatDate(meet.date, locale)]);
+
+export const formatMeetDetails = (meet, { tables, t, locale }) =>
+  joinDetails([
+    formatLongDate(meet.date, locale),
+    meet.location,
+    formatItemName(tables.meetTypes[meet.meetTypeId], t),
+  ]);
+
+export const formatEntryNumber = ({ number }) => number && `#${number}`;
+
+/** "Deduction −0.300 (out of order)". */
+export const formatDeduction = ({ value, reason }, t) =>
+  appendNotes(t('report.deduction', { value: formatScore(value) }), [reason]);
+
+/** `column` is a team result, one of its `columns` or its `allAround`. */
+export const listTotalNotes = ({ isIncomplete, hasPartial, isTyped }, t) => [
+  isIncomplete && t('teamResults.incomplete'),
+  hasPartial && t('scores.partial'),
+  isTyped && t('report.totalOnly'),
+];
+
+export const formatTeamTotal = (label, column, t) =>
+  appendNotes(`${label} ${formatScore(column.total)}`, listTotalNotes(column, t));
 
 /** "Level 4 · Junior A". Blank for a group that is a whole gender. */
 export const formatGroupName = ({ levelId, division }, { tables, t }) =>

@@ -1,9 +1,9 @@
 import { createTextFile } from '../files';
 import { joinDetails } from '../labels';
-import { formatReportsText, formatReportSummary } from './plainText';
 import { findOnlyGymnastName, formatMeetAndDate, formatReportsTitle } from './reportCaptions';
 import { formatReportsCsv } from './reportCsv';
 import { formatReportsHtml } from './reportHtml';
+import { formatReportsText, formatReportSummary } from './reportText';
 
 // A longer body overflows the Android intent that opens the composer or the share sheet.
 const MAX_BODY_LENGTH = 20000;

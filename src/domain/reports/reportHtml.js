@@ -1,100 +1,91 @@
-import { formatLongDate } from '../dates';
-import {
-  formatEventCode,
-  formatGymnastName,
-  formatItemName,
-  formatTeamAndLevel,
-  joinDetails,
-} from '../labels';
-import { ALL_AROUND, formatRank, formatScore, getMedal } from '../scoring';
+import { buildEventCodes, formatGymnastName, formatTeamAndLevel, joinDetails } from '../labels';
+import { ALL_AROUND, formatRank } from '../scoring';
 import { escapeHtml, renderArticle, renderHtmlPage } from './htmlPage';
-import { formatReportsTitle, formatSectionCaption, formatSectionTitle } from './reportCaptions';
-
-const MAX_NARROW_EVENT_COUNT = 4;
+import {
+  formatEntryNumber,
+  formatMeetDetails,
+  formatReportsTitle,
+  formatSectionCaption,
+  formatSectionTitle,
+} from './reportCaptions';
+import { formatScoreNote, listKeyItems } from './reportKey';
+import { listReportEvents } from './reportModel';
+import { renderStandings } from './standingsHtml';
+import {
+  renderEventHeaderCell,
+  renderHeaderCell,
+  renderRankAndName,
+  renderRankAndNameHeaders,
+  renderScoreCell,
+  renderTableSection,
+} from './tableHtml';
 
 const getColumnClass = (section, columnId) =>
   section.rankColumnId === columnId ? 'ranked' : 'score';
 
-/** Narrow screens show `code` instead of `name`. */
-const renderHeaderCell = (className, name, code) =>
-  `<th scope="col" class="${className}"><span class="full">${escapeHtml(name)}</span>` +
-  `<span class="code">${escapeHtml(code)}</span></th>`;
-
-function renderHeaderRow(section, { t }) {
-  const cells = [
-    renderHeaderCell('rank', t('report.rank'), '#'),
-    `<th scope="col" class="name">${escapeHtml(t('common.gymnast'))}</th>`,
-    ...section.events.map((event) =>
-      renderHeaderCell(
-        getColumnClass(section, event.id),
-        formatItemName(event, t),
-        formatEventCode(event, t),
-      ),
-    ),
-    renderHeaderCell(
-      `total ${getColumnClass(section, ALL_AROUND)}`,
-      t('scores.allAround'),
-      t('scores.allAroundCode'),
-    ),
-  ];
-  return `<tr>${cells.join('')}</tr>`;
-}
-
-const renderSmallRank = (rank) =>
-  rank ? `<small${rank.position === 1 ? ' class="first"' : ''}>${formatRank(rank)}</small>` : '';
-
-function renderRow(row, section, { tables, t }) {
-  const name = escapeHtml(formatGymnastName(row.gymnast));
-  const teamAndLevel = escapeHtml(joinDetails([formatTeamAndLevel(row, tables, t), row.division]));
-  const rank = row.ranks[section.rankColumnId];
-  const total =
-    formatScore(row.allAround.total) +
-    (section.rankColumnId === ALL_AROUND ? '' : renderSmallRank(row.ranks[ALL_AROUND]));
-  const partialNote = row.allAround.isPartial
-    ? `<small>${escapeHtml(t('scores.partial'))}</small>`
-    : '';
-  const cells = [
-    `<td class="rank"><span class="${getMedal(rank) ?? ''}">${formatRank(rank)}</span></td>`,
-    `<th scope="row" class="name">${name}<small>${teamAndLevel}</small></th>`,
-    ...section.events.map(
-      ({ id }) =>
-        `<td class="${getColumnClass(section, id)}">${formatScore(row.values[id])}${renderSmallRank(row.ranks[id])}</td>`,
-    ),
-    `<td class="total ${getColumnClass(section, ALL_AROUND)}">${total}${partialNote}</td>`,
-  ];
-  return `<tr>${cells.join('')}</tr>`;
-}
-
-const renderSection = (section, report, display) => `<section>
-<h2>${escapeHtml(formatSectionTitle(section, display))}</h2>
-<p>${escapeHtml(formatSectionCaption(section, report, display))}</p>
-<div class="scroll"><table${section.events.length > MAX_NARROW_EVENT_COUNT ? ' class="wide"' : ''}>
-<thead>${renderHeaderRow(section, display)}</thead>
-<tbody>
-${section.rows.map((row) => renderRow(row, section, display)).join('\n')}
-</tbody>
-</table></div>
-</section>`;
-
-function renderReport(report, display) {
-  const { meet } = report;
-  const details = joinDetails([
-    formatLongDate(meet.date, display.locale),
-    meet.location,
-    formatItemName(display.tables.meetTypes[meet.meetTypeId], display.t),
+function renderEventCell(row, eventId, section, display) {
+  const className = getColumnClass(section, eventId);
+  const isFirst = row.ranks[eventId]?.position === 1;
+  return renderScoreCell(isFirst ? `${className} first` : className, row.values[eventId], [
+    formatScoreNote(row, eventId, display),
   ]);
-  return renderArticle({
-    title: meet.name,
-    subtitle: details,
-    bodyHtml: report.sections.map((section) => renderSection(section, report, display)).join('\n'),
+}
+
+function listRowCells(row, section, display) {
+  const { tables, t } = display;
+  const { events, rankColumnId } = section;
+  return [
+    renderRankAndName(row.ranks[rankColumnId], formatGymnastName(row.gymnast), [
+      joinDetails([formatEntryNumber(row), formatTeamAndLevel(row, tables, t), row.division]),
+    ]),
+    ...events.map((event) => renderEventCell(row, event.id, section, display)),
+    renderScoreCell(`total ${getColumnClass(section, ALL_AROUND)}`, row.allAround.total, [
+      rankColumnId !== ALL_AROUND && formatRank(row.ranks[ALL_AROUND]),
+      row.allAround.isPartial && t('scores.partial'),
+    ]),
+  ];
+}
+
+function renderSection(section, report, display) {
+  const { t } = display;
+  return renderTableSection({
+    kind: 'gymnasts',
+    title: formatSectionTitle(section, display),
+    caption: formatSectionCaption(section, report, display),
+    scoreCount: section.events.length,
+    headerCells: [
+      renderRankAndNameHeaders(t('common.gymnast'), t),
+      ...section.events.map((event) =>
+        renderEventHeaderCell(getColumnClass(section, event.id), event, display),
+      ),
+      renderHeaderCell(
+        `total ${getColumnClass(section, ALL_AROUND)}`,
+        t('scores.allAround'),
+        t('scores.allAroundCode'),
+      ),
+    ],
+    rows: section.rows.map((row) => listRowCells(row, section, display)),
   });
 }
 
-export const formatReportsHtml = (reports, display) =>
-  renderHtmlPage(
-    {
-      title: formatReportsTitle(reports, display),
-      bodyHtml: reports.map((report) => renderReport(report, display)).join('\n'),
-    },
-    display,
-  );
+function renderReport(report, display) {
+  const { meet, sections, standingsList } = report;
+  const tableDisplay = {
+    ...display,
+    eventCodes: buildEventCodes(listReportEvents(report), display.t),
+  };
+  return renderArticle({
+    title: meet.name,
+    subtitle: formatMeetDetails(meet, display),
+    bodyHtml: [
+      ...standingsList.map((standings) => renderStandings(standings, report, tableDisplay)),
+      ...sections.map((section) => renderSection(section, report, tableDisplay)),
+      `<p class="key">${escapeHtml(joinDetails(listKeyItems(report, display)))}</p>`,
+    ].join('\n'),
+  });
+}
+
+export function formatReportsHtml(reports, display) {
+  const bodyHtml = reports.map((report) => renderReport(report, display)).join('\n');
+  return renderHtmlPage({ title: formatReportsTitle(reports, display), bodyHtml }, display);
+}

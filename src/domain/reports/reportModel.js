@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, listUnique } from '../collections';
 import {
   ALL_AROUND,
   EACH_GROUP,
@@ -13,7 +13,8 @@ import {
 import { GYMNAST_GENDERS } from '../tables';
 
 /*
- * A report is `{ meet, teamId, sections }`. A section is one table:
+ * A report is `{ meet, teamId, sections, standingsList }`, where only buildResultsSheet fills the
+ * last. A section is one table:
  *   { id, gender, groups, entries, events, sort, rankColumnId, rows }
  * `entries` are ranked entries, and `rows` are those shown, in display order. The screen and all
  * export formats only iterate over this model, so their order cannot differ.
@@ -90,6 +91,7 @@ export function buildMeetReport(
   return {
     meet: sheet.meet,
     teamId,
+    standingsList: [],
     sections: buildSections(entryLists, { sheet, tables, sort, filterRows }),
   };
 }
@@ -99,10 +101,13 @@ export function buildGymnastReport(sheet, tables, gymnastIds) {
   const filterRows = (rows) => rows.filter((row) => gymnastIds.has(row.id));
   const entryLists = splitEntries(listPublishedEntries(sheet), EACH_GROUP, tables);
   const sections = buildSections(entryLists, { sheet, tables, sort: DEFAULT_SORT, filterRows });
-  return { meet: sheet.meet, teamId: null, sections };
+  return { meet: sheet.meet, teamId: null, standingsList: [], sections };
 }
 
 export const listReportRows = (report) => report.sections.flatMap((section) => section.rows);
+
+export const listReportEvents = ({ sections, standingsList }) =>
+  listUnique([...sections, ...standingsList].flatMap(({ events }) => events));
 
 export const hasMixedLevels = (entries) =>
   entries.some((entry) => entry.levelId !== entries[0].levelId);

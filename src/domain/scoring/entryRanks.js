@@ -1,17 +1,17 @@
 import { weakMapMemoize } from 'reselect';
 import { ALL_AROUND } from './allAround';
-import { getGroup, getRoutineLevelId } from './groups';
+import { getGroup, getRoutineGroup } from './groups';
 import { rankContenders } from './ranks';
 import { isCounted, isForOtherTeam } from './routines';
 
-/** Returns a Map from each group key to a Map from each column id to its contenders. */
+/** Returns each Group with `columns`, a Map from each column id to its contenders. */
 function collectContenders(rankedEntries, sheet) {
   const { meet } = sheet;
   const groups = new Map();
 
   function addContender(group, columnId, contender) {
-    if (!groups.has(group.key)) groups.set(group.key, new Map());
-    const columns = groups.get(group.key);
+    if (!groups.has(group.key)) groups.set(group.key, { ...group, columns: new Map() });
+    const { columns } = groups.get(group.key);
     if (columns.has(columnId)) columns.get(columnId).push(contender);
     else columns.set(columnId, [contender]);
   }
@@ -19,10 +19,11 @@ function collectContenders(rankedEntries, sheet) {
   for (const entry of rankedEntries) {
     for (const routine of entry.routines.filter(isCounted)) {
       const group = isForOtherTeam(routine, entry)
-        ? getGroup(meet, entry, getRoutineLevelId(routine, entry, sheet))
+        ? getRoutineGroup(routine, entry, sheet)
         : entry.group;
       addContender(group, routine.event.id, {
         entry,
+        teamId: routine.teamId,
         value: routine.value,
         officialRank: routine.officialRank,
       });
@@ -30,9 +31,14 @@ function collectContenders(rankedEntries, sheet) {
     const { total, isPartial } = entry.allAround;
     if (total === null) continue;
     const value = isPartial && !meet.isHosted ? null : total;
-    addContender(entry.group, ALL_AROUND, { entry, value, officialRank: entry.officialRank });
+    addContender(entry.group, ALL_AROUND, {
+      entry,
+      teamId: entry.teamId,
+      value,
+      officialRank: entry.officialRank,
+    });
   }
-  return groups;
+  return [...groups.values()];
 }
 
 function hasSeveralGymnasts(columns) {
@@ -41,27 +47,37 @@ function hasSeveralGymnasts(columns) {
   return contenderLists.some((contenders) => contenders.some(({ entry }) => entry !== firstEntry));
 }
 
-/**
- * The individual results of a meet, which every screen and file shows. Returns the scored entries
- * of `sheet`, each with its `group` and its `ranks`: `{ [columnId]: Rank | undefined }`.
- */
-export const rankEntries = weakMapMemoize((sheet) => {
+const rankMeet = weakMapMemoize((sheet) => {
   const rankedEntries = sheet.scoredEntries.map((entry) => ({
     ...entry,
     group: getGroup(sheet.meet, entry),
     ranks: {},
   }));
-  for (const columns of collectContenders(rankedEntries, sheet).values()) {
+  const groups = collectContenders(rankedEntries, sheet);
+  for (const { columns } of groups) {
     // A parent records only one gymnast, who must not appear to have won every meet.
     const isComputed = sheet.meet.isHosted || hasSeveralGymnasts(columns);
     columns.forEach((contenders, columnId) =>
       rankContenders(contenders, isComputed).forEach((rank, index) => {
+        contenders[index].rank = rank;
         contenders[index].entry.ranks[columnId] = rank;
       }),
     );
   }
-  return rankedEntries;
+  return { rankedEntries, groups };
 });
+
+/**
+ * The individual results of a meet, which every screen and file shows. Returns the scored entries
+ * of `sheet`, each with its `group` and its `ranks`: `{ [columnId]: Rank | undefined }`.
+ */
+export const rankEntries = (sheet) => rankMeet(sheet).rankedEntries;
+
+/**
+ * The same results by Group. Each has `columns`, a Map from a column id to its contenders:
+ * `{ entry, teamId, value, rank }`, in name order.
+ */
+export const listRankedGroups = (sheet) => rankMeet(sheet).groups;
 
 /** The `ranks` of `entry` that were typed or imported. */
 export function getOfficialRanks(entry) {

@@ -54,6 +54,9 @@ export function getRoutineLevelId(routine, entry, sheet) {
   return findTeamLevelId(sheet, routine.teamId, entry.gymnast.gender) ?? entry.levelId;
 }
 
+export const getRoutineGroup = (routine, entry, sheet) =>
+  getGroup(sheet.meet, entry, getRoutineLevelId(routine, entry, sheet));
+
 /** The columns of a table of `gender`: the required events, and those that satisfy `hasResult`. */
 export const listResultEvents = (sheet, gender, hasResult) =>
   sheet.meetEvents[gender]

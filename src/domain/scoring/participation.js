@@ -19,5 +19,15 @@ export const filterParticipation = (participation, predicate) =>
     .map(({ meet, gymnasts }) => ({ meet, gymnasts: gymnasts.filter(predicate) }))
     .filter(({ gymnasts }) => gymnasts.length > 0);
 
+/** Keeps the given gymnasts and meets and, if there are `teamIds`, only the entries for those teams. */
+export function pickParticipation(participation, { gymnastIds, meetIds, teamIds }) {
+  const gymnastIdSet = new Set(gymnastIds);
+  const meetIdSet = new Set(meetIds);
+  return filterParticipation(
+    participation.filter(({ meet }) => meetIdSet.has(meet.id)),
+    ({ id, teamId }) => gymnastIdSet.has(id) && (!teamIds || teamIds.includes(teamId)),
+  );
+}
+
 export const listParticipantIds = (participation) =>
   listUnique(participation.flatMap(({ gymnasts }) => gymnasts.map(({ id }) => id)));
