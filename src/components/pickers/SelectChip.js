@@ -3,8 +3,20 @@ import { StyleSheet } from 'react-native';
 import { OptionChip } from '../ui';
 import OptionDialog from './OptionDialog';
 
-/** A chip that opens a list of options, built only then. `children` go above the list. */
-export default function SelectChip({ title, label, icon, getOptions, value, onChange, children }) {
+/**
+ * A chip that opens a list of options, built only then. `children` go above the list. Unless it
+ * `isWide`, a chosen label is shortened to leave room for two more chips.
+ */
+export default function SelectChip({
+  title,
+  label,
+  icon,
+  isWide = false,
+  getOptions,
+  value,
+  onChange,
+  children,
+}) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -16,7 +28,7 @@ export default function SelectChip({ title, label, icon, getOptions, value, onCh
         icon={icon}
         trailingIcon="menu-down"
         isActive={value !== null}
-        style={value !== null && styles.shrinking}
+        style={value !== null && !isWide && styles.shrinking}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,6 +1,8 @@
 import { createTextFile, exceedsBodyLimit, formatFileTimestamp } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
 
+export * from './hostingThunks';
+
 // The composer and the share sheets report a cancel as success, so no thunk here says "sent".
 
 /** Writes each `{ name, mimeType, text }`. Returns them with a `uri`, or null if a write failed. */
@@ -94,4 +96,31 @@ export const openEmail =
     const attachments = exportedFiles.map((file) => file.uri);
     if (await tryOpenComposer(mail, { subject, body, attachments })) return { isOpened: true };
     return dispatch(shareExports(subject, body, exportedFiles));
+  };
+
+/** Resolves to whether the print dialog opened. */
+export const printDocument =
+  ({ html }) =>
+  async (dispatch, _getState, { printer }) => {
+    try {
+      await printer.printHtml(html);
+      return true;
+    } catch {
+      dispatch(noticeShown({ messageKey: 'print.failed' }));
+      return false;
+    }
+  };
+
+/** Renders `html` as a PDF named after `title` and `date`. Resolves to whether its share sheet opened. */
+export const sharePdf =
+  ({ title, date, html }) =>
+  async (dispatch, _getState, { printer }) => {
+    const { name, mimeType } = createTextFile({ title, date, extension: 'pdf', text: html });
+    try {
+      const uri = await printer.writePdf(name, html);
+      return dispatch(shareExport({ uri, mimeType }));
+    } catch {
+      dispatch(noticeShown({ messageKey: 'errors.saveFailed' }));
+      return false;
+    }
   };

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
-  AppText,
-  Caption,
+  Column,
   NoScoresYet,
   Screen,
   ScrollBody,
@@ -16,48 +15,50 @@ import {
   useMessageSharing,
 } from '../../components';
 import {
-  buildGymnastReport,
+  buildGymnastReports,
   buildReportEmail,
-  filterParticipation,
-  formatGymnastName,
-  formatNameList,
+  pickParticipation,
   REPORT_FORMATS,
-  sumValues,
 } from '../../domain';
-import { selectMeetSheet, selectParticipation, selectTables } from '../../redux';
+import { selectData, selectEvents, selectGymnasts, selectParticipation } from '../../redux';
+import { SPACING } from '../../theme';
 import GymnastPicker from './GymnastPicker';
 import MeetPicker from './MeetPicker';
+import SelectionSummary from './SelectionSummary';
+import useGymnastSelection from './useGymnastSelection';
 
+/** `params` can preselect `gymnastIds` and `meetIds`, and limit the scores to those earned for `teamIds`. */
 export default function EmailScoresScreen({ route: { params = {} } }) {
   const { t } = useI18n();
-  const tables = useSelector(selectTables);
+
   const { colors } = useTheme();
   const store = useStore();
   const participation = useSelector(selectParticipation);
-  const [gymnastIds, setGymnastIds] = useState(params.gymnastIds ?? []);
+  const readDisplay = useDisplayReader();
+  const selection = useGymnastSelection(params.gymnastIds ?? []);
   const [meetIds, setMeetIds] = useState(
     params.meetIds ?? participation.slice(0, 1).map(({ meet }) => meet.id),
   );
   const [format, setFormat] = useState(REPORT_FORMATS[0]);
   const [picker, setPicker] = useState(params.gymnastIds ? 'meets' : 'gymnasts');
 
-  const gymnastIdSet = new Set(gymnastIds);
-  const selectedMeets = participation.filter(({ meet }) => meetIds.includes(meet.id));
-  const results = filterParticipation(selectedMeets, ({ id }) => gymnastIdSet.has(id));
-  const resultCount = sumValues(results.map(({ gymnasts }) => gymnasts.length));
+  const results = pickParticipation(participation, {
+    gymnastIds: selection.ids,
+    meetIds,
+    teamIds: params.teamIds,
+  });
 
-  const readDisplay = useDisplayReader();
-  const sharing = useMessageSharing(
-    () =>
-      buildReportEmail(
-        results.map(({ meet }) =>
-          buildGymnastReport(selectMeetSheet(store.getState(), meet.id), tables, gymnastIdSet),
-        ),
-        [format],
-        readDisplay(),
-      ),
-    () => !params.gymnastIds && setGymnastIds([]),
-  );
+  function buildMessage() {
+    const state = store.getState();
+    const reports = buildGymnastReports(results, {
+      ...selectData(state),
+      gymnasts: selectGymnasts(state),
+      events: selectEvents(state),
+    });
+    return buildReportEmail(reports, [format], readDisplay());
+  }
+
+  const sharing = useMessageSharing(buildMessage, selection.markSent);
 
   if (participation.length === 0) {
     return (
@@ -74,8 +75,8 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
     label: t(`email.formats.${value}`),
   }));
   const pickerOptions = [
-    { value: 'gymnasts', label: `${t('tables.gymnasts')} ${gymnastIds.length}` },
-    { value: 'meets', label: `${t('tables.meets')} ${selectedMeets.length}` },
+    { value: 'gymnasts', label: `${t('tables.gymnasts')} ${selection.ids.length}` },
+    { value: 'meets', label: `${t('tables.meets')} ${meetIds.length}` },
   ];
   const header = (
     <>
@@ -94,25 +95,16 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
     </>
   );
 
-  // A filter can hide selected gymnasts, so the footer names whose scores will go.
   const footer = (
-    <>
-      <View accessible role="status" aria-live="polite" style={styles.summary}>
-        <AppText isCompact variant="titleMedium">
-          {t('emailScores.resultCount', { count: resultCount })}
-        </AppText>
-        <Caption isCompact variant="bodySmall" numberOfLines={2}>
-          {resultCount > 0
-            ? formatNameList(
-                gymnastIds.map((id) => formatGymnastName(tables.gymnasts[id])),
-                1,
-                t,
-              )
-            : t('emailScores.nothingSelected')}
-        </Caption>
-      </View>
-      <SendButtons sharing={sharing} disabled={resultCount === 0} />
-    </>
+    <Column style={styles.footer}>
+      <SelectionSummary
+        results={results}
+        gymnastIds={selection.ids}
+        hasMeets={meetIds.length > 0}
+        isSent={selection.isSent}
+      />
+      <SendButtons sharing={sharing} disabled={results.length === 0} />
+    </Column>
   );
 
   return (
@@ -120,19 +112,19 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
       title={t('emailScores.title')}
       actions={
         picker === 'gymnasts' &&
-        gymnastIds.length > 0 && (
+        selection.ids.length > 0 && (
           <ActionButton
             emphasis="text"
             textColor={colors.onHeader}
             label={t('emailScores.clearGymnasts')}
-            onPress={() => setGymnastIds([])}
+            onPress={() => selection.changeIds([])}
           />
         )
       }
       footer={footer}
     >
       {picker === 'gymnasts' ? (
-        <GymnastPicker header={header} selectedIds={gymnastIds} onChange={setGymnastIds} />
+        <GymnastPicker header={header} selectedIds={selection.ids} onChange={selection.changeIds} />
       ) : (
         <MeetPicker header={header} selectedIds={meetIds} onChange={setMeetIds} />
       )}
@@ -142,5 +134,5 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  footer: { flex: 1, gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

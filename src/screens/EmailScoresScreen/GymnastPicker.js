@@ -33,8 +33,8 @@ function buildGymnastItems(gymnasts, participation, tables, t) {
     }));
 }
 
-/** Lists the gymnasts who have a score in any meet. */
-export default function GymnastPicker({ header, ...checklistProps }) {
+/** Lists the gymnasts who have a score in any meet. `onChange` also receives the listed ids. */
+export default function GymnastPicker({ header, onChange, ...checklistProps }) {
   const { t } = useI18n();
   const tables = useTables('teams', 'schools', 'levels');
   const allGymnasts = useSelector(selectGymnasts);
@@ -52,6 +52,12 @@ export default function GymnastPicker({ header, ...checklistProps }) {
     <GroupedChecklist
       {...checklistProps}
       hasInputs
+      onChange={(ids) =>
+        onChange(
+          ids,
+          items.map((item) => item.id),
+        )
+      }
       groups={items.length > 0 ? [{ id: ':all', title: t('common.selectAll'), items }] : []}
       header={
         <>

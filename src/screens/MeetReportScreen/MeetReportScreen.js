@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
+  HeaderAction,
   LevelFilter,
   NoMatches,
   NoScoresYet,
+  PrintDialog,
   Screen,
   ScrollBody,
   SendDialog,
@@ -17,14 +19,19 @@ import {
 import {
   buildMeetReport,
   buildReportEmail,
+  buildResultsSheet,
   DEFAULT_SORT,
+  EACH_GROUP,
   formatMeetAndDate,
+  formatReportsHtml,
+  getToday,
   listReportRows,
 } from '../../domain';
 import { selectMeetSheet } from '../../redux';
 import { CENTERED_COLUMN, SPACING } from '../../theme';
 import ReportTable from './ReportTable';
 import SortChip from './SortChip';
+import TableKey from './TableKey';
 
 const NO_FILTERS = { levelId: null, teamId: null };
 
@@ -32,11 +39,16 @@ export default function MeetReportScreen({ navigation, route }) {
   const { meetId } = route.params;
   const { t, locale } = useI18n();
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
-  const [options, setOptions] = useState({ sort: DEFAULT_SORT, ...NO_FILTERS });
-  const [isEmailDialogOpen, setIsEmailDialogOpen] = useState(false);
-  const tables = useTables('levels');
-  const report = buildMeetReport(sheet, tables, options);
+  const tables = useTables('teams', 'schools', 'levels', 'events');
   const readDisplay = useDisplayReader();
+  const [options, setOptions] = useState({
+    ...NO_FILTERS,
+    sort: DEFAULT_SORT,
+    levelId: sheet.meet.isHosted ? EACH_GROUP : null,
+  });
+  const [openDialog, setOpenDialog] = useState(null);
+  const display = { tables, t, locale };
+  const report = buildMeetReport(sheet, tables, options);
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
 
@@ -46,6 +58,14 @@ export default function MeetReportScreen({ navigation, route }) {
       gymnastId,
       gymnastIds: listReportRows(report).map(({ id }) => id),
     });
+
+  const closeDialog = () => setOpenDialog(null);
+  const buildReports = () => [buildResultsSheet(sheet, tables, { ...options, today: getToday() })];
+  const buildDocument = () => ({
+    title: sheet.meet.name,
+    date: sheet.meet.date,
+    html: formatReportsHtml(buildReports(), readDisplay()),
+  });
 
   const headerProps = {
     title: t('report.title'),
@@ -65,13 +85,29 @@ export default function MeetReportScreen({ navigation, route }) {
   return (
     <Screen
       {...headerProps}
+      actions={
+        hasRows && (
+          <>
+            <HeaderAction
+              icon="printer-outline"
+              label={t('print.title')}
+              onPress={() => setOpenDialog('print')}
+            />
+            <HeaderAction
+              icon="share-variant"
+              label={t('report.share')}
+              onPress={() => setOpenDialog('send')}
+            />
+          </>
+        )
+      }
       footer={
         hasRows && (
           <ActionButton
             grows
             icon="email-outline"
             label={t('email.action')}
-            onPress={() => setIsEmailDialogOpen(true)}
+            onPress={() => setOpenDialog('send')}
           />
         )
       }
@@ -102,18 +138,28 @@ export default function MeetReportScreen({ navigation, route }) {
       {hasRows ? (
         <ReportTable
           report={report}
-          listKey={JSON.stringify(options)}
+          display={display}
+          sort={options.sort}
+          filterKey={`${options.levelId}/${options.teamId}`}
+          footer={<TableKey sheet={sheet} report={report} display={display} />}
           onSortChange={(sort) => updateOptions({ sort })}
           onRowPress={openScoreEntry}
         />
       ) : (
         <NoMatches onShowAll={() => updateOptions(NO_FILTERS)} />
       )}
-      {isEmailDialogOpen && (
+      {openDialog === 'print' && (
+        <PrintDialog
+          message={t('print.reportHint')}
+          buildDocument={buildDocument}
+          onDismiss={closeDialog}
+        />
+      )}
+      {openDialog === 'send' && (
         <SendDialog
           title={t('email.reportTitle')}
-          buildMessage={(formats) => buildReportEmail([report], formats, readDisplay())}
-          onDismiss={() => setIsEmailDialogOpen(false)}
+          buildMessage={(formats) => buildReportEmail(buildReports(), formats, readDisplay())}
+          onDismiss={closeDialog}
         />
       )}
     </Screen>

@@ -1,112 +1,82 @@
-import { useEffect, useRef, useState } from 'react';
-import { Animated, FlatList, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   computeCellLayouts,
   useCompactFontScale,
   useMeasuredWidth,
   VIRTUALIZATION_PROPS,
 } from '../../components';
-import { CENTERED_COLUMN, SPACING } from '../../theme';
+import { CENTERED_COLUMN } from '../../theme';
+import { listTableCells } from './tableCells';
 import TableHeader from './TableHeader';
-import { computeTableLayout } from './tableLayout';
 import TableRow from './TableRow';
+import useTableScroll from './useTableScroll';
 
-function buildScrollStyles(layout, scrollX) {
-  const eventsOffset = scrollX.interpolate({
-    inputRange: [0, Math.max(layout.overflowWidth, 1)],
-    outputRange: [0, -layout.overflowWidth],
-    extrapolate: 'clamp',
-  });
-  return {
-    pinnedStyle: { transform: [{ translateX: scrollX }] },
-    eventsStyle: { transform: [{ translateX: eventsOffset }] },
-  };
-}
-
-/** One table per section. They are animated only if one of them overflows. */
-function useSectionTables(report, width, scrollX) {
+function useTableCells(report, width, display) {
   const fontScale = useCompactFontScale();
-  const tables = report.sections.map((section) => ({
-    section,
-    layout: computeTableLayout(section, width, fontScale),
-  }));
-  if (tables.every(({ layout }) => layout.overflowWidth === 0)) return tables;
-  return tables.map((table) => ({ ...table, ...buildScrollStyles(table.layout, scrollX) }));
+  const cells = listTableCells(report, { width, fontScale }, display);
+  const layouts = computeCellLayouts(cells, (cell) => cell.height);
+  const headers = layouts
+    .filter(({ index }) => !cells[index].row)
+    .map(({ index, offset }) => ({ table: cells[index].table, offset }));
+  return { cells, layouts, headers };
 }
 
-const listTableCells = (table) => [
-  { key: table.section.id, table },
-  ...table.section.rows.map((row) => ({ key: row.id, table, row })),
-];
-
-const getCellHeight = ({ table: { layout }, row }) =>
-  row ? layout.rowHeight : layout.headerHeight;
-
-/** The scroll offset that reveals the sorted event, or null if there is nothing to reveal. */
-function getSortedEventOffset(tables) {
-  for (const { section, layout } of tables) {
-    const index = section.events.findIndex((event) => event.id === section.sort.columnId);
-    if (index >= 0 && layout.overflowWidth > 0) {
-      return Math.max(0, (index + 1) * layout.eventWidth - layout.eventsWidth);
-    }
-  }
-  return null;
-}
-
-export default function ReportTable({ report, listKey, onSortChange, onRowPress }) {
+export default function ReportTable({
+  report,
+  display,
+  sort,
+  filterKey,
+  footer,
+  onSortChange,
+  onRowPress,
+}) {
   const [width, handleLayout] = useMeasuredWidth();
-  const [scrollX] = useState(() => new Animated.Value(0));
-  const scrollViewRef = useRef(null);
+  const listRef = useRef(null);
+  const { cells, layouts, headers } = useTableCells(report, width, display);
+  const { pinnedTable, handleScroll, activateTable } = useTableScroll(listRef, headers, {
+    sort,
+    filterKey,
+  });
 
-  const tables = useSectionTables(report, width, scrollX);
-  const sortedEventOffset = getSortedEventOffset(tables);
+  function sortTable(table, nextSort) {
+    activateTable(table);
+    onSortChange(nextSort);
+  }
 
-  useEffect(() => {
-    if (sortedEventOffset !== null) scrollViewRef.current.scrollTo({ x: sortedEventOffset });
-  }, [sortedEventOffset]);
-
-  const cells = tables.flatMap(listTableCells);
-  const layouts = computeCellLayouts(cells, getCellHeight);
-  const overflowWidth = tables.reduce((max, { layout }) => Math.max(max, layout.overflowWidth), 0);
+  const renderCell = ({ item: cell }) =>
+    cell.row ? (
+      <TableRow cell={cell} display={display} onPress={onRowPress} />
+    ) : (
+      <TableHeader table={cell.table} display={display} onSortChange={sortTable} />
+    );
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <Animated.ScrollView
-        ref={scrollViewRef}
-        horizontal
-        bounces={false}
-        scrollEventThrottle={1}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-          useNativeDriver: true,
-        })}
-      >
-        <FlatList
-          // A new list starts at the top, and mounts only its first rows.
-          key={listKey}
-          {...VIRTUALIZATION_PROPS}
-          initialNumToRender={8}
-          updateCellsBatchingPeriod={0}
-          data={cells}
-          getItemLayout={(_cells, index) => layouts[index]}
-          stickyHeaderIndices={tables.map((table) =>
-            cells.findIndex((cell) => cell.table === table),
-          )}
-          style={{ width: width + overflowWidth }}
-          contentContainerStyle={styles.content}
-          renderItem={({ item: { table, row } }) =>
-            row ? (
-              <TableRow table={table} row={row} onPress={onRowPress} />
-            ) : (
-              <TableHeader table={table} onSortChange={onSortChange} />
-            )
-          }
-        />
-      </Animated.ScrollView>
+      <FlatList
+        ref={listRef}
+        {...VIRTUALIZATION_PROPS}
+        // A sort renders every mounted row again.
+        windowSize={3}
+        updateCellsBatchingPeriod={0}
+        scrollEventThrottle={16}
+        data={cells}
+        getItemLayout={(_cells, index) => layouts[index]}
+        renderItem={renderCell}
+        ListFooterComponent={footer}
+        onScroll={handleScroll}
+      />
+      {/* Not a sticky header, whose buttons ignore taps on Android (react-native#51763). */}
+      {pinnedTable && (
+        <View style={styles.pinned}>
+          <TableHeader table={pinnedTable} display={display} onSortChange={sortTable} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { ...CENTERED_COLUMN, flex: 1 },
-  content: { paddingBottom: SPACING.lg },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

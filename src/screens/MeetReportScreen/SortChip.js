@@ -1,17 +1,19 @@
+import { useState } from 'react';
 import { Segments, SelectChip, useI18n, useTables } from '../../components';
 import {
   ALL_AROUND,
   createSort,
   formatColumnName,
   formatDistinctEventName,
-  listUnique,
+  listReportEvents,
   NAME_COLUMN,
 } from '../../domain';
 
 export default function SortChip({ report, sort, onChange }) {
   const { t } = useI18n();
   const tables = useTables('events');
-  const events = listUnique(report.sections.flatMap((section) => section.events));
+  const [directedSort, setDirectedSort] = useState(null);
+  const events = listReportEvents(report);
   const options = [
     ...[ALL_AROUND, NAME_COLUMN].map((value) => ({
       value,
@@ -30,6 +32,18 @@ export default function SortChip({ report, sort, onChange }) {
   const { value: columnId, label } =
     options.find(({ value }) => value === sort.columnId) ?? options[0];
 
+  function changeDirection(isDescending) {
+    const nextSort = { columnId, isDescending };
+    setDirectedSort(nextSort);
+    onChange(nextSort);
+  }
+
+  // A direction that the user has just picked beats the new column's usual one.
+  function changeColumn(value) {
+    const keepsDirection = sort === directedSort || value === sort.columnId;
+    onChange(keepsDirection ? { ...sort, columnId: value } : createSort(value));
+  }
+
   return (
     <SelectChip
       title={t('report.sortBy')}
@@ -37,13 +51,13 @@ export default function SortChip({ report, sort, onChange }) {
       label={label}
       getOptions={() => options}
       value={columnId}
-      onChange={(value) => onChange(value === sort.columnId ? sort : createSort(value))}
+      onChange={changeColumn}
     >
       <Segments
         label={t('report.direction')}
         options={directionOptions}
         value={sort.isDescending}
-        onChange={(isDescending) => onChange({ columnId, isDescending })}
+        onChange={changeDirection}
       />
     </SelectChip>
   );

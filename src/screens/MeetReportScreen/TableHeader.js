@@ -1,10 +1,9 @@
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppIcon, AppText, Caption, useI18n, useTables } from '../../components';
+import { AppIcon, AppText, Caption } from '../../components';
 import {
   ALL_AROUND,
   formatColumnName,
-  formatEventCode,
   formatSectionTitle,
   formatSortDirection,
   NAME_COLUMN,
@@ -12,22 +11,15 @@ import {
 } from '../../domain';
 import { createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
 import { RANK_WIDTH } from './tableLayout';
-import TableLine from './TableLine';
 
-function ColumnButton({
-  columnId,
-  label,
-  section: { sort, rankColumnId },
-  cellStyle,
-  style,
-  onSortChange,
-}) {
-  const { t } = useI18n();
-  const tables = useTables('events');
+function ColumnButton({ table, display, columnId, label, width, style, onSortChange }) {
   const styles = useStyles();
+  const { t } = display;
+  const { sort, rankColumnId } = table.section;
   const isSorted = sort.columnId === columnId;
-  const color = isSorted || columnId === rankColumnId ? 'onPrimaryContainer' : 'onSurfaceVariant';
-  const column = formatColumnName(columnId, { tables, t });
+  const isRanked = rankColumnId === columnId;
+  const color = isSorted || isRanked ? 'onPrimaryContainer' : 'onSurfaceVariant';
+  const column = formatColumnName(columnId, display);
   const hint = isSorted
     ? t('report.sortedBy', { column, direction: formatSortDirection(sort, t) })
     : t('report.sortByColumn', { column });
@@ -35,13 +27,14 @@ function ColumnButton({
   return (
     <TouchableRipple
       role="button"
-      style={cellStyle}
+      style={[{ width }, isRanked && styles.ranked]}
       aria-label={`${label}, ${hint}`}
-      onPress={() => onSortChange(toggleSort(sort, columnId))}
+      onPress={() => onSortChange(table, toggleSort(sort, columnId))}
     >
       <View style={[styles.button, style]}>
         <AppText
           isCompact
+          adjustsFontSizeToFit
           variant="labelMedium"
           color={color}
           numberOfLines={1}
@@ -57,21 +50,29 @@ function ColumnButton({
   );
 }
 
-export default function TableHeader({ table, onSortChange }) {
-  const { t } = useI18n();
-  const tables = useTables('levels');
+export default function TableHeader({ table, display, onSortChange }) {
   const styles = useStyles();
-  const { section, layout, pinnedStyle } = table;
-  const buttonProps = { section, onSortChange };
+  const { t } = display;
+  const { section, layout, eventCodes } = table;
+  const buttonProps = { table, display, onSortChange };
 
-  const getCellStyle = (columnId, width) => [
-    { width },
-    columnId === section.rankColumnId && styles.ranked,
-  ];
+  const eventLines = layout.eventLines.map((events, index) => (
+    <View key={index} style={[styles.line, layout.isStacked && styles.stackedLine]}>
+      {events.map(({ id }) => (
+        <ColumnButton
+          key={id}
+          {...buttonProps}
+          columnId={id}
+          label={eventCodes[id]}
+          width={layout.eventWidths[id]}
+        />
+      ))}
+    </View>
+  ));
 
   return (
     <View style={[styles.header, { height: layout.headerHeight }]}>
-      <Animated.View style={[styles.titleLine, { width: layout.tableWidth }, pinnedStyle]}>
+      <View style={styles.titleLine}>
         <Caption
           isCompact
           role="heading"
@@ -79,76 +80,55 @@ export default function TableHeader({ table, onSortChange }) {
           numberOfLines={2}
           style={styles.title}
         >
-          {formatSectionTitle(section, { tables, t })}
+          {formatSectionTitle(section, display)}
         </Caption>
-        {layout.hiddenEventCount > 0 && (
-          <AppText isCompact variant="labelSmall" color="primary">
-            {t('report.scrollHint', { hiddenCount: layout.hiddenEventCount })}
-          </AppText>
-        )}
-      </Animated.View>
-      <View style={styles.columns}>
-        <TableLine
-          table={table}
-          leading={
-            <ColumnButton
-              {...buttonProps}
-              columnId={NAME_COLUMN}
-              label={t('common.gymnast')}
-              cellStyle={styles.nameCell}
-              style={styles.name}
-            />
-          }
-          eventCells={section.events.map((event) => (
-            <ColumnButton
-              key={event.id}
-              {...buttonProps}
-              columnId={event.id}
-              label={formatEventCode(event, t)}
-              cellStyle={getCellStyle(event.id, layout.eventWidth)}
-            />
-          ))}
-          trailing={
-            <ColumnButton
-              {...buttonProps}
-              columnId={ALL_AROUND}
-              label={t('scores.allAroundCode')}
-              cellStyle={getCellStyle(ALL_AROUND, layout.totalWidth)}
-              style={styles.total}
-            />
-          }
+      </View>
+      <View style={styles.line}>
+        <ColumnButton
+          {...buttonProps}
+          columnId={NAME_COLUMN}
+          label={t('common.gymnast')}
+          width={RANK_WIDTH + layout.nameWidth}
+          style={styles.name}
+        />
+        {!layout.isStacked && eventLines}
+        <ColumnButton
+          {...buttonProps}
+          columnId={ALL_AROUND}
+          label={t('scores.allAroundCode')}
+          width={layout.totalWidth}
+          style={styles.total}
         />
       </View>
+      {layout.isStacked && eventLines}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  header: { backgroundColor: colors.background },
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flex: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
-  title: { flex: 1, fontSize: 14, lineHeight: 16 },
-  columns: {
+  header: {
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
+  titleLine: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.background,
+  },
+  title: { lineHeight: 18 },
+  line: { flexDirection: 'row' },
+  stackedLine: { paddingLeft: SPACING.xs },
   button: {
-    minHeight: TOUCH_TARGET,
+    height: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: SPACING.xxs,
     paddingRight: SPACING.xs,
   },
   label: { flexShrink: 1 },
   ranked: { backgroundColor: colors.primaryContainer },
-  nameCell: { flex: 1, marginLeft: RANK_WIDTH },
-  name: { justifyContent: 'flex-start', paddingLeft: 0 },
+  name: { justifyContent: 'flex-start', paddingLeft: RANK_WIDTH },
   total: { paddingRight: SPACING.sm },
 }));

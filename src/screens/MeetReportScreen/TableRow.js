@@ -1,120 +1,126 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import {
-  AppText,
-  RankBadge,
-  ScoreText,
-  TeamCaption,
-  useAffiliationTables,
-  useI18n,
-} from '../../components';
+import { RankBadge } from '../../components';
 import {
   ALL_AROUND,
-  formatLevelCode,
   formatRank,
   formatReportRow,
-  joinDetails,
+  formatScore,
+  formatScoreNote,
 } from '../../domain';
-import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
-import { RANK_WIDTH } from './tableLayout';
-import TableLine from './TableLine';
+import {
+  createStyleHook,
+  FONT_FAMILIES,
+  MAX_COMPACT_FONT_SCALE,
+  SPACING,
+  TEXT_VARIANTS,
+} from '../../theme';
+import { NARROW_LINE_COUNT } from './nameLines';
+import { LINE_HEIGHT, RANK_WIDTH } from './tableLayout';
 
-const CAPTION_HEIGHT = 16;
+// These return elements and are not components, because each component that a row mounts adds to
+// the time that the report takes to open.
 
-/** Without a `rank` it is a blank line, so that the scores of a row stay level. */
-function SmallRank({ rank, style }) {
-  const isFirst = rank?.position === 1;
-  return (
-    <AppText
-      isCompact
-      variant={isFirst ? 'labelSmall' : 'bodySmall'}
-      color={isFirst ? 'primary' : 'onSurfaceVariant'}
-      style={style}
-    >
-      {formatRank(rank) || '\u00A0'}
-    </AppText>
+const renderText = (key, text, style) => (
+  <Text
+    key={key}
+    numberOfLines={1}
+    ellipsizeMode="middle"
+    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    style={style}
+  >
+    {text}
+  </Text>
+);
+
+const renderNameLines = ({ table: { layout }, nameLines, captionLines }, styles) =>
+  [...nameLines, ...captionLines].map((line, index) =>
+    renderText(index, line, [
+      index < nameLines.length ? styles.name : styles.caption,
+      index < NARROW_LINE_COUNT && { width: layout.nameWidth },
+    ]),
   );
+
+/** Two lines for each of the layout's event lines: the scores, and below them their notes. */
+function renderEventLines({ table: { section, layout }, row }, display, styles) {
+  const getSize = (id) => ({ width: layout.eventWidths[id], minHeight: layout.lineHeight });
+  const renderScore = ({ id }) =>
+    renderText(id, formatScore(row.values[id]), [
+      styles.score,
+      id === section.rankColumnId && styles.rankedScore,
+      getSize(id),
+    ]);
+  const renderNote = ({ id }) =>
+    renderText(id, formatScoreNote(row, id, display), [
+      styles.note,
+      row.ranks[id]?.position === 1 && styles.firstNote,
+      getSize(id),
+    ]);
+
+  return layout.eventLines
+    .flatMap((events) => [events.map(renderScore), events.map(renderNote)])
+    .map((texts, index) => (
+      <View key={index} style={styles.line}>
+        {texts}
+      </View>
+    ));
 }
 
-function TableRow({ table, row, onPress }) {
-  const { t } = useI18n();
-  const tables = useAffiliationTables(row);
+function renderAllAround({ table: { section }, row }, t, styles) {
+  const isRanked = section.rankColumnId === ALL_AROUND;
+  const note = [
+    !isRanked && formatRank(row.ranks[ALL_AROUND]),
+    row.allAround.isPartial && t('scores.partial'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return [
+    renderText('total', formatScore(row.allAround.total), [
+      styles.total,
+      isRanked && styles.rankedScore,
+    ]),
+    note !== '' && renderText('note', note, styles.note),
+  ];
+}
+
+/** The position of the band that shades the ranked column of a table that is not stacked. */
+function getBandPosition({
+  section: { events, rankColumnId },
+  layout: { eventWidths, totalWidth },
+}) {
+  if (rankColumnId === ALL_AROUND) return { right: 0, width: totalWidth };
+  const laterEvents = events.slice(events.findIndex((event) => event.id === rankColumnId) + 1);
+  const laterWidth = sumValues(laterEvents.map((event) => eventWidths[event.id]));
+  return { right: totalWidth + laterWidth, width: eventWidths[rankColumnId] };
+}
+
+function TableRow({ cell, display, onPress }) {
   const styles = useStyles();
+  const { table, row, height } = cell;
   const { section, layout } = table;
-  const isRanked = (columnId) => columnId === section.rankColumnId;
-  const getColor = (columnId) => (isRanked(columnId) ? 'onPrimaryContainer' : 'onSurface');
-
-  const { gymnast } = row;
-
-  const leading = (
-    <>
-      <View style={styles.rank}>
-        <RankBadge rank={row.ranks[section.rankColumnId]} />
-      </View>
-      <View style={styles.name}>
-        {[gymnast.firstName, gymnast.lastName].map((text, index) => (
-          <AppText
-            key={index}
-            isCompact
-            variant="titleSmall"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            style={styles.nameLine}
-          >
-            {text}
-          </AppText>
-        ))}
-      </View>
-      <View style={[styles.caption, { right: layout.totalWidth }]}>
-        <TeamCaption
-          isCompact
-          variant="bodySmall"
-          teamId={row.teamId}
-          detail={joinDetails([formatLevelCode(tables.levels[row.levelId], t), row.division])}
-        />
-      </View>
-    </>
-  );
-
-  const eventCells = section.events.map(({ id }) => (
-    <View key={id} style={[styles.event, { width: layout.eventWidth }]}>
-      <ScoreText
-        value={row.values[id]}
-        variant="scoreCell"
-        color={getColor(id)}
-        style={[styles.score, isRanked(id) && styles.rankedScore]}
-      />
-      <SmallRank rank={row.ranks[id]} style={styles.score} />
-    </View>
-  ));
-
-  const trailing = (
-    <View
-      style={[
-        styles.total,
-        isRanked(ALL_AROUND) && styles.rankedTotal,
-        { width: layout.totalWidth },
-      ]}
-    >
-      <ScoreText value={row.allAround.total} variant="scoreSmall" color={getColor(ALL_AROUND)} />
-      <SmallRank rank={isRanked(ALL_AROUND) ? undefined : row.ranks[ALL_AROUND]} />
-      {row.allAround.isPartial && (
-        <AppText isCompact variant="labelSmall" color={getColor(ALL_AROUND)} style={styles.partial}>
-          {t('scores.partial')}
-        </AppText>
-      )}
-    </View>
-  );
+  const { isStacked, totalWidth } = layout;
 
   return (
     <TouchableRipple
       role="button"
-      aria-label={formatReportRow(row, section, { tables, t })}
-      style={[styles.row, { height: layout.rowHeight }]}
+      aria-label={formatReportRow(row, section, display)}
+      style={[styles.row, { height }]}
       onPress={() => onPress(row.id)}
     >
-      <TableLine table={table} leading={leading} eventCells={eventCells} trailing={trailing} />
+      <View style={[styles.content, { paddingRight: totalWidth }]}>
+        {!isStacked && <View style={[styles.band, getBandPosition(table)]} />}
+        <View style={[styles.rankCell, isStacked && styles.stackedCell]}>
+          <RankBadge rank={row.ranks[section.rankColumnId]} />
+        </View>
+        {renderNameLines(cell, styles)}
+        <View style={isStacked ? styles.stackedEvents : [styles.events, { right: totalWidth }]}>
+          {renderEventLines(cell, display, styles)}
+        </View>
+        <View style={[styles.totalCell, isStacked && styles.stackedCell, { width: totalWidth }]}>
+          {renderAllAround(cell, display.t, styles)}
+        </View>
+      </View>
     </TouchableRipple>
   );
 }
@@ -122,32 +128,40 @@ function TableRow({ table, row, onPress }) {
 // FlatList re-renders every mounted row with each batch that it adds while scrolling.
 export default memo(TableRow);
 
+const FULL_HEIGHT = { position: 'absolute', top: 0, bottom: 0 };
+const RIGHT_ALIGNED = { paddingRight: SPACING.xs, textAlign: 'right' };
+
+const createTextStyle = (variant, color) => ({
+  ...TEXT_VARIANTS[variant],
+  lineHeight: LINE_HEIGHT,
+  color,
+});
+
 const useStyles = createStyleHook((colors) => ({
   row: {
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  rank: { width: RANK_WIDTH, alignItems: 'center' },
-  name: { flex: 1, marginBottom: CAPTION_HEIGHT, marginRight: SPACING.xxs },
-  nameLine: { lineHeight: 18 },
-  // Runs on under the event scores, because the name column alone would cut off the team.
-  caption: { position: 'absolute', left: RANK_WIDTH, bottom: 7, paddingRight: SPACING.xs },
-  event: { marginBottom: CAPTION_HEIGHT },
-  score: { paddingRight: SPACING.xs, textAlign: 'right' },
-  rankedScore: {
-    overflow: 'hidden',
-    borderRadius: 6,
-    backgroundColor: colors.primaryContainer,
-    fontFamily: FONT_FAMILIES.scoreSemiBold,
-  },
-  total: {
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
+  content: { flex: 1, paddingTop: SPACING.sm, paddingLeft: RANK_WIDTH },
+  band: { ...FULL_HEIGHT, backgroundColor: colors.primaryContainer },
+  rankCell: {
+    ...FULL_HEIGHT,
+    left: 0,
+    width: RANK_WIDTH,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingRight: SPACING.sm,
-    paddingBottom: CAPTION_HEIGHT,
   },
-  rankedTotal: { backgroundColor: colors.primaryContainer },
-  partial: { position: 'absolute', right: SPACING.sm, bottom: 7 },
+  totalCell: { ...FULL_HEIGHT, right: 0, paddingRight: SPACING.xs, justifyContent: 'center' },
+  stackedCell: { justifyContent: 'flex-start', paddingTop: SPACING.sm },
+  events: { position: 'absolute', top: SPACING.sm },
+  stackedEvents: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
+  line: { flexDirection: 'row' },
+  name: createTextStyle('titleSmall', colors.onSurface),
+  caption: createTextStyle('bodySmall', colors.onSurfaceVariant),
+  score: { ...createTextStyle('scoreCell', colors.onSurface), ...RIGHT_ALIGNED },
+  total: { ...TEXT_VARIANTS.scoreSmall, ...RIGHT_ALIGNED, color: colors.onSurface },
+  rankedScore: { fontFamily: FONT_FAMILIES.scoreBold, color: colors.onPrimaryContainer },
+  note: { ...createTextStyle('bodySmall', colors.onSurfaceVariant), ...RIGHT_ALIGNED },
+  firstNote: { fontFamily: FONT_FAMILIES.bold, color: colors.primary },
 }));

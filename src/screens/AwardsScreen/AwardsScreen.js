@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  CardList,
+  EmptyState,
+  HeaderAction,
+  IconAction,
+  NoScoresYet,
+  Screen,
+  ScrollBody,
+  useI18n,
+  useTables,
+  useToday,
+} from '../../components';
+import {
+  formatAwardGroupName,
+  listAwardLines,
+  listCeremonyGroups,
+  listCeremonySteps,
+  TOP_HALF,
+} from '../../domain';
+import { selectMeetSheet } from '../../redux';
+import AwardControls from './AwardControls';
+import AwardHeading from './AwardHeading';
+import AwardRow from './AwardRow';
+import MissingRoutines from './MissingRoutines';
+import PrintAwardsDialog from './PrintAwardsDialog';
+
+export default function AwardsScreen({ navigation, route }) {
+  const { meetId } = route.params;
+  const { t, locale } = useI18n();
+  const today = useToday();
+  const tables = useTables('teams', 'schools', 'levels', 'events');
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const [stepId, setStepId] = useState(null);
+  const [depth, setDepth] = useState(TOP_HALF);
+  const [isPrintDialogOpen, setIsPrintDialogOpen] = useState(false);
+
+  const headerProps = { title: t('awards.title'), subtitle: sheet.meet.name };
+  if (sheet.scoredEntries.length === 0) {
+    return (
+      <Screen {...headerProps}>
+        <ScrollBody>
+          <NoScoresYet meetId={meetId} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const display = { tables, t, locale };
+  const groups = listCeremonyGroups(sheet, tables, today);
+  const steps = listCeremonySteps(groups, t);
+  const step =
+    steps.find(({ id }) => id === stepId) ?? steps.find(({ group }) => group.size > 0) ?? steps[0];
+  const previousStep = steps[steps.indexOf(step) - 1];
+  const nextStep = steps[steps.indexOf(step) + 1];
+  const getGroupName = (group) => formatAwardGroupName(group, groups, display);
+  const getStepName = ({ group, label }) => (group === step.group ? label : getGroupName(group));
+
+  const footer = (
+    <>
+      <IconAction
+        isTonal
+        icon="chevron-left"
+        color="onPrimaryContainer"
+        label={t('awards.previous')}
+        disabled={!previousStep}
+        onPress={() => setStepId(previousStep.id)}
+      />
+      <ActionButton
+        grows
+        label={nextStep ? t('awards.next', { name: getStepName(nextStep) }) : t('common.done')}
+        onPress={() => (nextStep ? setStepId(nextStep.id) : navigation.goBack())}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      {...headerProps}
+      actions={
+        <HeaderAction
+          icon="printer-outline"
+          label={t('print.title')}
+          onPress={() => setIsPrintDialogOpen(true)}
+        />
+      }
+      headerContent={
+        <AwardHeading step={step} groupName={getGroupName(step.group)} display={display} />
+      }
+      footer={footer}
+    >
+      <CardList
+        // Each award is read from the top of its list.
+        key={step.id}
+        sections={[
+          { id: step.id, items: listAwardLines(step.group, step.columnId, depth, display) },
+        ]}
+        header={
+          <>
+            <AwardControls
+              steps={steps}
+              step={step}
+              depth={depth}
+              getGroupName={getGroupName}
+              onStepChange={setStepId}
+              onDepthChange={setDepth}
+            />
+            <MissingRoutines
+              missingRoutines={step.group.missingRoutines}
+              onPress={(gymnastIds) =>
+                navigation.navigate('ScoreEntry', { meetId, gymnastId: gymnastIds[0], gymnastIds })
+              }
+            />
+          </>
+        }
+        empty={<EmptyState icon="podium" message={t('awards.noWinners')} />}
+        renderItem={(line) => <AwardRow line={line} />}
+      />
+      {isPrintDialogOpen && (
+        <PrintAwardsDialog
+          sheet={sheet}
+          groups={groups}
+          currentGroup={step.group}
+          depth={depth}
+          onDismiss={() => setIsPrintDialogOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { TEXT_VARIANTS } from '../../theme';
+
+// A virtualized list needs each row's height before the row is laid out, so the line breaks come
+// from an estimate. The widths are those of Barlow SemiBold in ems.
+const WIDTHS_BY_CHARACTERS = {
+  ' ·': 0.22,
+  "ijlíI.,'’": 0.26,
+  'frt1-': 0.39,
+  svyz: 0.5,
+  acekxáé: 0.53,
+  BCDEFGJKLOPQRSTVXYZÉÓ: 0.61,
+  'AHMNUÁÑÚ#': 0.68,
+  mwW: 0.83,
+};
+const DEFAULT_WIDTH = 0.56;
+const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
+const CHARACTER_WIDTHS = new Map(
+  Object.entries(WIDTHS_BY_CHARACTERS).flatMap(([characters, width]) =>
+    [...characters].map((character) => [character, width]),
+  ),
+);
+
+/** The lines of a row that have scores beside them. Any later line runs on below the scores. */
+export const NARROW_LINE_COUNT = 2;
+
+function estimateWidth(text) {
+  let width = 0;
+  for (const character of text) {
+    width +=
+      CHARACTER_WIDTHS.get(character) ??
+      (character < FIRST_FULL_WIDTH_CHARACTER ? DEFAULT_WIDTH : 1);
+  }
+  return width;
+}
+
+// A line can break after a space or a hyphen, but not within a detail that follows a "·".
+const SEGMENT_PATTERN = /·[^·]*|[^ ·-]+[ -]*|[ -]+/g;
+
+/** Fills up to `narrowLineCount` lines of `maxWidth` ems, and puts the rest on one more line. */
+function wrapText(text, maxWidth, narrowLineCount) {
+  if (narrowLineCount <= 0 || estimateWidth(text) <= maxWidth) return [text];
+  const [firstSegment, ...segments] = text.match(SEGMENT_PATTERN);
+  const lines = [firstSegment];
+  for (const segment of segments) {
+    const extendedLine = lines.at(-1) + segment;
+    if (lines.length > narrowLineCount || estimateWidth(extendedLine.trim()) <= maxWidth) {
+      lines[lines.length - 1] = extendedLine;
+    } else lines.push(segment.replace(/^· /, ''));
+  }
+  return lines.map((line) => line.trim());
+}
+
+/** Returns `{ nameLines, captionLines }`: one line each if they fit `width` points. */
+export function wrapNameAndCaption(name, caption, width) {
+  const nameLines = wrapText(name, width / TEXT_VARIANTS.titleSmall.fontSize, NARROW_LINE_COUNT);
+  const captionLines = wrapText(
+    caption,
+    width / TEXT_VARIANTS.bodySmall.fontSize,
+    NARROW_LINE_COUNT - nameLines.length,
+  );
+  return { nameLines, captionLines };
+}

@@ -1,0 +1,63 @@
+import {
+  buildEventCodes,
+  formatEntryNumber,
+  formatGymnastName,
+  formatLevelCode,
+  formatTeamName,
+  groupBy,
+  hasMixedLevels,
+  joinDetails,
+  listReportEvents,
+  listUnique,
+  mapValues,
+} from '../../domain';
+import { wrapNameAndCaption } from './nameLines';
+import { computeTableLayout, getRowHeight } from './tableLayout';
+
+/** Returns a Map by team id. A school with only one team among `entries` needs no team name. */
+function buildTeamLabels(entries, tables) {
+  const teams = listUnique(entries.map((entry) => tables.teams[entry.teamId]));
+  const teamsBySchoolId = groupBy(teams, (team) => team.schoolId);
+  const formatLabel = (team) =>
+    teamsBySchoolId.get(team.schoolId).length > 1
+      ? formatTeamName(team, tables)
+      : tables.schools[team.schoolId].name;
+  return new Map(teams.map((team) => [team.id, formatLabel(team)]));
+}
+
+function listRowCells(table, levelCodes, tables) {
+  const { section, layout } = table;
+  const teamLabels = buildTeamLabels(section.entries, tables);
+  // The table's title names what all of its rows have in common.
+  const namesLevel = hasMixedLevels(section.entries);
+  const namesDivision = section.groups.length > 1;
+
+  return section.rows.map((row, index) => {
+    const groupLabel = [namesLevel && levelCodes[row.levelId], namesDivision && row.division]
+      .filter(Boolean)
+      .join(' ');
+    const caption = joinDetails([teamLabels.get(row.teamId), groupLabel]);
+    const { nameLines, captionLines } = wrapNameAndCaption(
+      formatGymnastName(row.gymnast),
+      row.number ? `${formatEntryNumber(row)} ${caption}` : caption,
+      layout.nameWidth,
+    );
+    const height = getRowHeight(layout, nameLines.length + captionLines.length);
+    // Keyed by index, so that a sort updates the mounted rows instead of replacing them.
+    return { key: `${table.index}/${index}`, table, row, nameLines, captionLines, height };
+  });
+}
+
+/** One list cell for each header and each row of `report`. Only a row's cell has a `row`. */
+export function listTableCells(report, { width, fontScale }, { tables, t }) {
+  const eventCodes = buildEventCodes(listReportEvents(report), t);
+  const levelCodes = mapValues(tables.levels, (level) => formatLevelCode(level, t));
+  return report.sections.flatMap((section, index) => {
+    const layout = computeTableLayout(section, width, fontScale);
+    const table = { index, section, layout, eventCodes };
+    return [
+      { key: String(index), table, height: layout.headerHeight },
+      ...listRowCells(table, levelCodes, tables),
+    ];
+  });
+}

@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+// Native scroll offsets are rounded to whole pixels.
+const OFFSET_TOLERANCE = 1;
+
+/**
+ * Tracks which table is at the top of the list, and scrolls to the sorted table when `sort` changes
+ * and to the start when `filterKey` does. `headers` is `[{ table, offset }]`.
+ */
+export default function useTableScroll(listRef, headers, { sort, filterKey }) {
+  const [pinnedIndex, setPinnedIndex] = useState(null);
+  const activeIndexRef = useRef(0);
+  const shownViewRef = useRef({ sort, filterKey });
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const header =
+      headers.findLast(({ offset }) => offset <= contentOffset.y + OFFSET_TOLERANCE) ?? headers[0];
+    activeIndexRef.current = header.table.index;
+    setPinnedIndex(contentOffset.y > header.offset + OFFSET_TOLERANCE ? header.table.index : null);
+  }
+
+  function activateTable(table) {
+    activeIndexRef.current = table.index;
+  }
+
+  const findSortedOffset = useEffectEvent(() => {
+    const sortedHeaders = headers.filter(
+      ({ table }) => table.section.sort.columnId === sort.columnId,
+    );
+    const header =
+      sortedHeaders.find(({ table }) => table.index === activeIndexRef.current) ?? sortedHeaders[0];
+    return header?.offset ?? 0;
+  });
+
+  useEffect(() => {
+    const shownView = shownViewRef.current;
+    if (shownView.sort === sort && shownView.filterKey === filterKey) return;
+    shownViewRef.current = { sort, filterKey };
+    const offset = shownView.filterKey === filterKey ? findSortedOffset() : 0;
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }, [listRef, sort, filterKey]);
+
+  return { pinnedTable: headers[pinnedIndex]?.table, handleScroll, activateTable };
+}
