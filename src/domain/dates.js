@@ -18,6 +18,10 @@ export const getCurrentYear = () => DateTime.now().year;
 
 export const getYear = (isoDate) => isoDate.slice(0, 4);
 
+export const getMonthNumber = (isoDate) => Number(isoDate.slice(5, 7));
+
+export const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => index + 1);
+
 /** The result is absolute, so a clock that was set back cannot postpone a deadline. */
 export const getMinutesBetween = (startTimestamp, endTimestamp) =>
   Math.abs(
@@ -40,6 +44,9 @@ export const formatMonthAndDay = createDateFormatter({ month: 'short', day: 'num
 
 export const formatMonth = createDateFormatter({ month: 'short' });
 export const formatDay = createDateFormatter({ day: 'numeric' });
+
+export const formatMonthName = (monthNumber, locale) =>
+  DateTime.utc(2000, monthNumber).toLocaleString({ month: 'long' }, { locale });
 
 export const formatFileTimestamp = (timestamp) =>
   DateTime.fromMillis(timestamp, { locale: 'en' }).toFormat('yyyy-MM-dd-HHmm');

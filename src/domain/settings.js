@@ -1,6 +1,6 @@
 import { LANGUAGE_OPTIONS } from '../i18n/languages';
 import { THEME_IDS } from '../theme/palettes';
-import { getMinutesBetween } from './dates';
+import { getMinutesBetween, MONTH_NUMBERS } from './dates';
 
 export const RANDOM_INTERVAL_RANGE = { min: 15, max: 1440 };
 
@@ -10,6 +10,7 @@ export const DEFAULT_PREFERENCES = {
   randomTheme: false,
   randomIntervalMin: 60,
   language: LANGUAGE_OPTIONS[0],
+  seasonStartMonth: 8,
 };
 
 export const isValidRandomInterval = (minutes) =>
@@ -22,6 +23,7 @@ const PREFERENCE_VALIDATORS = {
   randomTheme: (value) => typeof value === 'boolean',
   randomIntervalMin: isValidRandomInterval,
   language: (value) => LANGUAGE_OPTIONS.includes(value),
+  seasonStartMonth: (value) => MONTH_NUMBERS.includes(value),
 };
 
 /** Returns the valid preferences of `settings` and drops every other field. */

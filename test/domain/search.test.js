@@ -6,6 +6,7 @@ test.each([
   ['zoe', ['Zoë Dubois']],
   ['DUBOIS, zoë', ['Zoë Dubois']],
   ["o'neill", ['Josie O’Neill']],
+  ['oneill', ['Josie O’Neill']],
   ['bjorn strauss', ['Bjørn Strauß']],
   ['anna dubois', []],
   ['.*', []],
@@ -17,5 +18,12 @@ test('marks the match in the original accented text', () => {
   expect(splitByMatches('Strauß Zoë', 'zoe')).toEqual([
     { text: 'Strauß ', isMatch: false },
     { text: 'Zoë', isMatch: true },
+  ]);
+});
+
+test('"obrien" marks all of O’Brien', () => {
+  expect(splitByMatches('Ava O’Brien', 'obrien')).toEqual([
+    { text: 'Ava ', isMatch: false },
+    { text: 'O’Brien', isMatch: true },
   ]);
 });

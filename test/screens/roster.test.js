@@ -20,15 +20,17 @@ const DATASET = buildDataset({
   ],
 });
 
-test('a gymnast form without teams offers to add the team and its school', async () => {
+test('a gymnast form with a school but no team offers to add the team', async () => {
   const services = await launchApp();
+  await pressButton('Add a school');
+  typeText('Name', 'Northgate');
+  await pressButton('Save');
   await pressButton('New Gymnast');
   await fillGymnastForm('Maya', 'Alvarez');
   await pressButton('Team, Add team');
   typeText('Name', 'Varsity');
-  await pressButton('School, Add school');
-  typeText('Name', 'Northgate');
-  for (let formCount = 0; formCount < 3; formCount += 1) await pressButton('Save');
+  await pressButton('Save');
+  await pressButton('Save');
   const { schools, teams, gymnasts } = await loadStoredDataset(services);
   expect({ teams, gymnasts }).toMatchObject({
     teams: [{ schoolId: schools[0].id }],

@@ -16,39 +16,58 @@ const pickFormValues = (row, defaults) =>
     ]),
   );
 
+const createDefaultAdapter = (tableName) => ({
+  canMerge: true,
+  formatRow: (row) => row,
+  validateValues: (values, tables) => validateForm(tableName, values, tables),
+  createSaveThunk: (values) => saveForm(tableName, values),
+});
+
 /**
  * The state of a form that edits the row `id` of `tableName`, or creates one from `defaults` if
  * `id` is undefined. Errors appear after the first failed submit, and then follow the input.
+ * A form whose values are not the row's fields overrides parts of createDefaultAdapter.
  */
-export default function useRowForm(tableName, id, defaults) {
+export default function useRowForm(tableName, id, defaults, adapterOverrides) {
   const { t } = useI18n();
   const tables = useSelector(selectTables);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { isDoubleTap } = useDoubleTapGuard();
   const focusRegistry = useFocusRegistry();
+  const adapter = { ...createDefaultAdapter(tableName), ...adapterOverrides };
   const [values, setValues] = useState(
-    id ? { id, ...pickFormValues(tables[tableName][id], defaults) } : defaults,
+    id ? { id, ...pickFormValues(adapter.formatRow(tables[tableName][id]), defaults) } : defaults,
   );
   const [showsErrors, setShowsErrors] = useState(false);
   const [isOfferingMerge, setIsOfferingMerge] = useState(false);
   const savedValuesRef = useRef(values);
-  const errors = showsErrors ? validateForm(tableName, values, tables) : {};
+  const errors = showsErrors ? adapter.validateValues(values, tables) : {};
 
   const setFields = (fields) => setValues((current) => ({ ...current, ...fields }));
 
-  const getFieldProps = (field) => ({
+  const getFieldProps = (field, maxLength) => ({
     value: values[field],
-    error: errors[field] && t(errors[field], { maxLength: getMaxLength(tableName, field) }),
+    error:
+      errors[field] && t(errors[field], { maxLength: maxLength ?? getMaxLength(tableName, field) }),
     inputRef: (input) => focusRegistry.registerInput(field, input),
     onChange: (value) => setFields({ [field]: value }),
   });
 
+  /** The props of a text field whose return key moves the focus to `nextField`. */
+  const getNextKeyProps = (nextField) => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmit: () => focusRegistry.focusInput(nextField),
+  });
+
   /** Returns true if the form is valid, and otherwise shows its errors. */
   function reportValidity() {
-    const currentErrors = validateForm(tableName, values, tables);
+    const currentErrors = adapter.validateValues(values, tables);
     const [invalidField] = Object.keys(currentErrors);
-    setIsOfferingMerge(Boolean(id) && isMergeableConflict(tableName, currentErrors));
+    setIsOfferingMerge(
+      adapter.canMerge && Boolean(id) && isMergeableConflict(tableName, currentErrors),
+    );
     setShowsErrors(Boolean(invalidField));
     // Only a text input scrolls into view, so another field's error could be off screen.
     if (invalidField && !focusRegistry.focusInput(invalidField)) {
@@ -62,7 +81,7 @@ export default function useRowForm(tableName, id, defaults) {
   function saveValues() {
     if (isDoubleTap() || !reportValidity()) return null;
     savedValuesRef.current = values;
-    const changes = dispatch(saveForm(tableName, values));
+    const changes = dispatch(adapter.createSaveThunk(values));
     return id ?? changes[tableName][0].id;
   }
 
@@ -90,6 +109,7 @@ export default function useRowForm(tableName, id, defaults) {
     setFields,
     resetFields,
     getFieldProps,
+    getNextKeyProps,
     focusField: focusRegistry.focusInput,
     reportValidity,
     saveValues,

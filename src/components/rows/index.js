@@ -1,4 +1,5 @@
 export { default as DeleteDialog } from './DeleteDialog';
+export { default as GymnastMenu } from './GymnastMenu';
 export { default as GymnastRow } from './GymnastRow';
 export { default as MeetRow } from './MeetRow';
 export { default as NoMeetsYet } from './NoMeetsYet';

@@ -9,6 +9,7 @@ export const FORM_ROUTES = {
   teams: 'TeamForm',
   gymnasts: 'GymnastForm',
   meets: 'MeetForm',
+  targets: 'TargetForm',
 };
 
 export const DETAIL_ROUTES = {

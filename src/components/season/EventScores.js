@@ -1,16 +1,48 @@
-import { useSelector } from 'react-redux';
-import { formatEventShortName, formatScore } from '../../domain';
-import { selectEvents } from '../../redux';
-import { StatRow, useI18n } from '../ui';
+import { StyleSheet, View } from 'react-native';
+import { formatEventShortName, formatOwnMark } from '../../domain';
+import { SPACING } from '../../theme';
+import { ScoreText } from '../scores';
+import { Caption, EventIcon, useI18n } from '../ui';
+import RankPill from './RankPill';
 
-/** The scored events of one entry. `values` is `{ [eventId]: value }`. */
-export default function EventScores({ values }) {
+/** Six events take two lines of three. */
+const getColumnCount = (eventCount) => (eventCount === 5 || eventCount === 6 ? 3 : 4);
+
+/**
+ * One column per item of `events`, with a dash where `entry` has no score, so that the rows of a
+ * list line up. It also shows `entry.ranks`, if any.
+ */
+export default function EventScores({ entry, events, isLarge = false }) {
   const { t } = useI18n();
-  const stats = useSelector(selectEvents)
-    .filter((event) => event.id in values)
-    .map((event) => ({
-      label: formatEventShortName(event, t),
-      text: formatScore(values[event.id]),
-    }));
-  return <StatRow isGrid stats={stats} variant="scoreCell" />;
+  const width = `${Math.floor(100 / getColumnCount(events.length))}%`;
+  return (
+    <View style={styles.grid}>
+      {events.map((event) => {
+        const mark = formatOwnMark(entry, event.id, t);
+        return (
+          <View key={event.id} style={[styles.cell, { width }]}>
+            {isLarge && <EventIcon event={event} size={28} />}
+            <Caption isCompact variant={isLarge ? 'bodyMedium' : 'bodySmall'} numberOfLines={1}>
+              {formatEventShortName(event, t)}
+            </Caption>
+            <ScoreText
+              value={entry.values[event.id]}
+              variant={isLarge ? 'scoreMedium' : 'scoreCell'}
+            />
+            <RankPill rank={entry.ranks?.[event.id]} />
+            {mark && (
+              <Caption isCompact variant="labelSmall" numberOfLines={1}>
+                {mark}
+              </Caption>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  cell: { alignItems: 'center' },
+});

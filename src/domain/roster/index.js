@@ -1,5 +1,7 @@
 export * from './cascades';
 export * from './customLists';
+export * from './firstGymnast';
+export * from './gymnastMoves';
 export * from './importSession';
 export * from './opponents';
 export * from './rosterTree';

@@ -11,7 +11,7 @@ export function createTableRow(tableName, fields, tables, context) {
   return createRow(tableName, { sortOrder, ...fields }, context);
 }
 
-const parseFormValues = (values) =>
+export const parseFormValues = (values) =>
   'birthYear' in values ? { ...values, birthYear: Number(values.birthYear) || null } : values;
 
 /** Returns the changes that save a validated form. Without an `id`, the row is new. */

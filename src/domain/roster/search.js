@@ -3,8 +3,11 @@ import { getYear } from '../dates';
 import { formatRowName } from '../labels';
 import { foldText } from '../text';
 
+/** Also drops apostrophes and hyphens, so that "obrien" finds O’Brien. */
+const foldForSearch = (text) => foldText(text).replace(/['‘ʼ´`-]/g, '');
+
 const splitQuery = (query) =>
-  foldText(query)
+  foldForSearch(query)
     .split(/[\s,]+/)
     .filter(Boolean);
 
@@ -19,11 +22,11 @@ function filterByFoldedText(items, query, getFoldedText) {
 }
 
 export const filterByQuery = (items, query, getText) =>
-  filterByFoldedText(items, query, (item) => foldText(getText(item)));
+  filterByFoldedText(items, query, (item) => foldForSearch(getText(item)));
 
 /** Splits `text` into `{ text, isMatch }` segments that mark the words of `query`. */
 export function splitByMatches(text, query) {
-  const foldedText = foldText(text);
+  const foldedText = foldForSearch(text);
   const ranges = splitQuery(query)
     .map((word) => ({ start: foldedText.indexOf(word), length: word.length }))
     .filter(({ start }) => start >= 0);
@@ -34,7 +37,7 @@ export function splitByMatches(text, query) {
     const isMatch = ranges.some(({ start, length }) => offset >= start && offset < start + length);
     if (segments.at(-1)?.isMatch === isMatch) segments.at(-1).text += character;
     else segments.push({ text: character, isMatch });
-    offset += foldText(character).length;
+    offset += foldForSearch(character).length;
   }
   return segments;
 }
@@ -48,7 +51,7 @@ export const buildSearchIndex = (rowsByTable, tables) =>
         id: row.id,
         row,
         name,
-        foldedName: foldText(row.date ? `${name} ${getYear(row.date)}` : name),
+        foldedName: foldForSearch(row.date ? `${name} ${getYear(row.date)}` : name),
       };
     }),
   );

@@ -76,6 +76,8 @@ export default {
     title: 'Delete {{name}}?',
     cascade: 'This also deletes {{counts}}.',
     nothingElse: 'Nothing else is deleted with it.',
+    leaveInstead:
+      'Old team results would change too. Someone who has left the team stays in them, and is offered for no new meet.',
   },
   details: {
     scores: 'Scores',

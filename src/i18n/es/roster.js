@@ -77,6 +77,8 @@ export default {
     title: '¿Eliminar {{name}}?',
     cascade: 'También se eliminará: {{counts}}.',
     nothingElse: 'No se eliminará nada más.',
+    leaveInstead:
+      'También cambiarían los resultados por equipos anteriores. Quien deja el equipo sigue en ellos y no aparece en torneos nuevos.',
   },
   details: {
     scores: 'Notas',

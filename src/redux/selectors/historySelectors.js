@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { buildHistory, listFollowedGymnasts, listParticipation } from '../../domain';
+import {
+  buildGymnastResults,
+  buildHistory,
+  listFollowedGymnasts,
+  listParticipation,
+} from '../../domain';
 import { selectSettings } from '../SettingsSlice';
 import {
   selectEvents,
@@ -20,6 +25,16 @@ export const selectGymnastHistory = createSelector(
   // Saving another gymnast's score then changes nothing for her screens.
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
+
+/** Her history with the `ranks` that hold outside each meet's report. Compare it with shallowEqual. */
+export const selectGymnastResults = (state, gymnastId, today) =>
+  buildGymnastResults(
+    selectGymnastHistory(state, gymnastId),
+    selectGymnasts(state),
+    selectEvents(state),
+    selectMeetIndex(state),
+    today,
+  );
 
 /** The gymnast last shown on the Progress tab, or the first by name if she has been deleted. */
 export function selectProgressGymnast(state) {
@@ -43,3 +58,6 @@ export const selectFollowedGymnasts = createSelector(
   listFollowedGymnasts,
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
+
+export const selectIsFollowed = (state, gymnastId) =>
+  selectFollowedGymnasts(state).some(({ id }) => id === gymnastId);

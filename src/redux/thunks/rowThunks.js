@@ -1,6 +1,7 @@
 import {
   buildDeletionChanges,
   buildEntryRemovalChanges,
+  buildFirstGymnastChanges,
   buildFormChanges,
   updateRow,
 } from '../../domain';
@@ -27,6 +28,10 @@ export const saveForm = (tableName, values) =>
     ...buildFormChanges(tableName, values, selectTables(state), context),
     ...(values.id && values.teamIds && buildDepartureChanges(state, values, context)),
   }));
+
+/** Creates a gymnast with her school and team, in one write. */
+export const saveFirstGymnast = (values) =>
+  commitChanges((_state, context) => buildFirstGymnastChanges(values, context));
 
 export const updateFields = (tableName, id, fields) =>
   commitChanges((state, context) => ({

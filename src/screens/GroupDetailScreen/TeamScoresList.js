@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   AppIcon,
   CardList,
@@ -11,23 +11,30 @@ import {
   TotalScore,
   useI18n,
 } from '../../components';
-import { selectMeetSheet } from '../../redux';
+import { filterEntries, listColumnEvents, sortRows } from '../../domain';
+import { selectEntry, selectEvents, selectGymnast } from '../../redux';
+
+const selectEntries = (state, { meet, gymnasts }) =>
+  sortRows(
+    'gymnasts',
+    gymnasts.map(({ id }) => selectGymnast(state, id)),
+  ).map(({ id }) => selectEntry(state, meet.id, id));
 
 /** One card per meet of `participation`. The open one lists the scores of its gymnasts. */
-export default function TeamScoresList({ participation, header }) {
+export default function TeamScoresList({ participation }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const [openMeetId, setOpenMeetId] = useState(participation[0]?.meet.id);
-  const openSheet = useSelector((state) => openMeetId && selectMeetSheet(state, openMeetId));
+  const events = useSelector(selectEvents);
+  const openItem = participation.find(({ meet }) => meet.id === openMeetId);
+  const openEntries = useSelector(
+    (state) => (openItem ? selectEntries(state, openItem) : []),
+    shallowEqual,
+  );
 
   const sections = participation.map(({ meet, gymnasts }) => {
     const heading = { id: meet.id, meet, gymnastCount: gymnasts.length };
-    if (meet.id !== openMeetId) return { id: meet.id, items: [heading] };
-    const gymnastIds = new Set(gymnasts.map(({ id }) => id));
-    return {
-      id: meet.id,
-      items: [heading, ...openSheet.entries.filter(({ id }) => gymnastIds.has(id))],
-    };
+    return { id: meet.id, items: meet.id === openMeetId ? [heading, ...openEntries] : [heading] };
   });
 
   function renderHeading({ meet, gymnastCount }) {
@@ -53,14 +60,20 @@ export default function TeamScoresList({ participation, header }) {
       trailing={<TotalScore {...entry.allAround} />}
       onPress={() => navigation.navigate('ScoreEntry', { meetId: openMeetId, gymnastId: entry.id })}
     >
-      <EventScores values={entry.values} />
+      <EventScores
+        entry={entry}
+        events={listColumnEvents(
+          filterEntries(openEntries, { gender: entry.gymnast.gender }),
+          events,
+        )}
+      />
     </GymnastRow>
   );
 
   return (
     <CardList
       sections={sections}
-      header={header}
+
       renderItem={(item) => (item.meet ? renderHeading(item) : renderEntry(item))}
       empty={<NoScoresYet />}
     />

@@ -2,8 +2,9 @@ import { useSelector } from 'react-redux';
 import { GenderField, RowSelectField, TextField, useI18n } from '../../components';
 import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
 import { selectTables } from '../../redux';
+import NewTeamFields from './NewTeamFields';
 
-export default function GymnastFields({ form, hasScores }) {
+export default function GymnastFields({ form, hasScores, createsTeam }) {
   const { t } = useI18n();
   const tables = useSelector(selectTables);
   const team = tables.teams[form.values.teamId];
@@ -26,18 +27,24 @@ export default function GymnastFields({ form, hasScores }) {
       <TextField
         label={t('common.firstName')}
         autoFocus={form.isNew}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmit={() => form.focusField('lastName')}
+        {...form.getNextKeyProps('lastName')}
         {...form.getFieldProps('firstName')}
       />
-      <TextField label={t('common.lastName')} {...form.getFieldProps('lastName')} />
-      <RowSelectField
-        tableName="teams"
-        label={t('common.team')}
-        {...form.getFieldProps('teamId')}
-        onChange={selectTeam}
+      <TextField
+        label={t('common.lastName')}
+        {...(createsTeam && form.getNextKeyProps('schoolName'))}
+        {...form.getFieldProps('lastName')}
       />
+      {createsTeam ? (
+        <NewTeamFields form={form} />
+      ) : (
+        <RowSelectField
+          tableName="teams"
+          label={t('common.team')}
+          {...form.getFieldProps('teamId')}
+          onChange={selectTeam}
+        />
+      )}
       <RowSelectField
         tableName="levels"
         label={t('common.level')}

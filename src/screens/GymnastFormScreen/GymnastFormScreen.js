@@ -1,18 +1,27 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { AppDialog, ScrollBody, useDoubleTapGuard, useI18n, useRowForm } from '../../components';
+import {
+  ScrollBody,
+  UpdateMeetsDialog,
+  useDoubleTapGuard,
+  useI18n,
+  useRowForm,
+} from '../../components';
 import {
   formatGymnastName,
   formatTeamAndLevel,
   getOnlyItem,
   getToday,
   matchesFields,
+  normalizeName,
+  validateFirstGymnast,
 } from '../../domain';
 import {
-  editEntry,
-  selectEntry,
+  saveFirstGymnast,
+  selectGymnast,
   selectGymnastHistory,
-  selectMeets,
+  selectOutdatedMeets,
+  selectSchools,
   selectTables,
   selectTeams,
   showNoticeWhenStored,
@@ -21,6 +30,20 @@ import FormScreen from '../FormScreen/FormScreen';
 import GymnastFields from './GymnastFields';
 
 const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
+
+const NEW_TEAM_FIELDS = { schoolName: '', teamName: '' };
+
+/** Saves a school and a team with the gymnast. A blank team name means "Girls" or "Boys". */
+function createFirstGymnastAdapter(t) {
+  const fillTeamName = (values) => ({
+    ...values,
+    teamName: normalizeName(values.teamName) || t(`firstSteps.defaultTeamNames.${values.gender}`),
+  });
+  return {
+    validateValues: (values, tables) => validateFirstGymnast(fillTeamName(values), tables),
+    createSaveThunk: (values) => saveFirstGymnast(fillTeamName(values)),
+  };
+}
 
 export default function GymnastFormScreen({ navigation, route: { params = {} } }) {
   const { t } = useI18n();
@@ -31,15 +54,24 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   const onlyTeam = getOnlyItem(useSelector(selectTeams));
   const history = useSelector((state) => params.id && selectGymnastHistory(state, params.id));
   const [outdatedMeets, setOutdatedMeets] = useState([]);
+  const hasSchools = useSelector((state) => selectSchools(state).length > 0);
+  // State, so that the fields do not change while the screen closes after the save.
+  const [createsTeam, setCreatesTeam] = useState(!hasSchools);
   const hasAddedRef = useRef(false);
 
   const team = tables.teams[params.teamId] ?? onlyTeam;
-  const form = useRowForm('gymnasts', params.id, {
-    ...PERSONAL_FIELDS,
-    teamId: team?.id,
-    levelId: undefined,
-    gender: team?.gender === 'M' ? 'M' : 'F',
-  });
+  const form = useRowForm(
+    'gymnasts',
+    params.id,
+    {
+      ...PERSONAL_FIELDS,
+      ...(createsTeam && NEW_TEAM_FIELDS),
+      teamId: team?.id,
+      levelId: undefined,
+      gender: team?.gender === 'M' ? 'M' : 'F',
+    },
+    createsTeam && createFirstGymnastAdapter(t),
+  );
   const affiliation = { teamId: form.values.teamId, levelId: form.values.levelId };
 
   const isBlankAfterAdding = () =>
@@ -48,12 +80,7 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   /** Her meets from today on whose entries record another team or level. */
   function listOutdatedMeets() {
     if (form.isNew || matchesFields(tables.gymnasts[params.id], affiliation)) return [];
-    const state = store.getState();
-    return selectMeets(state).filter((meet) => {
-      if (meet.date < getToday()) return false;
-      const entry = selectEntry(state, meet.id, params.id);
-      return entry.isStored && !matchesFields(entry, affiliation);
-    });
+    return selectOutdatedMeets(store.getState(), [params.id], affiliation, getToday());
   }
 
   function saveGymnast() {
@@ -65,7 +92,8 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
   }
 
   function saveAndAddAnother() {
-    if (isBlankAfterAdding() || !form.saveValues()) return;
+    const savedId = !isBlankAfterAdding() && form.saveValues();
+    if (!savedId) return;
     hasAddedRef.current = true;
     dispatch(
       showNoticeWhenStored({
@@ -73,20 +101,15 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
         params: { name: formatGymnastName(form.values) },
       }),
     );
-    form.resetFields(PERSONAL_FIELDS);
+    const { teamId } = selectGymnast(store.getState(), savedId);
+    form.resetFields({ ...PERSONAL_FIELDS, teamId });
+    setCreatesTeam(false);
     form.focusField('firstName');
   }
 
   function closeDialog() {
     setOutdatedMeets([]);
     navigation.goBack();
-  }
-
-  function updateOutdatedMeets() {
-    for (const meet of outdatedMeets) {
-      dispatch(editEntry(meet.id, params.id, { fields: affiliation }));
-    }
-    closeDialog();
   }
 
   return (
@@ -96,19 +119,14 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       onSave={saveGymnast}
     >
       <ScrollBody hasInputs>
-        <GymnastFields form={form} hasScores={history?.length > 0} />
+        <GymnastFields form={form} createsTeam={createsTeam} hasScores={history?.length > 0} />
       </ScrollBody>
       {outdatedMeets.length > 0 && (
-        <AppDialog
-          title={t('forms.updateMeetsTitle', {
-            meets: outdatedMeets.map((meet) => meet.name).join(', '),
-          })}
-          message={t('forms.updateMeetsMessage', {
-            affiliation: formatTeamAndLevel(affiliation, tables, t),
-          })}
-          dismissLabel={t('forms.leaveMeets')}
-          confirmAction={{ label: t('forms.updateMeets'), onPress: updateOutdatedMeets }}
-          onDismiss={closeDialog}
+        <UpdateMeetsDialog
+          outdatedMeets={outdatedMeets}
+          fields={affiliation}
+          affiliation={formatTeamAndLevel(affiliation, tables, t)}
+          onClose={closeDialog}
         />
       )}
     </FormScreen>

@@ -3,59 +3,77 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
+  CardGroup,
   CardList,
+  ChartPanel,
   ChipTabs,
   LevelFilter,
   MeetRow,
+  MIN_CHART_POINT_COUNT,
   NoScoresYet,
+  RankPill,
   Row,
+  SeasonFilter,
+  TargetProgressRow,
   TotalScore,
+  useGymnastResults,
   useI18n,
   useTables,
 } from '../../components';
 import {
   ALL_AROUND,
   buildSeries,
+  filterBySeason,
   filterEntries,
+  filterTargets,
   formatColumnName,
   formatItemName,
+  formatOwnMark,
+  getTargetColumnId,
   isEventForGender,
-  listEntryLevels,
   listScoreColumns,
+  listSeasonYears,
 } from '../../domain';
-import { selectEvents, selectGymnastHistory } from '../../redux';
+import { selectEvents, selectSeasonStartMonth, selectTargets } from '../../redux';
 import { SPACING } from '../../theme';
-import ChartPanel from './ChartPanel';
 import GymnastSelector from './GymnastSelector';
 
-const MIN_CHART_POINT_COUNT = 2;
-
-export default function GymnastProgress({ gymnast }) {
+/** `view` is `{ columnId, chartType }`. */
+export default function GymnastProgress({ gymnast, view, onViewChange }) {
   const { t } = useI18n();
   const tables = useTables('events', 'levels');
   const navigation = useNavigation();
-  const history = useSelector((state) => selectGymnastHistory(state, gymnast.id));
+  const history = useGymnastResults(gymnast.id);
   const allEvents = useSelector(selectEvents);
-  const [selection, setSelection] = useState({
-    columnId: ALL_AROUND,
-    levelId: null,
-    chartType: 'line',
-  });
-  const updateSelection = (changed) => setSelection({ ...selection, ...changed });
+  const allTargets = useSelector(selectTargets);
+  const startMonth = useSelector(selectSeasonStartMonth);
+  const [filter, setFilter] = useState({ seasonYear: null, levelId: null });
 
-  const scoredValues = history.reduce((values, entry) => Object.assign(values, entry.values), {});
   const events = allEvents.filter(
     (event) =>
-      event.id in scoredValues || (!event.hidden && isEventForGender(event, gymnast.gender)),
+      (!event.hidden && isEventForGender(event, gymnast.gender)) ||
+      history.some((entry) => event.id in entry.values),
   );
   const columns = listScoreColumns(events, t);
-  const levels = listEntryLevels(history, tables);
-  // A selection that does not apply to this gymnast falls back to the default.
-  const columnId = columns.some(({ value }) => value === selection.columnId)
-    ? selection.columnId
+  const seasonYears = listSeasonYears(
+    history.map((entry) => entry.meet),
+    startMonth,
+  );
+  // A selection that no longer applies falls back to the default.
+  const columnId = columns.some(({ value }) => value === view.columnId)
+    ? view.columnId
     : ALL_AROUND;
-  const levelId = levels.some(({ id }) => id === selection.levelId) ? selection.levelId : null;
-  const points = buildSeries(filterEntries(history, { levelId }), columnId);
+  const seasonYear = seasonYears.includes(filter.seasonYear) ? filter.seasonYear : null;
+  const seasonHistory = filterBySeason(history, seasonYear, startMonth);
+  const levelId = seasonHistory.some((entry) => entry.levelId === filter.levelId)
+    ? filter.levelId
+    : null;
+  const points = buildSeries(filterEntries(seasonHistory, { levelId }), columnId);
+  const targets = filterTargets(
+    allTargets,
+    points.length > 0 ? { ...gymnast, levelId: points.at(-1).entry.levelId } : gymnast,
+  );
+  const formatLevel = (id) => formatItemName(tables.levels[id], t);
 
   const header = (
     <>
@@ -64,17 +82,21 @@ export default function GymnastProgress({ gymnast }) {
         <ChipTabs
           options={[columns.at(-1), ...columns.slice(0, -1)]}
           value={columnId}
-          onChange={(value) => updateSelection({ columnId: value })}
+          onChange={(value) => onViewChange({ ...view, columnId: value })}
         />
-        {levels.length > 1 && (
-          <Row>
-            <LevelFilter
-              entries={history}
-              value={levelId}
-              onChange={(value) => updateSelection({ levelId: value })}
-            />
-          </Row>
-        )}
+        <Row>
+          <SeasonFilter
+            offersAll
+            seasonYears={seasonYears}
+            value={seasonYear}
+            onChange={(value) => setFilter({ seasonYear: value, levelId: null })}
+          />
+          <LevelFilter
+            entries={seasonHistory}
+            value={levelId}
+            onChange={(value) => setFilter({ seasonYear, levelId: value })}
+          />
+        </Row>
       </View>
       {points.length < MIN_CHART_POINT_COUNT ? (
         <NoScoresYet icon="chart-line" message={t('progress.tooFewScores')} />
@@ -82,11 +104,38 @@ export default function GymnastProgress({ gymnast }) {
         <ChartPanel
           title={formatColumnName(columnId, { tables, t })}
           points={points}
-          chartType={selection.chartType}
-          onChartTypeChange={(chartType) => updateSelection({ chartType })}
+          targets={targets.filter((target) => getTargetColumnId(target) === columnId)}
+          formatSegment={formatLevel}
+          legend={t(columnId === ALL_AROUND ? 'progress.allAroundLegend' : 'progress.zeroLegend')}
+          chartType={view.chartType}
+          onChartTypeChange={(chartType) => onViewChange({ ...view, chartType })}
         />
       )}
+      {targets.length > 0 && (
+        <CardGroup>
+          {targets.map((target) => (
+            <TargetProgressRow key={target.id} target={target} history={seasonHistory} />
+          ))}
+        </CardGroup>
+      )}
     </>
+  );
+
+  const renderPoint = ({ meet, entry, value }) => (
+    <MeetRow
+      meet={meet}
+      details={[formatLevel(entry.levelId), formatOwnMark(entry, columnId, t)]}
+      trailing={
+        <>
+          <RankPill rank={entry.ranks[columnId]} />
+          <TotalScore
+            total={value}
+            isPartial={columnId === ALL_AROUND && entry.allAround.isPartial}
+          />
+        </>
+      }
+      onPress={() => navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId: gymnast.id })}
+    />
   );
 
   return (
@@ -94,16 +143,7 @@ export default function GymnastProgress({ gymnast }) {
       initialNumToRender={3}
       sections={[{ id: 'meets', items: [...points].reverse() }]}
       header={header}
-      renderItem={(point) => (
-        <MeetRow
-          meet={point.meet}
-          details={[formatItemName(tables.levels[point.levelId], t)]}
-          trailing={<TotalScore total={point.value} isPartial={point.isPartial} />}
-          onPress={() =>
-            navigation.navigate('ScoreEntry', { meetId: point.meet.id, gymnastId: gymnast.id })
-          }
-        />
-      )}
+      renderItem={renderPoint}
     />
   );
 }

@@ -4,6 +4,7 @@ import {
   AddRow,
   AppIcon,
   DETAIL_ROUTES,
+  GymnastMenu,
   GymnastRow,
   ListRow,
   RowMenu,
@@ -11,7 +12,7 @@ import {
   useI18n,
   useRow,
 } from '../../components';
-import { formatItemName, formatSchoolSummary, formatTeamSummary } from '../../domain';
+import { formatItemName, formatSchoolSummary, formatTeamSummary, joinDetails } from '../../domain';
 import { SPACING } from '../../theme';
 
 export default function RosterItem({ item: { type, row, isExpanded }, onToggle }) {
@@ -78,8 +79,11 @@ export default function RosterItem({ item: { type, row, isExpanded }, onToggle }
       return (
         <GymnastRow
           gymnast={row}
-          description={formatItemName(level, t)}
-          action={<RowMenu tableName="gymnasts" row={row} />}
+          description={joinDetails([
+            formatItemName(level, t),
+            row.hasLeft && t('nextSeason.hasLeft'),
+          ])}
+          action={<GymnastMenu gymnast={row} />}
           style={styles.gymnast}
           onPress={() => openDetail('gymnasts')}
         />

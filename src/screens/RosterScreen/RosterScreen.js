@@ -36,7 +36,7 @@ export default function RosterScreen({ navigation }) {
     expandRows([tables.teams[teamId].schoolId, teamId]),
   );
 
-  const csvActions = [
+  const menuActions = [
     {
       icon: 'file-import-outline',
       label: t('csv.importTitle'),
@@ -46,6 +46,11 @@ export default function RosterScreen({ navigation }) {
       icon: 'file-export-outline',
       label: t('csv.exportTitle'),
       onPress: () => navigation.navigate('ExportCsv'),
+    },
+    {
+      icon: 'calendar-arrow-right',
+      label: t('nextSeason.title'),
+      onPress: () => navigation.navigate('NextSeason'),
     },
   ];
   const actions = (
@@ -60,7 +65,7 @@ export default function RosterScreen({ navigation }) {
         label={t('add.schools')}
         onPress={() => navigation.navigate('SchoolForm')}
       />
-      <OverflowMenu title={t('tabs.roster')} color="onHeader" actions={csvActions} />
+      <OverflowMenu title={t('tabs.roster')} color="onHeader" actions={menuActions} />
     </>
   );
 

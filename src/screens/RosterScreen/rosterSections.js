@@ -1,9 +1,15 @@
+import { sortByMembership } from '../../domain';
+
 function listTeamItems(team, isExpanded) {
   const teamItem = { id: team.id, type: 'team', row: team, isExpanded: isExpanded(team) };
   if (!teamItem.isExpanded) return [teamItem];
   return [
     teamItem,
-    ...team.gymnasts.map((gymnast) => ({ id: gymnast.id, type: 'gymnast', row: gymnast })),
+    ...sortByMembership(team.gymnasts).map((gymnast) => ({
+      id: gymnast.id,
+      type: 'gymnast',
+      row: gymnast,
+    })),
     { id: `add/${team.id}`, type: 'addGymnast', row: team },
   ];
 }

@@ -13,6 +13,7 @@ import { openHelp, saveBackupToDirectory, selectSettings, shareBackup } from '..
 import { useServices } from '../../services';
 import AppearanceSettings from './AppearanceSettings';
 import AsyncRow from './AsyncRow';
+import SeasonSettings from './SeasonSettings';
 
 export default function SettingsScreen({ navigation }) {
   const { t, locale } = useI18n();
@@ -89,6 +90,7 @@ export default function SettingsScreen({ navigation }) {
             {...getLinkProps('FreeEdition')}
           />
         </CardGroup>
+        <SeasonSettings />
         <CardGroup title={t('settings.customLists')}>
           {LIST_TABLE_NAMES.map((tableName) => (
             <ListRow

@@ -1,5 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatScore, summarizeSeries } from '../../../domain';
+import { SPACING } from '../../../theme';
 import {
   AppIcon,
   AppText,
@@ -11,32 +13,44 @@ import {
   useCompactFontScale,
   useI18n,
   useMeasuredWidth,
-} from '../../components';
-import { formatScore, summarizeSeries } from '../../domain';
-import { SPACING } from '../../theme';
+} from '../../ui';
 import BarChart from './BarChart';
-import { CHART_HEIGHT } from './ChartFrame';
+import { CHART_HEIGHT } from './chartScales';
 import LineChart from './LineChart';
+
+export const MIN_CHART_POINT_COUNT = 2;
 
 // Segments grow, so without a width they would take the whole row on a phone.
 const CHART_TYPE_WIDTH = 168;
 const CHARTS = { line: LineChart, bar: BarChart };
 
-function formatTrend({ change, meetCount }, t) {
-  if (meetCount < 2) return t('progress.noTrend');
-  if (change === 0) return t('progress.unchanged', { meetCount });
+function formatTrend({ change, meetCount }, segment, t) {
+  if (meetCount < 2) return t('progress.noTrend', { segment });
+  if (change === 0) return t('progress.unchanged', { segment });
   return t(change > 0 ? 'progress.up' : 'progress.down', {
     change: formatScore(Math.abs(change)),
-    meetCount,
+    segment,
   });
 }
 
-export default function ChartPanel({ title, points, chartType, onChartTypeChange }) {
+/**
+ * The chart and statistics of SeriesPoints. `formatSegment(segmentKey)` names a level or a top N, and
+ * `legend` explains the points that are not comparable.
+ */
+export default function ChartPanel({
+  title,
+  points,
+  targets = [],
+  formatSegment,
+  legend,
+  chartType,
+  onChartTypeChange,
+}) {
   const { t } = useI18n();
   const [width, handleLayout] = useMeasuredWidth(4 * SPACING.lg);
   const fontScale = useCompactFontScale();
   const summary = summarizeSeries(points);
-  const trend = formatTrend(summary, t);
+  const trend = formatTrend(summary, formatSegment(summary.segmentKey), t);
   const stats = ['best', 'average', 'latest'].map((stat) => ({
     label: t(`progress.stats.${stat}`),
     text: formatScore(summary[stat]),
@@ -82,13 +96,18 @@ export default function ChartPanel({ title, points, chartType, onChartTypeChange
         onLayout={handleLayout}
       >
         {chartPoints && (
-          <Chart points={chartPoints} bestValue={summarizeSeries(chartPoints).best} width={width} />
+          <Chart
+            points={chartPoints}
+            targets={targets}
+            formatSegment={formatSegment}
+            width={width}
+          />
         )}
       </View>
-      {points.some((point) => point.isPartial) && (
+      {points.some((point) => !point.isComparable) && (
         <Row>
           <AppIcon name="circle-outline" color="onSurfaceVariant" size={14} />
-          <Caption style={styles.titles}>{t('progress.partialLegend')}</Caption>
+          <Caption style={styles.titles}>{legend}</Caption>
         </Row>
       )}
       <StatRow stats={stats} />

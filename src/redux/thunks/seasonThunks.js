@@ -1,0 +1,87 @@
+import {
+  buildGymnastChanges,
+  createTextFile,
+  findMoveConflict,
+  formatGymnastName,
+  mapValues,
+  updateFollowChoices,
+} from '../../domain';
+import { noticeShown } from '../NoticeSlice';
+import { selectTables } from '../selectors/tableSelectors';
+import { selectSettings, settingsChanged } from '../SettingsSlice';
+import { commitChanges } from './commitChanges';
+import { shareExport } from './sharingThunks';
+
+const PICTURE_SIZE = { width: 1080, height: 1350 };
+
+export const setFollowed = (gymnastId, isFollowed) => (dispatch, getState) => {
+  const { gymnasts } = selectTables(getState());
+  const followChoices = updateFollowChoices(
+    selectSettings(getState()).followChoices,
+    gymnastId,
+    isFollowed,
+    gymnasts,
+  );
+  dispatch(settingsChanged({ followChoices }));
+  dispatch(
+    noticeShown({
+      messageKey: isFollowed ? 'season.followed' : 'season.unfollowed',
+      params: { name: formatGymnastName(gymnasts[gymnastId]) },
+    }),
+  );
+};
+
+/** Sets `fields` on all `gymnastIds` in one write, and shows `notice` with Undo. */
+const updateGymnasts = (gymnastIds, fields, notice) => (dispatch, getState) => {
+  const tables = selectTables(getState());
+  const gymnasts = gymnastIds.map((id) => tables.gymnasts[id]);
+  const changes = dispatch(
+    commitChanges((_state, context) => buildGymnastChanges(gymnasts, fields, tables, context)),
+  );
+  const undoRows = mapValues(changes, (rows, tableName) =>
+    rows.map(({ id }) => tables[tableName][id]),
+  );
+  dispatch(noticeShown({ ...notice, undoRows }));
+};
+
+export const setHasLeft = (gymnastIds, hasLeft) =>
+  updateGymnasts(
+    gymnastIds,
+    { hasLeft },
+    {
+      messageKey: hasLeft ? 'nextSeason.left' : 'nextSeason.returned',
+      params: { count: gymnastIds.length },
+    },
+  );
+
+/**
+ * `fields` is `{ levelId }` or `{ teamId }`, and `destination` is its display name. Returns false,
+ * and changes nothing, if a team would get two gymnasts of one name.
+ */
+export const moveGymnasts = (gymnastIds, fields, destination) => (dispatch, getState) => {
+  const tables = selectTables(getState());
+  const gymnasts = gymnastIds.map((id) => tables.gymnasts[id]);
+  const conflict = fields.teamId && findMoveConflict(gymnasts, fields.teamId, tables);
+  if (conflict) {
+    const params = { name: formatGymnastName(conflict), destination };
+    dispatch(noticeShown({ messageKey: 'nextSeason.nameConflict', params }));
+    return false;
+  }
+  const params = { count: gymnastIds.length, destination };
+  dispatch(updateGymnasts(gymnastIds, fields, { messageKey: 'nextSeason.moved', params }));
+  return true;
+};
+
+/** Captures `viewRef`, which shows the score card of `entry`, and shares the PNG. */
+export const shareScorePicture =
+  (viewRef, { gymnast, meet }) =>
+  async (dispatch, _getState, { viewCapture }) => {
+    const title = `${formatGymnastName(gymnast)} ${meet.name}`;
+    const { name } = createTextFile({ title, date: meet.date, extension: 'png' });
+    try {
+      const uri = await viewCapture.writePicture(viewRef, { name, ...PICTURE_SIZE });
+      await dispatch(shareExport({ uri, mimeType: 'image/png' }));
+    } catch {
+      dispatch(noticeShown({ messageKey: 'errors.saveFailed' }));
+    }
+  };

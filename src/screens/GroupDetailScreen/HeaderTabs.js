@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { AppText } from '../../components';
+import { createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
+
+/** Tabs for `options` (`[{ value, label }]`) along the bottom of the header. */
+export default function HeaderTabs({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <TouchableRipple
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.tab, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}
+          >
+            <AppText
+              isCompact
+              variant="titleSmall"
+              color={isSelected ? 'onHeader' : 'onHeaderMuted'}
+            >
+              {option.label}
+            </AppText>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACING.lg },
+  tab: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: colors.header,
+  },
+  selected: { borderColor: colors.accent },
+}));

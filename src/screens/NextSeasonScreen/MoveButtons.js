@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import {
+  ActionButton,
+  buildItemOptions,
+  buildTeamOptions,
+  FORM_ROUTES,
+  OptionDialog,
+  UpdateMeetsDialog,
+  useI18n,
+  useTables,
+} from '../../components';
+import { getToday } from '../../domain';
+import { moveGymnasts, selectLiveRows, selectOutdatedMeets, setHasLeft } from '../../redux';
+
+const FIELDS_BY_TABLE = { levels: 'levelId', teams: 'teamId' };
+
+/** Calls `onSelect(fields, label)` with a row of `tableName`, which is 'levels' or 'teams'. */
+function DestinationDialog({ title, tableName, onSelect, onDismiss }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const tables = useTables('schools');
+  const liveRows = useSelector((state) => selectLiveRows(state, tableName));
+  const rows = liveRows.filter((row) => !row.hidden);
+  const options =
+    tableName === 'teams' ? buildTeamOptions(rows, tables) : buildItemOptions(rows, t);
+  return (
+    <OptionDialog
+      title={title}
+      options={options}
+      addAction={{
+        label: t(`add.${tableName}`),
+        onPress: () => navigation.push(FORM_ROUTES[tableName], { tableName }),
+      }}
+      onChange={(id) =>
+        onSelect(
+          { [FIELDS_BY_TABLE[tableName]]: id },
+          options.find(({ value }) => value === id).label,
+        )
+      }
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+/** Moves `gymnasts` to a level or team, or marks them as having left. */
+export default function MoveButtons({ gymnasts, onMoved }) {
+  const { t } = useI18n();
+  const dispatch = useDispatch();
+  const store = useStore();
+
+  const [destinationTableName, setDestinationTableName] = useState(null);
+  const [meetUpdate, setMeetUpdate] = useState(null);
+  const gymnastIds = gymnasts.map((gymnast) => gymnast.id);
+  const haveAllLeft = gymnasts.length > 0 && gymnasts.every((gymnast) => gymnast.hasLeft);
+
+  function moveSelection(fields, affiliation) {
+    if (!dispatch(moveGymnasts(gymnastIds, fields, affiliation))) return;
+    const outdatedMeets = selectOutdatedMeets(store.getState(), gymnastIds, fields, getToday());
+    if (outdatedMeets.length > 0) setMeetUpdate({ outdatedMeets, fields, affiliation });
+    onMoved();
+  }
+
+  function toggleHasLeft() {
+    dispatch(setHasLeft(gymnastIds, !haveAllLeft));
+    onMoved();
+  }
+
+  const actions = [
+    ...Object.keys(FIELDS_BY_TABLE).map((tableName) => ({
+      label: t(`nextSeason.moveTo.${tableName}`),
+      onPress: () => setDestinationTableName(tableName),
+    })),
+    {
+      label: t(haveAllLeft ? 'nextSeason.isBackAction' : 'nextSeason.hasLeftAction'),
+      onPress: toggleHasLeft,
+    },
+  ];
+
+  return (
+    <>
+      {actions.map((action) => (
+        <ActionButton
+          key={action.label}
+          grows
+          emphasis="tonal"
+          disabled={gymnasts.length === 0}
+          {...action}
+        />
+      ))}
+      {destinationTableName && (
+        <DestinationDialog
+          title={t('nextSeason.move', { count: gymnasts.length })}
+          tableName={destinationTableName}
+          onSelect={moveSelection}
+          onDismiss={() => setDestinationTableName(null)}
+        />
+      )}
+      {meetUpdate && <UpdateMeetsDialog {...meetUpdate} onClose={() => setMeetUpdate(null)} />}
+    </>
+  );
+}
