@@ -1,16 +1,14 @@
 import { assert, constantFrom, oneof, property, record, string, uniqueArray } from 'fast-check';
 import {
-  buildRosterImportChanges,
   buildRosterTree,
   formatGymnastName,
   formatRosterCsv,
   indexTables,
   INITIAL_DATASET,
   normalizeName,
-  readRosterCsv,
   toNameKey,
 } from '../../src/domain';
-import { createContext } from '../support/domainHelpers';
+import { planImport } from '../support/spreadsheetHelpers';
 
 const tables = indexTables(INITIAL_DATASET);
 
@@ -50,12 +48,9 @@ const rosterArbitrary = createUniqueArray(schoolArbitrary, (school) => school.na
 test('any valid roster survives export and import', () => {
   assert(
     property(rosterArbitrary, (roster) => {
-      const { schools, skippedRows } = readRosterCsv(
-        Buffer.from(formatRosterCsv(roster, tables.levels)),
-      );
-      const changes = buildRosterImportChanges(schools, tables, createContext());
+      const { dataset, skippedRows } = planImport(formatRosterCsv(roster, tables.levels));
       expect(skippedRows).toEqual([]);
-      expect(buildRosterTree(changes.schools, changes.teams, changes.gymnasts)).toMatchObject(
+      expect(buildRosterTree(dataset.schools, dataset.teams, dataset.gymnasts)).toMatchObject(
         roster,
       );
     }),

@@ -1,5 +1,5 @@
 import { indexTables, validateForm } from '../../src/domain';
-import { buildMeetDataset, patchDataset } from '../support/buildDataset';
+import { buildDataset, buildMeetDataset, patchDataset } from '../support/buildDataset';
 
 const DATASET = buildMeetDataset(
   { 'Zoë Dubois': [9] },
@@ -28,7 +28,7 @@ test.each([
     'a name that differs in case and spacing',
     'levels',
     { name: ' LEVEL   4 ' },
-    { name: 'errors.nameTaken.levels' },
+    { name: 'builtIn.nameTaken' },
   ],
   [
     'a name that differs in Unicode form',
@@ -59,7 +59,7 @@ test.each([
     'an event for both genders with the name of a men’s event',
     'events',
     { name: 'Rings', gender: 'Both' },
-    { name: 'errors.nameTaken.events' },
+    { name: 'builtIn.nameTaken' },
   ],
   [
     'a men’s team that has women',
@@ -83,4 +83,30 @@ test.each([
 test('accepts the name of a deleted row', () => {
   const dataset = patchDataset(DATASET, 'schools', 'northgate', { deleted: true });
   expect(validateForm('schools', { name: 'Northgate' }, indexTables(dataset))).toEqual({});
+});
+
+test.each([
+  ['events', { name: 'Salto', gender: 'F' }],
+  ['events', { name: 'anillas', gender: 'Both' }],
+  ['levels', { name: 'Nivel 4' }],
+  ['meetTypes', { name: 'Estatal' }],
+])('rejects the Spanish name of one of the built-in %s: %j', (tableName, values) => {
+  expect(validateForm(tableName, values, tables)).toEqual({ name: 'builtIn.nameTaken' });
+});
+
+describe('with custom events', () => {
+  const events = ['Salto', 'Tumbling'].map((name) => ({ name, gender: 'F', inAllAround: false }));
+  const customTables = indexTables(buildDataset({ events }));
+
+  test('rejects the name of one', () => {
+    expect(validateForm('events', { name: 'tumbling', gender: 'Both' }, customTables)).toEqual({
+      name: 'errors.nameTaken.events',
+    });
+  });
+
+  test('one that is already stored under a built-in name stays editable', () => {
+    expect(
+      validateForm('events', { id: 'salto', name: 'Salto', gender: 'F' }, customTables),
+    ).toEqual({});
+  });
 });

@@ -33,5 +33,5 @@ export async function importRoster(app, rows) {
     Buffer.from(['school,team,first_name,last_name,gender,level', ...rows].join('\n')),
   );
   await app.pressButton('Import');
-  await app.getText(/^Roster imported/).waitFor();
+  await app.getText(/^Imported: /).waitFor();
 }

@@ -2,8 +2,8 @@ import { INITIAL_DATASET } from '../../src/domain';
 import {
   changeTheme,
   listRestorePoints,
+  openSpreadsheet,
   pickBackupToRestore,
-  pickRosterCsv,
   readRestorePoint,
   restoreBackup,
   saveBackupToDirectory,
@@ -109,7 +109,7 @@ test.each([{ isFileSystemFull: true }, { shareResult: 'unavailable' }])(
 
 test.each([
   [200, pickBackupToRestore],
-  [5, pickRosterCsv],
+  [5, () => openSpreadsheet({})],
 ])('a file over %i MB is refused by its size', async (maxMegabytes, pickFile) => {
   device.services.behavior.pickedFile = { content: '', size: maxMegabytes * 1024 * 1024 + 1 };
   await expect(device.store.dispatch(pickFile())).rejects.toMatchObject({

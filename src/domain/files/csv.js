@@ -17,11 +17,20 @@ function formatField(text) {
 export const formatCsv = (rows) =>
   BYTE_ORDER_MARK + rows.map((fields) => `${fields.map(formatField).join(',')}\r\n`).join('');
 
+/** Stops counting at `maxLineCount`, so that a huge text is refused at once. */
+export function exceedsLineCount(text, maxLineCount) {
+  const lineBreakPattern = new RegExp(LINE_BREAK_PATTERN);
+  for (let lineCount = 0; lineCount < maxLineCount; lineCount += 1) {
+    if (!lineBreakPattern.test(text)) return false;
+  }
+  return lineBreakPattern.lastIndex < text.length;
+}
+
 /** Captures one field as (quoted content | unquoted content), then its terminator. */
 function createFieldPattern(delimiter) {
   const quoted = ' *"([^"]*(?:""[^"]*)*)" *';
   const unquoted = `([^${delimiter}\\r\\n]*)`;
-  const terminator = `(${delimiter}|\\r\\n|\\r|\\n|$)`;
+  const terminator = `([${delimiter}]|\\r\\n|\\r|\\n|$)`;
   return new RegExp(`(?:${quoted}|${unquoted})${terminator}`, 'y');
 }
 

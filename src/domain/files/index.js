@@ -1,2 +1,2 @@
-export { formatCsv, parseCsv } from './csv';
+export { exceedsLineCount, formatCsv, parseCsv } from './csv';
 export { assertTextSize, createTextFile, decodeUtf8, exceedsSize } from './textFiles';

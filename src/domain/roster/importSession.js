@@ -1,19 +1,12 @@
 import { buildMap, mapValues } from '../collections';
-import { listLiveRows, updateRow } from '../rows';
+import { createRow, listLiveRows, updateRow } from '../rows';
 import { TABLES } from '../tables';
-import { toNameKey } from '../text';
+import { getLevelKey, standardizeLevelName } from './levelNames';
 import { createTableRow } from './rowChanges';
-
-const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
 
 /** Events and gymnasts of one name can differ in gender. */
 const getMatchKey = (tableName, row) =>
   `${TABLES[tableName].getUniqueKey(row)}/${TABLES[tableName].areDistinct ? row.gender : ''}`;
-
-function expandLevelName(name) {
-  const match = NUMBERED_LEVEL_PATTERN.exec(toNameKey(name));
-  return match ? `Level ${match[1]}` : name;
-}
 
 /**
  * Collects the rows of an import, matching them by name against `tables` and against the rows
@@ -24,6 +17,11 @@ export function createImportSession(tables, context) {
   const rowsByKey = mapValues(tables, (rowsById, tableName) =>
     buildMap(listLiveRows(rowsById), (row) => getMatchKey(tableName, row)),
   );
+  // Reversed, so that a built-in level wins over a custom spelling of it.
+  const storedLevelsByKey = buildMap(listLiveRows(tables.levels).reverse(), (level) =>
+    getLevelKey(level.name),
+  );
+  const lastSortOrders = {};
 
   function putRow(tableName, row) {
     workingTables[tableName][row.id] = row;
@@ -36,24 +34,34 @@ export function createImportSession(tables, context) {
 
   const findRow = (tableName, fields) => rowsByKey[tableName].get(getMatchKey(tableName, fields));
 
-  const findOrCreateRow = (tableName, fields) =>
-    findRow(tableName, fields) ??
-    putRow(tableName, createTableRow(tableName, fields, workingTables, context));
+  // Only the first new item of a sorted list scans the table for its sort order.
+  function addRow(tableName, fields) {
+    const sortOrder = lastSortOrders[tableName];
+    const row =
+      sortOrder === undefined
+        ? createTableRow(tableName, fields, workingTables, context)
+        : createRow(tableName, { sortOrder: sortOrder + 1, ...fields }, context);
+    lastSortOrders[tableName] = row.sortOrder;
+    return putRow(tableName, row);
+  }
 
-  /** "4", "L4" and "level 4" all mean "Level 4", unless a custom level has that exact name. */
+  const findOrCreateRow = (tableName, fields) =>
+    findRow(tableName, fields) ?? addRow(tableName, fields);
+
+  /** A level of exactly that name is preferred to one that has another spelling of it. */
   const findLevel = (name) =>
-    findRow('levels', { name }) ?? findRow('levels', { name: expandLevelName(name) });
+    findRow('levels', { name }) ?? storedLevelsByKey.get(getLevelKey(name));
 
   const findOrCreateLevel = (name) =>
-    findLevel(name) ?? findOrCreateRow('levels', { name: expandLevelName(name) });
+    findLevel(name) ?? findOrCreateRow('levels', { name: standardizeLevelName(name) });
 
-  function findOrCreateGymnast(fields) {
-    const existingGymnast = findRow('gymnasts', fields);
-    if (existingGymnast) return existingGymnast;
+  function addGymnast(fields) {
     const team = workingTables.teams[fields.teamId];
     if (team.gender !== fields.gender) editRow('teams', team.id, { gender: 'Mixed' });
-    return findOrCreateRow('gymnasts', fields);
+    return addRow('gymnasts', fields);
   }
+
+  const findOrCreateGymnast = (fields) => findRow('gymnasts', fields) ?? addGymnast(fields);
 
   const getChanges = () =>
     mapValues(workingTables, (rowsById, tableName) =>
@@ -67,6 +75,7 @@ export function createImportSession(tables, context) {
     findLevel,
     findOrCreateRow,
     findOrCreateLevel,
+    addGymnast,
     findOrCreateGymnast,
     getChanges,
   };

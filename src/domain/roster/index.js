@@ -3,6 +3,7 @@ export * from './customLists';
 export * from './firstGymnast';
 export * from './gymnastMoves';
 export * from './importSession';
+export * from './levelNames';
 export * from './opponents';
 export * from './rosterTree';
 export * from './rowChanges';

@@ -1,6 +1,6 @@
 import { getOnlyItem } from '../collections';
 import { getCurrentYear } from '../dates';
-import { listLiveRows } from '../rows';
+import { INITIAL_DATASET, listItemNames, listLiveRows } from '../rows';
 import { areDuplicates, getMaxLength, LIST_TABLE_NAMES, MIN_BIRTH_YEAR, TABLES } from '../tables';
 import { normalizeName } from '../text';
 import { listTeamGymnasts, resolveTeamGender } from './rosterTree';
@@ -37,8 +37,21 @@ export function findNameConflict(tableName, values, tables) {
 const validateUniqueName = (tableName, values, tables) =>
   findNameConflict(tableName, values, tables) && `errors.nameTaken.${tableName}`;
 
+const hasBuiltInName = (tableName, row) =>
+  INITIAL_DATASET[tableName].some((item) =>
+    listItemNames(item).some((name) => areDuplicates(tableName, row, { ...item, name })),
+  );
+
+/** An item that is already stored under such a name stays editable. */
+function validateCustomName(tableName, values, tables) {
+  const storedRow = tables[tableName][values.id];
+  if (storedRow?.name === values.name && storedRow.gender === values.gender) return undefined;
+  return hasBuiltInName(tableName, values) ? 'builtIn.nameTaken' : undefined;
+}
+
 const validateName = (tableName, values, tables) =>
   validateTextLength(tableName, 'name', values.name) ??
+  validateCustomName(tableName, values, tables) ??
   validateUniqueName(tableName, values, tables);
 
 function validateBirthYear(text) {

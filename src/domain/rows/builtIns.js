@@ -1,4 +1,5 @@
 import { EMPTY_DATASET } from '../tables';
+import { listTranslations } from '../translations';
 
 const NUMBERED_LEVEL_COUNT = 10;
 const WOMENS_EVENT_NAMES = ['Vault', 'Uneven Bars', 'Balance Beam', 'Floor'];
@@ -44,6 +45,10 @@ export const INITIAL_DATASET = {
   events: [...createEvents('F', WOMENS_EVENT_NAMES), ...createEvents('M', MENS_EVENT_NAMES)],
   meetTypes: MEET_TYPE_NAMES.map((name) => createBuiltInRow(toSlug(`meet type ${name}`), { name })),
 };
+
+/** The name of a custom item, or the names of a built-in one in every language. */
+export const listItemNames = (item) =>
+  item.builtIn ? listTranslations(`builtIn.names.${item.id}`) : [item.name];
 
 export const findBuiltInRow = (tableName, id) =>
   INITIAL_DATASET[tableName].find((row) => row.id === id);

@@ -1,5 +1,6 @@
 export default {
   builtIn: {
+    nameTaken: 'A built-in item has this name, in English or Spanish',
     names: {
       'event-f-vault': 'Vault',
       'event-f-uneven-bars': 'Uneven Bars',

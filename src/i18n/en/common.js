@@ -85,8 +85,6 @@ export default {
     deleted: '{{name}} deleted',
     undoAvailable: '{{message}}. Undo is available.',
     undo: 'Undo',
-    rosterImported_one: 'Roster imported: {{count}} new gymnast',
-    rosterImported_other: 'Roster imported: {{count}} new gymnasts',
     restored: 'Backup restored',
     synced: 'Sync complete',
     imported: 'Import complete',

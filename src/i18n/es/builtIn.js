@@ -1,5 +1,6 @@
 export default {
   builtIn: {
+    nameTaken: 'Ya existe con este nombre, en español o en inglés',
     names: {
       'event-f-vault': 'Salto',
       'event-f-uneven-bars': 'Barras asimétricas',

@@ -85,8 +85,6 @@ export default {
     deleted: 'Se eliminó {{name}}',
     undoAvailable: '{{message}}. Se puede deshacer.',
     undo: 'Deshacer',
-    rosterImported_one: 'Plantilla importada: {{count}} gimnasta más',
-    rosterImported_other: 'Plantilla importada: {{count}} gimnastas más',
     restored: 'Copia restaurada',
     synced: 'Sincronización completada',
     imported: 'Importación completada',

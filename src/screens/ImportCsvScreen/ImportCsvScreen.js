@@ -1,45 +1,43 @@
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   ActionButton,
-  AppText,
-  Caption,
   InstructionPanel,
-  Row,
   useAsyncAction,
   useFilePreview,
   useI18n,
 } from '../../components';
-import { ROSTER_CSV_COLUMNS } from '../../domain';
-import { pickRosterCsv, shareRosterCsv } from '../../redux';
+import { openSpreadsheet, shareRosterCsv } from '../../redux';
 import FilePickerScreen from '../FilePickerScreen';
-import ImportPreview from './ImportPreview';
+import ExampleTable from './ExampleTable';
+import ImportSteps from './ImportSteps';
 
-export default function ImportCsvScreen() {
+/** Opened with a `meetId`, it imports scores that name no meet into that one. */
+export default function ImportCsvScreen({ route }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
-  const file = useFilePreview(pickRosterCsv);
+  const file = useFilePreview(({ source }) =>
+    openSpreadsheet({ isPasted: source === 'clipboard', meetId: route.params?.meetId, t }),
+  );
   const template = useAsyncAction(() => dispatch(shareRosterCsv(t('csv.templateTitle'), [])));
 
-  if (file.preview) return <ImportPreview roster={file.preview} onCancel={file.discardPreview} />;
+  if (file.preview) return <ImportSteps initial={file.preview} onCancel={file.discardPreview} />;
   return (
     <FilePickerScreen title={t('csv.importTitle')} file={file}>
       <InstructionPanel
         icon="table-large"
-        title={t('csv.columnsTitle')}
-        message={t('csv.columnsMessage')}
+        title={t('csv.introTitle')}
+        message={t('csv.introMessage')}
       >
-        {ROSTER_CSV_COLUMNS.map((column) => (
-          <Row key={column} accessible style={styles.column}>
-            <AppText variant="titleSmall" color="primary" style={styles.columnName}>
-              {column}
-            </AppText>
-            <Caption style={styles.example}>{t(`csv.examples.${column}`)}</Caption>
-          </Row>
-        ))}
+        <ExampleTable />
       </InstructionPanel>
+      <InstructionPanel
+        icon="content-paste"
+        title={t('csv.pasteTitle')}
+        message={t('csv.pasteMessage')}
+        action={{ emphasis: 'tonal', label: t('csv.paste'), onPress: () => file.run('clipboard') }}
+      />
       <ActionButton
-        emphasis="tonal"
+        emphasis="text"
         icon="file-download-outline"
         label={t('csv.getTemplate')}
         onPress={template.run}
@@ -47,9 +45,3 @@ export default function ImportCsvScreen() {
     </FilePickerScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { alignItems: 'baseline' },
-  columnName: { minWidth: 96 },
-  example: { flex: 1 },
-});

@@ -1,116 +1,79 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  Caption,
-  listRosterSelectionIds,
-  Panel,
-  PreviewFooter,
-  RosterChecklist,
-  Screen,
-  SelectAllBar,
-  StatRow,
-  useI18n,
-} from '../../components';
-import {
-  filterRosterTree,
-  formatNameList,
-  joinDetails,
-  listRosterGymnasts,
-  markExistingRows,
-  previewRosterImport,
-} from '../../domain';
-import { importRoster, selectTables } from '../../redux';
-import RosterDifferences from './RosterDifferences';
-import SkippedRows from './SkippedRows';
+import { useDispatch } from 'react-redux';
+import { CardList, FileStatus, PreviewFooter, Screen, useI18n } from '../../components';
+import { DEFAULT_MERGE_CHOICES } from '../../domain';
+import { applyMergePlan } from '../../redux';
+import { buildMergeSections } from '../MergeScreen/mergeSections';
+import ImportOptions from './ImportOptions';
+import ImportSummary, { buildImportNotice } from './ImportSummary';
+import RowMessages from './RowMessages';
+import { buildSchoolSections } from './schoolSections';
 
-const COUNTED_TABLE_NAMES = ['schools', 'teams', 'gymnasts'];
-const MAX_LISTED_LEVELS = 12;
+// A shorter file is planned too quickly for its progress to be worth showing.
+const MIN_PROGRESS_ROW_COUNT = 500;
 
-export default function ImportPreview({ roster, onCancel }) {
-  const { t } = useI18n();
-  const tables = useSelector(selectTables);
+/** `plan` is an ImportPlan. `onChange` receives the changed `settings`, and leads to a new plan. */
+export default function ImportPreview({ subtitle, isPlanning, onCancel, ...previewProps }) {
+  const { t, locale } = useI18n();
   const dispatch = useDispatch();
-  // The preview keeps describing the data before the import while its screen closes.
-  const [initialTables] = useState(tables);
-  const [schools] = useState(() => markExistingRows(roster.schools, tables));
-  const allIds = listRosterSelectionIds(schools);
-  const [selectedIds, setSelectedIds] = useState(allIds);
-  const [updatesLevels, setUpdatesLevels] = useState(false);
+  const [choices, setChoices] = useState(DEFAULT_MERGE_CHOICES);
+  const { spreadsheet, settings, plan, onChange } = previewProps;
+  const { mergePlan, schools } = plan;
 
-  const selectedSchools = filterRosterTree(schools, selectedIds);
-  const newRows = previewRosterImport(selectedSchools, initialTables, updatesLevels);
-  const hasNewRows = COUNTED_TABLE_NAMES.some((tableName) => newRows[tableName].length > 0);
-
-  function describeTeam({ isNew, gymnasts }) {
-    const newCount = gymnasts.filter((gymnast) => gymnast.isNew).length;
-    return joinDetails([
-      isNew && t('csv.newTeam'),
-      t('csv.newGymnastCount', { count: newCount }),
-      newCount < gymnasts.length && t('csv.existingCount', { count: gymnasts.length - newCount }),
-    ]);
-  }
-
-  const header = (
-    <>
-      <Panel>
-        <StatRow
-          color="primary"
-          stats={COUNTED_TABLE_NAMES.map((tableName) => ({
-            label: t(`csv.newRows.${tableName}`),
-            text: String(newRows[tableName].length),
-          }))}
-        />
-        {newRows.levels.length > 0 && (
-          <Caption variant="bodyLarge">
-            {t('csv.newLevels', {
-              count: newRows.levels.length,
-              names: formatNameList(
-                newRows.levels.map((level) => level.name),
-                MAX_LISTED_LEVELS,
-                t,
-              ),
-            })}
-          </Caption>
-        )}
-        {!hasNewRows && <Caption variant="bodyLarge">{t('csv.nothingNew')}</Caption>}
-      </Panel>
-      <RosterDifferences
-        gymnasts={listRosterGymnasts(selectedSchools)}
-        updatesLevels={updatesLevels}
-        onToggleLevels={() => setUpdatesLevels(!updatesLevels)}
-      />
-      {roster.skippedRows.length > 0 && <SkippedRows rows={roster.skippedRows} />}
-      {schools.length > 0 && (
-        <SelectAllBar
-          title={t('csv.schoolsAndTeams')}
-          allIds={allIds}
-          selectedIds={selectedIds}
-          onChange={setSelectedIds}
-        />
-      )}
-    </>
+  const mergeSections = buildMergeSections(
+    {
+      plan: mergePlan,
+      choices,
+      onChange: (changed) => setChoices({ ...choices, ...changed }),
+      labels: { conflicts: t('csv.conflicts'), incoming: t('csv.fileSide') },
+    },
+    { t, locale },
   );
+  const schoolSections = buildSchoolSections(
+    {
+      schools,
+      excludedIds: settings.excludedIds,
+      onChange: (excludedIds) => onChange({ excludedIds }),
+    },
+    t,
+  );
+  // The list of additions can be thousands of rows long, so it comes last.
+  const sections = [
+    ...mergeSections.filter(({ id }) => id !== 'added'),
+    ...schoolSections,
+    ...mergeSections.filter(({ id }) => id === 'added'),
+  ];
+  const showsProgress = isPlanning && spreadsheet.records.length >= MIN_PROGRESS_ROW_COUNT;
 
   return (
     <Screen
-      title={t('csv.importTitle')}
+      title={t('common.import')}
+      subtitle={subtitle}
       footer={
         <PreviewFooter
           confirmLabel={t('common.import')}
-          isDisabled={!hasNewRows && !updatesLevels}
-          onConfirm={() => dispatch(importRoster(selectedSchools, updatesLevels))}
+          isDisabled={mergePlan.isIdentical || isPlanning}
+          onConfirm={() =>
+            dispatch(
+              applyMergePlan(mergePlan, { choices, notice: buildImportNotice(mergePlan, t) }),
+            )
+          }
           onCancel={onCancel}
         />
       }
     >
-      <RosterChecklist
-        schools={schools}
-        describeSchool={(school) => t(school.isNew ? 'csv.newSchool' : 'csv.existingSchool')}
-        describeTeam={describeTeam}
-        selectedIds={selectedIds}
-        header={header}
-        onChange={setSelectedIds}
+      <CardList
+        sections={sections}
+        header={
+          <>
+            <ImportSummary mergePlan={mergePlan} />
+            <ImportOptions {...previewProps} />
+            <RowMessages plan={plan} settings={settings} onChange={onChange} />
+          </>
+        }
+        renderItem={(item, section) => section.renderItem(item)}
       />
+      {showsProgress && <FileStatus file={{ step: 'comparing' }} />}
     </Screen>
   );
 }

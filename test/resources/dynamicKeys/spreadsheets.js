@@ -1,6 +1,5 @@
-import { ROSTER_CSV_COLUMNS } from '../../../src/domain';
+import { ASSIGNABLE_FIELDS } from '../../../src/domain';
 
 export default {
-  'csv.examples': ROSTER_CSV_COLUMNS,
-  'csv.newRows': ['schools', 'teams', 'gymnasts'],
+  'csv.fields': ASSIGNABLE_FIELDS,
 };

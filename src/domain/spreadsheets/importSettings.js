@@ -1,0 +1,110 @@
+import { getOnlyItem } from '../collections';
+import { isIsoDate } from '../dates';
+import { LEVEL_PRESETS } from '../roster';
+import { listLiveRows } from '../rows';
+import { GYMNAST_GENDERS, sortRows } from '../tables';
+import { toNameKey } from '../text';
+import { hasAnyField, hasField, SCORE_FIELDS } from './columnRoles';
+import { toHeaderKey } from './headerKeys';
+import { NEW_MEET } from './meetMatching';
+import { TEAM_PER_LEVEL } from './sourceGymnasts';
+
+/**
+ * Everything that the user can decide about a spreadsheet.
+ *
+ * @typedef {object} ImportSettings
+ * @property {(Role | null)[]} roles One per column.
+ *
+ * For what the file lacks:
+ * @property {string | null} gymnastId Whose scores a file without names holds,
+ * @property {string} gymnastName or her name if she is new.
+ * @property {string | null} school A name.
+ * @property {string} team A name or TEAM_PER_LEVEL.
+ * @property {'F' | 'M'} gender
+ * @property {string | null} level A name.
+ * @property {string | null} meetId An id, NEW_MEET, or null to import only the roster.
+ * @property {{ name, date, isHosted }} newMeet
+ * @property {number} topN That of each new meet.
+ * @property {string | null} dateOrder One of DATE_ORDERS.
+ *
+ * In the preview:
+ * @property {string[]} excludedIds Nodes of the file's roster tree to leave out.
+ * @property {number[]} includedLines Rows without a gymnast whose school and team are created.
+ * @property {boolean} updatesLevels
+ * @property {boolean} keepsZeros
+ * @property {boolean} [keepsRanks] Overrides the default of ImportPlan's `reportRanks`.
+ */
+
+// As the app names a report, with the " (1)" that a second download adds.
+const REPORT_NAME_PATTERN = /^(.+)-(\d{4}-\d{2}-\d{2})\b[^.]*\.csv$/i;
+
+const replaceRole = (roles, columnIndex, role) =>
+  roles.map((other, index) => (index === columnIndex ? role : other));
+
+/** The only gender that has all the events of `roles`, if there is one. */
+export function inferGender(roles) {
+  const events = roles.filter((role) => role?.event?.item).map((role) => role.event);
+  return getOnlyItem(
+    GYMNAST_GENDERS.filter((gender) => events.every((event) => event.genders.includes(gender))),
+  );
+}
+
+/** Takes the meet from the name of a report's file, or its date from a stored meet of that name. */
+function suggestMeet({ fileName = '', roles, columns }, tables, today) {
+  const [, title = '', fileDate] = REPORT_NAME_PATTERN.exec(fileName) ?? [];
+  const date = isIsoDate(fileDate) ? fileDate : undefined;
+  const meetColumn = columns[roles.findIndex((role) => role?.field === 'meet')];
+  const name = meetColumn?.example ?? title.replaceAll('-', ' ');
+  const storedMeet = sortRows('meets', listLiveRows(tables.meets)).find(
+    (meet) => name && toHeaderKey(meet.name) === toHeaderKey(name) && (!date || meet.date === date),
+  );
+  return { name: storedMeet?.name ?? name, date: storedMeet?.date ?? date ?? today };
+}
+
+/** On a results sheet without a school column, "Team" is the club, unless it holds a known team. */
+function suggestRoles({ roles, columns }, tables) {
+  const teamIndex = roles.findIndex((role) => role?.field === 'team');
+  if (teamIndex < 0 || hasField(roles, 'school') || !hasAnyField(roles, SCORE_FIELDS)) return roles;
+  const teamNames = [
+    ...LEVEL_PRESETS.highSchool,
+    ...listLiveRows(tables.teams).map(({ name }) => name),
+  ];
+  if (teamNames.map(toNameKey).includes(toNameKey(columns[teamIndex].example))) return roles;
+  return replaceRole(roles, teamIndex, { field: 'school' });
+}
+
+/** The initial ImportSettings. `meetId` is the meet from whose menu the import was opened. */
+export function createImportSettings(spreadsheet, tables, { meetId, today, topN }) {
+  const roles = suggestRoles(spreadsheet, tables);
+  return {
+    roles,
+    gymnastId: null,
+    gymnastName: '',
+    school: getOnlyItem(listLiveRows(tables.schools))?.name ?? null,
+    team: TEAM_PER_LEVEL,
+    gender: inferGender(roles) ?? GYMNAST_GENDERS[0],
+    level: null,
+    meetId: meetId ?? (hasAnyField(roles, SCORE_FIELDS) ? NEW_MEET : null),
+    newMeet: { ...suggestMeet(spreadsheet, tables, today), isHosted: false },
+    topN,
+    dateOrder: null,
+    excludedIds: [],
+    includedLines: [],
+    updatesLevels: false,
+    // The app writes a zero only for a routine that scored one.
+    keepsZeros: spreadsheet.isReport,
+  };
+}
+
+/** Gives one column `role`, and updates the settings that follow from the roles. */
+export function assignRole(settings, columnIndex, role) {
+  const roles = replaceRole(settings.roles, columnIndex, role);
+  return {
+    ...settings,
+    roles,
+    gender: inferGender(roles) ?? settings.gender,
+    meetId: settings.meetId ?? (hasAnyField(roles, SCORE_FIELDS) ? NEW_MEET : null),
+    excludedIds: [],
+    includedLines: [],
+  };
+}

@@ -1,0 +1,181 @@
+import { normalizeName } from '../text';
+import { NAME_FIELDS } from './columnRoles';
+import { parseBirthYear } from './dateText';
+import { removeEventList, splitFullName } from './nameText';
+import { readResults } from './resultsReader';
+import { validateCells, validateRecord } from './rowValidation';
+import { isBlankCell } from './scoreCells';
+
+/**
+ * One valid record. It has the text of each field in the file, with these replaced or added:
+ *
+ * @typedef {object} SourceRow
+ * @property {number} line
+ * @property {string} firstName
+ * @property {string} lastName
+ * @property {'F' | 'M'} [gender]
+ * @property {'F' | 'M' | 'Mixed'} [teamGender]
+ * @property {number} [birthYear]
+ * @property {string} [date] An ISO date.
+ * @property {SourceRoutine[]} routines
+ * @property {Rank} [rank] Her All Around rank.
+ */
+
+const REQUIRED_FIELDS = ['school', 'team', 'firstName', 'lastName', 'meet', 'date', 'event'];
+const EXPORTED_GYMNAST_FIELDS = ['firstName', 'lastName', 'gender', 'level'];
+const EXPORTED_FIELDS = ['school', 'team', ...EXPORTED_GYMNAST_FIELDS];
+const OPTIONAL_FIELDS = ['gender', 'level', 'birthYear', 'division', 'number', 'session'];
+
+const SUMMARY_PATTERN =
+  /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
+const WHOLE_NUMBER_PATTERN = /^(\d+)[.,]0+$/;
+
+const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
+
+/** Adds the `line` and the `name` of `row` to a `{ reasonKey, params? }`. */
+export const createRowMessage = (row, reason) => ({
+  line: row.line,
+  name: joinName(row),
+  ...reason,
+});
+
+function readCells({ line, fields }, layout) {
+  const cells = { line };
+  for (const field in layout.indexes) {
+    cells[field] = normalizeName(fields[layout.indexes[field]] ?? '');
+  }
+  if ('fullName' in cells) {
+    Object.assign(cells, splitFullName(removeEventList(cells.fullName, layout.eventFinder)));
+  }
+  // The app's own files hold names exactly as they are stored.
+  if (layout.isRosterExport || layout.isReport) return cells;
+
+  cells.lastName &&= removeEventList(cells.lastName, layout.eventFinder);
+  cells.number &&= cells.number.normalize('NFKC').replace(WHOLE_NUMBER_PATTERN, '$1');
+  for (const field of OPTIONAL_FIELDS) {
+    if (cells[field] && isBlankCell(cells[field])) cells[field] = '';
+  }
+  return cells;
+}
+
+/** False for a heading, a note or a total, even if its text is in a name column. */
+function hasGymnast(cells, { fields }, layout) {
+  if (layout.isRosterExport) return EXPORTED_GYMNAST_FIELDS.some((field) => cells[field]);
+  if (!layout.hasNames) return !SUMMARY_PATTERN.test(fields.find(Boolean));
+  const name = joinName(cells);
+  if (name === '' || SUMMARY_PATTERN.test(name)) return false;
+  const isOnlyValue = fields.filter(Boolean).length === 1;
+  return !(isOnlyValue && (/\d/.test(name) || 'level' in cells || 'gender' in cells));
+}
+
+/** Fills the blanks that merged cells leave. Returns whether a school or a team was filled. */
+function fillFromAbove(cells, cellsAbove) {
+  const isFilled = ['school', 'team'].some((field) => cells[field] === '' && cellsAbove[field]);
+  if (cells.meet && cells.meet !== cellsAbove.meet) delete cellsAbove.date;
+  for (const field of ['school', 'team', 'meet', 'date', 'event']) {
+    if (cells[field]) cellsAbove[field] = cells[field];
+    else if (cellsAbove[field]) cells[field] = cellsAbove[field];
+  }
+  return isFilled;
+}
+
+/** Returns `classify(record)`, which is 'same' or 'other' for a further header row. */
+function createHeaderClassifier({ columns, indexes }) {
+  const headers = columns.map(({ header }) => header.toLowerCase());
+  const anchor = headers[indexes[NAME_FIELDS.find((field) => field in indexes)] ?? 0];
+  return function classify({ fields }) {
+    if (!fields.some((field) => field.toLowerCase() === anchor)) return undefined;
+    const texts = fields.map((field) => normalizeName(field).toLowerCase());
+    if (texts.every((text, index) => text === '' || text === headers[index])) return 'same';
+    return texts.filter((text) => headers.includes(text)).length > 1 || !/\d/.test(fields.join())
+      ? 'other'
+      : undefined;
+  };
+}
+
+function readGymnastRow({ fields }, cells, layout) {
+  const requiredFields = layout.isRosterExport ? EXPORTED_FIELDS : REQUIRED_FIELDS;
+  const cellError = validateCells(cells, requiredFields, layout);
+  if (cellError) return { error: cellError };
+  const { error, notes, zeroCount, routines, rank } = readResults(fields, cells, layout);
+  if (error) return { error };
+
+  const birthYear = cells.birthYear
+    ? parseBirthYear(cells.birthYear, layout.currentYear)
+    : undefined;
+  if (cells.birthYear && !birthYear) {
+    const params = { column: layout.headers.birthYear, value: cells.birthYear };
+    notes.push({ reasonKey: 'rowNotes.unreadable', params });
+  }
+  const row = {
+    ...cells,
+    gender: layout.gendersByText.get(cells.gender),
+    teamGender: layout.gendersByText.get(cells.teamGender),
+    date: layout.datesByText.get(cells.date),
+    birthYear,
+    routines,
+    rank,
+  };
+  return { row, notes, zeroCount };
+}
+
+/** A row without a gymnast can only create its school and team, so `school` is blank if invalid. */
+function readEmptyRow({ line, fields }, cells, layout) {
+  const error = validateCells({ ...cells, fullName: '' }, ['school'], layout);
+  if (error && layout.isRosterExport) return { error };
+  const emptyRow = {
+    line,
+    text: fields.filter(Boolean).join(', '),
+    school: error ? '' : cells.school,
+    team: cells.team,
+    teamGender: layout.gendersByText.get(cells.teamGender),
+  };
+  return { emptyRow };
+}
+
+/**
+ * Reads the records of `layout`. Returns the SourceRows as `rows`, the `emptyRows` that name no
+ * gymnast, row messages for `skippedRows` and for `notes` on imported ones, and two counts.
+ */
+export function readRows(layout) {
+  const result = { rows: [], emptyRows: [], skippedRows: [], notes: [] };
+  const counts = { filledCount: 0, zeroCount: 0 };
+  const classifyHeader = createHeaderClassifier(layout);
+  const cellsAbove = {};
+  let otherTableError;
+
+  function readRecord(record, cells) {
+    const error = otherTableError ?? validateRecord(record, layout);
+    if (error) return { error };
+    if (hasGymnast(cells, record, layout)) {
+      if (!layout.isRosterExport && fillFromAbove(cells, cellsAbove)) counts.filledCount += 1;
+      return readGymnastRow(record, cells, layout);
+    }
+    // A heading such as "Elm Gym" applies to the rows below it, but a total does not.
+    if (!record.fields.some((field) => SUMMARY_PATTERN.test(field))) {
+      fillFromAbove({ ...cells }, cellsAbove);
+    }
+    return readEmptyRow(record, cells, layout);
+  }
+
+  for (const record of layout.records) {
+    const headerKind = classifyHeader(record);
+    if (headerKind === 'other') {
+      otherTableError = {
+        reasonKey: 'skipReasons.otherTable',
+        params: { headerLine: record.line },
+      };
+    } else if (headerKind === 'same') {
+      otherTableError = undefined;
+      continue;
+    }
+    const cells = readCells(record, layout);
+    const { error, row, emptyRow, notes = [], zeroCount = 0 } = readRecord(record, cells);
+    if (error) result.skippedRows.push(createRowMessage(cells, error));
+    if (row) result.rows.push(row);
+    if (emptyRow) result.emptyRows.push(emptyRow);
+    for (const note of notes) result.notes.push(createRowMessage(cells, note));
+    counts.zeroCount += zeroCount;
+  }
+  return { ...result, ...counts };
+}

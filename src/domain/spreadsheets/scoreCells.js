@@ -1,0 +1,50 @@
+import { weakMapMemoize } from 'reselect';
+import { MAX_SCORE_VALUE, THOUSANDTHS_PER_POINT, toThousandths } from '../points';
+import { parseRank } from '../scoring';
+
+const BLANK_PATTERN = /^([-–—−_.]*|n\/?a|null|none|nan)$/i;
+const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|ret|retirad[ao])\.?$/;
+const POINTS_PATTERN = /^\+?(\d{1,3}([.,]\d*)?|[.,]\d+)$/;
+const EXHIBITION_PATTERN = /^(exh?|x) ?(?=\d)| ?\(?(exh?|x)\)?$/;
+// A results page may put the rank in the score's cell: "9.500 (2T)".
+const TRAILING_RANK_PATTERN = /^(\d+[.,]\d+)(?: ?\((.+)\)| (\S+))$/;
+// A spreadsheet saves a computed 9.15 as 9.149999999999999.
+const FLOAT_TOLERANCE = 0.01;
+
+const normalizeCell = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+
+export const isBlankCell = (text) => BLANK_PATTERN.test(text);
+
+/** Returns thousandths, or undefined unless `text` is a number with at most three decimals. */
+export function parsePoints(text) {
+  const normalizedText = text.normalize('NFKC');
+  if (!POINTS_PATTERN.test(normalizedText)) return undefined;
+  const points = Number(normalizedText.replace(',', '.'));
+  const value = toThousandths(points);
+  return Math.abs(points * THOUSANDTHS_PER_POINT - value) < FLOAT_TOLERANCE ? value : undefined;
+}
+
+/**
+ * Returns any of `{ value, rank, isScratched, isExhibition }`, or undefined if `text` is no score.
+ * Unlike a score field it takes no shorthand, because nobody sees "915" turn into 9.15.
+ */
+export const parseScoreCell = weakMapMemoize((text) => {
+  const cell = normalizeCell(text);
+  if (isBlankCell(cell)) return {};
+  if (SCRATCH_PATTERN.test(cell)) return { isScratched: true };
+
+  const unmarkedCell = cell.replace(EXHIBITION_PATTERN, '');
+  const [, pointsText = unmarkedCell, enclosedRank, rankText = enclosedRank] =
+    TRAILING_RANK_PATTERN.exec(unmarkedCell) ?? [];
+  const value = parsePoints(pointsText);
+  const rank = rankText && parseRank(rankText);
+  if (value === undefined || value > MAX_SCORE_VALUE || (rankText && !rank)) return undefined;
+  return { value, rank, isExhibition: unmarkedCell !== cell };
+});
+
+/** Returns `{ rank }`, without a rank for a blank or zero, or undefined if `text` is no rank. */
+export const parseRankCell = weakMapMemoize((text) => {
+  if (isBlankCell(text) || parsePoints(text) === 0) return {};
+  const rank = parseRank(normalizeCell(text));
+  return rank && { rank };
+});

@@ -1,0 +1,117 @@
+import { formatGymnastName, formatItemName } from '../labels';
+import { standardizeLevelName } from '../roster';
+import { normalizeName, toNameKey } from '../text';
+import { matchGymnasts } from './gymnastMatching';
+import { splitFullName } from './nameText';
+import { createRowMessage } from './rowReader';
+import { createBlankError } from './rowValidation';
+
+/**
+ * One gymnast of a file, with whatever it lacks taken from the roster or the settings.
+ *
+ * @typedef {object} SourceGymnast
+ * @property {object} [stored] The gymnast that she already is.
+ * @property {string} firstName
+ * @property {string} lastName
+ * @property {string} school
+ * @property {string} team
+ * @property {'F' | 'M' | 'Mixed'} [teamGender]
+ * @property {'F' | 'M'} gender
+ * @property {string} [level] That of her latest meet. A stored gymnast may have none.
+ * @property {number} [birthYear]
+ * @property {boolean} [hasNamesake] She is new, but another team of her school has that name.
+ * @property {number} line That of her first row.
+ * @property {SourceRow[]} rows
+ */
+
+// The control character keeps it apart from every name, since normalizeName removes it.
+export const TEAM_PER_LEVEL = '\0teamPerLevel';
+
+/** Like matchGymnasts. The rows of a file without names belong to the gymnast of `settings`. */
+export function matchRows(rows, { layout, settings, getMeet }, data) {
+  const matchAll = (namedRows) =>
+    matchGymnasts(namedRows, { getMeet, defaultSchool: settings.school }, data);
+  if (layout.hasNames) return matchAll(rows);
+
+  const stored = data.tables.gymnasts[settings.gymnastId];
+  const { firstName, lastName } = stored ?? splitFullName(normalizeName(settings.gymnastName));
+  const matches = matchAll(rows.map((row) => ({ ...row, firstName, lastName })));
+  return stored ? matches.map((match) => ({ ...match, candidates: [stored] })) : matches;
+}
+
+function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer) {
+  const { settings, session, t } = importer;
+  const { firstName, lastName, birthYear, teamGender } = latestRow;
+  const fields = { firstName, lastName, birthYear, teamGender };
+  if (stored) {
+    const team = session.tables.teams[stored.teamId];
+    return {
+      ...fields,
+      stored,
+      school: (latestRow.team && latestRow.school) ?? session.tables.schools[team.schoolId].name,
+      team: latestRow.team ?? team.name,
+      gender: stored.gender,
+      level: latestRow.level,
+    };
+  }
+
+  const { school = settings.school, gender = settings.gender, level = settings.level } = latestRow;
+  let { team = settings.team } = latestRow;
+  if (team === TEAM_PER_LEVEL) {
+    team = formatItemName(session.findLevel(level) ?? { name: standardizeLevelName(level) }, t);
+  }
+  return { ...fields, school, team, gender, level, hasNamesake };
+}
+
+function validateMatch({ latestRow, candidates }, layout) {
+  if (candidates.length > 1) return { reasonKey: 'skipReasons.ambiguous' };
+  const blankField = ['gender', 'level'].find(
+    (field) => field in layout.indexes && !latestRow[field],
+  );
+  return candidates.length === 0 && blankField ? createBlankError(blankField, layout) : undefined;
+}
+
+/** The report of another phone may hold a women's event with the name of a men's one. */
+function validateEvents(row, { gender }, { layout, t }) {
+  const routine = row.routines.find(({ event }) => event.item && !event.genders.includes(gender));
+  if (!routine || layout.isReport) return undefined;
+  const params = { event: formatItemName(routine.event.item, t), gender: t(`genders.${gender}`) };
+  return { reasonKey: 'skipReasons.eventGender', params };
+}
+
+const getGymnastKey = (gymnast) =>
+  gymnast.stored?.id ??
+  [gymnast.school, gymnast.team, formatGymnastName(gymnast)]
+    .map(toNameKey)
+    .concat(gymnast.gender, gymnast.birthYear)
+    .join('\n');
+
+/** Returns the SourceGymnasts of `rows` as `gymnasts`, and messages for the `skippedRows`. */
+export function listSourceGymnasts(rows, importer, data) {
+  const gymnasts = [];
+  const skippedRows = [];
+  const linesByKey = new Map();
+
+  function validateUniqueness(row, gymnast) {
+    const key = `${getGymnastKey(gymnast)}\n${importer.getMeet(row)?.key}\n${row.event && row.routines[0]?.event.name}`;
+    const firstLine = linesByKey.get(key);
+    if (firstLine) return { reasonKey: 'skipReasons.duplicate', params: { firstLine } };
+    if (!row.event || row.routines.length > 0) linesByKey.set(key, row.line);
+    return undefined;
+  }
+
+  for (const match of matchRows(rows, importer, data)) {
+    const matchError = validateMatch(match, importer.layout);
+    const gymnast = matchError ? undefined : completeGymnast(match, importer);
+    const validRows = match.rows.filter((row) => {
+      const error =
+        matchError ?? validateEvents(row, gymnast, importer) ?? validateUniqueness(row, gymnast);
+      if (error) skippedRows.push(createRowMessage(row, error));
+      return !error;
+    });
+    if (validRows.length > 0) {
+      gymnasts.push({ ...gymnast, line: validRows[0].line, rows: validRows });
+    }
+  }
+  return { gymnasts, skippedRows };
+}
