@@ -20,6 +20,7 @@ describe('scores', () => {
     ['9.25', { value: 9250 }],
     ['"9,25"', { value: 9250 }],
     ['9.249999999999998', { value: 9250 }],
+    ['9.25E+00', { value: 9250 }],
     ['', { value: null }],
     ['-', { value: null }],
     ['0', { value: null }],
@@ -134,6 +135,10 @@ test('entries without scores go into the chosen meet', () => {
   const dataset = buildMeetDataset({ 'Maya Alvarez': [] });
   const entry = importEntry('Age Group,#', 'Jr B,214', { dataset, meetId: dataset.meets[0].id });
   expect(entry).toMatchObject({ division: 'Jr B', number: '214' });
+});
+
+test.each(['1,102', '1 102', '1102.0'])('reads the number %j', (text) => {
+  expect(importEntry('#,VT', `"${text}",9`).number).toBe('1102');
 });
 
 describe('a season', () => {

@@ -161,6 +161,10 @@ describe('matching', () => {
     expect(countGymnasts(['Name,Club,Level', '"ALVAREZ, Maya",northgate,8'])).toBe(1);
   });
 
+  test('accents and periods do not make a second gymnast', () => {
+    expect(countGymnasts([HEADER, 'Maya Álvarez.,Northgate,Varsity,F,7'])).toBe(1);
+  });
+
   test.each([
     ['another team', 'Maya Alvarez,Northgate,JV,F,7'],
     ['another school', 'Maya Alvarez,Elm,Varsity,F,7'],

@@ -24,7 +24,7 @@ const STANDARD_NAMES = new Map([
 
 /** "4", "L4" and "Nivel 4" become "Level 4", and "XG" and "Gold" become "Xcel Gold". */
 export function standardizeLevelName(name) {
-  const key = toNameKey(name);
+  const key = toNameKey(name).replace(/\.$/, '');
   const match = NUMBERED_LEVEL_PATTERN.exec(key);
   if (match) return `Level ${match[1]}`;
   return STANDARD_NAMES.get(key.replace(XCEL_PREFIX_PATTERN, '')) ?? name;

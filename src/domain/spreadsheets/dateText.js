@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 import { getOnlyItem, mapValues } from '../collections';
+import { getYear } from '../dates';
 import { MIN_BIRTH_YEAR } from '../tables';
+import { removeNumberFormat } from './scoreCells';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst'];
 
@@ -13,7 +15,7 @@ const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 // A spreadsheet stores a date as the number of days since its epoch.
 const SERIAL_DATE_PATTERN = /^([2-5]\d{4})(?:[.,]\d+)?$/;
 const SERIAL_EPOCH = DateTime.utc(1899, 12, 30);
-const YEAR_PATTERN = /^(\d)[ ,.']?(\d{3})(?:[.,]0+)?$/;
+const YEAR_PATTERN = /^\d{4}$/;
 const LAST_TWO_DIGIT_YEAR = 2060;
 
 function expandYear(digits) {
@@ -83,8 +85,8 @@ export function parseDates(texts, dateOrder) {
 
 /** Reads a year or a date of birth. Returns undefined for any other text. */
 export function parseBirthYear(text, currentYear) {
-  const yearMatch = YEAR_PATTERN.exec(text.normalize('NFKC'));
-  const { monthFirst, dayFirst } = yearMatch ? {} : parseDateReadings(text);
-  const year = Number(yearMatch?.slice(1).join('') ?? (monthFirst ?? dayFirst)?.slice(0, 4));
+  const digits = removeNumberFormat(text);
+  const dates = YEAR_PATTERN.test(digits) ? [digits] : Object.values(parseDateReadings(text));
+  const year = Number(getYear(dates.find(Boolean) ?? ''));
   return year >= MIN_BIRTH_YEAR && year <= currentYear ? year : undefined;
 }

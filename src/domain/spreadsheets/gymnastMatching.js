@@ -1,11 +1,17 @@
+import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { formatGymnastName } from '../labels';
 import { getLevelKey } from '../roster';
 import { EMPTY_MEET_ROWS, listLiveRows } from '../rows';
 import { findEntryRow } from '../scoring';
-import { toNameKey } from '../text';
+import { foldText, toNameKey } from '../text';
 
-const getNameKey = (gymnast) => toNameKey(formatGymnastName(gymnast));
+const foldNameKey = weakMapMemoize((nameKey) => foldText(nameKey).replaceAll('.', ''));
+
+const getExactNameKey = (gymnast) => toNameKey(formatGymnastName(gymnast));
+
+/** People type one name with and without its accents and periods. */
+const getLooseNameKey = (gymnast) => foldNameKey(getExactNameKey(gymnast));
 
 const hasName = (row, name) => toNameKey(row.name) === toNameKey(name);
 
@@ -19,7 +25,7 @@ function preferCandidates(candidates, predicate) {
  * Splits `rows` into one list per gymnast. Without a team column, namesakes of one school are two
  * gymnasts if they are at different levels in the same meet or roster.
  */
-function groupRowsByGymnast(rows, getMeet) {
+function groupRowsByGymnast(rows, getMeet, getNameKey) {
   const getIdentityKey = (row) =>
     `${toNameKey(row.school ?? '')}\n${toNameKey(row.team ?? '')}\n${getNameKey(row)}\n${row.gender}/${row.birthYear}`;
   const groupByLevel = (levelRows) => groupBy(levelRows, (row) => getLevelKey(row.level ?? ''));
@@ -39,7 +45,12 @@ function groupRowsByGymnast(rows, getMeet) {
  * Returns `{ rows, latestRow, candidates, hasNamesake }` for each gymnast of `rows`. `candidates` are
  * the stored gymnasts that she could be. `defaultSchool`, if any, applies to rows without one.
  */
-export function matchGymnasts(rows, { getMeet, defaultSchool }, { tables, meetIndex }) {
+export function matchGymnasts(
+  rows,
+  { getMeet, defaultSchool, hasExactNames },
+  { tables, meetIndex },
+) {
+  const getNameKey = hasExactNames ? getExactNameKey : getLooseNameKey;
   const gymnastsByName = groupBy(listLiveRows(tables.gymnasts), getNameKey);
 
   // She may have changed teams since a meet of the file.
@@ -51,7 +62,7 @@ export function matchGymnasts(rows, { getMeet, defaultSchool }, { tables, meetIn
       .filter(Boolean)
       .map(({ teamId }) => tables.teams[teamId]);
 
-  return groupRowsByGymnast(rows, getMeet).map((group) => {
+  return groupRowsByGymnast(rows, getMeet, getNameKey).map((group) => {
     const latestRow = group.rows.reduce((latest, row) => (row.date > latest.date ? row : latest));
     const namesakes = gymnastsByName.get(getNameKey(latestRow));
     if (!namesakes) return { rows: group.rows, latestRow, candidates: [] };
@@ -75,6 +86,7 @@ export function matchGymnasts(rows, { getMeet, defaultSchool }, { tables, meetIn
         (!group.matchesLevel || hasLevel(gymnast)),
     );
     const candidates = [
+      (gymnast) => getExactNameKey(gymnast) === getExactNameKey(latestRow),
       (gymnast) => gymnast.birthYear === birthYear,
       hasLevel,
       (gymnast) => listTeams(gymnast, storedMeets).length > 1,

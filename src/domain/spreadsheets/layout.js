@@ -45,6 +45,8 @@ export function buildLayout(spreadsheet, settings, tables) {
     headers: { firstName: headers.fullName, lastName: headers.fullName, ...headers },
     usedCount: roles.filter(Boolean).length,
     hasNames: hasAnyField(roles, NAME_FIELDS),
+    // The app's own files hold names exactly as they are stored.
+    hasExactNames: spreadsheet.isRosterExport || spreadsheet.isReport,
     eventColumns: listEventColumns(roles),
     eventFinder: createEventFinder(tables),
     gendersByText: parseGenders([...listTexts('gender'), ...listTexts('teamGender')]),

@@ -4,7 +4,7 @@ import { parseBirthYear } from './dateText';
 import { removeEventList, splitFullName } from './nameText';
 import { readResults } from './resultsReader';
 import { validateCells, validateRecord } from './rowValidation';
-import { isBlankCell } from './scoreCells';
+import { isBlankCell, removeNumberFormat } from './scoreCells';
 
 /**
  * One valid record. It has the text of each field in the file, with these replaced or added:
@@ -28,7 +28,6 @@ const OPTIONAL_FIELDS = ['gender', 'level', 'birthYear', 'division', 'number', '
 
 const SUMMARY_PATTERN =
   /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
-const WHOLE_NUMBER_PATTERN = /^(\d+)[.,]0+$/;
 
 const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
 
@@ -47,11 +46,10 @@ function readCells({ line, fields }, layout) {
   if ('fullName' in cells) {
     Object.assign(cells, splitFullName(removeEventList(cells.fullName, layout.eventFinder)));
   }
-  // The app's own files hold names exactly as they are stored.
-  if (layout.isRosterExport || layout.isReport) return cells;
+  if (layout.hasExactNames) return cells;
 
   cells.lastName &&= removeEventList(cells.lastName, layout.eventFinder);
-  cells.number &&= cells.number.normalize('NFKC').replace(WHOLE_NUMBER_PATTERN, '$1');
+  cells.number &&= removeNumberFormat(cells.number);
   for (const field of OPTIONAL_FIELDS) {
     if (cells[field] && isBlankCell(cells[field])) cells[field] = '';
   }

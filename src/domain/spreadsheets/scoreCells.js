@@ -4,7 +4,8 @@ import { parseRank } from '../scoring';
 
 const BLANK_PATTERN = /^([-–—−_.]*|n\/?a|null|none|nan)$/i;
 const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|ret|retirad[ao])\.?$/;
-const POINTS_PATTERN = /^\+?(\d{1,3}([.,]\d*)?|[.,]\d+)$/;
+const POINTS_PATTERN = /^\+?(\d{1,3}([.,]\d*)?|[.,]\d+)(e[+-]\d\d)?$/i;
+const WHOLE_NUMBER_PATTERN = /^(\d{1,3}[ ,.']\d{3}|\d+)(?:[.,]0+)?$/;
 const EXHIBITION_PATTERN = /^(exh?|x) ?(?=\d)| ?\(?(exh?|x)\)?$/;
 // A results page may put the rank in the score's cell: "9.500 (2T)".
 const TRAILING_RANK_PATTERN = /^(\d+[.,]\d+)(?: ?\((.+)\)| (\S+))$/;
@@ -14,6 +15,10 @@ const FLOAT_TOLERANCE = 0.01;
 const normalizeCell = (text) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 
 export const isBlankCell = (text) => BLANK_PATTERN.test(text);
+
+/** Undoes a spreadsheet's formatting of a whole number: "1,102" and "1102.0" become "1102". */
+export const removeNumberFormat = (text) =>
+  WHOLE_NUMBER_PATTERN.exec(text.normalize('NFKC'))?.[1].replace(/\D/g, '') ?? text;
 
 /** Returns thousandths, or undefined unless `text` is a number with at most three decimals. */
 export function parsePoints(text) {

@@ -30,7 +30,11 @@ export const TEAM_PER_LEVEL = '\0teamPerLevel';
 /** Like matchGymnasts. The rows of a file without names belong to the gymnast of `settings`. */
 export function matchRows(rows, { layout, settings, getMeet }, data) {
   const matchAll = (namedRows) =>
-    matchGymnasts(namedRows, { getMeet, defaultSchool: settings.school }, data);
+    matchGymnasts(
+      namedRows,
+      { getMeet, defaultSchool: settings.school, hasExactNames: layout.hasExactNames },
+      data,
+    );
   if (layout.hasNames) return matchAll(rows);
 
   const stored = data.tables.gymnasts[settings.gymnastId];
