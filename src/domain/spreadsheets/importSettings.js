@@ -1,6 +1,5 @@
 import { getOnlyItem } from '../collections';
 import { isIsoDate } from '../dates';
-import { LEVEL_PRESETS } from '../roster';
 import { listLiveRows } from '../rows';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
 import { toNameKey } from '../text';
@@ -38,6 +37,8 @@ import { TEAM_PER_LEVEL } from './sourceGymnasts';
 // As the app names a report, with the " (1)" that a second download adds.
 const REPORT_NAME_PATTERN = /^(.+)-(\d{4}-\d{2}-\d{2})\b[^.]*\.csv$/i;
 
+const USUAL_TEAM_NAMES = ['Varsity', 'Junior Varsity', 'JV', 'Girls', 'Boys'];
+
 const replaceRole = (roles, columnIndex, role) =>
   roles.map((other, index) => (index === columnIndex ? role : other));
 
@@ -65,10 +66,7 @@ function suggestMeet({ fileName = '', roles, columns }, tables, today) {
 function suggestRoles({ roles, columns }, tables) {
   const teamIndex = roles.findIndex((role) => role?.field === 'team');
   if (teamIndex < 0 || hasField(roles, 'school') || !hasAnyField(roles, SCORE_FIELDS)) return roles;
-  const teamNames = [
-    ...LEVEL_PRESETS.highSchool,
-    ...listLiveRows(tables.teams).map(({ name }) => name),
-  ];
+  const teamNames = [...USUAL_TEAM_NAMES, ...listLiveRows(tables.teams).map(({ name }) => name)];
   if (teamNames.map(toNameKey).includes(toNameKey(columns[teamIndex].example))) return roles;
   return replaceRole(roles, teamIndex, { field: 'school' });
 }
