@@ -25,6 +25,14 @@ test('a save in one past meet keeps the cached result of another', async () => {
   expect(selectMeetResult(store.getState(), 'first', TODAY)).toBe(cachedResult);
 });
 
+test('a hosted meet’s winner is that of its highest level, not of the whole teams', async () => {
+  const gymnasts = { 'Ann Lee': { levelId: 'level-4' }, 'Ivy Adams': { school: 'Westfield' } };
+  const scores = { 'Ann Lee': [9.9], 'Maya Alvarez': [8], 'Ivy Adams': [9] };
+  const meet = { date: '2020-01-01', isHosted: true, scores };
+  const { store } = await createSeededStore(buildDataset({ gymnasts, meets: [meet] }));
+  expect(selectMeetResult(store.getState(), MEET_ID, TODAY).teamNames).toEqual(['Westfield']);
+});
+
 test('a meet does not wait for a deleted team', async () => {
   const { store } = await createSeededStore(DUAL_DATASET);
   store.dispatch(deleteRow('teams', 'northgate-varsity', 'Varsity'));

@@ -1,16 +1,31 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatMeetResult, formatTimeUntilMeet, isDistantMeet } from '../../domain';
 import { selectHasMeetStarted, selectIsMeetInProgress, selectMeetResult } from '../../redux';
 import { useToday } from '../hooks';
 import { MeetRow } from '../rows';
 import { RankBadge, TotalScore } from '../scores';
-import { Row, useI18n } from '../ui';
+import { Caption, Row, useI18n } from '../ui';
 import useMeetOpener from './useMeetOpener';
+
+// In a narrower window, measured in points at the default text size, the result gets its own line.
+const MIN_INLINE_WIDTH = 360;
+
+function ResultTotal({ result: { rank, total, isPartial } }) {
+  if (total === null) return null;
+  return (
+    <Row>
+      {rank && <RankBadge rank={rank} />}
+      <TotalScore total={total} isPartial={isPartial} />
+    </Row>
+  );
+}
 
 /** A row that opens `meet`, and shows its result once it is over. Other props go to MeetRow. */
 export default function MeetResultRow({ meet, ...rowProps }) {
   const { t } = useI18n();
+  const { width, fontScale } = useWindowDimensions();
   const today = useToday();
   const openMeet = useMeetOpener();
   // The first render skips the result, so that ranking a large meet does not delay the list.
@@ -24,30 +39,37 @@ export default function MeetResultRow({ meet, ...rowProps }) {
       selectIsMeetInProgress(state, meet.id, today) &&
       selectHasMeetStarted(state, meet.id),
   );
-  const showsTotal = result !== null && result.total !== null;
 
-  function listDetails() {
-    if (result) return [formatMeetResult(result, t)];
-    if (isRunning) return [t('meets.inProgress')];
-    return meet.date > today ? [formatTimeUntilMeet(meet, today, t), meet.location] : undefined;
+  function getContentProps() {
+    if (result && width / fontScale >= MIN_INLINE_WIDTH) {
+      return { details: [formatMeetResult(result, t)], trailing: <ResultTotal result={result} /> };
+    }
+    const hasChevron = !rowProps.action;
+    if (result) {
+      const resultLine = (
+        <Row>
+          <Caption style={styles.resultText}>{formatMeetResult(result, t)}</Caption>
+          <ResultTotal result={result} />
+        </Row>
+      );
+      return { hasChevron, details: [], children: resultLine };
+    }
+    if (isRunning) return { hasChevron, details: [t('meets.inProgress')] };
+    if (meet.date <= today) return { hasChevron };
+    return { hasChevron, details: [formatTimeUntilMeet(meet, today, t), meet.location] };
   }
 
   return (
     <MeetRow
       meet={meet}
-      details={listDetails()}
       showsYear={isDistantMeet(meet, today)}
-      trailing={
-        showsTotal && (
-          <Row>
-            {result.rank && <RankBadge rank={result.rank} />}
-            <TotalScore total={result.total} isPartial={result.isPartial} />
-          </Row>
-        )
-      }
-      hasChevron={!showsTotal && !rowProps.action}
       onPress={() => openMeet(meet.id)}
+      {...getContentProps()}
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  resultText: { flex: 1 },
+});

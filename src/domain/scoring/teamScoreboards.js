@@ -56,12 +56,12 @@ function buildScoreboard(standings, tables, isFinal) {
 }
 
 /** Returns a list of Scoreboards, highest level first. A meet of many teams has none. */
-export function buildScoreboards(sheet, tables, isInProgress) {
+export function buildScoreboards(sheet, tables, isInProgress, levelFilter) {
   if (sheet.teamIds.length > MAX_SCOREBOARD_COUNT * MAX_TEAM_COUNT) return [];
   const records = isInProgress
     ? [...listTeamRecords(sheet), ...listUnscoredTeamRecords(sheet, tables.teams)]
     : listTeamRecords(sheet);
-  return rankTeamRecords(records, sheet, tables)
+  return rankTeamRecords(records, sheet, tables, levelFilter)
     .filter(({ teams }) => teams.length >= MIN_TEAM_COUNT && teams.length <= MAX_TEAM_COUNT)
     .filter((standings) => listTeamsWithTotal(standings).length > 0)
     .slice(0, MAX_SCOREBOARD_COUNT)

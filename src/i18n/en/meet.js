@@ -14,10 +14,7 @@ export default {
     lateEntryTeam: 'Add to which team?',
     addTeam: 'Add a team to this meet',
     best: 'Best',
-    absent: 'Absent',
     lineups: 'Line-ups',
-    entries: 'Entries',
-    awards: 'Awards',
     finish: 'Finish meet',
     finishTitle: 'Finish this meet?',
     finishMessage_one:
@@ -34,7 +31,6 @@ export default {
     noMatches: 'No gymnast matches these filters.',
     showAll: 'Show everyone',
     eachGroup: 'Each group',
-    byNameOrNumber: 'Name or number',
     show: 'Filters',
     clear: 'Clear filters',
   },

@@ -69,7 +69,7 @@ export default {
     next: 'Next',
     hint: 'Type the team’s total on each event with its decimal point, such as 34.9.',
     fromScores: 'Its scores make {{total}}',
-    replacesScores: 'Replaces {{total}} from its scores',
+    replacesScores: 'Replaces {{total}}',
     invalid: 'Total must be 0–{{max}}, with up to 3 decimals',
   },
 };

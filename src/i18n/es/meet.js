@@ -14,10 +14,7 @@ export default {
     lateEntryTeam: '¿A qué equipo?',
     addTeam: 'Añadir otro equipo',
     best: 'Mejor',
-    absent: 'Ausente',
     lineups: 'Alineaciones',
-    entries: 'Inscripciones',
-    awards: 'Premios',
     finish: 'Terminar torneo',
     finishTitle: '¿Terminar este torneo?',
     finishMessage_one:
@@ -34,7 +31,6 @@ export default {
     noMatches: 'Nadie coincide con estos filtros.',
     showAll: 'Mostrar a todos',
     eachGroup: 'Cada grupo',
-    byNameOrNumber: 'Nombre o dorsal',
     show: 'Filtros',
     clear: 'Quitar filtros',
   },

@@ -15,7 +15,7 @@ export default {
     shareHeading_one: 'Resultados por equipos, la mejor nota por aparato',
     shareHeading_other: 'Resultados por equipos, las {{count}} mejores notas por aparato',
     teamAllAround: 'General del equipo',
-    teamAllAroundOf: 'General del equipo (suma de {{topN}})',
+    teamAllAroundOf: 'General del equipo (top {{topN}})',
     hasPartial: 'incluye una general parcial',
     noAllAround: 'Sin general del equipo',
     countingScores_one: 'Cuenta {{count}} nota',
@@ -69,7 +69,7 @@ export default {
     next: 'Siguiente',
     hint: 'Escribe el total del equipo en cada aparato con sus decimales, por ejemplo 34.9.',
     fromScores: 'Sus notas suman {{total}}',
-    replacesScores: 'Sustituye los {{total}} de sus notas',
+    replacesScores: 'En vez de {{total}}',
     invalid: 'El total debe ser de 0 a {{max}}, con hasta 3 decimales',
   },
 };

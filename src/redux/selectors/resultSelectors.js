@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   buildMeetResult,
   buildScoreboards,
+  getGroupLevelFilter,
   getOwnedRows,
   hasMeetStarted,
   isLive,
@@ -9,7 +10,7 @@ import {
   removeComputedRanks,
 } from '../../domain';
 import { selectFollowedGymnasts } from './historySelectors';
-import { selectMeetRows, selectMeetSheet, selectTeamStandings } from './meetSelectors';
+import { selectMeet, selectMeetRows, selectMeetSheet, selectTeamStandings } from './meetSelectors';
 import { selectTables } from './tableSelectors';
 
 // `today` is an argument, so that a cached result expires at midnight.
@@ -29,13 +30,24 @@ export const selectPublishedStandings = createSelector(
     isInProgress ? standingsList.map(removeComputedRanks) : standingsList,
 );
 
+/** The level filter that decides who wins. A hosted meet has team awards at each level. */
+export function selectResultLevelFilter(state, meetId) {
+  const meet = selectMeet(state, meetId);
+  return meet.isHosted ? getGroupLevelFilter(meet) : null;
+}
+
 export const selectScoreboards = createSelector(
-  [selectMeetSheet, selectTables, selectIsMeetInProgress],
+  [selectMeetSheet, selectTables, selectIsMeetInProgress, selectResultLevelFilter],
   buildScoreboards,
 );
 
 const selectResultSoFar = createSelector(
-  [selectMeetSheet, selectTeamStandings, (state) => selectFollowedGymnasts(state), selectTables],
+  [
+    selectMeetSheet,
+    (state, meetId) => selectTeamStandings(state, meetId, selectResultLevelFilter(state, meetId)),
+    (state) => selectFollowedGymnasts(state),
+    selectTables,
+  ],
   buildMeetResult,
 );
 

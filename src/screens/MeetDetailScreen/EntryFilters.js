@@ -14,7 +14,14 @@ import { SPACING } from '../../theme';
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
 /** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
-export default function EntryFilters({ entries, entriesByStatus, hasNumbers, filters, onChange }) {
+export default function EntryFilters({
+  entries,
+  entriesByStatus,
+  hasNumbers,
+  filters,
+  onChange,
+  onSearchFocusChange,
+}) {
   const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(false);
   const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
@@ -37,9 +44,11 @@ export default function EntryFilters({ entries, entriesByStatus, hasNumbers, fil
     <>
       {isSearchable && (
         <SearchField
-          label={t(hasNumbers ? 'filters.byNameOrNumber' : 'filters.byName')}
+          label={t(hasNumbers ? 'entries.search' : 'filters.byName')}
           value={filters.query}
           onChange={(query) => onChange({ query })}
+          onFocus={() => onSearchFocusChange(true)}
+          onBlur={() => onSearchFocusChange(false)}
         />
       )}
       <Row style={styles.statusRow}>

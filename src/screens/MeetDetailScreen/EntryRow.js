@@ -7,12 +7,17 @@ import {
   useAffiliationTables,
   useI18n,
 } from '../../components';
-import { formatGymnastName, formatTeamAndLevel, joinDetails } from '../../domain';
+import {
+  formatEntryNumber,
+  formatGymnastName,
+  formatTeamAndLevel,
+  joinDetails,
+} from '../../domain';
 
 function EntryStatus({ entry }) {
   const { t } = useI18n();
   if (entry.hasScores) return <TotalScore {...entry.allAround} />;
-  if (entry.isAbsent) return <Tag label={t('meetDetail.absent')} />;
+  if (entry.isAbsent) return <Tag label={t('entries.absent')} />;
   return <AppIcon name="plus-circle-outline" />;
 }
 
@@ -20,11 +25,12 @@ function EntryStatus({ entry }) {
 function EntryRow({ entry, isHosted, detail, onPress }) {
   const { t } = useI18n();
   const tables = useAffiliationTables(entry);
+  const name = formatGymnastName(entry.gymnast);
   return (
     <GymnastRow
       gymnast={entry.gymnast}
       affiliation={entry}
-      title={joinDetails([isHosted && entry.number, formatGymnastName(entry.gymnast)])}
+      title={isHosted && entry.number ? `${formatEntryNumber(entry)} ${name}` : name}
       description={joinDetails([
         formatTeamAndLevel(entry, tables, t),
         isHosted && entry.division,

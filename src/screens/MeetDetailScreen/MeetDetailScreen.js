@@ -44,6 +44,7 @@ export default function MeetDetailScreen({ navigation, route }) {
     status: hasScores && !isMeetInProgress(sheet, today) ? 'all' : null,
   }));
   const [isAddingEntry, setIsAddingEntry] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
 
   const { teamId, levelId } = filters;
   const { status, filteredEntries, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
@@ -82,6 +83,7 @@ export default function MeetDetailScreen({ navigation, route }) {
         hasNumbers={Boolean(meet.isHosted) && sheet.entries.some((entry) => entry.number)}
         filters={{ ...filters, status }}
         onChange={(changed) => setFilters({ ...filters, ...changed })}
+        onSearchFocusChange={setIsSearching}
       />
     </>
   );
@@ -97,7 +99,8 @@ export default function MeetDetailScreen({ navigation, route }) {
           lateEntryAction={lateEntryAction}
         />
       }
-      headerContent={<MeetScore meetId={meetId} teamId={teamId} />}
+      // With the keyboard open, a small phone has no room for both the score and the matches.
+      headerContent={!isSearching && <MeetScore meetId={meetId} teamId={teamId} />}
     >
       <CardList
         hasInputs

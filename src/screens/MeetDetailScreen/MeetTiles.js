@@ -13,8 +13,8 @@ const LINEUP_TILE = {
   labelKey: 'meetDetail.lineups',
 };
 const HOSTING_TILES = [
-  { routeName: 'MeetEntries', icon: 'clipboard-account-outline', labelKey: 'meetDetail.entries' },
-  { routeName: 'Awards', icon: 'medal-outline', labelKey: 'meetDetail.awards' },
+  { routeName: 'MeetEntries', icon: 'clipboard-account-outline', labelKey: 'entries.title' },
+  { routeName: 'Awards', icon: 'medal-outline', labelKey: 'awards.title' },
 ];
 
 export default function MeetTiles({ meet, entryCount }) {

@@ -1,18 +1,17 @@
 import {
   filterByQuery,
   filterEntries,
+  findEntryWithNumber,
   formatGymnastName,
   groupEntriesByStatus,
-  toNameKey,
 } from '../../domain';
 
 export const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
 
 /** A whole number finds its gymnast alone, so that 12 does not also list 120. */
 function searchEntries(entries, query) {
-  const queryKey = toNameKey(query);
-  const numberMatches = entries.filter(({ number }) => number && toNameKey(number) === queryKey);
-  if (numberMatches.length > 0) return numberMatches;
+  const numberedEntry = findEntryWithNumber(entries, query);
+  if (numberedEntry) return [numberedEntry];
   return filterByQuery(
     entries,
     query,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText, Caption, useCompactFontScale, useI18n, useTables } from '../../components';
 import {
-  formatEventCode,
+  buildEventCodes,
   formatEventShortName,
   formatGymnastName,
   formatItemName,
@@ -40,6 +40,7 @@ function ScoreLine({ name, events, note, renderCell, ...viewProps }) {
 
 export function CountedScoresHeader({ events }) {
   const { t } = useI18n();
+  const eventCodes = buildEventCodes(events, t);
   return (
     <ScoreLine
       name={
@@ -50,7 +51,7 @@ export function CountedScoresHeader({ events }) {
       events={events}
       renderCell={(event) => (
         <Caption isCompact variant="labelSmall" numberOfLines={1}>
-          {formatEventCode(event, t)}
+          {eventCodes[event.id]}
         </Caption>
       )}
     />

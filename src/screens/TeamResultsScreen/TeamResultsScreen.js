@@ -16,8 +16,13 @@ import {
   useTables,
   useToday,
 } from '../../components';
-import { EACH_GROUP, formatMeetAndDate, isMeetInProgress, toggleValue } from '../../domain';
-import { selectMeetSheet, selectPublishedStandings, updateFields } from '../../redux';
+import { formatMeetAndDate, isMeetInProgress, toggleValue } from '../../domain';
+import {
+  selectMeetSheet,
+  selectPublishedStandings,
+  selectResultLevelFilter,
+  updateFields,
+} from '../../redux';
 import { SPACING } from '../../theme';
 import { CountedScores, CountedScoresHeader } from './CountedScores';
 import DeductionRow from './DeductionRow';
@@ -33,7 +38,8 @@ export default function TeamResultsScreen({ route }) {
   const today = useToday();
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const { meet } = sheet;
-  const [levelFilter, setLevelFilter] = useState(meet.isHosted ? EACH_GROUP : null);
+  const initialLevelFilter = useSelector((state) => selectResultLevelFilter(state, meetId));
+  const [levelFilter, setLevelFilter] = useState(initialLevelFilter);
   const [expandedIds, setExpandedIds] = useState([]);
   const standingsList = useSelector((state) =>
     selectPublishedStandings(state, meetId, today, levelFilter),

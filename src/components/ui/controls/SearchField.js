@@ -4,7 +4,7 @@ import { createStyleHook, TOUCH_TARGET } from '../../../theme';
 import { useI18n } from '../hooks';
 import IconAction from './IconAction';
 
-export default function SearchField({ label, value, onChange, autoFocus = false }) {
+export default function SearchField({ label, value, onChange, ...inputProps }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -27,7 +27,6 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
       searchAccessibilityLabel={t('search.startTyping')}
       icon="magnify"
       value={value}
-      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       style={styles.bar}
@@ -38,6 +37,7 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
       }
       onIconPress={focusInput}
       onChangeText={onChange}
+      {...inputProps}
     />
   );
 }
