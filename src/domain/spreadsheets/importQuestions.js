@@ -18,6 +18,8 @@ import { matchRows } from './sourceGymnasts';
 // Each validator returns a translation key, or undefined if the value is valid.
 
 const GYMNAST_FIELDS = ['school', 'gender', 'team', 'level'];
+// A file of new gymnasts shows that within its first records, which saves reading it twice.
+const SAMPLE_RECORD_COUNT = 20;
 
 export function validateRoles(roles) {
   if (findRepeatedRole(roles)) return 'csv.errors.repeatedRole';
@@ -42,8 +44,11 @@ function hasUnknownGymnasts(layout, settings, data) {
   if (!layout.hasNames) return settings.gymnastName !== '';
   const getMeet = createMeetMatcher(settings, data.tables);
   const importer = { layout, settings: { ...settings, school: null }, getMeet };
-  const matches = matchRows(readRows(layout).rows, importer, data);
-  return matches.some(({ candidates }) => candidates.length !== 1);
+  const hasUnknownIn = (records) =>
+    matchRows(readRows({ ...layout, records }).rows, importer, data).some(
+      ({ candidates }) => candidates.length !== 1,
+    );
+  return hasUnknownIn(layout.records.slice(0, SAMPLE_RECORD_COUNT)) || hasUnknownIn(layout.records);
 }
 
 /**

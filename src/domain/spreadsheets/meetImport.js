@@ -153,7 +153,8 @@ export function importEntries(importedMeets, { session, context }, data, isOffic
       );
       return importEntry(
         source,
-        { meet, meetRows, events, entry },
+        // addExpectedEvents has left no event for an entry to add.
+        { meet, meetRows, events: [], entry },
         { session, context, isOfficial: (columnId) => isOfficial(meet.id, entry.id, columnId) },
       );
     });

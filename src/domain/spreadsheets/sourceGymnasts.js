@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { formatGymnastName, formatItemName } from '../labels';
 import { standardizeLevelName } from '../roster';
 import { normalizeName, toNameKey } from '../text';
@@ -43,6 +44,10 @@ export function matchRows(rows, { layout, settings, getMeet }, data) {
   return stored ? matches.map((match) => ({ ...match, candidates: [stored] })) : matches;
 }
 
+const formatLevel = weakMapMemoize((level, session, t) =>
+  formatItemName(session.findLevel(level) ?? { name: standardizeLevelName(level) }, t),
+);
+
 function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer) {
   const { settings, session, t } = importer;
   const { firstName, lastName, birthYear, teamGender } = latestRow;
@@ -60,10 +65,9 @@ function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, impor
   }
 
   const { school = settings.school, gender = settings.gender, level = settings.level } = latestRow;
-  let { team = settings.team } = latestRow;
-  if (team === TEAM_PER_LEVEL) {
-    team = formatItemName(session.findLevel(level) ?? { name: standardizeLevelName(level) }, t);
-  }
+  const defaultTeam =
+    settings.team === TEAM_PER_LEVEL ? formatLevel(level, session, t) : settings.team;
+  const { team = defaultTeam } = latestRow;
   return { ...fields, school, team, gender, level, hasNamesake };
 }
 
