@@ -8,8 +8,9 @@ import {
   rankEntries,
   sortByValue,
   sortGroups,
+  removeComputedRanks,
 } from '../scoring';
-import { getGroupLevelFilter, removeTeamRanks } from './resultsSheet';
+import { getGroupLevelFilter } from './resultsSheet';
 
 /**
  * A Group with its results.
@@ -67,7 +68,7 @@ function buildTeamGroup(standings, levelGroups, isPastMeet) {
   const missingRoutines = levelGroups.flatMap((group) => group.missingRoutines);
   // Each level is final on its own, since an early session gets its awards before the next starts.
   const { teams } =
-    isPastMeet || missingRoutines.length === 0 ? standings : removeTeamRanks(standings);
+    isPastMeet || missingRoutines.length === 0 ? standings : removeComputedRanks(standings);
   const contenders = teams.map((team) => ({ team, value: team.total, rank: team.rank }));
   return {
     key: `teams/${standings.id}`,

@@ -1,22 +1,16 @@
 import { listUnique } from '../collections';
-import { buildTeamStandings, EACH_GROUP, isMeetInProgress } from '../scoring';
+import { buildTeamStandings, EACH_GROUP, isMeetInProgress, removeComputedRanks } from '../scoring';
 import { buildMeetReport } from './reportModel';
-
-/** A team that has finished more events leads by whole events, so an interim rank misleads. */
-export const removeTeamRanks = (standings) => ({
-  ...standings,
-  teams: standings.teams.map((team) => ({ ...team, rank: undefined })),
-});
 
 /** The level filter that splits teams as the meet splits its gymnasts. */
 export const getGroupLevelFilter = (meet) => (meet.ranksLevelsTogether ? null : EACH_GROUP);
 
-/** Returns `{ standingsList, isInProgress }`, without team ranks while the meet is in progress. */
+/** Returns `{ standingsList, isInProgress }`, without computed ranks until the meet is over. */
 export function buildPublishedStandings(sheet, tables, { levelFilter, today }) {
   const standingsList = buildTeamStandings(sheet, tables, levelFilter);
   const isInProgress = isMeetInProgress(sheet, today);
   return {
-    standingsList: isInProgress ? standingsList.map(removeTeamRanks) : standingsList,
+    standingsList: isInProgress ? standingsList.map(removeComputedRanks) : standingsList,
     isInProgress,
   };
 }

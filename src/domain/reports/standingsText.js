@@ -66,8 +66,7 @@ function formatGroupLeaders(group, display) {
   return joinLines([title, ...lines]);
 }
 
-/** `standingsList` is a list of Standings. */
-export function formatStandingsText(standingsList, meet, display, isInProgress = false) {
+function formatStandingsText(standingsList, meet, display, isInProgress) {
   const { t } = display;
   return joinParagraphs([
     joinLines([

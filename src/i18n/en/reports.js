@@ -32,7 +32,7 @@ export default {
     deduction: 'Deduction −{{value}}',
     totalOnly: 'total only',
     typedTotals: 'event totals entered without individual scores',
-    inProgress: 'Meet in progress: no team places yet',
+    inProgress: 'Meet in progress',
     topThree: 'Top three',
     share: 'Share report',
   },

@@ -32,7 +32,7 @@ export default {
     deduction: 'Penalización −{{value}}',
     totalOnly: 'solo total',
     typedTotals: 'totales por aparato anotados sin notas individuales',
-    inProgress: 'Torneo en curso: aún sin puestos por equipos',
+    inProgress: 'Torneo en curso',
     topThree: 'Podio',
     share: 'Compartir resultados',
   },
