@@ -2,10 +2,10 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { dataExported, dataReplaced, rowsChanged } from './actions';
 
 /*
- * null | { messageKey, params?, undoRows? }
+ * null | { messageKey, params?, undoRows?, undoDrafts? }
  *
  * The snackbar's message; not persisted. `undoRows` is the change set that Undo writes: the earlier
- * rows exactly as they were, times included.
+ * rows exactly as they were, times included. `undoDrafts` are the draft records that it restores.
  */
 
 export const noticeSlice = createSlice({

@@ -17,7 +17,8 @@ export const storageSlice = createSlice({
   reducers: {
     writeSucceeded(state) {
       state.hasWriteFailed = false;
-      state.unsavedScoreIds = [];
+      // Every keystroke is a write, and an unchanged state spares all selectors a second run.
+      if (state.unsavedScoreIds.length > 0) state.unsavedScoreIds = [];
     },
     writeFailed(state) {
       state.hasWriteFailed = true;

@@ -1,5 +1,11 @@
 import { assert, integer, property } from 'fast-check';
-import { formatScore, getFieldState, isUnusuallyHigh, parseScore } from '../../src/domain';
+import {
+  formatScore,
+  getFieldState,
+  isUnusuallyHigh,
+  normalizeRankText,
+  parseScore,
+} from '../../src/domain';
 
 test.each([
   ['9.5', 9500],
@@ -67,8 +73,20 @@ describe('getFieldState', () => {
 test.each([
   [10001, 'F', 'level-10', true],
   [10000, 'F', 'level-10', false],
+  [19000, 'F', 'custom-jv', true],
   [15766, 'F', 'level-elite', false],
   [14000, 'M', 'level-9', false],
 ])('isUnusuallyHigh(%i, %s, %s) is %s', (value, gender, levelId, expected) => {
   expect(isUnusuallyHigh(value, gender, levelId)).toBe(expected);
+});
+
+test.each([
+  ['7t', '7T'],
+  ['1T2', '12T'],
+  ['03', '3'],
+  ['123456', '1234'],
+  ['0', ''],
+  ['T', ''],
+])('the typed rank %j becomes %j', (text, expectedText) => {
+  expect(normalizeRankText(text)).toBe(expectedText);
 });

@@ -1,4 +1,12 @@
 import { expect } from '@playwright/test';
+import { buildDataset } from '../support/buildDataset';
+import {
+  openRestoredMeet,
+  scoreAlternately,
+  setLineups,
+  startInputCount,
+  TAP_PAUSE_MS,
+} from './dualMeet';
 import { importRoster, test } from './fixtures';
 
 test('from an empty app to an emailed report, across a reload', async ({ openApp }) => {
@@ -29,7 +37,7 @@ test('from an empty app to an emailed report, across a reload', async ({ openApp
   await expect(app.getField('Vault')).toBeFocused();
   await app.page.keyboard.type('9.6');
   await app.pressButton('Save');
-  await app.pressButton('Vault, 2 of 2');
+  await app.pressButton(/^Vault/);
   await expect(app.getByRole('img', 'Saved')).toHaveCount(2);
 
   await app.page.reload();
@@ -64,25 +72,22 @@ test('a dual meet takes at most 4.2 taps and keys a score, and every total is ri
   await app.pressControl('checkbox', 'West');
   await app.pressButton('Save');
 
-  await app.page.evaluate(() => {
-    window.inputCount = 0;
-    for (const type of ['pointerdown', 'keydown']) {
-      window.addEventListener(type, () => (window.inputCount += 1), true);
-    }
-  });
+  const getInputCount = await startInputCount(app);
   await app.pressButton(/^Vault/);
   for (const eventIndex of eventIndexes) {
     for (const gymnastIndex of gymnastIndexes) {
       await expect(app.getField(`Gymnast No${gymnastIndex}`)).toBeFocused();
       await app.page.keyboard.type(String(getHundredths(gymnastIndex, eventIndex)));
-      await app.pressButton(/^(Next|Next event|Done)$/);
+      await app.pressButton('Next');
     }
+    await app.page.waitForTimeout(TAP_PAUSE_MS);
+    await app.pressButton(/^(Next: \w+|Done)$/);
   }
-  const inputsPerScore = (await app.page.evaluate(() => window.inputCount)) / 80;
+  const inputsPerScore = (await getInputCount()) / 80;
   expect(inputsPerScore).toBeGreaterThan(3);
   expect(inputsPerScore).toBeLessThanOrEqual(4.2);
 
-  await app.pressButton('Floor, 20 of 20');
+  await app.pressButton(/^Floor/);
   await app.getField('Gymnast No15').scrollIntoViewIfNeeded();
   await expect(app.getByRole('img', 'Saved')).toHaveCount(20);
   await app.page.reload();
@@ -97,6 +102,51 @@ test('a dual meet takes at most 4.2 taps and keys a score, and every total is ri
     /West.*111\.600.*Vault27\.450Bars27\.750Beam28\.050Floor28\.350All Around111\.600/,
     /East.*105\.600.*Vault25\.950Bars26\.250Beam26\.550Floor26\.850All Around105\.600/,
   ]);
+});
+
+test('two teams alternating on different events take at most 5.5 taps and keys a score', async ({
+  openApp,
+}) => {
+  // The top three score 9.125, 9.225 and 9.325 at home, and a point less away.
+  const buildTeam = (school, points, events, totals) => ({
+    school,
+    rotations: events.map((event, index) => ({
+      event,
+      total: totals[index],
+      routines: [2, 0, 3, 1].map((tenths) => ({
+        name: `${school} No${(tenths + index) % 5}`,
+        keys: `${points}${tenths}25`,
+      })),
+    })),
+  });
+  const teams = [
+    buildTeam(
+      'West',
+      9,
+      ['Vault', 'Bars', 'Beam', 'Floor'],
+      ['27.675', '55.350', '83.025', '110.700'],
+    ),
+    buildTeam(
+      'East',
+      8,
+      ['Bars', 'Vault', 'Floor', 'Beam'],
+      ['24.675', '49.350', '74.025', '98.700'],
+    ),
+  ];
+  const gymnasts = Object.fromEntries(
+    teams.flatMap(({ school }) =>
+      [0, 1, 2, 3, 4].map((index) => [`${school} No${index}`, { school }]),
+    ),
+  );
+  const app = await openApp();
+  await openRestoredMeet(app, buildDataset({ gymnasts, meets: [{}] }));
+  await setLineups(app, teams);
+
+  const getInputCount = await startInputCount(app);
+  await scoreAlternately(app, teams);
+  const inputsPerScore = (await getInputCount()) / 32;
+  expect(inputsPerScore).toBeGreaterThan(4);
+  expect(inputsPerScore).toBeLessThanOrEqual(5.5);
 });
 
 test('the sixth event and the All Around stay in view in the space above a small keyboard', async ({

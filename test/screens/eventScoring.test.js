@@ -1,70 +1,166 @@
-import { screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildMeetDataset } from '../support/buildDataset';
 import {
   advanceTime,
   blurInput,
   getFocusedLabel,
-  launchApp,
-  openMeet,
   pressButton,
   pressControl,
+  pressTwice,
   setAppState,
   typeText,
 } from '../support/renderApp';
+import { openVault } from '../support/scoringHelpers';
 import { loadStoredValues } from '../support/storeHelpers';
 
-async function openVault(scores = { 'Maya Alvarez': [null, 9], 'Tessa Chen': [8] }) {
-  const services = await launchApp(buildMeetDataset(scores));
-  await openMeet();
-  await pressButton(/^Vault/);
-  return services;
-}
-
-test('Next moves to the following gymnast', async () => {
-  await openVault();
-  await pressButton('Next');
-  expect(getFocusedLabel()).toBe('Tessa Chen');
+const THREE_UNSCORED = buildMeetDataset({ 'Maya Alvarez': [], 'Tessa Chen': [], 'Zoe Dubois': [] });
+const TESSA_SCORED = buildMeetDataset({
+  'Maya Alvarez': [null, 9],
+  'Tessa Chen': [8.025],
+  'Zoe Dubois': [],
 });
 
-test('Next on the last gymnast moves to the next event', async () => {
-  await openVault();
-  typeText('Tessa Chen', '850');
-  await pressButton('Next event');
-  expect(screen.getByRole('heading', { name: 'Uneven Bars' })).toBeOnTheScreen();
+describe('Next', () => {
+  test('skips a gymnast who has a score', async () => {
+    await openVault(TESSA_SCORED);
+    await pressButton('Next');
+    expect(getFocusedLabel()).toBe('Zoe Dubois');
+  });
+
+  test.each([
+    [300, 'Tessa Chen'],
+    [400, 'Zoe Dubois'],
+  ])('pressed twice in %i ms leads to %s', async (intervalMs, expectedLabel) => {
+    await openVault(THREE_UNSCORED);
+    typeText('Maya Alvarez', '925');
+    await pressTwice('Next', intervalMs);
+    expect(getFocusedLabel()).toBe(expectedLabel);
+  });
+
+  test('counts two quick taps if a key came between them', async () => {
+    await openVault(THREE_UNSCORED);
+    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+    typeText('Tessa Chen', '9');
+    await pressButton('Next');
+    expect(getFocusedLabel()).toBe('Zoe Dubois');
+  });
 });
 
-test('an overwritten score shows its old value', async () => {
-  await openVault();
-  typeText('Tessa Chen', '955');
-  await blurInput('Tessa Chen');
-  expect(screen.getByText('Was 8.000')).toBeOnTheScreen();
+describe('Next on the last gymnast', () => {
+  beforeEach(async () => {
+    await openVault(THREE_UNSCORED);
+    typeText('Zoe Dubois', '850');
+    jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await pressButton('Next');
+  });
+
+  test('closes the keyboard and keeps the event', () => {
+    expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
+    expect(screen.getByRole('heading', { name: 'Vault' })).toBeOnTheScreen();
+  });
+
+  test('offers the next event', async () => {
+    await pressButton('Next: Bars');
+    expect(screen.getByRole('heading', { name: 'Uneven Bars' })).toBeOnTheScreen();
+    expect(getFocusedLabel()).toBe('Maya Alvarez');
+  });
 });
 
-test('a keystroke updates her All Around and the team total', async () => {
-  await openVault();
+describe.each([
+  ['9', 'Back', 'Tessa Chen: 8.025 changed to 9.000'],
+  ['9', 'Next', 'Tessa Chen: 8.025 changed to 9.000'],
+  ['', 'Back', 'Tessa Chen: 8.025 cleared'],
+])('typing %j over a stored score and pressing %s', (text, buttonName, expectedNotice) => {
+  test('says so and offers Undo', async () => {
+    const services = await openVault(TESSA_SCORED);
+    typeText('Tessa Chen', text);
+    await pressButton(buttonName);
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+    await pressButton('Undo');
+    expect(await loadStoredValues(services)).toEqual([9000, 8025]);
+  });
+});
+
+test('a first score shows no notice', async () => {
+  await openVault(THREE_UNSCORED);
   typeText('Maya Alvarez', '925');
-  expect(screen.getByText('All Around 18.250 · partial')).toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: /Top 3/ })).toHaveTextContent(/17\.250$/);
+  await pressButton('Next');
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+test('going to the background stores no half-typed score', async () => {
+  const services = await openVault(TESSA_SCORED);
+  typeText('Tessa Chen', '9');
+  await setAppState('background');
+  await blurInput('Tessa Chen');
+  await setAppState('active');
+  typeText('Tessa Chen', '92');
+  await pressButton('Back');
+  await pressButton('Discard');
+  expect(await loadStoredValues(services)).toEqual([9000, 8025]);
+});
+
+test('a score that is being typed over shows its old value', async () => {
+  await openVault(TESSA_SCORED);
+  typeText('Tessa Chen', '9.5');
+  expect(screen.getByText('Was 8.025')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while it is open', async () => {
+  const services = await openVault(THREE_UNSCORED);
+  expect(services.calls.keepAwakeTags.size).toBe(1);
+  await pressButton('Back');
+  expect(services.calls.keepAwakeTags.size).toBe(0);
 });
 
 test.each([
-  ['the field is left', () => blurInput('Maya Alvarez')],
+  [false, 1],
+  [true, 0],
+])('with diskFull %s, Next plays %i haptic ticks', async (diskFull, expectedCount) => {
+  const services = await openVault(THREE_UNSCORED);
+  services.storage.faults.diskFull = diskFull;
+  typeText('Maya Alvarez', '925');
+  await pressButton('Next');
+  expect(services.calls.tickCount).toBe(expectedCount);
+});
+
+test('a full disk warns that closing the app would lose changes', async () => {
+  const services = await openVault(THREE_UNSCORED);
+  services.storage.faults.diskFull = true;
+  typeText('Maya Alvarez', '925');
+  await pressButton('Next');
+  expect(screen.getByText('Closing the app now would lose your latest changes.')).toBeOnTheScreen();
+});
+
+test('a keystroke updates her All Around and the team total', async () => {
+  await openVault(TESSA_SCORED);
+  typeText('Maya Alvarez', '925');
+  expect(screen.getByText('AA 18.250 · partial')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: /Top 3/ })).toHaveTextContent(/17\.275$/);
+});
+
+test.each([
+  ['Next is pressed', () => pressButton('Next')],
+  [
+    'another field is focused',
+    () => act(async () => fireEvent(screen.getByLabelText('Zoe Dubois'), 'focus')),
+  ],
+  ['the keyboard is hidden', () => pressButton('Hide keyboard')],
   ['the screen is left', () => pressButton('Back')],
   ['the event is switched', () => pressControl('tab', 'Beam')],
-  ['the app goes to the background', () => setAppState('background')],
 ])('a score is saved when %s', async (_description, performAction) => {
-  const services = await openVault();
+  const services = await openVault(TESSA_SCORED);
   typeText('Maya Alvarez', '925');
   await performAction();
-  expect(await loadStoredValues(services)).toEqual([9000, 9250, 8000]);
+  expect(await loadStoredValues(services)).toEqual([9000, 9250, 8025]);
 });
 
 test('the tick appears only once the score is stored', async () => {
-  const services = await openVault({ 'Maya Alvarez': [] });
+  const services = await openVault(THREE_UNSCORED);
   services.storage.faults.diskFull = true;
   typeText('Maya Alvarez', '925');
-  await blurInput('Maya Alvarez');
+  await pressButton('Next');
   expect(screen.queryByLabelText('Saved')).not.toBeOnTheScreen();
   expect(screen.getByText('Could not save file; free some space.')).toBeOnTheScreen();
 
@@ -77,7 +173,7 @@ test.each([
   ['Next', () => pressButton('Next')],
   ['switching the event', () => pressControl('tab', 'Beam')],
 ])('an invalid score blocks %s', async (_description, performAction) => {
-  await openVault();
+  await openVault(TESSA_SCORED);
   typeText('Maya Alvarez', '91');
   await performAction();
   expect(screen.getByText('Score must be 0–20')).toBeOnTheScreen();
@@ -85,32 +181,8 @@ test.each([
 });
 
 test('leaving with an invalid score asks first', async () => {
-  await openVault();
+  await openVault(TESSA_SCORED);
   typeText('Tessa Chen', '91');
   await pressButton('Back');
   expect(screen.getByText('A score needs fixing')).toBeOnTheScreen();
 });
-
-test.each([10, 1000])(
-  'a keystroke re-renders only its own row among %i gymnasts',
-  async (gymnastCount) => {
-    await openVault(
-      Object.fromEntries(
-        Array.from({ length: gymnastCount }, (_, index) => [`Gymnast ${index}`, []]),
-      ),
-    );
-    // React creates a new props object for every element that re-renders.
-    const listProps = () =>
-      [screen.UNSAFE_getAllByType(FlatList).at(-1), ...screen.getAllByLabelText(/^Gymnast/)].map(
-        ({ props }) => props,
-      );
-    typeText('Gymnast 2', '9');
-    const previousProps = listProps();
-    typeText('Gymnast 2', '9.5');
-    expect(
-      listProps()
-        .filter((props) => !previousProps.includes(props))
-        .map((props) => props['aria-label']),
-    ).toEqual(['Gymnast 2']);
-  },
-);

@@ -6,6 +6,12 @@ import { createSeededStore } from './storeHelpers';
 // Longer than any navigation transition, and shorter than a snackbar.
 const TRANSITION_MS = 800;
 
+// React Native's TextInput mock lacks setSelection and ignores autoFocus.
+TextInput.prototype.setSelection = jest.fn();
+TextInput.prototype.componentDidMount = function applyAutoFocus() {
+  if (this.props.autoFocus) this.focus();
+};
+
 export const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 /** Effects run when `act` exits, so timers that they start need a second pass. */
@@ -49,6 +55,14 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl('button', name);
 
+export async function pressTwice(name, intervalMs = 0) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  if (intervalMs > 0) await advanceTime(intervalMs);
+  fireEvent.press(button);
+  await finishTransitions();
+}
+
 // React Navigation gives a tab the role "button" on iOS.
 export const openTab = (name) => pressControl(/^(tab|button)$/, name);
 
@@ -63,7 +77,7 @@ export async function blurInput(label) {
   await advanceTime(0);
 }
 
-/** The label of the input on which the app last called focus(). */
+/** The label of the input that the app last focused, by focus() or autoFocus. */
 export const getFocusedLabel = () =>
   TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { noticeDismissed, selectNotice, undoChange } from '../../redux';
+import { noticeDismissed, selectNotice, undoNotice } from '../../redux';
 import { BOTTOM_BAR_HEIGHT, CENTERED_COLUMN, CONTROL_RADIUS, SPACING } from '../../theme';
 import { useAnnouncement, useI18n } from '../ui';
 
@@ -19,7 +19,7 @@ export default function NoticeSnackbar() {
   const message = notice && t(notice.messageKey, notice.params);
   const undoAction = notice?.undoRows && {
     label: t('notices.undo'),
-    onPress: () => dispatch(undoChange()),
+    onPress: () => dispatch(undoNotice()),
   };
   useAnnouncement(undoAction ? t('notices.undoAvailable', { message }) : message, { isLive: true });
 

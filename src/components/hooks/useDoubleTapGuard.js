@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
-import { selectDrafts } from '../../redux';
+import { selectDraftEditCount } from '../../redux';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 333;
 
 /**
  * `isDoubleTap()` is true while the screen is closing, and just after `recordTap()` unless a score
@@ -15,13 +15,16 @@ export default function useDoubleTapGuard() {
   const lastTapRef = useRef({ timestamp: 0 });
 
   function recordTap() {
-    lastTapRef.current = { timestamp: Date.now(), drafts: selectDrafts(store.getState()) };
+    lastTapRef.current = {
+      timestamp: Date.now(),
+      editCount: selectDraftEditCount(store.getState()),
+    };
   }
 
   function isDoubleTap() {
     if (!navigation.isFocused()) return true;
-    const { timestamp, drafts } = lastTapRef.current;
-    const hasTypedSince = drafts !== selectDrafts(store.getState());
+    const { timestamp, editCount } = lastTapRef.current;
+    const hasTypedSince = editCount !== selectDraftEditCount(store.getState());
     return !hasTypedSince && Math.abs(Date.now() - timestamp) < DOUBLE_TAP_INTERVAL_MS;
   }
 

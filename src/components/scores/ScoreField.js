@@ -1,132 +1,93 @@
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { formatScore, isUnusuallyHigh } from '../../domain';
-import { draftEdited, draftFinalized, selectFieldState } from '../../redux';
-import { SPACING } from '../../theme';
-import { AppText, Row, useAnnouncement, useI18n } from '../ui';
+import { formatCalculation, formatScore } from '../../domain';
+import {
+  draftEdited,
+  draftFinalized,
+  selectDraftRoutine,
+  selectFieldState,
+  selectIsScoreSuspect,
+} from '../../redux';
+import { useAnnouncement, useI18n } from '../ui';
+import InputRow from './InputRow';
+import { listRoutineTags } from './routineLabels';
 import ScoreInput from './ScoreInput';
 
-export const SCORE_FIELD_HEIGHT = 72;
-const MAX_NOTE_LINES = 2;
-
-/** In order of increasing importance. Only the last MAX_NOTE_LINES fit. */
-function listNotes(field, { gender, levelId, caption }, t) {
-  const reading = field.isShorthand && t('scores.readsAs', { score: formatScore(field.value) });
-  const replacement =
-    typeof field.replacedValue === 'number' &&
-    t('scores.was', { score: formatScore(field.replacedValue) });
-  const notes = [
-    { color: 'onSurfaceVariant', text: caption },
-    { color: 'primary', text: reading || replacement },
-    {
-      color: 'warning',
-      text: isUnusuallyHigh(field.value, gender, levelId) && t('scores.overTen'),
-    },
-  ];
-  return notes.filter((note) => note.text).slice(-MAX_NOTE_LINES);
+function formatTypingNote({ isShorthand, value, replacedValue }, t) {
+  if (isShorthand) return t('scores.readsAs', { score: formatScore(value) });
+  return (
+    typeof replacedValue === 'number' && t('scores.was', { score: formatScore(replacedValue) })
+  );
 }
 
 /**
- * The row that both scoring screens use for one gymnast on one event. It edits that score's draft;
- * saving is up to the screen. `label` is also the input's accessible name. It keeps to one line
- * unless `wraps` is set, since a virtualized list fixes the row's height.
+ * The row that both scoring screens use for one routine. It edits that score's draft; storing it is
+ * up to the screen. `label` is also the input's accessible name. A calculation replaces `summary`,
+ * and `detail` stays. `status` and `trailing` flank the input. Other props go to InputRow.
  */
 export default function ScoreField({
-  meetId,
-  gymnast,
+  routineKey,
   levelId,
-  eventId,
-  leading,
+  isByEvent = false,
   label,
-  caption,
-  tag,
+  detail,
+  summary,
+  tags = [],
+  trailingError,
   status,
-  wraps = false,
+  trailing,
   focusKey,
   focusRegistry,
-  onFocus,
-  onBlur,
   onSubmit,
+  ...rowProps
 }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
-  const field = useSelector(
-    (state) => selectFieldState(state, meetId, gymnast.id, eventId),
-    shallowEqual,
+  const field = useSelector((state) => selectFieldState(state, routineKey), shallowEqual);
+  const routine = useSelector((state) => selectDraftRoutine(state, routineKey), shallowEqual);
+  const isSuspect = useSelector((state) =>
+    selectIsScoreSuspect(state, routineKey, levelId, field.value),
   );
-  useAnnouncement(field.errorKey && t(field.errorKey));
-  const notes = listNotes(field, { gender: gymnast.gender, levelId, caption }, t);
-  const draftId = { gymnastId: gymnast.id, eventId };
+  useAnnouncement(isSuspect && t('scores.overTen'));
 
-  function handleFocus() {
-    focusRegistry.setFocusedKey(focusKey);
-    onFocus?.(focusKey);
-  }
-
-  function handleBlur() {
-    dispatch(draftFinalized(draftId));
-    onBlur?.();
+  function editDraft(text) {
+    const { meetId, gymnastId, eventId } = routineKey;
+    dispatch(
+      draftEdited({
+        meetId,
+        gymnastId,
+        kind: 'scores',
+        columnId: eventId,
+        draft: { text, isByEvent },
+      }),
+    );
   }
 
   return (
-    <View style={styles.container}>
-      <Row>
-        {leading}
-        <View style={styles.texts}>
-          <AppText
-            isCompact
-            variant="titleMedium"
-            numberOfLines={wraps ? undefined : 1}
-            ellipsizeMode="middle"
-          >
-            {label}
-          </AppText>
-          {notes.map(({ color, text }, index) => (
-            <Row key={color} wraps={wraps} style={styles.noteLine}>
-              <AppText
-                isCompact
-                color={color}
-                numberOfLines={notes.length > 1 || field.errorKey ? 1 : MAX_NOTE_LINES}
-                style={styles.note}
-              >
-                {text}
-              </AppText>
-              {index === 0 && tag}
-            </Row>
-          ))}
-        </View>
-        {status}
-        <ScoreInput
-          ref={(input) => focusRegistry.registerInput(focusKey, input)}
-          aria-label={label}
-          value={field.text}
-          hasError={Boolean(field.errorKey)}
-          onChangeText={(text) =>
-            dispatch(draftEdited({ ...draftId, text, previousValue: field.value }))
-          }
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          onSubmitEditing={() => onSubmit()}
-        />
-      </Row>
-      {field.errorKey && (
-        <AppText isCompact role="alert" variant="labelMedium" color="error" style={styles.error}>
-          {t(field.errorKey)}
-        </AppText>
-      )}
-    </View>
+    <InputRow
+      label={label}
+      tags={[...listRoutineTags(routine, t), ...tags]}
+      notes={[
+        { text: routine.calculation ? formatCalculation(routine.calculation, t) : summary },
+        { text: detail },
+        { text: formatTypingNote(field, t), color: 'primary' },
+        { text: isSuspect && t('scores.overTen'), color: 'warning' },
+      ]}
+      error={field.errorKey ? t(field.errorKey) : trailingError}
+      isFixedHeight={isByEvent}
+      {...rowProps}
+    >
+      {status}
+      <ScoreInput
+        focusRegistry={focusRegistry}
+        focusKey={focusKey}
+        aria-label={label}
+        value={field.text}
+        hasError={Boolean(field.errorKey)}
+        onChangeText={editDraft}
+        onBlur={() => dispatch(draftFinalized(routineKey))}
+        onSubmitEditing={() => onSubmit()}
+      />
+      {trailing}
+    </InputRow>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    minHeight: SCORE_FIELD_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
-  texts: { flex: 1 },
-  noteLine: { rowGap: 0 },
-  note: { flexShrink: 1 },
-  error: { marginTop: 1, textAlign: 'right' },
-});

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
@@ -9,44 +9,73 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme';
-import { useCompactFontScale } from '../ui';
+import { useCompactFontScale, useFocusedKey } from '../ui';
 
-const INPUT_WIDTH = 100;
+export const SCORE_INPUT_WIDTHS = { regular: 96, small: 52 };
+const MAX_TEXT_LENGTH = 16;
 
-export default function ScoreInput({ ref, hasError, onFocus, onBlur, ...inputProps }) {
+/** A numeric input that `focusRegistry` knows as `focusKey`. `isSmall` suits a rank. */
+export default function ScoreInput({
+  focusRegistry,
+  focusKey,
+  value,
+  isSmall = false,
+  hasError = false,
+  onBlur,
+  ...inputProps
+}) {
   const styles = useStyles();
   const theme = useTheme();
-  const width = INPUT_WIDTH * useCompactFontScale();
-  const [isFocused, setIsFocused] = useState(false);
-
+  const width = SCORE_INPUT_WIDTHS[isSmall ? 'small' : 'regular'] * useCompactFontScale();
   const inputRef = useRef(null);
-  useImperativeHandle(ref, () => inputRef.current);
+  const [isFocused, setIsFocused] = useState(false);
+  // On Android, focus() opens no keyboard before the view is attached, which autoFocus waits for.
+  const [autoFocus] = useState(() => focusRegistry.isPending(focusKey));
+  // The footer acts on this field even while the keyboard is closed.
+  const isCurrent = useFocusedKey(focusRegistry, (key) => key === focusKey);
+
+  useLayoutEffect(() => {
+    focusRegistry.registerInput(focusKey, inputRef.current);
+    return () => focusRegistry.registerInput(focusKey, null);
+  }, [focusRegistry, focusKey]);
 
   function handleFocus() {
+    // iOS applies selectTextOnFocus to the focus() command only, and not to a tap.
+    if (Platform.OS === 'ios' && value !== '') inputRef.current.setSelection(0, value.length);
     setIsFocused(true);
-    onFocus();
+    focusRegistry.setFocusedKey(focusKey);
   }
 
   function handleBlur() {
     setIsFocused(false);
-    onBlur();
+    onBlur?.();
   }
 
   return (
     <View>
       <TextInput
         ref={inputRef}
+        value={value}
         inputMode="decimal"
+        maxLength={MAX_TEXT_LENGTH}
+        autoFocus={autoFocus}
         // Keeps the keyboard open on Android's return key, which moves to the next field.
         submitBehavior="submit"
         // The selection is applied a moment after the focus, and could swallow a quick first digit.
-        selectTextOnFocus={!isFocused && inputProps.value !== ''}
+        selectTextOnFocus={!isFocused && value !== ''}
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        placeholderTextColor={theme.colors.onSurfaceVariant}
         cursorColor={theme.colors.primary}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, { width }]}
+        style={[
+          styles.input,
+          isSmall && styles.small,
+          isCurrent && styles.current,
+          hasError && styles.invalid,
+          { width },
+        ]}
         onFocus={handleFocus}
         onBlur={handleBlur}
         {...inputProps}
@@ -67,19 +96,27 @@ export default function ScoreInput({ ref, hasError, onFocus, onBlur, ...inputPro
 const useStyles = createStyleHook((colors) => ({
   input: {
     height: TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
     paddingVertical: 0,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
+    backgroundColor: colors.surface,
     color: colors.onSurface,
     fontFamily: FONT_FAMILIES.scoreSemiBold,
     fontSize: 24,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
   },
+  small: { paddingLeft: 0, paddingRight: 0, fontSize: 18, textAlign: 'center' },
   // An outline, because a thicker border would trigger a layout, and Android then reselects the
   // text.
-  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
+  current: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
   invalid: { borderColor: colors.error, outlineColor: colors.error, color: colors.error },
 }));

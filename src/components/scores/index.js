@@ -1,7 +1,13 @@
+export { default as FieldToolbar } from './FieldToolbar';
+export { default as HeaderScore } from './HeaderScore';
+export { default as InputRow, INPUT_ROW_HEIGHT } from './InputRow';
+export { default as LineupPickerDialog } from './LineupPickerDialog';
 export { default as NoScoresYet } from './NoScoresYet';
 export { default as RankBadge } from './RankBadge';
-export { default as ScoreField, SCORE_FIELD_HEIGHT } from './ScoreField';
+export { formatOrigin, listRoutineTags } from './routineLabels';
+export { default as RoutineMenu } from './RoutineMenu';
+export { default as ScoreField } from './ScoreField';
+export { default as ScoreInput, SCORE_INPUT_WIDTHS } from './ScoreInput';
 export { default as ScoreText } from './ScoreText';
 export { default as TotalScore } from './TotalScore';
-export { default as useScoreFields } from './useScoreFields';
 export { default as useEntryActions } from './useEntryActions';

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { editEntry, removeEntry, selectDraftEntry, selectMeet } from '../../redux';
+import { editEntry, removeEntry, selectDraftEntry, selectEntry, selectMeet } from '../../redux';
 import { useI18n } from '../ui';
 
 /** The menu actions of one gymnast in one meet. There are none once she has a score. */
@@ -7,7 +7,9 @@ export default function useEntryActions(meetId, gymnastId, { onRemoved } = {}) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const selectShownEntry = (state) => selectDraftEntry(state, meetId, gymnastId);
-  const hasScores = useSelector((state) => selectShownEntry(state).hasScores);
+  const hasScores = useSelector(
+    (state) => selectShownEntry(state).hasScores || selectEntry(state, meetId, gymnastId).hasScores,
+  );
   const isAbsent = useSelector((state) => selectShownEntry(state).isAbsent);
   const isLateEntry = useSelector((state) => {
     const { gymnast } = selectShownEntry(state);

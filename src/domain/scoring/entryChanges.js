@@ -1,3 +1,4 @@
+import { buildObject } from '../collections';
 import {
   createRow,
   getOwnedRows,
@@ -11,6 +12,7 @@ import {
   stampFields,
   updateRow,
 } from '../rows';
+import { getRowKey } from '../tables';
 import { findEventRow } from './entries';
 import { buildExpectedEventRows } from './meetEvents';
 
@@ -127,16 +129,32 @@ export function buildEntryChanges({ meet, meetRows, events, entry }, edit, conte
   return { scores, routines, entries, expectedEvents };
 }
 
+const BLANK_ROUTINE = { order: null, isExhibition: false, isScratched: false, teamId: null };
+
+/** A later edit undeletes the same routine row, which must not bring its old marks back. */
+function removeOwnedRow(tableName, row, context) {
+  const blankRow =
+    tableName === 'routines' ? updateRow(tableName, row, BLANK_ROUTINE, context) : row;
+  return removeRow(tableName, blankRow, context);
+}
+
+/** The change set that reverts `changes`: each row as in `previousMeetRows`, or removed if it is new. */
+export const buildEntryUndoRows = (previousMeetRows, changes, context) =>
+  buildObject(['scores', 'routines', 'entries'], (tableName) =>
+    changes[tableName].map(
+      (row) =>
+        getOwnedRows(previousMeetRows, tableName, row.gymnastId).find(
+          (previousRow) => getRowKey(tableName, previousRow) === getRowKey(tableName, row),
+        ) ?? removeOwnedRow(tableName, row, context),
+    ),
+  );
+
 /** Takes gymnasts who have no score out of a meet, with their routines. */
 export function buildEntryRemovalChanges(meetRows, gymnastIds, context) {
-  const blankRoutine = { order: null, isExhibition: false, isScratched: false, teamId: null };
-  const listLiveOwnedRows = (tableName) =>
-    gymnastIds.flatMap((id) => getOwnedRows(meetRows, tableName, id)).filter(isLive);
-  return {
-    entries: listLiveOwnedRows('entries').map((row) => removeRow('entries', row, context)),
-    // A later edit undeletes the same row, which must not bring its old marks back.
-    routines: listLiveOwnedRows('routines').map((row) =>
-      removeRow('routines', updateRow('routines', row, blankRoutine, context), context),
-    ),
-  };
+  return buildObject(['entries', 'routines'], (tableName) =>
+    gymnastIds
+      .flatMap((id) => getOwnedRows(meetRows, tableName, id))
+      .filter(isLive)
+      .map((row) => removeOwnedRow(tableName, row, context)),
+  );
 }

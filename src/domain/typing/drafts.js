@@ -1,54 +1,96 @@
-import { THOUSANDTHS_PER_POINT } from '../points';
-import { isNumberedLevel } from '../rows';
-import { formatScore, isScorePrefix, parseScore } from '../scoring';
+import areEqual from 'fast-deep-equal';
+import { weakMapMemoize } from 'reselect';
+import { ALL_AROUND, formatRank, parseRank, parseScore, replaceEntryValues } from '../scoring';
+import { findOfficialRank } from './fieldState';
 
-// A draft is `{ text, isFinal, previousValue }`: the text typed into a score field, whether the
-// user has left it, and the value it had before. `drafts` is { [eventId]: draft } for one gymnast.
+/**
+ * What was typed for one entry and is not stored yet.
+ *
+ * @typedef {object} EntryDrafts
+ * @property {Record<string, ScoreDraft>} scores By event id.
+ * @property {Record<string, { text: string }>} ranks By event id or ALL_AROUND.
+ * @property {Record<string, CalculatorForm>} calculations By event id.
+ *
+ * @typedef {object} ScoreDraft
+ * @property {string} text
+ * @property {boolean} [isFinal] The user has left the field.
+ * @property {boolean} [isByEvent] It was typed in Score by event.
+ * @property {object} [calculation] The calculator's inputs, if `text` is their result.
+ */
 
-const PERFECT_TEN = 10 * THOUSANDTHS_PER_POINT;
-
-/** Returns what a field displays: `{ text, value, replacedValue?, isShorthand?, errorKey? }`. */
-export function getFieldState(draft, storedValue = null) {
-  if (!draft) return { text: formatScore(storedValue, ''), value: storedValue };
-
-  const { value, isShorthand, errorKey } = parseScore(draft.text);
-  if (errorKey) {
-    const isErrorVisible = draft.isFinal || !isScorePrefix(draft.text);
-    return { text: draft.text, value, errorKey: isErrorVisible ? errorKey : undefined };
-  }
-  const replacedValue = draft.previousValue === value ? null : draft.previousValue;
-  if (draft.isFinal) return { text: formatScore(value, ''), value, replacedValue };
-  return { text: draft.text, value, replacedValue, isShorthand };
-}
+export const NO_DRAFTS = { scores: {}, ranks: {}, calculations: {} };
+export const DRAFT_KINDS = Object.keys(NO_DRAFTS);
 
 export const isInvalidDraft = (draft) => Boolean(draft && parseScore(draft.text).errorKey);
 
-/** Returns `{ [eventId]: value }` for the valid drafts. A null value clears the score. */
-export const parseValidDrafts = (drafts = {}) =>
-  Object.fromEntries(
-    Object.entries(drafts)
-      .filter(([, draft]) => !isInvalidDraft(draft))
-      .map(([eventId, draft]) => [eventId, parseScore(draft.text).value]),
-  );
+const applyRankDraft = (draft, storedRank) => (draft ? parseRank(draft.text) : storedRank);
 
-/** Overlays `drafts` on `storedValues`. A blank or invalid draft counts as no score. */
-export function applyDrafts(storedValues, drafts) {
-  if (!drafts) return storedValues;
-  const values = { ...storedValues };
-  for (const [eventId, draft] of Object.entries(drafts)) {
-    const { value } = parseScore(draft.text);
-    if (value === null) delete values[eventId];
-    else values[eventId] = value;
+/** `entry` as it would be with `drafts` stored. A blank or invalid draft counts as no score. */
+export const applyDrafts = weakMapMemoize((entry, drafts) => {
+  if (drafts === NO_DRAFTS) return entry;
+
+  const values = {};
+  const routines = entry.routines.map((routine) => {
+    const eventId = routine.event.id;
+    const draft = drafts.scores[eventId];
+    const { value } = draft ? parseScore(draft.text) : routine;
+    if (value !== null) values[eventId] = value;
+    return {
+      ...routine,
+      calculation: (draft ?? routine).calculation,
+      officialRank: applyRankDraft(drafts.ranks[eventId], routine.officialRank),
+    };
+  });
+  const officialRank = applyRankDraft(drafts.ranks[ALL_AROUND], entry.officialRank);
+  const isAbsent = entry.isAbsent && Object.keys(values).length === 0;
+  return replaceEntryValues({ ...entry, routines, officialRank, isAbsent }, values);
+});
+
+const differsFromRoutine = (draft, routine) =>
+  isInvalidDraft(draft) ||
+  parseScore(draft.text).value !== routine.value ||
+  !areEqual(draft.calculation, routine.calculation);
+
+/**
+ * Returns `{ kind, columnId, draft }` for each of `drafts` that differs from the stored `entry`.
+ * Drafts on an event that has left her score sheet are omitted.
+ */
+export function listUnsavedDrafts(entry, drafts) {
+  const unsavedDrafts = [];
+  function addDraft(kind, columnId, isUnsaved) {
+    const draft = drafts[kind][columnId];
+    if (draft && isUnsaved(draft)) unsavedDrafts.push({ kind, columnId, draft });
   }
-  return values;
+  const addRankDraft = (columnId) =>
+    addDraft(
+      'ranks',
+      columnId,
+      ({ text }) => text !== formatRank(findOfficialRank(entry, columnId)),
+    );
+
+  for (const routine of entry.routines) {
+    const eventId = routine.event.id;
+    addDraft('scores', eventId, (draft) => differsFromRoutine(draft, routine));
+    addDraft('calculations', eventId, (form) => Object.values(form.texts).some(Boolean));
+    addRankDraft(eventId);
+  }
+  addRankDraft(ALL_AROUND);
+  return unsavedDrafts;
 }
 
-export const hasUnsavedDrafts = (storedValues, drafts = {}) =>
-  Object.entries(drafts).some(
-    ([eventId, draft]) =>
-      isInvalidDraft(draft) || parseScore(draft.text).value !== (storedValues[eventId] ?? null),
-  );
+/** The EntryEdit that stores valid `drafts`. A typed score drops the stored calculation. */
+export function buildDraftEdit(entry, drafts) {
+  const edit = { values: {}, scoreFields: {} };
+  const getRankFields = (columnId) =>
+    drafts.ranks[columnId] && { officialRank: parseRank(drafts.ranks[columnId].text) ?? null };
 
-/** Women at Levels 1 to 10 are scored out of 10, so a higher value is probably a typing error. */
-export const isUnusuallyHigh = (value, gender, levelId) =>
-  value > PERFECT_TEN && gender === 'F' && isNumberedLevel(levelId);
+  for (const { event } of entry.routines) {
+    const draft = drafts.scores[event.id];
+    if (draft) edit.values[event.id] = parseScore(draft.text).value;
+    edit.scoreFields[event.id] = {
+      ...(draft && { calculation: draft.calculation ?? null }),
+      ...getRankFields(event.id),
+    };
+  }
+  return { ...edit, fields: getRankFields(ALL_AROUND) };
+}

@@ -1,7 +1,12 @@
-import { buildEntryChanges, buildEntryRemovalChanges, concatChanges } from '../../domain';
+import {
+  buildEntryChanges,
+  buildEntryRemovalChanges,
+  buildEntryUndoRows,
+  concatChanges,
+} from '../../domain';
 import { selectEntry, selectMeet, selectMeetRows } from '../selectors/meetSelectors';
 import { selectEvents } from '../selectors/tableSelectors';
-import { commitChanges } from './commitChanges';
+import { commitChanges, createWriteContext } from './commitChanges';
 
 /** Applies `{ [gymnastId]: EntryEdit }` to one meet, in a single write. */
 export const editEntries = (meetId, editsByGymnastId) =>
@@ -23,6 +28,16 @@ export const editEntries = (meetId, editsByGymnastId) =>
   });
 
 export const editEntry = (meetId, gymnastId, edit) => editEntries(meetId, { [gymnastId]: edit });
+
+/** Like editEntries, and returns the `undoRows` for a notice. */
+export const editEntriesWithUndo = (meetId, editsByGymnastId) => (dispatch, getState, services) => {
+  const previousMeetRows = selectMeetRows(getState(), meetId);
+  const changes = dispatch(editEntries(meetId, editsByGymnastId));
+  return buildEntryUndoRows(previousMeetRows, changes, createWriteContext(services));
+};
+
+export const editRoutine = ({ meetId, gymnastId, eventId }, fields) =>
+  editEntry(meetId, gymnastId, { routineFields: { [eventId]: fields } });
 
 /** Takes a gymnast who has no score out of a meet. She stays listed if she is on one of its teams. */
 export const removeEntry = (meetId, gymnastId) =>

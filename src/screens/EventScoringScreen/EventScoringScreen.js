@@ -1,109 +1,66 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import {
-  ActionButton,
-  Caption,
   ChipTabs,
-  IconAction,
   LeaveGuard,
+  LineupPickerDialog,
   Screen,
-  useAppStateListener,
-  useDoubleTapGuard,
   useI18n,
-  useScoreFields,
+  useRow,
 } from '../../components';
-import { filterEntries, formatDistinctEventName, formatItemName, joinDetails } from '../../domain';
-import { draftsDiscarded, saveAllDrafts, selectMeetSheet } from '../../redux';
+import { formatDistinctEventName, formatItemName } from '../../domain';
+import { addToLineup, selectPageProgress } from '../../redux';
+import { useServices } from '../../services';
 import { CENTERED_COLUMN, SPACING } from '../../theme';
+import LineupAction from './LineupAction';
+import NumberFinder from './NumberFinder';
+import PageSubtitle from './PageSubtitle';
+import ScoringFooter from './ScoringFooter';
 import ScoringList from './ScoringList';
-import useEventPage from './useEventPage';
+import TeamSwitcher from './TeamSwitcher';
+import useScoringFocus from './useScoringFocus';
 
-export default function EventScoringScreen({ navigation, route }) {
-  const { meetId, eventId, teamId, levelId } = route.params;
+function useKeepAwake(tag) {
+  const { screen } = useServices();
+  useEffect(() => {
+    screen.keepAwake(tag);
+    return () => {
+      screen.allowSleep(tag);
+    };
+  }, [screen, tag]);
+}
+
+export default function EventScoringScreen({ route }) {
+  const { meetId, eventId, teamId = null, levelId = null } = route.params;
+  const page = { meetId, eventId, teamId, levelId };
   const { t } = useI18n();
   const dispatch = useDispatch();
-  const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const listRef = useRef(null);
-  const [isOnLastField, setIsOnLastField] = useState(false);
-
-  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
-  // The rows are fixed on opening, so that clearing a score cannot remove the row being edited.
-  const [entries] = useState(() => filterEntries(sheet.entries, { teamId, levelId }));
-  const { event, events, nextEvent, cells, fields } = useEventPage(sheet, entries, eventId);
-  const { focusRegistry, initialField, moveFocus, reportValidity, reportFocusedValidity } =
-    useScoreFields({
-      meetId,
-      fields,
-      pageKey: eventId,
-      scrollToField: ({ index }) => listRef.current.scrollToIndex({ index, animated: false }),
-    });
-
-  /** Saves every valid draft. Returns false, and focuses the field, if an invalid one remains. */
-  function saveDrafts() {
-    dispatch(saveAllDrafts(meetId));
-    return reportValidity();
-  }
-
-  function switchEvent(nextEventId) {
-    if (!saveDrafts()) return;
-    dispatch(draftsDiscarded());
-    recordTap();
-    setIsOnLastField(false);
-    navigation.setParams({ eventId: nextEventId });
-  }
-
-  const advanceFocus = () => {
-    if (isDoubleTap() || !reportFocusedValidity()) return;
-    if (fields.length > 1 && moveFocus(1)) return;
-    if (nextEvent) switchEvent(nextEvent.id);
-    else if (saveDrafts()) navigation.goBack();
-  };
-
-  const handleFocus = (key) => setIsOnLastField(key === fields.at(-1).key);
-
-  useAppStateListener((appState) => {
-    if (appState !== 'active') dispatch(saveAllDrafts(meetId));
-  });
-
-  const listedIds = new Set(fields.map((field) => field.gymnastId));
-  const scoredCount = sheet.entries.filter(
-    (entry) => listedIds.has(entry.id) && eventId in entry.values,
-  ).length;
-  const finalLabel = nextEvent ? t('eventScoring.nextEvent') : t('common.done');
-
-  const footer = (
-    <>
-      <View style={styles.previous}>
-        <IconAction
-          icon="chevron-up"
-          color="primary"
-          label={t('scores.previousField')}
-          onPress={() => moveFocus(-1)}
-        />
-      </View>
-      <Caption isCompact numberOfLines={2} style={styles.hint}>
-        {t('eventScoring.autoSave')}
-      </Caption>
-      <ActionButton
-        compact
-        label={isOnLastField || fields.length === 1 ? finalLabel : t('eventScoring.next')}
-        style={styles.next}
-        onPress={advanceFocus}
-      />
-    </>
+  const focus = useScoringFocus(page, listRef);
+  const event = useRow('events', eventId);
+  const events = useSelector(
+    (state) => selectPageProgress(state, page).map((progress) => progress.event),
+    shallowEqual,
   );
+  // `{ lineupKey, replacedId? }` while a substitute is being picked.
+  const [substitution, setSubstitution] = useState(null);
+  useKeepAwake(route.key);
+  const { focusRegistry } = focus;
+
+  function addSubstitute({ lineupKey, replacedId }, gymnastId) {
+    dispatch(addToLineup(meetId, lineupKey, gymnastId, replacedId));
+    focus.focusGymnast(gymnastId);
+  }
 
   return (
     <Screen
       title={formatItemName(event, t)}
-      subtitle={joinDetails([
-        t('eventScoring.progress', { scoredCount, expectedCount: fields.length }),
-        sheet.meet.name,
-      ])}
-      footer={footer}
+      subtitle={<PageSubtitle page={page} focus={focus} />}
+      actions={<LineupAction page={page} focus={focus} />}
+      footer={<ScoringFooter page={page} focus={focus} onSubstitute={setSubstitution} />}
     >
-      <View style={styles.tabs}>
+      <View style={styles.controls}>
         <ChipTabs
           options={events.map((option) => ({
             value: option.id,
@@ -111,32 +68,40 @@ export default function EventScoringScreen({ navigation, route }) {
             label: formatDistinctEventName(option, events, t),
           }))}
           value={eventId}
-          onChange={switchEvent}
+          onChange={(nextEventId) => focus.openEvent({ eventId: nextEventId })}
         />
+        <TeamSwitcher page={page} focus={focus} />
+        <NumberFinder page={page} focus={focus} />
       </View>
       <ScoringList
+        key={eventId}
         ref={listRef}
-        meet={sheet.meet}
-        eventId={eventId}
-        cells={cells}
-        initialIndex={initialField?.eventId === eventId ? initialField.index : 0}
+        page={page}
         focusRegistry={focusRegistry}
-        onFocus={handleFocus}
-        onSubmit={advanceFocus}
+        onSubmit={focus.focusNext}
+        onSubstitute={setSubstitution}
       />
+      {substitution && (
+        <LineupPickerDialog
+          includesReserves
+          title={t('eventScoring.addSubstitute')}
+          meetId={meetId}
+          lineupKey={substitution.lineupKey}
+          onChange={(gymnastId) => addSubstitute(substitution, gymnastId)}
+          onDismiss={() => setSubstitution(null)}
+        />
+      )}
       <LeaveGuard
         title={t('leave.invalidTitle')}
         message={t('leave.invalidMessage')}
-        shouldConfirm={() => !saveDrafts()}
-        onStay={reportValidity}
+        shouldConfirm={() => !focus.savePage()}
+        onStay={focus.savePage}
+        onLeave={focus.discardInvalidDrafts}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  previous: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
-  hint: { flex: 1 },
-  next: { minWidth: 152 },
+  controls: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

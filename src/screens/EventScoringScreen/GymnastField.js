@@ -1,46 +1,88 @@
-import { memo } from 'react';
-import { View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { AppIcon, ScoreField, useI18n } from '../../components';
-import { formatGymnastName, formatScore, joinDetails } from '../../domain';
-import { saveGymnastDrafts, selectDraftEntry, selectIsScoreStored } from '../../redux';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  AppIcon,
+  Caption,
+  formatOrigin,
+  ScoreField,
+  useI18n,
+  useIsNarrow,
+  useRow,
+  useTables,
+} from '../../components';
+import {
+  findRoutine,
+  formatScore,
+  formatScoringName,
+  formatTeamName,
+  isForOtherTeam,
+  joinDetails,
+} from '../../domain';
+import { selectDraftEntry, selectIsScoreStored } from '../../redux';
+import { SPACING } from '../../theme';
+import { toFocusKey } from './focusKeys';
 
-function GymnastField({ meetId, gymnast, eventId, ...fieldProps }) {
+function StoredMark({ routineKey }) {
   const { t } = useI18n();
-  const dispatch = useDispatch();
-  const isStored = useSelector((state) => selectIsScoreStored(state, meetId, gymnast.id, eventId));
-  const { total, isPartial } = useSelector(
-    (state) => selectDraftEntry(state, meetId, gymnast.id).allAround,
-    shallowEqual,
+  const isStored = useSelector((state) => selectIsScoreStored(state, routineKey));
+  if (!isStored) return null;
+  return (
+    <View accessible role="img" aria-label={t('eventScoring.saved')} style={styles.storedMark}>
+      <AppIcon name="check-circle" color="success" size={18} />
+    </View>
   );
-  const caption =
-    total === null
-      ? t('eventScoring.noScores')
-      : joinDetails([
-          `${t('scores.allAround')} ${formatScore(total)}`,
-          isPartial && t('scores.partial'),
-        ]);
+}
+
+function formatAllAround({ total, isPartial }, isNarrow, t) {
+  if (total === null) return undefined;
+  const label = isNarrow ? t('scores.allAroundCode') : t('scores.allAround');
+  return joinDetails([`${label} ${formatScore(total)}`, isPartial && t('scores.partial')]);
+}
+
+/** `position` is hers in the line-up, if `hasLineup`. Other props go to ScoreField. */
+export default function GymnastField({
+  routineKey,
+  position,
+  hasLineup,
+  showsTeam,
+  ...fieldProps
+}) {
+  const { meetId, gymnastId, eventId } = routineKey;
+  const { t } = useI18n();
+  const isNarrow = useIsNarrow();
+  const meet = useRow('meets', meetId);
+  const tables = useTables('teams', 'schools');
+  const entry = useSelector((state) => selectDraftEntry(state, meetId, gymnastId));
+  const routine = findRoutine(entry, eventId);
 
   return (
     <ScoreField
-      meetId={meetId}
-      gymnast={gymnast}
-      eventId={eventId}
-      focusKey={gymnast.id}
-      label={formatGymnastName(gymnast)}
-      caption={caption}
-      status={
-        isStored && (
-          <View accessible role="img" aria-label={t('eventScoring.saved')}>
-            <AppIcon name="check-circle" color="success" size={20} />
-          </View>
+      isByEvent
+      routineKey={routineKey}
+      levelId={entry.levelId}
+      focusKey={toFocusKey(routineKey)}
+      leading={
+        hasLineup && (
+          <Caption isCompact variant="titleSmall" style={styles.position}>
+            {position}
+          </Caption>
         )
       }
-      onBlur={() => dispatch(saveGymnastDrafts(meetId, gymnast.id))}
+      label={formatScoringName(entry, meet)}
+      summary={formatAllAround(entry.allAround, isNarrow, t)}
+      detail={joinDetails([
+        meet.isHosted && entry.division,
+        showsTeam && formatTeamName(tables.teams[routine.teamId], tables),
+        isForOtherTeam(routine, entry) && formatOrigin(entry.teamId, routine.teamId, tables, t),
+      ])}
+      tags={entry.isAbsent ? [{ label: t('routineMenu.absent') }] : []}
+      status={<StoredMark routineKey={routineKey} />}
       {...fieldProps}
     />
   );
 }
 
-// Saving one score re-renders the list, and this skips the other rows.
-export default memo(GymnastField);
+const styles = StyleSheet.create({
+  position: { minWidth: SPACING.lg, textAlign: 'center' },
+  storedMark: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+});

@@ -1,60 +1,107 @@
+import { useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
+  AddRow,
   CardCell,
   computeCellLayouts,
+  INPUT_ROW_HEIGHT,
   InputScrollView,
-  SCORE_FIELD_HEIGHT,
+  listCells,
   useCompactFontScale,
+  useI18n,
   useScrollProps,
   VIRTUALIZATION_PROPS,
 } from '../../components';
+import { selectEventLayout } from '../../redux';
 import { BOTTOM_BAR_HEIGHT } from '../../theme';
+import { parseFocusKey } from './focusKeys';
 import GymnastField from './GymnastField';
-import TeamHeading from './TeamHeading';
+import SectionHeading from './SectionHeading';
 
-const HEADING_HEIGHT = 42;
+const HEADING_HEIGHT = 40;
+const SUBSTITUTE_ROW_HEIGHT = 54;
+const SUBSTITUTE_ITEM = { id: ':substitute' };
 // The keyboard covers the rest of the screen.
 const INITIAL_ROW_COUNT = 6;
 
 // The extra offset keeps part of the next gymnast's row in view.
 const renderScrollView = (scrollViewProps) => (
-  <InputScrollView extraOffset={SCORE_FIELD_HEIGHT / 2} {...scrollViewProps} />
+  <InputScrollView extraOffset={INPUT_ROW_HEIGHT / 2} {...scrollViewProps} />
 );
 
-const getCellHeight = (cell) => SCORE_FIELD_HEIGHT + (cell.isFirst ? HEADING_HEIGHT : 0);
+const getRowHeight = (item) =>
+  item === SUBSTITUTE_ITEM ? SUBSTITUTE_ROW_HEIGHT : INPUT_ROW_HEIGHT;
+const getCellHeight = (cell) => getRowHeight(cell.item) + (cell.isFirst ? HEADING_HEIGHT : 0);
+const findCellIndex = (cells, gymnastId) => cells.findIndex((cell) => cell.item.id === gymnastId);
 
-/** `fieldProps` go to every GymnastField, and must keep their identity between renders. */
-export default function ScoringList({ ref, meet, eventId, cells, initialIndex, ...fieldProps }) {
-  const scrollProps = useScrollProps();
+const toListSection = (section) => ({
+  ...section,
+  gymnastIds: section.items.map(({ id }) => id),
+  items: section.hasLineup ? [...section.items, SUBSTITUTE_ITEM] : section.items,
+});
+
+function ScoringCell({ page, cell, focusRegistry, onSubmit, onSubstitute }) {
+  const { t } = useI18n();
   const fontScale = useCompactFontScale();
-  const layouts = computeCellLayouts(cells, (cell) => getCellHeight(cell) * fontScale);
+  const { meetId, eventId } = page;
+  const { section, item, isFirst, isLast } = cell;
+  const { teamId, gender } = section;
 
-  const renderCell = ({ item: { section, item: entry, isFirst, isLast } }) => (
+  return (
     <>
       {isFirst && (
-        <TeamHeading
-          meet={meet}
-          eventId={eventId}
-          section={section}
-          height={HEADING_HEIGHT * fontScale}
-        />
+        <SectionHeading page={page} section={section} height={HEADING_HEIGHT * fontScale} />
       )}
       <CardCell
         isFirst={isFirst}
         isLast={isLast}
-        style={{ height: SCORE_FIELD_HEIGHT * fontScale }}
+        style={{ height: getRowHeight(item) * fontScale }}
       >
-        <GymnastField
-          meetId={meet.id}
-          gymnast={entry.gymnast}
-          levelId={entry.levelId}
-          eventId={eventId}
-          {...fieldProps}
-        />
+        {item === SUBSTITUTE_ITEM ? (
+          <AddRow
+            label={t('eventScoring.addSubstitute')}
+            onPress={() => onSubstitute({ lineupKey: { teamId, gender, eventId } })}
+          />
+        ) : (
+          <GymnastField
+            routineKey={{ meetId, gymnastId: item.id, eventId }}
+            position={item.position}
+            hasLineup={section.hasLineup}
+            showsTeam={!teamId}
+            focusRegistry={focusRegistry}
+            onSubmit={onSubmit}
+          />
+        )}
       </CardCell>
     </>
   );
+}
 
+function useCells(page) {
+  const sections = useSelector((state) => selectEventLayout(state, page));
+  return listCells(sections.map(toListSection));
+}
+
+/** Every prop goes to each cell, and must keep its identity between renders. */
+export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubstitute }) {
+  const scrollProps = useScrollProps();
+  const fontScale = useCompactFontScale();
+  const cells = useCells(page);
+  const listRef = useRef(null);
+  const [initialIndex] = useState(() =>
+    findCellIndex(cells, parseFocusKey(focusRegistry.getFocusedKey())?.gymnastId),
+  );
+
+  useImperativeHandle(ref, () => ({
+    scrollToGymnast(gymnastId) {
+      const index = findCellIndex(cells, gymnastId);
+      // A substitute is not listed until the next render.
+      if (index >= 0) listRef.current.scrollToIndex({ index, animated: false });
+    },
+  }));
+
+  const layouts = computeCellLayouts(cells, (cell) => getCellHeight(cell) * fontScale);
   return (
     <FlatList
       {...scrollProps}
@@ -62,9 +109,17 @@ export default function ScoringList({ ref, meet, eventId, cells, initialIndex, .
       // Every mounted field checks its draft on each keystroke.
       windowSize={3}
       initialNumToRender={INITIAL_ROW_COUNT}
-      ref={ref}
+      ref={listRef}
       data={cells}
-      renderItem={renderCell}
+      renderItem={({ item }) => (
+        <ScoringCell
+          page={page}
+          cell={item}
+          focusRegistry={focusRegistry}
+          onSubmit={onSubmit}
+          onSubstitute={onSubstitute}
+        />
+      )}
       renderScrollComponent={renderScrollView}
       getItemLayout={(_cells, index) => layouts[index]}
       initialScrollIndex={initialIndex < INITIAL_ROW_COUNT ? 0 : initialIndex - 1}

@@ -1,30 +1,69 @@
 import { useSelector } from 'react-redux';
-import { EventIcon, ScoreField, Tag, useI18n } from '../../components';
-import { formatItemName, formatScore, joinDetails } from '../../domain';
+import { EventIcon, ScoreField, useI18n, useTables } from '../../components';
+import {
+  formatItemName,
+  formatScore,
+  formatTeamName,
+  isForOtherTeam,
+  joinDetails,
+} from '../../domain';
 import { selectFieldState } from '../../redux';
+import { toFocusKey } from './focusKeys';
+import RankInput, { useRankError } from './RankInput';
 
-/** `bestValue` is her earlier best at this level, or null. Other props go to ScoreField. */
-export default function EventField({ meetId, gymnast, event, bestValue, ...fieldProps }) {
+/** One `routine` of the stored `entry`. `bestValue` is her earlier best at `levelId`, or null. */
+export default function EventField({
+  meetId,
+  entry,
+  routine,
+  levelId,
+  bestValue,
+  showsIcon,
+  showsRank,
+  focusRegistry,
+  onSubmit,
+  onOpenMenu,
+}) {
+  const { event } = routine;
+  const routineKey = { meetId, gymnastId: entry.id, eventId: event.id };
+  const rankKey = { meetId, gymnastId: entry.id, columnId: event.id };
   const { t } = useI18n();
+  const tables = useTables('teams', 'schools');
   const hasBest = bestValue !== null;
   const isNewBest = useSelector(
-    (state) => hasBest && selectFieldState(state, meetId, gymnast.id, event.id).value > bestValue,
+    (state) => hasBest && selectFieldState(state, routineKey).value > bestValue,
   );
+  const rankError = useRankError(rankKey);
+  const label = formatItemName(event, t);
 
   return (
     <ScoreField
-      wraps
-      meetId={meetId}
-      gymnast={gymnast}
-      eventId={event.id}
-      leading={<EventIcon event={event} />}
-      label={formatItemName(event, t)}
-      caption={joinDetails([
+      routineKey={routineKey}
+      levelId={levelId}
+      leading={showsIcon && <EventIcon event={event} />}
+      label={label}
+      summary={hasBest && t('scoreEntry.best', { score: formatScore(bestValue) })}
+      detail={joinDetails([
         !event.inAllAround && t('scores.outsideAllAround'),
-        hasBest && t('scoreEntry.best', { score: formatScore(bestValue) }),
+        isForOtherTeam(routine, entry) &&
+          t('marks.countsFor', { team: formatTeamName(tables.teams[routine.teamId], tables) }),
       ])}
-      tag={isNewBest && <Tag tone="success" label={t('scoreEntry.newBest')} />}
-      {...fieldProps}
+      tags={isNewBest ? [{ tone: 'success', label: t('scoreEntry.newBest') }] : []}
+      trailing={
+        showsRank && (
+          <RankInput
+            rankKey={rankKey}
+            columnName={label}
+            focusRegistry={focusRegistry}
+            onSubmit={onSubmit}
+          />
+        )
+      }
+      trailingError={rankError}
+      focusKey={toFocusKey('score', event.id)}
+      focusRegistry={focusRegistry}
+      onSubmit={onSubmit}
+      onOpenMenu={() => onOpenMenu(routineKey)}
     />
   );
 }

@@ -1,93 +1,67 @@
-import { StyleSheet, View } from 'react-native';
-import { useDispatch, useStore } from 'react-redux';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import {
   ActionButton,
   Caption,
-  CardGroup,
-  HeaderAction,
-  IconAction,
   LeaveGuard,
   Screen,
   ScrollBody,
   useAffiliationTables,
-  useAsyncAction,
-  useDisplayReader,
   useDoubleTapGuard,
   useI18n,
-  useScoreFields,
 } from '../../components';
 import {
+  ALL_AROUND,
   findBestValue,
-  formatEntryText,
   formatGymnastName,
-  formatMeetAndDate,
+  formatScoringName,
   formatTeamAndLevel,
+  joinDetails,
 } from '../../domain';
-import { noticeShown, selectDraftEntry, shareText } from '../../redux';
-import { SPACING } from '../../theme';
+import { rankFieldsToggled } from '../../redux';
 import AffiliationFields from './AffiliationFields';
 import AllAroundPanel from './AllAroundPanel';
-import EventField from './EventField';
+import ScoreCard from './ScoreCard';
+import SheetActions from './SheetActions';
+import SheetToolbar from './SheetToolbar';
 import useScoreSheet from './useScoreSheet';
+import useSheetFocus from './useSheetFocus';
 
 export default function ScoreEntryScreen({ navigation, route }) {
   const { meetId, gymnastId, gymnastIds = [] } = route.params;
-  const { t, locale } = useI18n();
-  const readDisplay = useDisplayReader();
-  const store = useStore();
+  const { t } = useI18n();
   const dispatch = useDispatch();
   const sheet = useScoreSheet(route.params);
-  const { meet, gymnast, events, affiliation } = sheet;
+  const focus = useSheetFocus(sheet);
+  const { meet, entry, affiliation } = sheet;
   const tables = useAffiliationTables(affiliation);
-  const fields = events.map((event) => ({ key: event.id, gymnastId, eventId: event.id }));
-  const { focusRegistry, moveFocus, reportValidity } = useScoreFields({
-    meetId,
-    fields,
-    pageKey: gymnastId,
-  });
-  const nextGymnastId = gymnastIds[gymnastIds.indexOf(gymnastId) + 1];
   const { recordTap, isDoubleTap } = useDoubleTapGuard();
+  const hasOtherGymnasts = gymnastIds.length > 1;
+  const nextGymnastId = gymnastIds[gymnastIds.indexOf(gymnastId) + 1];
 
   function saveAndClose() {
-    if (isDoubleTap() || !reportValidity()) return;
+    if (isDoubleTap() || !focus.reportValidity()) return;
     sheet.saveScores();
     navigation.goBack();
   }
 
   function saveAndAdvance() {
-    if (isDoubleTap() || !reportValidity()) return;
+    if (isDoubleTap() || !focus.reportValidity()) return;
     sheet.saveScores();
     recordTap();
     navigation.setParams({ gymnastId: nextGymnastId });
+    focus.focusFirstEmptyField(nextGymnastId);
   }
-
-  const share = useAsyncAction(async () => {
-    if (!reportValidity()) return;
-    const entry = selectDraftEntry(store.getState(), meetId, gymnastId);
-    if (Object.keys(entry.values).length === 0) {
-      dispatch(noticeShown({ messageKey: 'scoreEntry.nothingToShare' }));
-    } else {
-      await dispatch(shareText(meet.name, formatEntryText(entry, meet, events, readDisplay())));
-    }
-  });
 
   const footer = (
     <>
-      <View style={styles.arrows}>
-        <IconAction
-          icon="chevron-up"
-          color="primary"
-          label={t('scores.previousField')}
-          onPress={() => moveFocus(-1)}
-        />
-        <IconAction
-          icon="chevron-down"
-          color="primary"
-          label={t('scores.nextField')}
-          onPress={() => moveFocus(1)}
-        />
-      </View>
-      {gymnastIds.length > 1 && (
+      <SheetToolbar
+        meetId={meetId}
+        gymnastId={gymnastId}
+        focus={focus}
+        isBesideTwoButtons={hasOtherGymnasts}
+      />
+      {hasOtherGymnasts && (
         <ActionButton
           grows
           emphasis="tonal"
@@ -102,43 +76,49 @@ export default function ScoreEntryScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={formatGymnastName(gymnast)}
-      subtitle={formatTeamAndLevel(affiliation, tables, t)}
-      actions={
-        <HeaderAction icon="share-variant" label={t('scoreEntry.share')} onPress={share.run} />
+      title={formatScoringName(entry, meet)}
+      subtitle={joinDetails([
+        formatTeamAndLevel(affiliation, tables, t),
+        meet.isHosted && entry.division,
+      ])}
+      actions={<SheetActions sheet={sheet} reportValidity={focus.reportValidity} />}
+      headerContent={
+        <AllAroundPanel
+          meetId={meetId}
+          gymnastId={gymnastId}
+          bestValue={findBestValue(sheet.earlierEntries, ALL_AROUND)}
+        />
       }
-      headerContent={<AllAroundPanel meetId={meetId} gymnastId={gymnastId} />}
       footer={footer}
     >
       <ScrollBody hasInputs>
-        <CardGroup>
-          {events.map((event) => (
-            <EventField
-              key={event.id}
-              meetId={meetId}
-              gymnast={gymnast}
-              levelId={affiliation.levelId}
-              event={event}
-              bestValue={findBestValue(sheet.earlierEntries, event.id)}
-              focusKey={event.id}
-              focusRegistry={focusRegistry}
-              onSubmit={() => moveFocus(1)}
-            />
-          ))}
-        </CardGroup>
-        <Caption style={styles.meet}>{formatMeetAndDate(meet, { locale })}</Caption>
+        <ScoreCard
+          sheet={sheet}
+          focusRegistry={focus.focusRegistry}
+          onSubmit={() => focus.moveFocus(1)}
+        />
+        {sheet.showsRanks ? (
+          <Caption style={styles.hint}>{t('places.tieHint')}</Caption>
+        ) : (
+          <ActionButton
+            emphasis="text"
+            icon="medal-outline"
+            label={t('places.add')}
+            onPress={() => dispatch(rankFieldsToggled())}
+          />
+        )}
         <AffiliationFields affiliation={affiliation} onChange={sheet.setAffiliation} />
       </ScrollBody>
       <LeaveGuard
         title={t('leave.scoresTitle')}
-        message={t('leave.scoresMessage', { name: formatGymnastName(gymnast) })}
+        message={t('leave.scoresMessage', { name: formatGymnastName(entry.gymnast) })}
         shouldConfirm={sheet.hasUnsavedChanges}
+        onLeave={sheet.discardDrafts}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  arrows: { flexDirection: 'row', marginLeft: -SPACING.md, marginRight: -SPACING.sm },
-  meet: { textAlign: 'center' },
+  hint: { textAlign: 'center' },
 });

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { listEarlierEntries, matchesFields } from '../../domain';
+import { getOfficialRanks, listEarlierEntries, matchesFields } from '../../domain';
 import {
-  saveGymnastDrafts,
+  draftsDiscarded,
+  saveEntryDrafts,
   selectEntry,
+  selectEntryDrafts,
   selectGymnastHistory,
-  selectHasUnsavedDrafts,
   selectMeet,
+  selectShowsRanks,
+  selectUnsavedDrafts,
 } from '../../redux';
 
 /** The data of one gymnast's score sheet, and its unsaved correction of team and level. */
@@ -16,6 +19,14 @@ export default function useScoreSheet({ meetId, gymnastId }) {
   const meet = useSelector((state) => selectMeet(state, meetId));
   const entry = useSelector((state) => selectEntry(state, meetId, gymnastId));
   const history = useSelector((state) => selectGymnastHistory(state, gymnastId));
+  const prefersRanks = useSelector(selectShowsRanks);
+  const hasRanks = useSelector((state) => {
+    const ranks = {
+      ...getOfficialRanks(entry),
+      ...selectEntryDrafts(state, meetId, gymnastId).ranks,
+    };
+    return Object.keys(ranks).length > 0;
+  });
 
   // Keyed by gymnast, so that "Save & next" does not carry a correction over.
   const [corrections, setCorrections] = useState({});
@@ -27,17 +38,19 @@ export default function useScoreSheet({ meetId, gymnastId }) {
     const state = store.getState();
     const isCorrectionSaved =
       !correction || matchesFields(selectEntry(state, meetId, gymnastId), correction);
-    return !isCorrectionSaved || selectHasUnsavedDrafts(state, meetId, gymnastId);
+    return !isCorrectionSaved || selectUnsavedDrafts(state, meetId, gymnastId).length > 0;
   }
 
   return {
     meet,
-    gymnast: entry.gymnast,
-    events: entry.routines.map((routine) => routine.event),
+    entry,
     affiliation,
     earlierEntries: listEarlierEntries(history, meet, affiliation.levelId),
+    hasRanks,
+    showsRanks: prefersRanks || hasRanks,
     setAffiliation: (value) => setCorrections({ [gymnastId]: value }),
-    saveScores: () => dispatch(saveGymnastDrafts(meetId, gymnastId, correction)),
+    saveScores: () => dispatch(saveEntryDrafts(meetId, gymnastId, correction)),
+    discardDrafts: () => dispatch(draftsDiscarded({ meetId, gymnastId })),
     hasUnsavedChanges,
   };
 }

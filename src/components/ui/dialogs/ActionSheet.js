@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, SPACING } from '../../../theme';
 import { ListRow } from '../lists';
@@ -6,15 +6,20 @@ import { NameText } from '../text';
 import { HostedModal, useModalBounds } from './ModalHost';
 
 const MAX_WIDTH = 520;
+const MAX_HEIGHT_RATIO = 0.7;
 
-/** A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
+/**
+ * A menu within reach of the thumb. `actions` is `[{ icon, label, isDestructive?, keepsOpen?,
+ * onPress }]`. An action calls `onDismiss` first, unless it has `keepsOpen`.
+ */
 export default function ActionSheet({ title, actions, onDismiss }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const width = Math.min(MAX_WIDTH, useModalBounds().width);
+  const bounds = useModalBounds();
+  const width = Math.min(MAX_WIDTH, bounds.width);
 
   function runAction(action) {
-    onDismiss();
+    if (!action.keepsOpen) onDismiss();
     action.onPress();
   }
 
@@ -27,7 +32,11 @@ export default function ActionSheet({ title, actions, onDismiss }) {
       <NameText role="heading" variant="titleSmall" color="onSurfaceVariant" style={styles.title}>
         {title}
       </NameText>
-      <View role="menu" aria-label={title}>
+      <ScrollView
+        role="menu"
+        aria-label={title}
+        style={{ maxHeight: bounds.height * MAX_HEIGHT_RATIO }}
+      >
         {actions.map((action) => (
           <ListRow
             key={action.label}
@@ -39,7 +48,7 @@ export default function ActionSheet({ title, actions, onDismiss }) {
             onPress={() => runAction(action)}
           />
         ))}
-      </View>
+      </ScrollView>
     </HostedModal>
   );
 }

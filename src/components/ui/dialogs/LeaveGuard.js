@@ -6,17 +6,21 @@ import AppDialog from './AppDialog';
 
 /**
  * Asks before the screen closes, by button or gesture, if `shouldConfirm()` is true at that time.
+ * `onLeave` is called whenever the screen does close.
  */
-export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
+export default function LeaveGuard({ title, message, shouldConfirm, onStay, onLeave }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
   const handleRemoval = useEffectEvent((event) => {
-    if (!shouldConfirm()) return;
-    event.preventDefault();
-    setBlockedAction(event.data.action);
+    if (shouldConfirm()) {
+      event.preventDefault();
+      setBlockedAction(event.data.action);
+    } else {
+      onLeave?.();
+    }
   });
 
   useEffect(
@@ -27,6 +31,7 @@ export default function LeaveGuard({ title, message, shouldConfirm, onStay }) {
   function leaveScreen() {
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
+    onLeave?.();
   }
 
   function stayOnScreen() {

@@ -1,3 +1,4 @@
+export { default as ActionSheet } from './ActionSheet';
 export { default as AppDialog } from './AppDialog';
 export { default as LeaveGuard } from './LeaveGuard';
 export { ModalHost } from './ModalHost';

@@ -1,36 +1,79 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-function createFocusRegistry() {
+function createFocusRegistry(initialKey = null) {
   const inputs = new Map();
-  let pendingKey = null;
-  let focusedKey = null;
+  const listeners = new Set();
+  let pendingKey = initialKey;
+  let focusedKey = initialKey;
 
-  /** Returns false if a virtualized list has not mounted the input. It is then focused on mount. */
+  /** The key outlasts a blur, so that Next continues from the last field after a button press. */
+  function setFocusedKey(key) {
+    if (key === focusedKey) return;
+    const previousKey = focusedKey;
+    focusedKey = key;
+    pendingKey = null;
+    listeners.forEach((listener) => listener(previousKey));
+  }
+
+  /** Returns false if the input is not mounted. Its key is then pending until it is. */
   function focusInput(key) {
     const input = inputs.get(key);
+    setFocusedKey(key);
     pendingKey = input ? null : key;
-    focusedKey = key;
     // Android's back button hides the keyboard without a blur, and focus() is then ignored.
     if (input?.isFocused()) KeyboardController.setFocusTo('current');
     input?.focus();
     return Boolean(input);
   }
 
+  /** Focuses the input that is `offset` positions from the focused one in `keys`, if there is one. */
+  function moveFocus(keys, offset) {
+    const key = keys[keys.indexOf(focusedKey) + offset];
+    if (key) focusInput(key);
+  }
+
+  function clearFocus() {
+    setFocusedKey(null);
+    Keyboard.dismiss();
+  }
+
   function registerInput(key, input) {
     inputs.set(key, input);
-    if (input && key === pendingKey) focusInput(key);
+    if (input && key === pendingKey) pendingKey = null;
   }
 
-  /** The key outlasts a blur, so that Next continues from the last field after a button press. */
-  function setFocusedKey(key) {
-    focusedKey = key;
+  /** Calls `listener(previousKey)` after each change of the focused key. */
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
 
-  return { focusInput, registerInput, setFocusedKey, getFocusedKey: () => focusedKey };
+  return {
+    focusInput,
+    moveFocus,
+    clearFocus,
+    registerInput,
+    setFocusedKey,
+    subscribe,
+    getFocusedKey: () => focusedKey,
+    isPending: (key) => key === pendingKey,
+  };
 }
 
-/** Returns a stable registry that focuses a screen's text inputs by key. */
-export default function useFocusRegistry() {
-  return useState(createFocusRegistry)[0];
+/**
+ * Returns a stable registry that focuses a screen's text inputs by key. An input whose key is
+ * pending, as that of `getInitialKey()` is, must mount with `autoFocus`.
+ */
+export default function useFocusRegistry(getInitialKey) {
+  return useState(() => createFocusRegistry(getInitialKey?.()))[0];
+}
+
+/** Subscribes to the focused key or, with `selectValue`, to only what that derives from it. */
+export function useFocusedKey(focusRegistry, selectValue) {
+  return useSyncExternalStore(focusRegistry.subscribe, () => {
+    const key = focusRegistry.getFocusedKey();
+    return selectValue ? selectValue(key) : key;
+  });
 }

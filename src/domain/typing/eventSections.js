@@ -1,0 +1,105 @@
+import { getOnlyItem, groupBy, listUnique } from '../collections';
+import { formatGymnastName, formatTeamName } from '../labels';
+import { formatEntryNumber } from '../reports';
+import { getRoutineLevelId, hasScore, isInLineup } from '../scoring';
+import { listRoutineItems, sortLineup } from '../scoring/lineups';
+import { compareText } from '../text';
+
+/**
+ * One card of Score by event: a team's routines, or in a hosted meet everyone's by number.
+ *
+ * @typedef {object} EventSection
+ * @property {string} id The same on every event.
+ * @property {string} [teamId] Absent in the section that is ordered by number.
+ * @property {'F' | 'M'} [gender] Women and men are never summed together, so a Mixed team is split.
+ * @property {string} [levelId] Set if all its gymnasts share a level.
+ * @property {boolean} hasLineup
+ * @property {RoutineItem[]} items
+ */
+
+/** Her name, after her number in a hosted meet. */
+export const formatScoringName = (entry, meet) =>
+  [meet.isHosted && formatEntryNumber(entry), formatGymnastName(entry.gymnast)]
+    .filter(Boolean)
+    .join(' ');
+
+function buildTeamSection(id, teamItems, matchesLevel) {
+  const lineup = sortLineup(teamItems);
+  const hasLineup = lineup.length > 0;
+  const scoredReserves = teamItems.filter(
+    ({ routine }) => !isInLineup(routine) && hasScore(routine),
+  );
+  const items = (hasLineup ? [...lineup, ...scoredReserves] : teamItems).filter(matchesLevel);
+  return {
+    id,
+    teamId: teamItems[0].routine.teamId,
+    gender: teamItems[0].entry.gymnast.gender,
+    levelId: getOnlyItem(listUnique(items.map(({ entry }) => entry.levelId))),
+    hasLineup,
+    items,
+  };
+}
+
+/** A line-up keeps its own order. Everyone else is listed by number, and then those without one. */
+function orderByNumber(sections) {
+  const items = sections
+    .filter((section) => !section.hasLineup)
+    .flatMap((section) => section.items);
+  const numberedItems = items
+    .filter(({ entry }) => entry.number)
+    .sort((left, right) => compareText(left.entry.number, right.entry.number));
+  if (numberedItems.length === 0) return sections;
+  return [
+    ...sections.filter((section) => section.hasLineup),
+    {
+      id: 'numbers',
+      hasLineup: false,
+      items: [...numberedItems, ...items.filter(({ entry }) => !entry.number)],
+    },
+  ];
+}
+
+/** Returns the EventSections of `eventId`. A null `teamId` or `levelId` matches every routine. */
+export function buildEventSections(sheet, tables, eventId, teamId, levelId) {
+  const itemsBySection = groupBy(
+    listRoutineItems(sheet, eventId).filter(({ routine }) => !teamId || routine.teamId === teamId),
+    ({ entry, routine }) => `${routine.teamId}/${entry.gymnast.gender}`,
+  );
+  const matchesLevel = ({ entry, routine }) =>
+    !levelId || getRoutineLevelId(routine, entry, sheet) === levelId;
+  const getName = (section) => formatTeamName(tables.teams[section.teamId], tables);
+  const sections = [...itemsBySection]
+    .map(([id, items]) => buildTeamSection(id, items, matchesLevel))
+    .filter((section) => section.items.length > 0)
+    .sort(
+      (left, right) => compareText(getName(left), getName(right)) || compareText(left.id, right.id),
+    );
+  return sheet.meet.isHosted ? orderByNumber(sections) : sections;
+}
+
+/** `sections` with `{ id, position? }` as items, which storing a score does not change. */
+export const buildEventLayout = (sections) =>
+  sections.map((section) => ({
+    ...section,
+    items: section.items.map(({ id, routine }, index) => ({
+      id,
+      position: isInLineup(routine) ? index + 1 : undefined,
+    })),
+  }));
+
+export const findGymnastSection = (sections, gymnastId) =>
+  sections.find((section) => section.items.some((item) => item.id === gymnastId));
+
+const toNumberKey = (text) =>
+  text
+    .trim()
+    .toLowerCase()
+    .replace(/^0+(?=.)/, '');
+
+/** Ignores case and leading zeros. Of gymnasts who share a number, one without a score comes first. */
+export function findEntryByNumber(sections, text) {
+  const matches = sections
+    .flatMap((section) => section.items)
+    .filter(({ entry }) => entry.number && toNumberKey(entry.number) === toNumberKey(text));
+  return (matches.find(({ routine }) => !hasScore(routine)) ?? matches[0])?.entry;
+}

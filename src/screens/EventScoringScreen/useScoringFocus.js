@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { useDoubleTapGuard, useFocusRegistry } from '../../components';
+import { findEntryByNumber, findFirstItem } from '../../domain';
+import {
+  draftFinalized,
+  draftsDiscarded,
+  saveScoreDraft,
+  selectEventSections,
+  selectIsDraftInvalid,
+  selectMeetSheet,
+  selectNextGymnastId,
+  selectScoreDraft,
+} from '../../redux';
+import { NUMBER_FOCUS_KEY, parseFocusKey, toFocusKey } from './focusKeys';
+
+const listRoutineKeys = (state, page) =>
+  selectEventSections(state, page).flatMap((section) =>
+    section.items.map(({ id }) => ({ meetId: page.meetId, gymnastId: id, eventId: page.eventId })),
+  );
+
+/** A field with a draft, or else the open routine. Never a stored score, which a key would replace. */
+function findInitialKey(state, page) {
+  const draftKey = listRoutineKeys(state, page).find((key) => selectScoreDraft(state, key));
+  if (draftKey) return toFocusKey(draftKey);
+  const item = findFirstItem(selectMeetSheet(state, page.meetId), selectEventSections(state, page));
+  return item ? toFocusKey({ ...page, gymnastId: item.id }) : null;
+}
+
+/**
+ * Moves the focus through `page`, and stores each score when the focus moves on. A blur alone stores
+ * nothing, because locking the app blurs a half-typed score. The handlers read the store, so that
+ * they keep their identity and storing a score re-renders no other row.
+ */
+export default function useScoringFocus(page, listRef) {
+  const store = useStore();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { recordTap, isDoubleTap } = useDoubleTapGuard();
+  const focusRegistry = useFocusRegistry(() => findInitialKey(store.getState(), page));
+  // The gymnast on whom Next reached the end of the list.
+  const [lastGymnastId, setLastGymnastId] = useState();
+  const [numberText, setNumberText] = useState('');
+
+  useEffect(
+    () =>
+      focusRegistry.subscribe((previousKey) => {
+        const routineKey = parseFocusKey(previousKey);
+        if (routineKey) dispatch(saveScoreDraft(routineKey));
+        else setNumberText('');
+      }),
+    [focusRegistry, dispatch],
+  );
+
+  const getCurrentRoutineKey = () => parseFocusKey(focusRegistry.getFocusedKey());
+  const isInvalid = (routineKey) => selectIsDraftInvalid(store.getState(), routineKey);
+  const listInvalidKeys = () => listRoutineKeys(store.getState(), page).filter(isInvalid);
+
+  function focusGymnast(gymnastId) {
+    const isMounted = focusRegistry.focusInput(toFocusKey({ ...page, gymnastId }));
+    if (!isMounted) listRef.current.scrollToGymnast(gymnastId);
+  }
+
+  function revealError(routineKey) {
+    dispatch(draftFinalized(routineKey));
+    focusGymnast(routineKey.gymnastId);
+  }
+
+  function saveCurrentScore() {
+    const routineKey = getCurrentRoutineKey();
+    if (routineKey) dispatch(saveScoreDraft(routineKey));
+  }
+
+  /** Returns false, and focuses the field, if an invalid score remains. */
+  function savePage() {
+    saveCurrentScore();
+    const [invalidKey] = listInvalidKeys();
+    if (invalidKey) revealError(invalidKey);
+    return !invalidKey;
+  }
+
+  function discardInvalidDrafts() {
+    for (const { meetId, gymnastId, eventId } of listInvalidKeys()) {
+      dispatch(draftsDiscarded({ meetId, gymnastId, kinds: ['scores'], columnId: eventId }));
+    }
+  }
+
+  function focusNext() {
+    const routineKey = getCurrentRoutineKey();
+    if (!routineKey || isDoubleTap()) return;
+    recordTap();
+    const nextGymnastId = selectNextGymnastId(store.getState(), page, routineKey.gymnastId);
+    if (isInvalid(routineKey)) {
+      revealError(routineKey);
+    } else if (nextGymnastId) {
+      focusGymnast(nextGymnastId);
+    } else {
+      setLastGymnastId(routineKey.gymnastId);
+      focusRegistry.clearFocus();
+    }
+  }
+
+  function focusPrevious() {
+    const ids = listRoutineKeys(store.getState(), page).map((key) => key.gymnastId);
+    const routineKey = getCurrentRoutineKey();
+    const gymnastId = routineKey
+      ? ids[ids.indexOf(routineKey.gymnastId) - 1]
+      : (lastGymnastId ?? ids.at(-1));
+    if (gymnastId) focusGymnast(gymnastId);
+  }
+
+  function focusNumberedGymnast() {
+    const entry = findEntryByNumber(selectEventSections(store.getState(), page), numberText);
+    recordTap();
+    if (entry) focusGymnast(entry.id);
+    else focusRegistry.focusInput(NUMBER_FOCUS_KEY);
+  }
+
+  /** Without `gymnastId`, the event opens on its first open routine. */
+  function openEvent({ eventId, gymnastId }) {
+    if (!savePage()) return;
+    const nextPage = { ...page, eventId };
+    const focusKey = gymnastId
+      ? toFocusKey({ ...nextPage, gymnastId })
+      : findInitialKey(store.getState(), nextPage);
+    setLastGymnastId(undefined);
+    if (focusKey === null) focusRegistry.clearFocus();
+    else if (eventId === page.eventId) focusGymnast(parseFocusKey(focusKey).gymnastId);
+    else focusRegistry.focusInput(focusKey);
+    navigation.setParams({ eventId });
+  }
+
+  /** Like openEvent, for a button that leads elsewhere as soon as it has been pressed. */
+  function openTarget(target) {
+    if (isDoubleTap()) return;
+    recordTap();
+    if (target) openEvent(target);
+    else navigation.goBack();
+  }
+
+  return {
+    focusRegistry,
+    lastGymnastId,
+    numberText,
+    setNumberText,
+    focusGymnast,
+    focusNext,
+    focusPrevious,
+    focusNumberedGymnast,
+    openEvent,
+    openTarget,
+    saveCurrentScore,
+    savePage,
+    discardInvalidDrafts,
+  };
+}

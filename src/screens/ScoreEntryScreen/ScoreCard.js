@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  AppIcon,
+  Caption,
+  CardGroup,
+  InputRow,
+  NameText,
+  RoutineMenu,
+  Row,
+  SCORE_INPUT_WIDTHS,
+  ScoreText,
+  useCompactFontScale,
+  useI18n,
+  useIsNarrow,
+} from '../../components';
+import { ALL_AROUND, findBestValue, formatMeetAndDate } from '../../domain';
+import { selectDraftEntry } from '../../redux';
+import { SPACING } from '../../theme';
+import EventField from './EventField';
+import RankInput, { useRankError } from './RankInput';
+
+function ColumnTitle({ width, children }) {
+  const fontScale = useCompactFontScale();
+  return (
+    <Caption
+      isCompact
+      variant="titleSmall"
+      style={[styles.columnTitle, { width: width * fontScale }]}
+    >
+      {children}
+    </Caption>
+  );
+}
+
+function AllAroundRow({ meetId, gymnastId, showsIcon, ...inputProps }) {
+  const rankKey = { meetId, gymnastId, columnId: ALL_AROUND };
+  const { t } = useI18n();
+  const total = useSelector((state) => selectDraftEntry(state, meetId, gymnastId).allAround.total);
+  const error = useRankError(rankKey);
+  return (
+    <InputRow
+      leading={showsIcon && <AppIcon name="trophy-outline" />}
+      label={t('scores.allAround')}
+      error={error}
+    >
+      <ScoreText value={total} variant="scoreLarge" style={styles.total} />
+      <RankInput rankKey={rankKey} columnName={t('scores.allAround')} {...inputProps} />
+    </InputRow>
+  );
+}
+
+/** The rows of a score sheet. `sheet` is the result of useScoreSheet. */
+export default function ScoreCard({ sheet, focusRegistry, onSubmit }) {
+  const { t, locale } = useI18n();
+  const isNarrow = useIsNarrow();
+  const [menuRoutineKey, setMenuRoutineKey] = useState(null);
+  const { meet, entry, showsRanks } = sheet;
+  const rowProps = {
+    meetId: meet.id,
+    showsIcon: !(showsRanks && isNarrow),
+    focusRegistry,
+    onSubmit,
+  };
+
+  return (
+    <View>
+      <Row style={styles.heading}>
+        <View style={styles.meet}>
+          <NameText isCompact variant="titleSmall" color="onSurfaceVariant">
+            {formatMeetAndDate(meet, { locale })}
+          </NameText>
+        </View>
+        {showsRanks && (
+          <>
+            <ColumnTitle width={SCORE_INPUT_WIDTHS.regular}>{t('scores.score')}</ColumnTitle>
+            <ColumnTitle width={SCORE_INPUT_WIDTHS.small}>{t('places.column')}</ColumnTitle>
+          </>
+        )}
+      </Row>
+      <CardGroup>
+        {entry.routines.map((routine) => (
+          <EventField
+            key={routine.event.id}
+            entry={entry}
+            routine={routine}
+            levelId={sheet.affiliation.levelId}
+            bestValue={findBestValue(sheet.earlierEntries, routine.event.id)}
+            showsRank={showsRanks}
+            onOpenMenu={setMenuRoutineKey}
+            {...rowProps}
+          />
+        ))}
+        {showsRanks && <AllAroundRow gymnastId={entry.id} {...rowProps} />}
+      </CardGroup>
+      {menuRoutineKey && (
+        <RoutineMenu routineKey={menuRoutineKey} onDismiss={() => setMenuRoutineKey(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    alignItems: 'flex-end',
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  meet: { flex: 1 },
+  columnTitle: { textAlign: 'center' },
+  total: { paddingRight: SPACING.md },
+});
