@@ -1,6 +1,6 @@
 /* A stack card that has the size of the body grows like a web page, so its lists would not scroll. */
 html body {
-  height: 0;
+  height: 1px;
 }
 
 .preview {
