@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatRank, getMedal } from '../../domain';
-import { createStyleHook, SPACING } from '../../theme';
+import { CARD_RADIUS, createStyleHook, SPACING } from '../../theme';
 import { AppText, useI18n } from '../ui';
 
 /** A small rank beside a score. `color` is the theme role of a rank that wins no medal. */
@@ -26,7 +26,7 @@ export default function RankPill({ rank, color = 'onSurfaceVariant', children, .
 }
 
 const useStyles = createStyleHook((colors) => ({
-  pill: { borderRadius: 10, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
+  pill: { borderRadius: CARD_RADIUS, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
   gold: { backgroundColor: colors.gold },
   silver: { backgroundColor: colors.silver },
   bronze: { backgroundColor: colors.bronze },

@@ -31,6 +31,9 @@ section { break-inside: avoid; }
 @media screen and (max-width: 640px) {
   th:first-child { padding-left: 12px; }
   td:last-child, th:last-child { padding-right: 12px; }
+  .statistics tr { display: flex; flex-wrap: wrap; padding: 6px 12px; border-bottom: 1px solid #e2e3ef; }
+  .statistics tr > [class] { flex: 1 0 0; padding: 2px 0; border: 0; text-align: left; }
+  .statistics tr > .name { flex-basis: 100%; max-width: none; }
 }`;
 
 const formatSubject = ({ teamId, name }, { tables, t }) =>
@@ -44,22 +47,22 @@ function formatTargetTitle(target, { tables, t }) {
 const listRowScores = (row, { columnIds }, statistic, placeholder) =>
   columnIds.map((columnId) => formatScore(row.summaries[columnId][statistic], placeholder));
 
-/** `headers` and each of `rows` are plain texts. The first `textColumnCount` are left-aligned. */
-function renderSection({ title, note, headers, rows, textColumnCount }) {
+/** Each of `rows` is `{ name, detail?, cells }` in plain text. The first `textColumnCount` columns are left-aligned. */
+function renderSection({ title, note, className = '', headers, rows, textColumnCount }) {
   if (rows.length === 0) return '';
   const getClass = (index) => (index < textColumnCount ? 'name' : 'score');
   const renderHeader = (text, index) =>
     `<th scope="col" class="${getClass(index)}">${escapeHtml(text)}</th>`;
-  const renderCell = (text, index) =>
-    index === 0
-      ? `<th scope="row" class="name">${escapeHtml(text)}</th>`
-      : `<td class="${getClass(index)}">${escapeHtml(text)}</td>`;
+  const renderCell = (text, index) => `<td class="${getClass(index + 1)}">${escapeHtml(text)}</td>`;
+  const renderRow = ({ name, detail, cells }) =>
+    `<tr><th scope="row" class="name">${escapeHtml(name)}${renderText('small', detail)}</th>` +
+    `${cells.map(renderCell).join('')}</tr>`;
   return `<section>
 ${renderText('h2', title)}${renderText('p', note)}
-<div class="scroll"><table>
+<div class="scroll"><table class="${className}">
 <thead><tr>${headers.map(renderHeader).join('')}</tr></thead>
 <tbody>
-${rows.map((row) => `<tr>${row.map(renderCell).join('')}</tr>`).join('\n')}
+${rows.map(renderRow).join('\n')}
 </tbody>
 </table></div>
 </section>`;
@@ -72,44 +75,41 @@ function formatSeasonHtml(season, display) {
   const sections = [
     ...SEASON_STATISTICS.map((statistic, index) => ({
       title: t(`season.statistics.${statistic}`),
+      className: 'statistics',
       note: index === 0 && t('season.tableNote'),
       headers: [
         t('common.gymnast'),
-        t('common.level'),
         ...listScoreColumns(table.events, t).map(({ label }) => label),
       ],
-      rows: table.rows.map((row) => [
-        formatGymnastName(row.gymnast),
-        formatLevel(row),
-        ...listRowScores(row, table, statistic),
-      ]),
-      textColumnCount: 2,
+      rows: table.rows.map((row) => ({
+        name: formatGymnastName(row.gymnast),
+        detail: formatLevel(row),
+        cells: listRowScores(row, table, statistic),
+      })),
+      textColumnCount: 1,
     })),
     {
       title: t('tables.targets'),
-      headers: [t('common.name'), t('common.level'), t('targets.reachedBy')],
-      rows: season.targets.map(({ target, achievers }) => [
-        formatTargetTitle(target, display),
-        formatLevel(target),
-        formatAchievers(achievers, t),
-      ]),
-      textColumnCount: 3,
+      headers: [t('common.name'), t('targets.reachedBy')],
+      rows: season.targets.map(({ target, achievers }) => ({
+        name: formatTargetTitle(target, display),
+        detail: formatLevel(target),
+        cells: [formatAchievers(achievers, t)],
+      })),
+      textColumnCount: 2,
     },
     {
       title: t('tables.meets'),
-      headers: [
-        t('common.meet'),
-        t('common.date'),
-        t('season.outcome'),
-        t('teamResults.teamTotal'),
-      ],
-      rows: season.teamMeets.map((teamMeet) => [
-        teamMeet.meet.name,
-        formatDate(teamMeet.meet.date, locale),
-        formatTeamMeetOutcome(teamMeet, season.today, t),
-        formatScore(teamMeet.result.total),
-      ]),
-      textColumnCount: 3,
+      headers: [t('common.meet'), t('season.outcome'), t('teamResults.teamTotal')],
+      rows: season.teamMeets.map((teamMeet) => ({
+        name: teamMeet.meet.name,
+        detail: formatDate(teamMeet.meet.date, locale),
+        cells: [
+          formatTeamMeetOutcome(teamMeet, season.today, t),
+          formatScore(teamMeet.result.total),
+        ],
+      })),
+      textColumnCount: 2,
     },
   ];
   const bodyHtml = renderArticle({

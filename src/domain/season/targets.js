@@ -1,8 +1,8 @@
 import { formatMonthAndDay } from '../dates';
 import { joinDetails } from '../labels';
-import { MAX_TOTAL_VALUE, toThousandths } from '../points';
 import { validateForm } from '../roster';
-import { ALL_AROUND, filterEntries, formatScore, parseScore } from '../scoring';
+import { ALL_AROUND, filterEntries, formatScore, parseScore, parseTeamTotal } from '../scoring';
+import { TOP_N_RANGE } from '../tables';
 import { buildSeries, summarizeSeries } from './progress';
 
 export const getTargetColumnId = (target) => target.eventId ?? ALL_AROUND;
@@ -58,16 +58,12 @@ export function formatTargetProgress({ reachedPoints, remainingCount, shortfall 
 
 // The target form holds `scoreText` in place of `value`.
 
-const TOTAL_PATTERN = /^\d+([.,]\d{0,3})?$/;
-
-function parseTotal(text) {
-  const value = toThousandths(Number(text.replace(',', '.')));
-  const isValid = TOTAL_PATTERN.test(text.trim()) && value <= MAX_TOTAL_VALUE;
-  return isValid ? { value } : { value: null, errorKey: 'targets.totalRange' };
+function parseTargetScore({ eventId, scoreText }) {
+  if (eventId) return parseScore(scoreText);
+  // An All Around target has the same limit as the largest team total on one event.
+  const { value, errorKey } = parseTeamTotal(scoreText, TOP_N_RANGE.max);
+  return { value, errorKey: errorKey && 'targets.totalRange' };
 }
-
-const parseTargetScore = ({ eventId, scoreText }) =>
-  eventId ? parseScore(scoreText) : parseTotal(scoreText);
 
 export function validateTargetForm(values, tables) {
   const { value, errorKey = 'targets.scoreRequired' } = parseTargetScore(values);

@@ -81,6 +81,7 @@ export default {
   picture: {
     title: 'Share as picture',
     share: 'Share',
+    shareLatest: 'Share latest result as picture',
   },
   nextSeason: {
     title: 'Next season',

@@ -81,6 +81,7 @@ export default {
   picture: {
     title: 'Compartir como imagen',
     share: 'Compartir',
+    shareLatest: 'Compartir el último resultado como imagen',
   },
   nextSeason: {
     title: 'Próxima temporada',

@@ -77,12 +77,20 @@ export default function GymnastDetailScreen({ navigation, route }) {
       meetIds: results.map((entry) => entry.meet.id),
     });
 
-  const addTargetAction = {
-    icon: TABLE_ICONS.targets,
-    label: t('add.targets'),
-    onPress: () =>
-      navigation.navigate('TargetForm', { levelId: gymnast.levelId, gender: gymnast.gender }),
-  };
+  const menuActions = [
+    hasScores && {
+      icon: 'image-outline',
+      label: t('picture.shareLatest'),
+      onPress: () =>
+        navigation.navigate('ScorePicture', { meetId: results[0].meet.id, gymnastId: gymnast.id }),
+    },
+    {
+      icon: TABLE_ICONS.targets,
+      label: t('add.targets'),
+      onPress: () =>
+        navigation.navigate('TargetForm', { levelId: gymnast.levelId, gender: gymnast.gender }),
+    },
+  ].filter(Boolean);
 
   const renderEntry = (entry) => (
     <ResultRow
@@ -123,7 +131,7 @@ export default function GymnastDetailScreen({ navigation, route }) {
             label={t('common.edit')}
             onPress={() => navigation.navigate('GymnastForm', { id: gymnast.id })}
           />
-          <GymnastMenu isInHeader gymnast={gymnast} extraActions={[addTargetAction]} />
+          <GymnastMenu isInHeader gymnast={gymnast} extraActions={menuActions} />
         </>
       }
       footer={

@@ -14,7 +14,14 @@ import {
 import { isNewBestAllAround } from '../../domain';
 import { shareScorePicture } from '../../redux';
 import { CARD_RADIUS, SPACING } from '../../theme';
-import ScoreCard, { CARD_SIZE } from './ScoreCard';
+import ScoreCard from './ScoreCard';
+
+// At two pixels per point, a wider card would add no detail to the picture.
+const MAX_CARD_WIDTH = 540;
+
+/** A multiple of 4, so that the 4:5 card has an integer height and is captured without a blank edge. */
+const computeCardWidth = (availableWidth) =>
+  Math.min(4 * Math.floor(availableWidth / 4), MAX_CARD_WIDTH);
 
 export default function ScorePictureScreen({ route: { params } }) {
   const { t } = useI18n();
@@ -24,9 +31,6 @@ export default function ScorePictureScreen({ route: { params } }) {
   const results = useGymnastResults(params.gymnastId);
   const entry = results.find(({ meet }) => meet.id === params.meetId);
   const share = useAsyncAction(() => dispatch(shareScorePicture(cardRef, entry)));
-  // A parent of the card scales the preview, which leaves the captured view at its full size.
-  const scale = Math.min(1, availableWidth / CARD_SIZE.width);
-  const previewSize = { width: scale * CARD_SIZE.width, height: scale * CARD_SIZE.height };
 
   return (
     <Screen
@@ -46,14 +50,13 @@ export default function ScorePictureScreen({ route: { params } }) {
       <ScrollBody>
         {entry ? (
           <View onLayout={handleLayout}>
-            <View style={[styles.preview, previewSize]}>
-              <View style={{ transform: [{ scale }] }}>
-                <ScoreCard
-                  ref={cardRef}
-                  entry={entry}
-                  isNewBest={isNewBestAllAround(entry, results)}
-                />
-              </View>
+            <View style={styles.preview}>
+              <ScoreCard
+                ref={cardRef}
+                entry={entry}
+                isNewBest={isNewBestAllAround(entry, results)}
+                width={computeCardWidth(availableWidth)}
+              />
             </View>
           </View>
         ) : (
@@ -65,11 +68,5 @@ export default function ScorePictureScreen({ route: { params } }) {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: CARD_RADIUS,
-  },
+  preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: CARD_RADIUS },
 });

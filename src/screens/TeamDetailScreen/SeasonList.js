@@ -123,7 +123,7 @@ export default function SeasonList({ season }) {
     },
     {
       id: 'meets',
-      title: t('tables.meets'),
+      title: t('counts.meets', { count: season.teamMeets.length }),
       items: season.teamMeets,
       renderItem: (teamMeet) => <TeamMeetRow teamMeet={teamMeet} today={season.today} />,
     },

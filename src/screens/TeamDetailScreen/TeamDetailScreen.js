@@ -53,15 +53,14 @@ export default function TeamDetailScreen({ navigation, route }) {
     },
   ];
 
-  const details = season
-    ? [season.name, t('counts.meets', { count: season.teamMeets.length })]
-    : [t(`genders.${team.gender}`)];
-
   return (
     <GroupDetailScreen
       tableName="teams"
       row={team}
-      subtitle={joinDetails([tables.schools[team.schoolId].name, ...details])}
+      subtitle={joinDetails([
+        tables.schools[team.schoolId].name,
+        season?.name ?? t(`genders.${team.gender}`),
+      ])}
       teamIds={[team.id]}
       members={members}
       menuActions={menuActions}

@@ -22,6 +22,8 @@ export const MIN_CHART_POINT_COUNT = 2;
 
 // Segments grow, so without a width they would take the whole row on a phone.
 const CHART_TYPE_WIDTH = 168;
+// Three team totals such as "136.900" do not fit a small phone in the large type.
+const MAX_LARGE_STAT_LENGTH = 6;
 const CHARTS = { line: LineChart, bar: BarChart };
 
 function formatTrend({ change, meetCount }, segment, t) {
@@ -55,6 +57,7 @@ export default function ChartPanel({
     label: t(`progress.stats.${stat}`),
     text: formatScore(summary[stat]),
   }));
+  const hasLongStat = stats.some(({ text }) => text.length > MAX_LARGE_STAT_LENGTH);
   const typeOptions = Object.keys(CHARTS).map((value) => ({
     value,
     label: t(`progress.chartTypes.${value}`),
@@ -110,7 +113,7 @@ export default function ChartPanel({
           <Caption style={styles.titles}>{legend}</Caption>
         </Row>
       )}
-      <StatRow stats={stats} />
+      <StatRow stats={stats} variant={hasLongStat ? 'scoreMedium' : 'scoreLarge'} />
     </Panel>
   );
 }
