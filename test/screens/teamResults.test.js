@@ -28,6 +28,23 @@ describe('in a dual', () => {
     await pressButton('Save');
   }
 
+  test('top N is stored with the meet', async () => {
+    await pressButton('Count more scores');
+    expect((await loadStoredDataset(services)).meets[0].topN).toBe(3);
+  });
+
+  test('top N stops at 1', async () => {
+    await pressButton('Count fewer scores');
+    expect(screen.getByRole('button', { name: 'Count fewer scores' })).toBeDisabled();
+  });
+
+  test('a team opens to show which scores counted', async () => {
+    await pressButton(/^Northgate Varsity/);
+    expect(
+      screen.getByLabelText(/^Tessa Chen · Vault 8.600, dropped · Uneven Bars 7.900, counted/),
+    ).toBeOnTheScreen();
+  });
+
   test('the leader has no medal or margin while a routine is open', () => {
     expect(getTeamCard('Northgate Varsity')).toHaveTextContent(
       /^Northgate Varsity8 counting scores69\.800/,

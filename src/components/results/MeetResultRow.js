@@ -1,16 +1,13 @@
 import { useDeferredValue } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatMeetResult, formatTimeUntilMeet, isDistantMeet } from '../../domain';
 import { selectHasMeetStarted, selectIsMeetInProgress, selectMeetResult } from '../../redux';
 import { useToday } from '../hooks';
 import { MeetRow } from '../rows';
 import { RankBadge, TotalScore } from '../scores';
-import { Caption, Row, useI18n } from '../ui';
+import { Caption, Row, useI18n, useIsNarrow } from '../ui';
 import useMeetOpener from './useMeetOpener';
-
-// In a narrower window, measured in points at the default text size, the result gets its own line.
-const MIN_INLINE_WIDTH = 360;
 
 function ResultTotal({ result: { rank, total, isPartial } }) {
   if (total === null) return null;
@@ -25,7 +22,7 @@ function ResultTotal({ result: { rank, total, isPartial } }) {
 /** A row that opens `meet`, and shows its result once it is over. Other props go to MeetRow. */
 export default function MeetResultRow({ meet, ...rowProps }) {
   const { t } = useI18n();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const openMeet = useMeetOpener();
   // The first render skips the result, so that ranking a large meet does not delay the list.
@@ -41,7 +38,7 @@ export default function MeetResultRow({ meet, ...rowProps }) {
   );
 
   function getContentProps() {
-    if (result && width / fontScale >= MIN_INLINE_WIDTH) {
+    if (result && !isNarrow) {
       return { details: [formatMeetResult(result, t)], trailing: <ResultTotal result={result} /> };
     }
     const hasChevron = !rowProps.action;

@@ -7,11 +7,6 @@ export default {
       teams: 'Add a team',
       gymnasts: 'Add a gymnast',
     },
-    stepHints: {
-      schools: 'Your school, club or gym',
-      teams: 'Varsity, JV or a squad',
-      gymnasts: 'Any level, women or men',
-    },
     today: 'Today',
     routinesScored: '{{scoredCount}} of {{expectedCount}} routines scored',
     startScoring: 'Start scoring',

@@ -66,7 +66,6 @@ export default {
     remove: 'Remove totals',
     removed: 'Totals removed',
     totalsOnly: 'Totals only',
-    next: 'Next',
     hint: 'Type the team’s total on each event with its decimal point, such as 34.9.',
     fromScores: 'Its scores make {{total}}',
     replacesScores: 'Replaces {{total}}',

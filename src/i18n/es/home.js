@@ -7,11 +7,6 @@ export default {
       teams: 'Añade un equipo',
       gymnasts: 'Añade un gimnasta',
     },
-    stepHints: {
-      schools: 'Tu escuela, club o gimnasio',
-      teams: 'Titular, juvenil o un grupo',
-      gymnasts: 'De cualquier nivel y género',
-    },
     today: 'Hoy',
     routinesScored: '{{scoredCount}} de {{expectedCount}} rutinas con nota',
     startScoring: 'Empezar a anotar',

@@ -66,7 +66,6 @@ export default {
     remove: 'Quitar totales',
     removed: 'Totales eliminados',
     totalsOnly: 'Solo totales',
-    next: 'Siguiente',
     hint: 'Escribe el total del equipo en cada aparato con sus decimales, por ejemplo 34.9.',
     fromScores: 'Sus notas suman {{total}}',
     replacesScores: 'En vez de {{total}}',

@@ -7,12 +7,7 @@ import {
   useAffiliationTables,
   useI18n,
 } from '../../components';
-import {
-  formatEntryNumber,
-  formatGymnastName,
-  formatTeamAndLevel,
-  joinDetails,
-} from '../../domain';
+import { formatScoringName, formatTeamAndLevel, joinDetails } from '../../domain';
 
 function EntryStatus({ entry }) {
   const { t } = useI18n();
@@ -22,18 +17,17 @@ function EntryStatus({ entry }) {
 }
 
 /** A hosted meet also shows her number and division. */
-function EntryRow({ entry, isHosted, detail, onPress }) {
+function EntryRow({ entry, meet, detail, onPress }) {
   const { t } = useI18n();
   const tables = useAffiliationTables(entry);
-  const name = formatGymnastName(entry.gymnast);
   return (
     <GymnastRow
       gymnast={entry.gymnast}
       affiliation={entry}
-      title={isHosted && entry.number ? `${formatEntryNumber(entry)} ${name}` : name}
+      title={formatScoringName(entry, meet)}
       description={joinDetails([
         formatTeamAndLevel(entry, tables, t),
-        isHosted && entry.division,
+        meet.isHosted && entry.division,
         detail,
       ])}
       trailing={<EntryStatus entry={entry} />}

@@ -120,7 +120,7 @@ export default function MeetDetailScreen({ navigation, route }) {
         renderItem={(entry) => (
           <EntryRow
             entry={entry}
-            isHosted={Boolean(meet.isHosted)}
+            meet={meet}
             detail={formatPendingLineups(entry, sheet, t)}
             onPress={openScoreEntry}
           />

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  HeaderScore,
   LeaveGuard,
-  ScoreboardRow,
   Screen,
   ScrollBody,
   useI18n,
   useTables,
 } from '../../components';
 import { formatTeamName } from '../../domain';
-import { SPACING } from '../../theme';
 
 /**
  * A form that changes the total of the team `teamId`, and shows the resulting `total` as it is typed.
@@ -51,11 +49,7 @@ export default function TeamEditScreen({
     <Screen
       title={title}
       subtitle={formatTeamName(tables.teams[teamId], tables)}
-      headerContent={
-        <View role="status" aria-live="polite" style={styles.total}>
-          <ScoreboardRow isLarge isLeading name={t('teamResults.teamTotal')} total={total} />
-        </View>
-      }
+      headerContent={<HeaderScore label={t('teamResults.teamTotal')} value={total} />}
       footer={
         <>
           {footerControls}
@@ -82,7 +76,3 @@ export default function TeamEditScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-});

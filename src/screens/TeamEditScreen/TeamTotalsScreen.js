@@ -20,7 +20,6 @@ import TeamEditScreen from './TeamEditScreen';
 export default function TeamTotalsScreen({ route: { params: teamKey } }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
-  const focusRegistry = useFocusRegistry();
   const sheet = useSelector((state) => selectMeetSheet(state, teamKey.meetId));
   const [editedTexts, setEditedTexts] = useState({});
   const [showsErrors, setShowsErrors] = useState(false);
@@ -30,6 +29,7 @@ export default function TeamTotalsScreen({ route: { params: teamKey } }) {
   const hasStoredTotals = record.teamTotals.length > 0;
   const events = listTeamEvents([record], sheet);
   const eventIds = events.map((event) => event.id);
+  const focusRegistry = useFocusRegistry(() => (hasStoredTotals ? null : eventIds[0]));
   const storedTexts = buildObject(eventIds, (eventId) =>
     formatScore(record.teamTotals.find((row) => row.eventId === eventId)?.value, ''),
   );
@@ -41,10 +41,7 @@ export default function TeamTotalsScreen({ route: { params: teamKey } }) {
     .filter(({ value }) => value !== null);
   const scoreColumns = buildTeamResult({ ...record, teamTotals: [] }, events, topN).columns;
 
-  function focusNextField() {
-    const nextIndex = eventIds.indexOf(focusRegistry.getFocusedKey()) + 1;
-    focusRegistry.focusInput(eventIds[nextIndex % eventIds.length]);
-  }
+  const focusNextField = () => focusRegistry.moveFocus(eventIds, 1);
 
   function saveTotals() {
     const invalidEventId = eventIds.find((eventId) => parsedTotals[eventId].errorKey);
@@ -54,7 +51,7 @@ export default function TeamTotalsScreen({ route: { params: teamKey } }) {
     return !invalidEventId;
   }
 
-  function renderField(event, index) {
+  function renderField(event) {
     const { errorKey, errorParams } = parsedTotals[event.id];
     return (
       <EventTotalField
@@ -63,11 +60,11 @@ export default function TeamTotalsScreen({ route: { params: teamKey } }) {
         text={texts[event.id]}
         scoreTotal={scoreColumns[event.id].total}
         error={showsErrors && errorKey && t(errorKey, errorParams)}
-        autoFocus={index === 0 && !hasStoredTotals}
+
         focusRegistry={focusRegistry}
-        onChange={(text) => setEditedTexts({ ...editedTexts, [event.id]: text })}
+        onChangeText={(text) => setEditedTexts({ ...editedTexts, [event.id]: text })}
         onBlur={() => setShowsErrors(true)}
-        onSubmit={focusNextField}
+        onSubmitEditing={focusNextField}
       />
     );
   }
@@ -88,7 +85,7 @@ export default function TeamTotalsScreen({ route: { params: teamKey } }) {
         <ActionButton
           grows
           emphasis="tonal"
-          label={t('teamTotals.next')}
+          label={t('eventScoring.next')}
           onPress={focusNextField}
         />
       }

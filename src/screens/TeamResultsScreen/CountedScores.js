@@ -105,7 +105,7 @@ export function CountedScores({ entry, team, events }) {
   return (
     <ScoreLine
       role="group"
-      aria-label={joinDetails([name, ...spokenScores])}
+      aria-label={joinDetails([name, ...spokenScores, note])}
       name={
         <AppText isCompact variant="labelLarge">
           {name}
