@@ -16,7 +16,7 @@ import {
 import { appendNotes, joinLines, prependRank } from './plainText';
 import { formatMeetAndDate } from './reportCaptions';
 
-const formatRankNote = (rank, t) => rank && t('report.rankNote', { rank: formatRank(rank) });
+const formatRankNote = (rank, t) => rank && `${t('report.rankPrefix')} ${formatRank(rank)}`;
 
 /** "Vault 9.500 (place 2)" or "Bars (Scratch)". `label` names the event. */
 export function formatRoutineText({ label, routine, entry, rank }, display) {

@@ -27,7 +27,7 @@ export default {
     marks: 'Marks',
     footer: 'Scored with Chalkbook',
     tie: 'Tie',
-    rankNote: 'place {{rank}}',
+    rankPrefix: 'place',
     total: 'Total',
     deduction: 'Deduction −{{value}}',
     totalOnly: 'total only',

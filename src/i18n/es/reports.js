@@ -27,7 +27,7 @@ export default {
     marks: 'Marcas',
     footer: 'Anotado con Chalkbook',
     tie: 'Empate',
-    rankNote: 'puesto {{rank}}',
+    rankPrefix: 'puesto',
     total: 'Total',
     deduction: 'Penalización −{{value}}',
     totalOnly: 'solo total',

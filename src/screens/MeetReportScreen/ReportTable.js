@@ -56,6 +56,9 @@ export default function ReportTable({
       <FlatList
         ref={listRef}
         {...VIRTUALIZATION_PROPS}
+        // The first frame starts the screen's transition, during which the other rows mount.
+        initialNumToRender={5}
+        maxToRenderPerBatch={8}
         // A sort renders every mounted row again.
         windowSize={3}
         updateCellsBatchingPeriod={0}

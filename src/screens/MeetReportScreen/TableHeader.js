@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, View } from 'react-native';
 import { AppIcon, AppText, Caption } from '../../components';
 import {
   ALL_AROUND,
@@ -25,28 +24,32 @@ function ColumnButton({ table, display, columnId, label, width, style, onSortCha
     : t('report.sortByColumn', { column });
 
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
-      style={[{ width }, isRanked && styles.ranked]}
+      style={({ pressed }) => [
+        styles.button,
+        style,
+        { width },
+        isRanked && styles.ranked,
+        pressed && styles.pressed,
+      ]}
       aria-label={`${label}, ${hint}`}
       onPress={() => onSortChange(table, toggleSort(sort, columnId))}
     >
-      <View style={[styles.button, style]}>
-        <AppText
-          isCompact
-          adjustsFontSizeToFit
-          variant="labelMedium"
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-        {isSorted && (
-          <AppIcon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} color={color} size={13} />
-        )}
-      </View>
-    </TouchableRipple>
+      <AppText
+        isCompact
+        adjustsFontSizeToFit
+        variant="labelMedium"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {isSorted && (
+        <AppIcon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} color={color} size={13} />
+      )}
+    </Pressable>
   );
 }
 
@@ -128,6 +131,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: SPACING.xs,
   },
   label: { flexShrink: 1 },
+  pressed: { backgroundColor: colors.outlineVariant },
   ranked: { backgroundColor: colors.primaryContainer },
   name: { justifyContent: 'flex-start', paddingLeft: RANK_WIDTH },
   total: { paddingRight: SPACING.sm },

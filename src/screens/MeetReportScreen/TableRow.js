@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, Text, View } from 'react-native';
 import { RankBadge } from '../../components';
 import {
   ALL_AROUND,
@@ -35,12 +34,14 @@ const renderText = (key, text, style) => (
 );
 
 const renderNameLines = ({ table: { layout }, nameLines, captionLines }, styles) =>
-  [...nameLines, ...captionLines].map((line, index) =>
-    renderText(index, line, [
-      index < nameLines.length ? styles.name : styles.caption,
-      index < NARROW_LINE_COUNT && { width: layout.nameWidth },
-    ]),
-  );
+  [...nameLines, ...captionLines].map((line, index) => {
+    const isName = index < nameLines.length;
+    const width = isName ? layout.nameWidth : layout.captionWidth;
+    return renderText(index, line, [
+      isName ? styles.name : styles.caption,
+      index < NARROW_LINE_COUNT && { width },
+    ]);
+  });
 
 /** Two lines for each of the layout's event lines: the scores, and below them their notes. */
 function renderEventLines({ table: { section, layout }, row }, display, styles) {
@@ -102,26 +103,28 @@ function TableRow({ cell, display, onPress }) {
   const { isStacked, totalWidth } = layout;
 
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
       aria-label={formatReportRow(row, section, display)}
-      style={[styles.row, { height }]}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        { height, paddingRight: totalWidth },
+      ]}
       onPress={() => onPress(row.id)}
     >
-      <View style={[styles.content, { paddingRight: totalWidth }]}>
-        {!isStacked && <View style={[styles.band, getBandPosition(table)]} />}
-        <View style={[styles.rankCell, isStacked && styles.stackedCell]}>
-          <RankBadge rank={row.ranks[section.rankColumnId]} />
-        </View>
-        {renderNameLines(cell, styles)}
-        <View style={isStacked ? styles.stackedEvents : [styles.events, { right: totalWidth }]}>
-          {renderEventLines(cell, display, styles)}
-        </View>
-        <View style={[styles.totalCell, isStacked && styles.stackedCell, { width: totalWidth }]}>
-          {renderAllAround(cell, display.t, styles)}
-        </View>
+      {!isStacked && <View style={[styles.band, getBandPosition(table)]} />}
+      <View style={[styles.rankCell, isStacked && styles.stackedCell]}>
+        <RankBadge rank={row.ranks[section.rankColumnId]} />
       </View>
-    </TouchableRipple>
+      {renderNameLines(cell, styles)}
+      <View style={isStacked ? styles.stackedEvents : [styles.events, { right: totalWidth }]}>
+        {renderEventLines(cell, display, styles)}
+      </View>
+      <View style={[styles.totalCell, isStacked && styles.stackedCell, { width: totalWidth }]}>
+        {renderAllAround(cell, display.t, styles)}
+      </View>
+    </Pressable>
   );
 }
 
@@ -139,11 +142,13 @@ const createTextStyle = (variant, color) => ({
 
 const useStyles = createStyleHook((colors) => ({
   row: {
+    paddingTop: SPACING.sm,
+    paddingLeft: RANK_WIDTH,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  content: { flex: 1, paddingTop: SPACING.sm, paddingLeft: RANK_WIDTH },
+  pressed: { backgroundColor: colors.background },
   band: { ...FULL_HEIGHT, backgroundColor: colors.primaryContainer },
   rankCell: {
     ...FULL_HEIGHT,

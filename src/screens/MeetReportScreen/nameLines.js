@@ -13,22 +13,21 @@ const WIDTHS_BY_CHARACTERS = {
   mwW: 0.83,
 };
 const DEFAULT_WIDTH = 0.56;
-const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
-const CHARACTER_WIDTHS = new Map(
-  Object.entries(WIDTHS_BY_CHARACTERS).flatMap(([characters, width]) =>
-    [...characters].map((character) => [character, width]),
-  ),
-);
+// Characters from here on, such as Chinese ones, are one em wide.
+const FIRST_FULL_WIDTH_CODE = 0x2e80;
+
+const WIDTHS_BY_CODE = new Float32Array(FIRST_FULL_WIDTH_CODE).fill(DEFAULT_WIDTH);
+for (const [characters, width] of Object.entries(WIDTHS_BY_CHARACTERS)) {
+  for (const character of characters) WIDTHS_BY_CODE[character.charCodeAt(0)] = width;
+}
 
 /** The lines of a row that have scores beside them. Any later line runs on below the scores. */
 export const NARROW_LINE_COUNT = 2;
 
 function estimateWidth(text) {
   let width = 0;
-  for (const character of text) {
-    width +=
-      CHARACTER_WIDTHS.get(character) ??
-      (character < FIRST_FULL_WIDTH_CHARACTER ? DEFAULT_WIDTH : 1);
+  for (let index = 0; index < text.length; index += 1) {
+    width += WIDTHS_BY_CODE[text.charCodeAt(index)] ?? 1;
   }
   return width;
 }
@@ -50,12 +49,13 @@ function wrapText(text, maxWidth, narrowLineCount) {
   return lines.map((line) => line.trim());
 }
 
-/** Returns `{ nameLines, captionLines }`: one line each if they fit `width` points. */
-export function wrapNameAndCaption(name, caption, width) {
-  const nameLines = wrapText(name, width / TEXT_VARIANTS.titleSmall.fontSize, NARROW_LINE_COUNT);
+/** Returns `{ nameLines, captionLines }`: one line each if they fit their widths, in points. */
+export function wrapNameAndCaption(name, caption, { nameWidth, captionWidth, fontScale }) {
+  const toEms = (width, variant) => width / (TEXT_VARIANTS[variant].fontSize * fontScale);
+  const nameLines = wrapText(name, toEms(nameWidth, 'titleSmall'), NARROW_LINE_COUNT);
   const captionLines = wrapText(
     caption,
-    width / TEXT_VARIANTS.bodySmall.fontSize,
+    toEms(captionWidth, 'bodySmall'),
     NARROW_LINE_COUNT - nameLines.length,
   );
   return { nameLines, captionLines };

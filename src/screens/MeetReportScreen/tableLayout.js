@@ -11,6 +11,8 @@ const TOTAL_WIDTH = 64;
 const NARROW_EVENT_WIDTH = 41;
 const WIDE_EVENT_WIDTH = 47;
 const MAX_EVENT_WIDTH = 72;
+// A rank is narrower than the score above it, which leaves the caption more room than the name.
+const CAPTION_OVERHANG = 12;
 const TITLE_HEIGHT = 38;
 
 const getMinEventWidth = (eventId, rows) =>
@@ -37,7 +39,7 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
   const eventIds = events.map((event) => event.id);
   const minWidths = buildObject(eventIds, (id) => getMinEventWidth(id, rows) * fontScale);
   const headerHeight = TITLE_HEIGHT * fontScale + TOUCH_TARGET;
-  const sizes = { totalWidth, lineHeight: LINE_HEIGHT * fontScale };
+  const sizes = { fontScale, totalWidth, lineHeight: LINE_HEIGHT * fontScale };
 
   if (sumValues(Object.values(minWidths)) + MIN_NAME_WIDTH * fontScale <= middleWidth) {
     const evenWidth = (middleWidth - PREFERRED_NAME_WIDTH) / events.length;
@@ -50,6 +52,7 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
       isStacked: false,
       headerHeight,
       nameWidth,
+      captionWidth: nameWidth + CAPTION_OVERHANG,
       eventWidths,
       eventLines: [events],
     };
@@ -62,6 +65,7 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
     isStacked: true,
     headerHeight: headerHeight + eventLines.length * TOUCH_TARGET,
     nameWidth: middleWidth,
+    captionWidth: middleWidth,
     eventWidths: buildObject(eventIds, () => lineWidth / eventLines[0].length),
     eventLines,
   };

@@ -9,12 +9,14 @@ const OFFSET_TOLERANCE = 1;
  */
 export default function useTableScroll(listRef, headers, { sort, filterKey }) {
   const [pinnedIndex, setPinnedIndex] = useState(null);
+  const scrollOffsetRef = useRef(0);
   const activeIndexRef = useRef(0);
   const shownViewRef = useRef({ sort, filterKey });
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const header =
       headers.findLast(({ offset }) => offset <= contentOffset.y + OFFSET_TOLERANCE) ?? headers[0];
+    scrollOffsetRef.current = contentOffset.y;
     activeIndexRef.current = header.table.index;
     setPinnedIndex(contentOffset.y > header.offset + OFFSET_TOLERANCE ? header.table.index : null);
   }
@@ -37,7 +39,9 @@ export default function useTableScroll(listRef, headers, { sort, filterKey }) {
     if (shownView.sort === sort && shownView.filterKey === filterKey) return;
     shownViewRef.current = { sort, filterKey };
     const offset = shownView.filterKey === filterKey ? findSortedOffset() : 0;
-    listRef.current.scrollToOffset({ offset, animated: false });
+    if (offset !== scrollOffsetRef.current) {
+      listRef.current.scrollToOffset({ offset, animated: false });
+    }
   }, [listRef, sort, filterKey]);
 
   return { pinnedTable: headers[pinnedIndex]?.table, handleScroll, activateTable };
