@@ -7,6 +7,7 @@ import {
   formatReportRow,
   formatScore,
   formatScoreNote,
+  sumValues,
 } from '../../domain';
 import {
   createStyleHook,
