@@ -33,6 +33,7 @@ export default function BarChart({ points, targets, formatSegment, width }) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        focusable
         onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
       >
         <ChartFrame points={points} layout={layout} formatSegment={formatSegment}>
