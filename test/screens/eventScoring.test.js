@@ -186,3 +186,8 @@ test('leaving with an invalid score asks first', async () => {
   await pressButton('Back');
   expect(screen.getByText('A score needs fixing')).toBeOnTheScreen();
 });
+
+test('a long name keeps its surname on a line of its own', async () => {
+  await openVault(buildMeetDataset({ 'Alexandria Montgomery-Smith': [], 'Tessa Chen': [] }));
+  expect(screen.getByText('Montgomery-Smith')).toBeOnTheScreen();
+});

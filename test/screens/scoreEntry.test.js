@@ -66,8 +66,8 @@ test('marks a new best only above her earlier best', async () => {
   );
   typeText('Vault', '9.425');
   expect(screen.queryByText('New best')).not.toBeOnTheScreen();
-  typeText('Vault', '9.45');
   expect(screen.getByText('Best 9.425')).toBeOnTheScreen();
+  typeText('Vault', '9.45');
   expect(screen.getByText('New best')).toBeOnTheScreen();
 });
 

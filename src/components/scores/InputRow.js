@@ -1,23 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { SPACING, TOUCH_TARGET } from '../../theme';
-import { AppIcon, AppText, NameText, Row, Tag, useAnnouncement, useI18n } from '../ui';
+import { AppIcon, AppText, Row, Tag, useAnnouncement, useI18n } from '../ui';
 
-/** The height of a row with `isFixedHeight`: a label and MAX_DETAIL_LINES. */
-export const INPUT_ROW_HEIGHT = 66;
-const MAX_DETAIL_LINES = 2;
+/** The height of a row with `isFixedHeight`, which fits MAX_LINE_COUNT lines of text. */
+export const INPUT_ROW_HEIGHT = 68;
+const MAX_LINE_COUNT = 3;
+
+function Detail({ text, color = 'onSurfaceVariant', tags, isSingleLine }) {
+  if (!tags) {
+    return (
+      <AppText isCompact color={color} numberOfLines={isSingleLine ? 1 : undefined}>
+        {text}
+      </AppText>
+    );
+  }
+  return (
+    <Row wraps={!isSingleLine} style={styles.tags}>
+      {tags.map((tag) => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+    </Row>
+  );
+}
+
+const formatDetail = ({ text, tags }) => text || tags?.map((tag) => tag.label).join(', ');
 
 /**
- * A label with its details, followed by inputs as `children`. `tags` are `[{ label, tone? }]`, and
- * `notes` are `[{ text, color? }]` in order of increasing importance. A note without text is
- * skipped, and so are the least important ones that `isFixedHeight` has no room for. With
- * `onOpenMenu`, the label is a button.
+ * A label, followed by inputs as `children`. `labelLines` are shown instead of `label`, one line
+ * each. `details` are lines below it, each `{ text, color? }` or `{ tags }`, in order of increasing
+ * importance. Empty ones are skipped, and so are the least important ones that `isFixedHeight` has
+ * no room for. An `error` replaces them. With `onOpenMenu`, the label is a button.
  */
 export default function InputRow({
   leading,
   label,
-  tags = [],
-  notes = [],
+  labelLines,
+  details,
   error,
   isFixedHeight = false,
   onOpenMenu,
@@ -26,42 +45,30 @@ export default function InputRow({
   const { t } = useI18n();
   useAnnouncement(error);
 
-  const allNotes = error ? [] : notes.filter((note) => note.text);
-  const visibleTags = error ? [] : tags;
-  const tagLineCount = Math.min(visibleTags.length, 1);
-  const visibleNotes = isFixedHeight ? allNotes.slice(tagLineCount - MAX_DETAIL_LINES) : allNotes;
-  const isFull =
-    isFixedHeight && (error || tagLineCount + visibleNotes.length === MAX_DETAIL_LINES);
+  // An error can take two lines.
+  const visibleLabelLines = !labelLines || (isFixedHeight && error) ? [label] : labelLines;
+  const allDetails = error ? [] : details.filter(formatDetail);
+  const visibleDetails = isFixedHeight
+    ? allDetails.slice(visibleLabelLines.length - MAX_LINE_COUNT)
+    : allDetails;
 
   const content = (
-    <Row style={styles.content}>
+    <Row style={[styles.content, !isFixedHeight && styles.padded]}>
       {leading}
       <View style={styles.fill}>
-        {isFull ? (
-          <AppText isCompact variant="titleMedium" numberOfLines={1} ellipsizeMode="middle">
-            {label}
-          </AppText>
-        ) : (
-          <NameText isCompact variant="titleMedium">
-            {label}
-          </NameText>
-        )}
-        {visibleTags.length > 0 && (
-          <Row wraps={!isFixedHeight} style={styles.tags}>
-            {visibleTags.map((tag) => (
-              <Tag key={tag.label} {...tag} />
-            ))}
-          </Row>
-        )}
-        {visibleNotes.map(({ text, color = 'onSurfaceVariant' }, index) => (
+        {visibleLabelLines.map((line, index) => (
           <AppText
             key={index}
             isCompact
-            color={color}
+            variant="titleMedium"
             numberOfLines={isFixedHeight ? 1 : undefined}
+            ellipsizeMode="middle"
           >
-            {text}
+            {line}
           </AppText>
+        ))}
+        {visibleDetails.map((detail, index) => (
+          <Detail key={index} isSingleLine={isFixedHeight} {...detail} />
         ))}
         {error && (
           <AppText isCompact role="alert" variant="labelMedium" color="error">
@@ -84,13 +91,7 @@ export default function InputRow({
           role="button"
           aria-label={t('common.optionsFor', { name: label })}
           // The button's name hides its content from a screen reader.
-          accessibilityHint={[
-            ...visibleTags.map((tag) => tag.label),
-            ...visibleNotes.map((note) => note.text),
-            error,
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          accessibilityHint={error || visibleDetails.map(formatDetail).join(', ')}
           style={styles.fill}
           onPress={() => onOpenMenu()}
         >
@@ -105,8 +106,10 @@ export default function InputRow({
 }
 
 const styles = StyleSheet.create({
+  // The divider above a row takes one point.
   row: { minHeight: INPUT_ROW_HEIGHT - 1, paddingRight: SPACING.md },
-  content: { minHeight: TOUCH_TARGET, paddingLeft: SPACING.md, paddingVertical: 1 },
+  content: { minHeight: TOUCH_TARGET, paddingLeft: SPACING.md },
+  padded: { paddingVertical: SPACING.xs },
   fill: { flex: 1 },
   tags: { gap: SPACING.xs },
   menuIcon: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },

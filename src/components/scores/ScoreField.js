@@ -65,10 +65,10 @@ export default function ScoreField({
   return (
     <InputRow
       label={label}
-      tags={[...listRoutineTags(routine, t), ...tags]}
-      notes={[
+      details={[
         { text: routine.calculation ? formatCalculation(routine.calculation, t) : summary },
         { text: detail },
+        { tags: [...listRoutineTags(routine, t), ...tags] },
         { text: formatTypingNote(field, t), color: 'primary' },
         { text: isSuspect && t('scores.overTen'), color: 'warning' },
       ]}

@@ -26,7 +26,7 @@ function CalculatorField({ calculator, name, label, hint, action }) {
   return (
     <InputRow
       label={label}
-      notes={[reading || { text: hint }]}
+      details={[reading || { text: hint }]}
       error={field.errorKey && t(field.errorKey)}
     >
       {action}

@@ -22,6 +22,9 @@ import { selectDraftEntry, selectIsScoreStored } from '../../redux';
 import { SPACING } from '../../theme';
 import { toFocusKey } from './focusKeys';
 
+// About what fits beside the input.
+const MAX_LINE_LENGTHS = { narrow: 15, regular: 22 };
+
 function StoredMark({ routineKey }) {
   const { t } = useI18n();
   const isStored = useSelector((state) => selectIsScoreStored(state, routineKey));
@@ -33,8 +36,15 @@ function StoredMark({ routineKey }) {
   );
 }
 
-function formatAllAround({ total, isPartial }, isNarrow, t) {
-  if (total === null) return undefined;
+/** A long `name` breaks before `lastName`, so that it never takes more than two lines. */
+function splitName(name, lastName, isNarrow) {
+  const maxLength = MAX_LINE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+  return name.length > maxLength ? [name.slice(0, -lastName.length).trim(), lastName] : [name];
+}
+
+/** Omits an All Around that would only repeat the score of `routine`. */
+function formatAllAround({ total, isPartial }, routine, isNarrow, t) {
+  if (total === null || total === routine.value) return undefined;
   const label = isNarrow ? t('scores.allAroundCode') : t('scores.allAround');
   return joinDetails([`${label} ${formatScore(total)}`, isPartial && t('scores.partial')]);
 }
@@ -54,6 +64,7 @@ export default function GymnastField({
   const tables = useTables('teams', 'schools');
   const entry = useSelector((state) => selectDraftEntry(state, meetId, gymnastId));
   const routine = findRoutine(entry, eventId);
+  const name = formatScoringName(entry, meet);
 
   return (
     <ScoreField
@@ -68,8 +79,9 @@ export default function GymnastField({
           </Caption>
         )
       }
-      label={formatScoringName(entry, meet)}
-      summary={formatAllAround(entry.allAround, isNarrow, t)}
+      label={name}
+      labelLines={splitName(name, entry.gymnast.lastName, isNarrow)}
+      summary={formatAllAround(entry.allAround, routine, isNarrow, t)}
       detail={joinDetails([
         meet.isHosted && entry.division,
         showsTeam && formatTeamName(tables.teams[routine.teamId], tables),

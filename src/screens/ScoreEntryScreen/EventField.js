@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { EventIcon, ScoreField, useI18n, useTables } from '../../components';
 import {
+  formatEventShortName,
   formatItemName,
   formatScore,
   formatTeamName,
@@ -18,7 +19,7 @@ export default function EventField({
   routine,
   levelId,
   bestValue,
-  showsIcon,
+  isCompact,
   showsRank,
   focusRegistry,
   onSubmit,
@@ -40,9 +41,10 @@ export default function EventField({
     <ScoreField
       routineKey={routineKey}
       levelId={levelId}
-      leading={showsIcon && <EventIcon event={event} />}
+      leading={!isCompact && <EventIcon event={event} />}
       label={label}
-      summary={hasBest && t('scoreEntry.best', { score: formatScore(bestValue) })}
+      labelLines={isCompact ? [formatEventShortName(event, t)] : undefined}
+      summary={hasBest && !isNewBest && t('scoreEntry.best', { score: formatScore(bestValue) })}
       detail={joinDetails([
         !event.inAllAround && t('scores.outsideAllAround'),
         isForOtherTeam(routine, entry) &&

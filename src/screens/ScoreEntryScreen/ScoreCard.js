@@ -21,31 +21,33 @@ import { SPACING } from '../../theme';
 import EventField from './EventField';
 import RankInput, { useRankError } from './RankInput';
 
-function ColumnTitle({ width, children }) {
-  const fontScale = useCompactFontScale();
+function ColumnTitles() {
+  const { t } = useI18n();
+  const rankWidth = SCORE_INPUT_WIDTHS.small * useCompactFontScale();
   return (
-    <Caption
-      isCompact
-      variant="titleSmall"
-      style={[styles.columnTitle, { width: width * fontScale }]}
-    >
-      {children}
-    </Caption>
+    <>
+      <Caption isCompact variant="titleSmall" style={styles.score}>
+        {t('scores.score')}
+      </Caption>
+      <Caption isCompact variant="titleSmall" style={[styles.rankTitle, { minWidth: rankWidth }]}>
+        {t('places.column')}
+      </Caption>
+    </>
   );
 }
 
-function AllAroundRow({ meetId, gymnastId, showsIcon, ...inputProps }) {
+function AllAroundRow({ meetId, gymnastId, isCompact, ...inputProps }) {
   const rankKey = { meetId, gymnastId, columnId: ALL_AROUND };
   const { t } = useI18n();
   const total = useSelector((state) => selectDraftEntry(state, meetId, gymnastId).allAround.total);
   const error = useRankError(rankKey);
   return (
     <InputRow
-      leading={showsIcon && <AppIcon name="trophy-outline" />}
+      leading={!isCompact && <AppIcon name="trophy-outline" />}
       label={t('scores.allAround')}
       error={error}
     >
-      <ScoreText value={total} variant="scoreLarge" style={styles.total} />
+      <ScoreText value={total} variant="scoreLarge" style={styles.score} />
       <RankInput rankKey={rankKey} columnName={t('scores.allAround')} {...inputProps} />
     </InputRow>
   );
@@ -53,13 +55,13 @@ function AllAroundRow({ meetId, gymnastId, showsIcon, ...inputProps }) {
 
 /** The rows of a score sheet. `sheet` is the result of useScoreSheet. */
 export default function ScoreCard({ sheet, focusRegistry, onSubmit }) {
-  const { t, locale } = useI18n();
+  const { locale } = useI18n();
   const isNarrow = useIsNarrow();
   const [menuRoutineKey, setMenuRoutineKey] = useState(null);
   const { meet, entry, showsRanks } = sheet;
   const rowProps = {
     meetId: meet.id,
-    showsIcon: !(showsRanks && isNarrow),
+    isCompact: showsRanks && isNarrow,
     focusRegistry,
     onSubmit,
   };
@@ -72,12 +74,7 @@ export default function ScoreCard({ sheet, focusRegistry, onSubmit }) {
             {formatMeetAndDate(meet, { locale })}
           </NameText>
         </View>
-        {showsRanks && (
-          <>
-            <ColumnTitle width={SCORE_INPUT_WIDTHS.regular}>{t('scores.score')}</ColumnTitle>
-            <ColumnTitle width={SCORE_INPUT_WIDTHS.small}>{t('places.column')}</ColumnTitle>
-          </>
-        )}
+        {showsRanks && <ColumnTitles />}
       </Row>
       <CardGroup>
         {entry.routines.map((routine) => (
@@ -109,6 +106,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   meet: { flex: 1 },
-  columnTitle: { textAlign: 'center' },
-  total: { paddingRight: SPACING.md },
+  rankTitle: { textAlign: 'center' },
+  score: { paddingRight: SPACING.md },
 });
