@@ -128,6 +128,13 @@ test('the ranks in the report of one team are kept on request', () => {
   expect(findEntry(dataset, 'Maya Alvarez').officialRank).toEqual({ position: 2, isTied: false });
 });
 
+test('the report of one gymnast names its meet without her', () => {
+  const file = writeMeetCsv(buildMeet({ scores: { 'Maya Alvarez': [9] } }));
+  expect(importFile(file).dataset.meets).toMatchObject([
+    { name: 'Winter Classic', date: '2027-01-09' },
+  ]);
+});
+
 test('an old report still matches a gymnast who has changed teams', () => {
   const dataset = patchDataset(buildMeet(), 'gymnasts', MAYA_ID, { teamId: 'northgate-jv' });
   expect(importFile(writeMeetCsv(dataset), { dataset }).mergePlan.isIdentical).toBe(true);

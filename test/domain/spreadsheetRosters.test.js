@@ -14,6 +14,7 @@ describe('columns', () => {
       'Nombre,Apellidos,Club,Equipo,Categoría,Dorsal',
       'firstName lastName school team division number',
     ],
+    ['Event,Date,Floor', 'meet date eventScore/floor'],
     ['Nombre,Nivel', 'fullName level'],
     ['Name,Surname', 'firstName lastName'],
     [
@@ -143,6 +144,12 @@ describe('rows', () => {
       includedLines: [3],
     });
     expect(dataset.teams.map((team) => team.name)).toEqual(['A', 'B']);
+  });
+
+  test('a team that is named like a header starts no second table', () => {
+    expect(
+      planImport(['First,Last,Club,Team,Level', 'Ivy,Stone,Elm,First,XG']).skippedRows,
+    ).toEqual([]);
   });
 
   test('a repeated header is ignored', () => {

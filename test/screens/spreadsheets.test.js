@@ -26,7 +26,7 @@ async function selectOption(chipName, optionName) {
 }
 
 beforeEach(async () => {
-  services = await launchApp(buildMeetDataset({ 'Maya Alvarez': [9.5] }));
+  services = await launchApp(buildMeetDataset({ 'Maya Alvarez': [9.5, 9, 8] }));
   await openTab('Roster');
   await selectMenuItem('Roster', 'Import CSV');
 });
@@ -131,8 +131,14 @@ describe('scores without a meet', () => {
     await pressButton('Preview');
     await pressControl('radio', 'File 9.700');
     await pressButton('Import');
-    expect(await loadStoredValues(services)).toEqual([9700]);
+    expect(await loadStoredValues(services)).toEqual([9000, 8000, 9700]);
   });
+});
+
+test('scores that a meet already holds add no second meet', async () => {
+  await pickLines('Name,VT,UB,BB', 'Maya Alvarez,9.5,9,8');
+  await pressButton('Preview');
+  expect(screen.getByText('There is nothing new to import.')).toBeOnTheScreen();
 });
 
 test('a season asks for the gymnast and the order of day and month', async () => {

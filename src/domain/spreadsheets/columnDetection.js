@@ -89,10 +89,14 @@ function identifyBareRanks(roles, keys) {
 function resolveDependentFields(roles) {
   const hasLastName = hasField(roles, 'lastName');
   const hasBothNames = hasLastName && hasField(roles, 'firstName');
-  const hasEventRows = hasField(roles, 'event') && !hasField(roles, 'eventScore');
+  const hasEventColumns = hasField(roles, 'eventScore');
+  const hasEventRows = hasField(roles, 'event') && !hasEventColumns;
+  const hasMeet = hasField(roles, 'meet');
   const replacements = {
     ...(hasLastName ? { fullName: hasBothNames ? null : 'firstName' } : { firstName: 'fullName' }),
     ...(!hasEventRows && { event: null, score: null, order: null }),
+    ...(hasEventColumns && !hasMeet && { event: 'meet' }),
+    ...(!hasEventColumns && !hasEventRows && !hasMeet && { date: null }),
   };
   return roles.map((role) => {
     if (!role || !(role.field in replacements)) return role;

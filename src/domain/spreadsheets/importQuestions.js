@@ -1,4 +1,5 @@
 import { validateTextLength } from '../roster';
+import { listLiveRows } from '../rows';
 import { normalizeName } from '../text';
 import {
   ENTRY_FIELDS,
@@ -20,6 +21,8 @@ import { matchRows } from './sourceGymnasts';
 const GYMNAST_FIELDS = ['school', 'gender', 'team', 'level'];
 // A file of new gymnasts shows that within its first records, which saves reading it twice.
 const SAMPLE_RECORD_COUNT = 20;
+// Fewer equal scores can be a coincidence.
+const MIN_MATCHING_SCORE_COUNT = 3;
 
 export function validateRoles(roles) {
   if (findRepeatedRole(roles)) return 'csv.errors.repeatedRole';
@@ -39,16 +42,46 @@ export function validateFullName(text) {
   );
 }
 
-/** True unless the file alone, without a chosen school, identifies each gymnast in the roster. */
-function hasUnknownGymnasts(layout, settings, data) {
-  if (!layout.hasNames) return settings.gymnastName !== '';
+/** Matches the gymnasts of `records` by the file alone, without a chosen school. */
+function matchRecords(records, layout, settings, data) {
   const getMeet = createMeetMatcher(settings, data.tables);
   const importer = { layout, settings: { ...settings, school: null }, getMeet };
-  const hasUnknownIn = (records) =>
-    matchRows(readRows({ ...layout, records }).rows, importer, data).some(
-      ({ candidates }) => candidates.length !== 1,
-    );
-  return hasUnknownIn(layout.records.slice(0, SAMPLE_RECORD_COUNT)) || hasUnknownIn(layout.records);
+  return matchRows(readRows({ ...layout, records }).rows, importer, data);
+}
+
+const isUnknown = ({ candidates }) => candidates.length !== 1;
+
+function hasUnknownGymnasts(layout, settings, data) {
+  if (!layout.hasNames) return settings.gymnastName !== '';
+  return [layout.records.slice(0, SAMPLE_RECORD_COUNT), layout.records].some((records) =>
+    matchRecords(records, layout, settings, data).some(isUnknown),
+  );
+}
+
+/** Preselects the meet that already holds the file's first scores, so that it is not added twice. */
+export function suggestStoredMeet({ spreadsheet, settings }, { fields }, data) {
+  if (!needsMeetName(settings, { fields })) return settings;
+  const layout = buildLayout(spreadsheet, settings, data.tables);
+  const matches = matchRecords(
+    layout.records.slice(0, SAMPLE_RECORD_COUNT),
+    layout,
+    settings,
+    data,
+  );
+  const scores = matches
+    .filter((match) => !isUnknown(match))
+    .flatMap(({ rows, candidates: [{ id }] }) =>
+      rows.flatMap((row) => row.routines).map(({ value }) => ({ gymnastId: id, value })),
+    )
+    .filter(({ value }) => value !== undefined);
+  const holdsScore = (meet, { gymnastId, value }) =>
+    data.meetIndex[meet.id]?.scores[gymnastId]?.some((score) => score.value === value);
+  const storedMeet = listLiveRows(data.tables.meets).find((meet) =>
+    scores.every((score) => holdsScore(meet, score)),
+  );
+  return storedMeet && scores.length >= MIN_MATCHING_SCORE_COUNT
+    ? { ...settings, meetId: storedMeet.id }
+    : settings;
 }
 
 /**

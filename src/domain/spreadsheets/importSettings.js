@@ -54,8 +54,10 @@ export function inferGender(roles) {
 function suggestMeet({ fileName = '', roles, columns }, tables, today) {
   const [, title = '', fileDate] = REPORT_NAME_PATTERN.exec(fileName) ?? [];
   const date = isIsoDate(fileDate) ? fileDate : undefined;
-  const meetColumn = columns[roles.findIndex((role) => role?.field === 'meet')];
-  const name = meetColumn?.example ?? title.replaceAll('-', ' ');
+  const getExample = (field) => columns[roles.findIndex((role) => role?.field === field)]?.example;
+  // The report of a single gymnast has her name after the meet's.
+  const nameSuffix = ` ${getExample('firstName')} ${getExample('lastName')}`.replace(/['’-]/g, ' ');
+  const name = getExample('meet') ?? title.replaceAll('-', ' ').replace(nameSuffix, '');
   const storedMeet = sortRows('meets', listLiveRows(tables.meets)).find(
     (meet) => name && toHeaderKey(meet.name) === toHeaderKey(name) && (!date || meet.date === date),
   );

@@ -1,7 +1,13 @@
 import { normalizeName } from '../text';
-import { NAME_FIELDS } from './columnRoles';
 import { parseBirthYear } from './dateText';
 import { removeEventList, splitFullName } from './nameText';
+import {
+  createHeaderClassifier,
+  EXPORTED_GYMNAST_FIELDS,
+  hasGymnast,
+  isSummary,
+  joinName,
+} from './recordKinds';
 import { readResults } from './resultsReader';
 import { validateCells, validateRecord } from './rowValidation';
 import { isBlankCell, removeNumberFormat } from './scoreCells';
@@ -22,14 +28,8 @@ import { isBlankCell, removeNumberFormat } from './scoreCells';
  */
 
 const REQUIRED_FIELDS = ['school', 'team', 'firstName', 'lastName', 'meet', 'date', 'event'];
-const EXPORTED_GYMNAST_FIELDS = ['firstName', 'lastName', 'gender', 'level'];
 const EXPORTED_FIELDS = ['school', 'team', ...EXPORTED_GYMNAST_FIELDS];
 const OPTIONAL_FIELDS = ['gender', 'level', 'birthYear', 'division', 'number', 'session'];
-
-const SUMMARY_PATTERN =
-  /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
-
-const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
 
 /** Adds the `line` and the `name` of `row` to a `{ reasonKey, params? }`. */
 export const createRowMessage = (row, reason) => ({
@@ -56,16 +56,6 @@ function readCells({ line, fields }, layout) {
   return cells;
 }
 
-/** False for a heading, a note or a total, even if its text is in a name column. */
-function hasGymnast(cells, { fields }, layout) {
-  if (layout.isRosterExport) return EXPORTED_GYMNAST_FIELDS.some((field) => cells[field]);
-  if (!layout.hasNames) return !SUMMARY_PATTERN.test(fields.find(Boolean));
-  const name = joinName(cells);
-  if (name === '' || SUMMARY_PATTERN.test(name)) return false;
-  const isOnlyValue = fields.filter(Boolean).length === 1;
-  return !(isOnlyValue && (/\d/.test(name) || 'level' in cells || 'gender' in cells));
-}
-
 /** Fills the blanks that merged cells leave. Returns whether a school or a team was filled. */
 function fillFromAbove(cells, cellsAbove) {
   const isFilled = ['school', 'team'].some((field) => cells[field] === '' && cellsAbove[field]);
@@ -75,20 +65,6 @@ function fillFromAbove(cells, cellsAbove) {
     else if (cellsAbove[field]) cells[field] = cellsAbove[field];
   }
   return isFilled;
-}
-
-/** Returns `classify(record)`, which is 'same' or 'other' for a further header row. */
-function createHeaderClassifier({ columns, indexes }) {
-  const headers = columns.map(({ header }) => header.toLowerCase());
-  const anchor = headers[indexes[NAME_FIELDS.find((field) => field in indexes)] ?? 0];
-  return function classify({ fields }) {
-    if (!fields.some((field) => field.toLowerCase() === anchor)) return undefined;
-    const texts = fields.map((field) => normalizeName(field).toLowerCase());
-    if (texts.every((text, index) => text === '' || text === headers[index])) return 'same';
-    return texts.filter((text) => headers.includes(text)).length > 1 || !/\d/.test(fields.join())
-      ? 'other'
-      : undefined;
-  };
 }
 
 function readGymnastRow({ fields }, cells, layout) {
@@ -150,7 +126,7 @@ export function readRows(layout) {
       return readGymnastRow(record, cells, layout);
     }
     // A heading such as "Elm Gym" applies to the rows below it, but a total does not.
-    if (!record.fields.some((field) => SUMMARY_PATTERN.test(field))) {
+    if (!isSummary(record)) {
       fillFromAbove({ ...cells }, cellsAbove);
     }
     return readEmptyRow(record, cells, layout);

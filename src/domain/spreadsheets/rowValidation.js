@@ -33,7 +33,7 @@ export function validateRecord(record, layout) {
   return hasExtraFields ? { reasonKey: 'skipReasons.extraFields' } : undefined;
 }
 
-export function validateTexts(cells, { headers }) {
+function validateTexts(cells, { headers }) {
   for (const [field, maxLength] of MAX_LENGTHS) {
     const value = cells[field];
     if (!value) continue;

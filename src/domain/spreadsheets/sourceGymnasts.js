@@ -71,12 +71,16 @@ function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, impor
   return { ...fields, school, team, gender, level, hasNamesake };
 }
 
-function validateMatch({ latestRow, candidates }, layout) {
+/** A new gymnast needs a school, a gender and a level, from her row or from `settings`. */
+function validateMatch({ latestRow, candidates }, { layout, settings }) {
   if (candidates.length > 1) return { reasonKey: 'skipReasons.ambiguous' };
+  if (candidates.length === 1) return undefined;
   const blankField = ['gender', 'level'].find(
     (field) => field in layout.indexes && !latestRow[field],
   );
-  return candidates.length === 0 && blankField ? createBlankError(blankField, layout) : undefined;
+  if (blankField) return createBlankError(blankField, layout);
+  if (!(latestRow.school ?? settings.school)) return { reasonKey: 'errors.schoolRequired' };
+  return (latestRow.level ?? settings.level) ? undefined : { reasonKey: 'errors.levelRequired' };
 }
 
 /** The report of another phone may hold a women's event with the name of a men's one. */
@@ -109,7 +113,7 @@ export function listSourceGymnasts(rows, importer, data) {
   }
 
   for (const match of matchRows(rows, importer, data)) {
-    const matchError = validateMatch(match, importer.layout);
+    const matchError = validateMatch(match, importer);
     const gymnast = matchError ? undefined : completeGymnast(match, importer);
     const validRows = match.rows.filter((row) => {
       const error =

@@ -24,6 +24,8 @@ import { ROSTER_CSV_COLUMNS } from './rosterCsvExport';
 export const MAX_CSV_MEGABYTES = 5;
 const MAX_LINE_COUNT = 50000;
 const MAX_COLUMN_COUNT = 200;
+// Longer than any valid cell, and short enough to show in a message.
+const MAX_CELL_LENGTH = 2000;
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 // The header may follow a title or a "sep=;" line, but must start within these limits.
@@ -92,6 +94,9 @@ export function readSpreadsheet(file, { tables, t }) {
   }
   const records = parseCsv(text, delimiter).filter(({ line }) => line > (header?.line ?? 0));
   if (records.length === 0) throw new UserFacingError('sheetErrors.emptyCsv');
+  for (const record of records) {
+    record.fields = record.fields.map((field) => field.slice(0, MAX_CELL_LENGTH));
+  }
 
   const roles = identifyColumns(headers, eventFinder);
   const listSortedKeys = (names) => names.filter(Boolean).map(toHeaderKey).sort().join();

@@ -8,6 +8,7 @@ import {
   MAX_CSV_MEGABYTES,
   planSpreadsheet,
   readSpreadsheet,
+  suggestStoredMeet,
   UserFacingError,
 } from '../../domain';
 import { selectData, selectTables } from '../selectors/tableSelectors';
@@ -51,7 +52,12 @@ export const openSpreadsheet =
       topN: selectSettings(getState()).defaultTopN,
     });
     const questions = listQuestions({ spreadsheet, settings }, data);
-    if (!isSelfContained(settings, questions)) return { spreadsheet, settings };
+    if (!isSelfContained(settings, questions)) {
+      return {
+        spreadsheet,
+        settings: suggestStoredMeet({ spreadsheet, settings }, questions, data),
+      };
+    }
 
     const request = { spreadsheet, settings: keepAskedAnswers(settings, questions) };
     return { ...request, plan: dispatch(planSpreadsheetImport(request, t)) };

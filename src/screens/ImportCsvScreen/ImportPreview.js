@@ -13,7 +13,13 @@ import { buildSchoolSections } from './schoolSections';
 const MIN_PROGRESS_ROW_COUNT = 500;
 
 /** `plan` is an ImportPlan. `onChange` receives the changed `settings`, and leads to a new plan. */
-export default function ImportPreview({ subtitle, isPlanning, onCancel, ...previewProps }) {
+export default function ImportPreview({
+  subtitle,
+  isPlanning,
+  canConfirm,
+  onCancel,
+  ...previewProps
+}) {
   const { t, locale } = useI18n();
   const dispatch = useDispatch();
   const [choices, setChoices] = useState(DEFAULT_MERGE_CHOICES);
@@ -52,7 +58,7 @@ export default function ImportPreview({ subtitle, isPlanning, onCancel, ...previ
       footer={
         <PreviewFooter
           confirmLabel={t('common.import')}
-          isDisabled={mergePlan.isIdentical || isPlanning}
+          isDisabled={mergePlan.isIdentical || isPlanning || !canConfirm}
           onConfirm={() =>
             dispatch(
               applyMergePlan(mergePlan, { choices, notice: buildImportNotice(mergePlan, t) }),

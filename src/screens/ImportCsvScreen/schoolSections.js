@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CheckRow, listRosterSelectionIds } from '../../components';
-import { joinDetails } from '../../domain';
+import { joinDetails, sortRows } from '../../domain';
 import { SPACING } from '../../theme';
 
 function describeTeam({ isNew, gymnasts }, t) {
@@ -20,7 +20,7 @@ const listSchoolItems = (school, t) => [
     description: t(school.isNew ? 'csv.newSchool' : 'csv.existingSchool'),
     selectionIds: listRosterSelectionIds([school]),
   },
-  ...school.teams.map((team) => ({
+  ...sortRows('teams', school.teams).map((team) => ({
     id: team.id,
     title: team.name,
     description: describeTeam(team, t),
@@ -60,7 +60,7 @@ export function buildSchoolSections({ schools, excludedIds, onChange }, t) {
   };
   return [
     ...(schools.length > 1 ? [[allItem]] : []),
-    ...schools.map((school) => listSchoolItems(school, t)),
+    ...sortRows('schools', schools).map((school) => listSchoolItems(school, t)),
   ].map((items, index) => ({
     id: `schools/${index}`,
     title: index === 0 ? t('csv.schoolsAndTeams') : undefined,

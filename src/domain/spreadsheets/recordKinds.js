@@ -1,0 +1,34 @@
+import { normalizeName } from '../text';
+import { NAME_FIELDS } from './columnRoles';
+
+export const EXPORTED_GYMNAST_FIELDS = ['firstName', 'lastName', 'gender', 'level'];
+
+const SUMMARY_PATTERN =
+  /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
+
+export const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
+
+export const isSummary = ({ fields }) => fields.some((field) => SUMMARY_PATTERN.test(field));
+
+/** False for a heading, a note or a total, even if its text is in a name column. */
+export function hasGymnast(cells, { fields }, layout) {
+  if (layout.isRosterExport) return EXPORTED_GYMNAST_FIELDS.some((field) => cells[field]);
+  if (!layout.hasNames) return Boolean(cells.date) || !isSummary({ fields });
+  const name = joinName(cells);
+  if (name === '' || SUMMARY_PATTERN.test(name)) return false;
+  const isOnlyValue = fields.filter(Boolean).length === 1;
+  return !(isOnlyValue && (/\d/.test(name) || 'level' in cells || 'gender' in cells));
+}
+
+/** Returns `classifyHeader(record)`, which is 'same' or 'other' for a further header row. */
+export function createHeaderClassifier({ columns, indexes }) {
+  const headers = columns.map(({ header }) => header.toLowerCase());
+  const nameIndex = indexes[NAME_FIELDS.find((field) => field in indexes)] ?? 0;
+  return function classifyHeader({ fields }) {
+    if (!fields.some((field) => field.toLowerCase() === headers[nameIndex])) return undefined;
+    const texts = fields.map((field) => normalizeName(field).toLowerCase());
+    if (texts.every((text, index) => text === '' || text === headers[index])) return 'same';
+    const sharedCount = texts.filter((text) => headers.includes(text)).length;
+    return sharedCount > 1 || texts[nameIndex] === headers[nameIndex] ? 'other' : undefined;
+  };
+}
