@@ -17,8 +17,8 @@ export const formatItemName = (item, t) =>
 export const formatLevelCode = (level, t) =>
   level.builtIn ? t(`builtIn.codes.${level.id}`) : level.name;
 
-/** In a table, use buildEventCodes.  "UB", or for custom events "MUSH" (Mushroom) and "DM" (Double Mini). */
-export function formatEventCode(event, t) {
+/** The preferred header: "UB", or for custom events "MUSH" (Mushroom) and "DM" (Double Mini). */
+function formatEventCode(event, t) {
   if (event.builtIn) return t(`builtIn.codes.${event.id}`);
   const words = event.name.split(' ').map((word) => [...word]);
   const characters = words.length > 1 ? words.map(([initial]) => initial) : words[0];

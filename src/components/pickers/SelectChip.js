@@ -28,7 +28,7 @@ export default function SelectChip({
         icon={icon}
         trailingIcon="menu-down"
         isActive={value !== null}
-        style={value !== null && !isWide && styles.shrinking}
+        style={value !== null && [styles.shrinking, !isWide && styles.narrow]}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -47,5 +47,6 @@ export default function SelectChip({
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1, maxWidth: 150 },
+  shrinking: { flexShrink: 1 },
+  narrow: { maxWidth: 150 },
 });

@@ -43,6 +43,7 @@ tbody tr > :not(.rank) { vertical-align: top; }
 .code, .wide .full { display: none; }
 .wide .code { display: inline; }
 .wide .score { padding-inline: 6px; }
+.wide .score, .wide .ranked { width: auto; }
 .key { padding: 16px 24px; color: #5a5d78; font-size: 12px; break-before: avoid; }
 footer { padding-bottom: 16px; color: #5a5d78; font-size: 12px; text-align: center; }
 @media screen and (max-width: 640px) {

@@ -37,7 +37,7 @@ export default function AwardControls({
 
   return (
     <View>
-      <Row wraps>
+      <Row>
         <SelectChip
           isWide
           title={t('awards.group')}

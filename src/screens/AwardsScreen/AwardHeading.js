@@ -26,7 +26,7 @@ export default function AwardHeading({ step: { group, columnId }, groupName, dis
           {awardName}
         </NameText>
         <NameText isCompact variant="bodyLarge" color="onHeaderMuted">
-          {joinDetails([groupName, formatAwardGroupSize(group, display.t)])}
+          {joinDetails([groupName, !group.isTeamGroup && formatAwardGroupSize(group, display.t)])}
         </NameText>
       </View>
     </Row>

@@ -40,7 +40,7 @@ function listRowCells(table, levelCodes, tables) {
     const { nameLines, captionLines } = wrapNameAndCaption(
       formatGymnastName(row.gymnast),
       row.number ? `${formatEntryNumber(row)} ${caption}` : caption,
-      layout.nameWidth,
+      layout,
     );
     const height = getRowHeight(layout, nameLines.length + captionLines.length);
     // Keyed by index, so that a sort updates the mounted rows instead of replacing them.
