@@ -49,8 +49,8 @@ test('from an empty app to an emailed report, across a reload', async ({ openApp
   const [html, csv] = await app.downloadFiles();
   expect(html.text).toMatch(/Tessa Chen.*9\.600.*partial.*Maya Alvarez.*37\.000/s);
   expect(csv.text.split('\r\n').slice(1, -1)).toEqual([
-    '1,Tessa,Chen,Northgate High,Varsity,Level 7,9.600,,,,9.600,partial',
-    '2,Maya,Alvarez,Northgate High,Varsity,Level 7,9.500,9.200,9.000,9.300,37.000,',
+    ',Tessa,Chen,Northgate High,Varsity,Level 7,9.600,,,,9.600,partial,1,,,',
+    '1,Maya,Alvarez,Northgate High,Varsity,Level 7,9.500,9.200,9.000,9.300,37.000,,2,1,1,1',
   ]);
 });
 

@@ -7,16 +7,16 @@ import { AppIcon, AppText, Row, Tag, useAnnouncement, useI18n } from '../ui';
 export const INPUT_ROW_HEIGHT = 68;
 const MAX_LINE_COUNT = 3;
 
-function Detail({ text, color = 'onSurfaceVariant', tags, isSingleLine }) {
+function Detail({ text, color = 'onSurfaceVariant', tags, lineCount }) {
   if (!tags) {
     return (
-      <AppText isCompact color={color} numberOfLines={isSingleLine ? 1 : undefined}>
+      <AppText isCompact color={color} numberOfLines={lineCount}>
         {text}
       </AppText>
     );
   }
   return (
-    <Row wraps={!isSingleLine} style={styles.tags}>
+    <Row wraps={lineCount !== 1} style={styles.tags}>
       {tags.map((tag) => (
         <Tag key={tag.label} {...tag} />
       ))}
@@ -36,7 +36,7 @@ export default function InputRow({
   leading,
   label,
   labelLines,
-  details,
+  details = [],
   error,
   isFixedHeight = false,
   onOpenMenu,
@@ -48,9 +48,8 @@ export default function InputRow({
   // An error can take two lines.
   const visibleLabelLines = !labelLines || (isFixedHeight && error) ? [label] : labelLines;
   const allDetails = error ? [] : details.filter(formatDetail);
-  const visibleDetails = isFixedHeight
-    ? allDetails.slice(visibleLabelLines.length - MAX_LINE_COUNT)
-    : allDetails;
+  const freeLineCount = MAX_LINE_COUNT - visibleLabelLines.length;
+  const visibleDetails = isFixedHeight ? allDetails.slice(-freeLineCount) : allDetails;
 
   const content = (
     <Row style={[styles.content, !isFixedHeight && styles.padded]}>
@@ -68,7 +67,13 @@ export default function InputRow({
           </AppText>
         ))}
         {visibleDetails.map((detail, index) => (
-          <Detail key={index} isSingleLine={isFixedHeight} {...detail} />
+          <Detail
+            key={index}
+            lineCount={
+              isFixedHeight ? Math.floor(freeLineCount / visibleDetails.length) : undefined
+            }
+            {...detail}
+          />
         ))}
         {error && (
           <AppText isCompact role="alert" variant="labelMedium" color="error">
