@@ -89,6 +89,12 @@ describe('Score by event with line-ups', () => {
     expect(getFocusedLabel()).toBe('Ann Lee');
   });
 
+  test("another event opens on the same team's line-up", async () => {
+    typeText('Ann Lee', '');
+    await pressControl('tab', 'Bars');
+    expect(getFocusedLabel()).toBe('Ann Lee');
+  });
+
   test('the header shows the scoreboard', async () => {
     typeText('Zoe Dubois', '925');
     typeText('Ann Lee', '8');

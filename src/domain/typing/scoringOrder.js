@@ -17,11 +17,16 @@ function findOpenItem({ items, hasLineup }, sheet) {
   return findPendingItem(items.slice(lastScoredIndex + 1), sheet) ?? findPendingItem(items, sheet);
 }
 
-/** The routine to focus on opening an event: in a line-up that is under way, or else the first. */
-export function findFirstItem(sheet, sections) {
+/**
+ * The routine to focus on opening an event: in a line-up that is under way, or else in the line-up of
+ * `preferredSectionId`, or else the first.
+ */
+export function findFirstItem(sheet, sections, preferredSectionId) {
   const openSections = sections.filter((section) => findOpenItem(section, sheet));
+  const lineups = openSections.filter(({ hasLineup }) => hasLineup);
   const section =
-    openSections.find((candidate) => candidate.hasLineup && isStarted(candidate)) ??
+    lineups.find(isStarted) ??
+    lineups.find(({ id }) => id === preferredSectionId) ??
     openSections[0];
   return section && findOpenItem(section, sheet);
 }

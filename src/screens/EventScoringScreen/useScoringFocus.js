@@ -8,6 +8,7 @@ import {
   draftsDiscarded,
   saveScoreDraft,
   selectEventSections,
+  selectGymnastSection,
   selectIsDraftInvalid,
   selectMeetSheet,
   selectNextGymnastId,
@@ -21,10 +22,14 @@ const listRoutineKeys = (state, page) =>
   );
 
 /** A field with a draft, or else the open routine. Never a stored score, which a key would replace. */
-function findInitialKey(state, page) {
+function findInitialKey(state, page, preferredSectionId) {
   const draftKey = listRoutineKeys(state, page).find((key) => selectScoreDraft(state, key));
   if (draftKey) return toFocusKey(draftKey);
-  const item = findFirstItem(selectMeetSheet(state, page.meetId), selectEventSections(state, page));
+  const item = findFirstItem(
+    selectMeetSheet(state, page.meetId),
+    selectEventSections(state, page),
+    preferredSectionId,
+  );
   return item ? toFocusKey({ ...page, gymnastId: item.id }) : null;
 }
 
@@ -120,10 +125,16 @@ export default function useScoringFocus(page, listRef) {
   /** Without `gymnastId`, the event opens on its first open routine. */
   function openEvent({ eventId, gymnastId }) {
     if (!savePage()) return;
+    const state = store.getState();
     const nextPage = { ...page, eventId };
+    const section = selectGymnastSection(
+      state,
+      page,
+      getCurrentRoutineKey()?.gymnastId ?? lastGymnastId,
+    );
     const focusKey = gymnastId
       ? toFocusKey({ ...nextPage, gymnastId })
-      : findInitialKey(store.getState(), nextPage);
+      : findInitialKey(state, nextPage, section?.id);
     setLastGymnastId(undefined);
     if (focusKey === null) focusRegistry.clearFocus();
     else if (eventId === page.eventId) focusGymnast(parseFocusKey(focusKey).gymnastId);
