@@ -7,7 +7,7 @@ import { AppIcon, AppText, Row, Tag, useAnnouncement, useI18n } from '../ui';
 export const INPUT_ROW_HEIGHT = 68;
 const MAX_LINE_COUNT = 3;
 
-function Detail({ text, color = 'onSurfaceVariant', tags, lineCount }) {
+function Note({ text, color = 'onSurfaceVariant', tags, lineCount }) {
   if (!tags) {
     return (
       <AppText isCompact color={color} numberOfLines={lineCount}>
@@ -24,11 +24,11 @@ function Detail({ text, color = 'onSurfaceVariant', tags, lineCount }) {
   );
 }
 
-const formatDetail = ({ text, tags }) => text || tags?.map((tag) => tag.label).join(', ');
+const formatNote = ({ text, tags }) => text || tags?.map((tag) => tag.label).join(', ');
 
 /**
  * A label, followed by inputs as `children`. `labelLines` are shown instead of `label`, one line
- * each. `details` are lines below it, each `{ text, color? }` or `{ tags }`, in order of increasing
+ * each. `notes` are lines below it, each `{ text, color? }` or `{ tags }`, in order of increasing
  * importance. Empty ones are skipped, and so are the least important ones that `isFixedHeight` has
  * no room for. An `error` replaces them. With `onOpenMenu`, the label is a button.
  */
@@ -36,7 +36,7 @@ export default function InputRow({
   leading,
   label,
   labelLines,
-  details = [],
+  notes = [],
   error,
   isFixedHeight = false,
   onOpenMenu,
@@ -47,9 +47,9 @@ export default function InputRow({
 
   // An error can take two lines.
   const visibleLabelLines = !labelLines || (isFixedHeight && error) ? [label] : labelLines;
-  const allDetails = error ? [] : details.filter(formatDetail);
+  const allNotes = error ? [] : notes.filter(formatNote);
   const freeLineCount = MAX_LINE_COUNT - visibleLabelLines.length;
-  const visibleDetails = isFixedHeight ? allDetails.slice(-freeLineCount) : allDetails;
+  const visibleNotes = isFixedHeight ? allNotes.slice(-freeLineCount) : allNotes;
 
   const content = (
     <Row style={[styles.content, !isFixedHeight && styles.padded]}>
@@ -66,13 +66,11 @@ export default function InputRow({
             {line}
           </AppText>
         ))}
-        {visibleDetails.map((detail, index) => (
-          <Detail
+        {visibleNotes.map((note, index) => (
+          <Note
             key={index}
-            lineCount={
-              isFixedHeight ? Math.floor(freeLineCount / visibleDetails.length) : undefined
-            }
-            {...detail}
+            lineCount={isFixedHeight ? Math.floor(freeLineCount / visibleNotes.length) : undefined}
+            {...note}
           />
         ))}
         {error && (
@@ -96,7 +94,7 @@ export default function InputRow({
           role="button"
           aria-label={t('common.optionsFor', { name: label })}
           // The button's name hides its content from a screen reader.
-          accessibilityHint={error || visibleDetails.map(formatDetail).join(', ')}
+          accessibilityHint={error || visibleNotes.map(formatNote).join(', ')}
           style={styles.fill}
           onPress={() => onOpenMenu()}
         >

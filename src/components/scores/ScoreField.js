@@ -65,7 +65,7 @@ export default function ScoreField({
   return (
     <InputRow
       label={label}
-      details={[
+      notes={[
         { text: routine.calculation ? formatCalculation(routine.calculation, t) : summary },
         { text: detail },
         { tags: [...listRoutineTags(routine, t), ...tags] },

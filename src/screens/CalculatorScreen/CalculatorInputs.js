@@ -26,7 +26,7 @@ function CalculatorField({ calculator, name, label, hint, action }) {
   return (
     <InputRow
       label={label}
-      details={[reading || { text: hint }]}
+      notes={[reading || { text: hint }]}
       error={field.errorKey && t(field.errorKey)}
     >
       {action}
