@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildDataset, MEET_ID, patchDataset } from '../support/buildDataset';
+import { buildDataset, buildMeetDataset, MEET_ID, patchDataset } from '../support/buildDataset';
 import { DUAL_DATASET } from '../support/dualDataset';
-import { advanceTime, launchApp, openTab, setAppState } from '../support/renderApp';
+import {
+  advanceTime,
+  fillGymnastForm,
+  launchApp,
+  openTab,
+  pressButton,
+  setAppState,
+  typeText,
+} from '../support/renderApp';
+import { loadStoredValues } from '../support/storeHelpers';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -31,7 +40,7 @@ test.each([
 test.each(['Home', 'Meets'])('%s shows who won a past meet', async (tabName) => {
   await launchApp(patchDataset(DUAL_DATASET, 'meets', MEET_ID, { date: '2027-01-02' }));
   await openTab(tabName);
-  expect(getMeetRow()).toHaveTextContent(/Northgate by 0\.10069\.800/);
+  expect(getMeetRow()).toHaveTextContent(/Northgate by 0\.100 · Level 769\.800/);
 });
 
 describe('during today’s meet', () => {
@@ -70,4 +79,50 @@ test('a meet that finished today without some of its gymnasts shows its result, 
   await launchApp(buildDataset({ meets: [{ topN: 2, scores }] }));
   expect(screen.queryByText(/routines scored/)).not.toBeOnTheScreen();
   expect(screen.getAllByText('68.000')).toHaveLength(2);
+});
+
+describe('a meet with one gymnast', () => {
+  const getSheetHeading = () => screen.getByRole('heading', { name: 'Maya Alvarez' });
+
+  beforeEach(() => launchApp(buildMeetDataset({ 'Maya Alvarez': [] })));
+
+  test.each([
+    ['Home', 'Start scoring'],
+    ['Home', 'Winter Classic'],
+    ['Meets', 'Winter Classic'],
+  ])('opens on her sheet from %s by %s', async (tabName, buttonName) => {
+    await openTab(tabName);
+    await pressButton(buttonName);
+    expect(getSheetHeading()).toBeOnTheScreen();
+  });
+
+  test('opens on her sheet when it is created', async () => {
+    await pressButton('New Meet');
+    typeText('Name', 'Spring Cup');
+    await pressButton('Save');
+    expect(getSheetHeading()).toBeOnTheScreen();
+  });
+
+  test('has its page behind her sheet, without line-ups', async () => {
+    await pressButton('Start scoring');
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: 'Meet Report' })).toBeOnTheScreen();
+    expect(screen.queryByText('Line-ups')).not.toBeOnTheScreen();
+  });
+});
+
+test('a fresh install stores its first score in eight taps', async () => {
+  const services = await launchApp();
+  await pressButton('New Gymnast');
+  typeText('School, club or gym', 'Summit');
+  // Picking the level takes two taps.
+  await fillGymnastForm('Emma', 'Reyes');
+  await pressButton('Save');
+  await pressButton('Create a meet');
+  typeText('Name', 'Fall Fling');
+  await pressButton('Save');
+  // Focusing the score takes one.
+  typeText('Vault', '915');
+  await pressButton('Save');
+  expect(await loadStoredValues(services)).toEqual([9150]);
 });
