@@ -103,11 +103,11 @@ describe('a meet with one gymnast', () => {
     expect(getSheetHeading()).toBeOnTheScreen();
   });
 
-  test('has its page behind her sheet, without line-ups', async () => {
+  test('has its page behind her sheet, without line-ups or filters', async () => {
     await pressButton('Start scoring');
     await pressButton('Back');
     expect(screen.getByRole('button', { name: 'Meet Report' })).toBeOnTheScreen();
-    expect(screen.queryByText('Line-ups')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/Line-ups|Not scored/)).not.toBeOnTheScreen();
   });
 });
 

@@ -14,14 +14,7 @@ import { SPACING } from '../../theme';
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
 /** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
-export default function EntryFilters({
-  entries,
-  entriesByStatus,
-  hasNumbers,
-  filters,
-  onChange,
-  onSearchFocusChange,
-}) {
+export default function EntryFilters({ entries, entriesByStatus, hasNumbers, filters, onChange }) {
   const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(false);
   const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
@@ -47,8 +40,6 @@ export default function EntryFilters({
           label={t(hasNumbers ? 'entries.search' : 'filters.byName')}
           value={filters.query}
           onChange={(query) => onChange({ query })}
-          onFocus={() => onSearchFocusChange(true)}
-          onBlur={() => onSearchFocusChange(false)}
         />
       )}
       <Row style={styles.statusRow}>

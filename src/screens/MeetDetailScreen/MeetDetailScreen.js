@@ -44,7 +44,6 @@ export default function MeetDetailScreen({ navigation, route }) {
     status: hasScores && !isMeetInProgress(sheet, today) ? 'all' : null,
   }));
   const [isAddingEntry, setIsAddingEntry] = useState(false);
-  const [isSearching, setIsSearching] = useState(false);
 
   const { teamId, levelId } = filters;
   const { status, filteredEntries, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
@@ -77,14 +76,15 @@ export default function MeetDetailScreen({ navigation, route }) {
       />
       <MeetTiles meet={meet} entryCount={sheet.entries.length} />
       <RosterlessTeams sheet={sheet} />
-      <EntryFilters
-        entries={sheet.entries}
-        entriesByStatus={entriesByStatus}
-        hasNumbers={Boolean(meet.isHosted) && sheet.entries.some((entry) => entry.number)}
-        filters={{ ...filters, status }}
-        onChange={(changed) => setFilters({ ...filters, ...changed })}
-        onSearchFocusChange={setIsSearching}
-      />
+      {sheet.entries.length > 1 && (
+        <EntryFilters
+          entries={sheet.entries}
+          entriesByStatus={entriesByStatus}
+          hasNumbers={Boolean(meet.isHosted) && sheet.entries.some((entry) => entry.number)}
+          filters={{ ...filters, status }}
+          onChange={(changed) => setFilters({ ...filters, ...changed })}
+        />
+      )}
     </>
   );
 
@@ -100,7 +100,7 @@ export default function MeetDetailScreen({ navigation, route }) {
         />
       }
       // With the keyboard open, a small phone has no room for both the score and the matches.
-      headerContent={!isSearching && <MeetScore meetId={meetId} teamId={teamId} />}
+      headerContent={filters.query === '' && <MeetScore meetId={meetId} teamId={teamId} />}
     >
       <CardList
         hasInputs

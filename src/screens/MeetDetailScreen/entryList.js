@@ -25,8 +25,12 @@ function getDefaultStatus({ entries, scoredEntries }, query) {
   return isEveryoneScored || query !== '' ? 'all' : 'unscored';
 }
 
-/** `filters` has the shape of NO_FILTERS. Its `status` is null until the user chooses one. */
-export function filterSheet(sheet, filters) {
+/**
+ * `chosenFilters` has the shape of NO_FILTERS. Its `status` is null until the user chooses one. A
+ * meet's only gymnast is never filtered out.
+ */
+export function filterSheet(sheet, chosenFilters) {
+  const filters = sheet.entries.length > 1 ? chosenFilters : NO_FILTERS;
   const status = filters.status ?? getDefaultStatus(sheet, filters.query);
   const filteredEntries = filterEntries(sheet.entries, filters);
   const entriesByStatus = groupEntriesByStatus(

@@ -4,7 +4,7 @@ import { createStyleHook, TOUCH_TARGET } from '../../../theme';
 import { useI18n } from '../hooks';
 import IconAction from './IconAction';
 
-export default function SearchField({ label, value, onChange, ...inputProps }) {
+export default function SearchField({ label, value, onChange, autoFocus = false }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -27,6 +27,7 @@ export default function SearchField({ label, value, onChange, ...inputProps }) {
       searchAccessibilityLabel={t('search.startTyping')}
       icon="magnify"
       value={value}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       style={styles.bar}
@@ -37,7 +38,6 @@ export default function SearchField({ label, value, onChange, ...inputProps }) {
       }
       onIconPress={focusInput}
       onChangeText={onChange}
-      {...inputProps}
     />
   );
 }
