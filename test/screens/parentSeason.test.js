@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  fillGymnastForm,
   getFocusedLabel,
   launchApp,
   pressButton,
@@ -80,6 +81,13 @@ describe('with the results of one gymnast', () => {
       /Meet 3 · Level 736\.000New best2TVault9\.000/,
     );
     expect(screen.getByRole('button', { name: /^Move up/ })).toHaveTextContent(/Jun 20Reached/);
+  });
+
+  test('she stays on Home after a sister is added', async () => {
+    await pressButton('New Gymnast');
+    await fillGymnastForm('Lucy', 'Alvarez');
+    await pressButton('Save');
+    expect(screen.getByRole('link', { name: /Maya Alvarez/ })).toBeOnTheScreen();
   });
 
   describe('her page', () => {

@@ -31,6 +31,13 @@ export const setFollowed = (gymnastId, isFollowed) => (dispatch, getState) => {
   );
 };
 
+/** Stores that a device's only gymnast is followed, so that she still is once others are added. */
+export const keepFollowing = (gymnastId) => (dispatch, getState) => {
+  const { followChoices } = selectSettings(getState());
+  if (gymnastId in followChoices) return;
+  dispatch(settingsChanged({ followChoices: { ...followChoices, [gymnastId]: true } }));
+};
+
 /** Sets `fields` on all `gymnastIds` in one write, and shows `notice` with Undo. */
 const updateGymnasts = (gymnastIds, fields, notice) => (dispatch, getState) => {
   const tables = selectTables(getState());

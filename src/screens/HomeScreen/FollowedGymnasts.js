@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   CardGroup,
   EventScores,
@@ -22,7 +23,7 @@ import {
   joinDetails,
   listColumnEvents,
 } from '../../domain';
-import { selectEvents, selectFollowedGymnasts, selectTargets } from '../../redux';
+import { keepFollowing, selectEvents, selectFollowedGymnasts, selectTargets } from '../../redux';
 import { SPACING } from '../../theme';
 
 function LatestResult({ results }) {
@@ -60,9 +61,16 @@ function LatestResult({ results }) {
 }
 
 function FollowedCard({ gymnast }) {
+  const dispatch = useDispatch();
   const results = useGymnastResults(gymnast.id);
   const targets = useSelector(selectTargets);
-  if (results.length === 0) return null;
+  const hasResults = results.length > 0;
+
+  useEffect(() => {
+    if (hasResults) dispatch(keepFollowing(gymnast.id));
+  }, [dispatch, gymnast.id, hasResults]);
+
+  if (!hasResults) return null;
   return (
     <CardGroup>
       <LatestResult results={results} />
