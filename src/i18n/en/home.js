@@ -14,6 +14,10 @@ export default {
     openMeet: 'Open meet',
     recentMeets: 'Recent meets',
     nextMeet: 'Next meet',
+    stepHints: {
+      schools: 'Your school, club or gym',
+      teams: 'Varsity, JV or a squad',
+    },
   },
   meets: {
     emptyTitle: 'No meets yet',

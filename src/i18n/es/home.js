@@ -14,6 +14,10 @@ export default {
     openMeet: 'Abrir torneo',
     recentMeets: 'Torneos recientes',
     nextMeet: 'Próximo torneo',
+    stepHints: {
+      schools: 'Tu escuela, club o gimnasio',
+      teams: 'Titular, juvenil o un grupo',
+    },
   },
   meets: {
     emptyTitle: 'Aún no hay torneos',
