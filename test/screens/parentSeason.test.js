@@ -34,6 +34,17 @@ describe('the first gymnast', () => {
     });
   });
 
+  test('has a stored score on the seventh tap', async () => {
+    await pressButton('Save');
+    await pressButton('Create a meet');
+    typeText('Name', 'Fall Fling');
+    await pressButton('Save');
+    expect(getFocusedLabel()).toBe('Vault');
+    typeText('Vault', '9.15');
+    await pressButton('Save');
+    expect(await loadStoredValues(services)).toEqual([9150]);
+  });
+
   test('has a return key that leads from her name to the school', () => {
     fireEvent(screen.getByLabelText('Last name'), 'submitEditing');
     expect(getFocusedLabel()).toBe('School, club or gym');
