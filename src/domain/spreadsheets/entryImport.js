@@ -7,16 +7,14 @@ import { toNameKey } from '../text';
  * lists the two as a conflict, with the stored value chosen. A value that was set aside in an earlier
  * import is not offered again.
  */
-function buildConflictingScores(fields, storedScores, context) {
+function createConflictingScore(fields, storedScores, context) {
   const { eventId, value } = fields;
   const isKnown = storedScores.some(
     (score) => score.eventId === eventId && score.value === value && !isRemoved(score),
   );
-  if (isKnown) return [];
-  const storedScore = findEventRow(storedScores, eventId);
-  const { meetId, gymnastId } = storedScore;
-  const now = Math.max(getValueTime(storedScore) - 1, 0);
-  return [createRow('scores', { meetId, gymnastId, ...fields }, { ...context, now })];
+  if (isKnown) return undefined;
+  const now = Math.max(getValueTime(findEventRow(storedScores, eventId)) - 1, 0);
+  return createRow('scores', fields, { ...context, now });
 }
 
 function buildEntryFields({ row, teamId }, entry, session) {
@@ -44,11 +42,12 @@ function buildRoutineFields({ order, isExhibition, isScratched, teamId }, hasSto
  * `eventId`) in `target.entry`. A rank is stored only if `isOfficial(columnId)`.
  */
 export function importEntry(source, target, { session, context, isOfficial }) {
-  const { entry, meetRows } = target;
+  const { meet, meetRows, entry } = target;
   const fields = buildEntryFields(source, entry, session);
   if (source.row.rank && isOfficial(ALL_AROUND)) fields.officialRank = source.row.rank;
   const edit = { fields, values: {}, scoreFields: {}, routineFields: {} };
-  const conflictingFields = [];
+  const storedScores = getOwnedRows(meetRows, 'scores', entry.id);
+  const newScores = [];
 
   for (const routine of source.routines) {
     const { eventId, value, rank } = routine;
@@ -57,17 +56,18 @@ export function importEntry(source, target, { session, context, isOfficial }) {
     const routineFields = buildRoutineFields(routine, storedValue !== undefined);
     if (routineFields) edit.routineFields[eventId] = routineFields;
 
-    if (value !== undefined && storedValue !== undefined && value !== storedValue) {
-      conflictingFields.push({ eventId, value, officialRank });
-      continue;
+    const scoreFields = { meetId: meet.id, gymnastId: entry.id, eventId, value, officialRank };
+    if (value !== undefined && !entry.isStored) {
+      // A new entry has no scratch or absence for buildEntryChanges to clear, and this is quicker.
+      newScores.push(createRow('scores', scoreFields, context));
+    } else if (value !== undefined && storedValue !== undefined && value !== storedValue) {
+      newScores.push(createConflictingScore(scoreFields, storedScores, context));
+    } else {
+      if (value !== undefined) edit.values[eventId] = value;
+      if (officialRank) edit.scoreFields[eventId] = { officialRank };
     }
-    if (value !== undefined) edit.values[eventId] = value;
-    if (officialRank) edit.scoreFields[eventId] = { officialRank };
   }
 
   const changes = buildEntryChanges(target, edit, context);
-  const conflictingScores = conflictingFields.flatMap((scoreFields) =>
-    buildConflictingScores(scoreFields, getOwnedRows(meetRows, 'scores', entry.id), context),
-  );
-  return { ...changes, scores: [...changes.scores, ...conflictingScores] };
+  return { ...changes, scores: [...changes.scores, ...newScores.filter(Boolean)] };
 }

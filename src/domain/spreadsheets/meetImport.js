@@ -153,8 +153,7 @@ export function importEntries(importedMeets, { session, context }, data, isOffic
       );
       return importEntry(
         source,
-        // addExpectedEvents has left no event for an entry to add.
-        { meet, meetRows, events: [], entry },
+        { meet, meetRows, events, entry },
         { session, context, isOfficial: (columnId) => isOfficial(meet.id, entry.id, columnId) },
       );
     });
