@@ -1,11 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { buildDataset } from '../support/buildDataset';
-import { launchApp, openTab, pressButton, pressControl, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/renderApp';
 
 const DATASET = buildDataset({
+  gymnasts: { 'Wes West': { school: 'Westfield' } },
   meets: [
     { scores: { 'Maya Alvarez': [9.5, 9], 'Tessa Chen': [9.25], 'Nora Chen': [9] } },
-    { name: 'Opener', date: '2026-10-01', scores: { 'Maya Alvarez': [8], 'Ben Diaz': [8] } },
+    {
+      name: 'Opener',
+      date: '2026-10-01',
+      scores: { 'Maya Alvarez': [8], 'Ben Diaz': [8] },
+      entries: { 'Maya Alvarez': { teamId: 'westfield-varsity' } },
+    },
   ],
 });
 
@@ -107,4 +120,16 @@ test('Select all after an email selects everyone', async () => {
   await pressButton('Open email');
   await pressControl('checkbox', 'Select all');
   expect(screen.getByRole('checkbox', { name: 'Select all' })).toBeChecked();
+});
+
+test('a school’s email omits the scores that a gymnast earned for another school', async () => {
+  await pressButton('Back');
+  await openTab('Home');
+  await pressButton('Search');
+  typeText('Search by name', 'Northgate');
+  await advanceTime(1000);
+  await pressButton(/^Northgate/);
+  await pressButton('Email');
+  await pressButton('Open email');
+  expect(services.calls.emails[0].body.split('Opener')[1].match(/Maya|Ben/g)).toEqual(['Ben']);
 });

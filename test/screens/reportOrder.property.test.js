@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { array, assert, asyncProperty, boolean, constantFrom, record } from 'fast-check';
 import { ALL_AROUND, buildMeetReport, buildReportEmail, NAME_COLUMN } from '../../src/domain';
 import { BARS_ID, buildMeetDataset } from '../support/buildDataset';
 import { buildDisplay, buildSheet } from '../support/domainHelpers';
-import { launchApp, openMeet, pressButton, pressControl } from '../support/renderApp';
+import { advanceTime, launchApp, openMeet, pressButton, pressControl } from '../support/renderApp';
 
 const NAME_PATTERN = /Name\d/g;
 const COLUMN_IDS_BY_LABEL = {
@@ -29,6 +29,14 @@ function buildRandomMeet(gymnasts) {
   return buildMeetDataset(scores, { gymnasts: Object.fromEntries(entries) });
 }
 
+/** A virtualized list mounts only its first few rows until it learns its height. */
+async function mountAllRows() {
+  const [firstName] = screen.getAllByText(/^Name\d/);
+  fireEvent(firstName, 'contentSizeChange', 390, 2000);
+  fireEvent(firstName, 'layout', { nativeEvent: { layout: { width: 390, height: 2000 } } });
+  await advanceTime(100);
+}
+
 async function checkOrder(gymnasts, columnLabel, isDescending) {
   const dataset = buildRandomMeet(gymnasts);
   const services = await launchApp(dataset);
@@ -39,6 +47,7 @@ async function checkOrder(gymnasts, columnLabel, isDescending) {
   await pressButton(/Sort by$/);
   await pressControl('radio', isDescending ? 'Descending' : 'Ascending');
   await pressButton('Close');
+  await mountAllRows();
   const screenOrder = screen
     .getAllByText(/^Name\d/)
     .flatMap((text) => text.props.children.match(NAME_PATTERN));
@@ -60,7 +69,6 @@ async function checkOrder(gymnasts, columnLabel, isDescending) {
 }
 
 test('the screen, HTML, CSV and text agree on order for any sort', async () => {
-  // Without layout events, a virtualized list mounts only its first few rows.
   const gymnastsArbitrary = array(gymnastArbitrary, { minLength: 4, maxLength: 4 });
   await assert(
     asyncProperty(

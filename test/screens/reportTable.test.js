@@ -72,17 +72,32 @@ describe('a meet of women and men', () => {
     expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: getMensOffset(), animated: false });
   });
 
-  test('a scrolled table gets a second header, which is not a sticky one', () => {
+  const scrollTo = (y) =>
     fireEvent.scroll(screen.getByText('Al Lee'), {
       nativeEvent: {
-        contentOffset: { y: getMensOffset() + 20 },
+        contentOffset: { y },
         contentSize: { height: 2000 },
         layoutMeasurement: { height: 600 },
       },
     });
+
+  test('the women’s header is not pinned over the men’s', () => {
+    scrollTo(getMensOffset() - 10);
+    expect(screen.getAllByText(/^Women · /)).toHaveLength(1);
+  });
+
+  test('a scrolled table gets a second header, which is not a sticky one', () => {
+    scrollTo(getMensOffset() + 20);
     expect(screen.getAllByRole('button', { name: /^PH, sort/ })).toHaveLength(2);
     expect(getList().props.stickyHeaderIndices).toBeUndefined();
   });
+});
+
+test('double surnames show the part that tells them apart', async () => {
+  await openReport(
+    buildMeetDataset({ 'Alexandra Montgomery-Smith': [9], 'Alexandra Montgomery-Jones': [8] }),
+  );
+  expect(screen.getAllByText(/^(Montgomery-)?(Smith|Jones)$/)).toHaveLength(2);
 });
 
 test('no two columns share a heading', async () => {

@@ -71,7 +71,9 @@ export default function AwardsScreen({ navigation, route }) {
       <ActionButton
         grows
         label={nextStep ? t('awards.next', { name: getStepName(nextStep) }) : t('common.done')}
-        onPress={() => (nextStep ? setStepId(nextStep.id) : navigation.goBack())}
+        onPress={() =>
+          nextStep ? setStepId(nextStep.id) : navigation.popTo('MeetDetail', { id: meetId })
+        }
       />
     </>
   );

@@ -18,7 +18,11 @@ export default function useTableScroll(listRef, headers, { sort, filterKey }) {
       headers.findLast(({ offset }) => offset <= contentOffset.y + OFFSET_TOLERANCE) ?? headers[0];
     scrollOffsetRef.current = contentOffset.y;
     activeIndexRef.current = header.table.index;
-    setPinnedIndex(contentOffset.y > header.offset + OFFSET_TOLERANCE ? header.table.index : null);
+    const isHeaderScrolled = contentOffset.y > header.offset + OFFSET_TOLERANCE;
+    // A pinned header that covered the next one would put its title over the wrong rows.
+    const nextOffset = headers[header.table.index + 1]?.offset ?? Infinity;
+    const coversNextHeader = contentOffset.y + header.table.layout.headerHeight > nextOffset;
+    setPinnedIndex(isHeaderScrolled && !coversNextHeader ? header.table.index : null);
   }
 
   function activateTable(table) {
