@@ -74,7 +74,7 @@ test('acceptance check 5: each event total is the sum of the three highest of fi
   );
   await openMeet();
   await pressButton('Team Results');
-  expect(screen.getByRole('button', { name: /Northgate Varsity/ })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: /Team total/ })).toHaveTextContent(
     /Vault28\.200Bars25\.200Beam22\.200Floor19\.200/,
   );
 });

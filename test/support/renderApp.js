@@ -81,7 +81,12 @@ export async function blurInput(label) {
 export const getFocusedLabel = () =>
   TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
-export const openMeet = (name = /Winter Classic/) => pressButton(name);
+/** Opens a meet's page. A meet with one gymnast opens on her sheet, which this closes. */
+export async function openMeet(name = /Winter Classic/) {
+  await pressButton(name);
+  const isOnSheet = screen.queryByRole('button', { name: /^(Save|Guardar)$/ }) !== null;
+  if (isOnSheet) await pressButton(/^(Back|Atrás)$/);
+}
 
 export async function pickFile(services, content) {
   services.behavior.pickedFile = { content };
