@@ -139,7 +139,9 @@ test('a row shows the marks of its routines', async () => {
   const routines = {
     'Ann Lee': { [VAULT_ID]: { isExhibition: true }, [BARS_ID]: { isScratched: true } },
   };
-  await openReport(buildDataset({ meets: [{ scores: { 'Ann Lee': [9] }, routines }] }));
+  await openReport(
+    buildDataset({ meets: [{ scores: { 'Ann Lee': [9], 'Bea Lee': [8] }, routines }] }),
+  );
   expect(screen.getByRole('button', { name: /Ann Lee/ })).toHaveTextContent(/EXSCR/);
 });
 

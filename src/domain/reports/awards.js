@@ -6,9 +6,9 @@ import {
   listRankedGroups,
   listResultEvents,
   rankEntries,
+  removeComputedRanks,
   sortByValue,
   sortGroups,
-  removeComputedRanks,
 } from '../scoring';
 import { getGroupLevelFilter } from './resultsSheet';
 

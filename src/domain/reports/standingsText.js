@@ -1,5 +1,5 @@
 import { formatEventShortName, formatGymnastName, formatTeamName, joinDetails } from '../labels';
-import { sortByValue, formatScore, listRoutineMarks } from '../scoring';
+import { formatScore, listRoutineMarks, sortByValue } from '../scoring';
 import { coversGroup, listAwardGroups, listAwardWinners } from './awards';
 import { formatRoutineText, listReportedRoutines } from './entryText';
 import { formatMeetHeading, joinLines, joinParagraphs, prependRank } from './plainText';
