@@ -1,11 +1,9 @@
-import { loadStore } from '../../dev/loadStore';
+import { loadStore, waitForWrites } from '../../dev/loadStore';
 import { isLive } from '../../src/domain';
 import { restoreBackup, selectDataset } from '../../src/redux';
 import { createFakeServices } from './fakeServices';
 
-/** Resolves to whether everything dispatched so far was stored. */
-export const waitForWrites = (store) =>
-  store.dispatch((_dispatch, _getState, { storageEngine }) => storageEngine.waitForWrites());
+export { waitForWrites };
 
 /** Resolves to a loaded store whose storage holds `dataset`, or a fresh install without one. */
 export async function createSeededStore(dataset, services = createFakeServices()) {

@@ -48,64 +48,18 @@ export const SAMPLE_TEAMS = {
       ['Danny', 'Kim', 9],
     ],
   },
-  savannahFlyers: {
+  savannahJuniors: { school: 'Savannah Gym Club', name: 'Juniors', gender: 'F', gymnasts: [['Wren', 'Sutter', 6]] },
+ savannahFlyers: {
     school: 'Savannah Gym Club',
     name: 'Flyers',
     gender: 'Mixed',
     gymnasts: [
       ['Ella', 'Jansen', 8, 'F'],
       ['Amara', 'Diallo', 8, 'F'],
-      ['Wren', 'Sutter', 6, 'F'],
+      
       ['Theo', 'Marsh', 9, 'M'],
       ['Ravi', 'Shah', 8, 'M'],
     ],
   },
 };
 
-const DUAL_TEAMS = ['northgateVarsity', 'ridgeviewVarsity'];
-
-// Oldest first. The last meet is today's, and is only partly scored.
-export const SAMPLE_MEETS = [
-  {
-    name: 'Season Opener',
-    daysAgo: 90,
-    type: 'invitational',
-    location: 'Northgate Fieldhouse',
-    teams: [...DUAL_TEAMS, 'northgateJv'],
-  },
-  {
-    name: 'River Cup',
-    daysAgo: 76,
-    type: 'invitational',
-    location: 'Ridgeview Arena',
-    teams: [...DUAL_TEAMS, 'ridgeviewMen'],
-  },
-  {
-    name: 'Annual Harvest Invite',
-    daysAgo: 55,
-    type: 'invitational',
-    location: 'Savannah Civic Center',
-    teams: Object.keys(SAMPLE_TEAMS),
-  },
-  {
-    name: 'Ironwood Boys’ Open',
-    daysAgo: 41,
-    type: 'regional',
-    location: 'Ironwood College',
-    teams: ['ridgeviewMen'],
-  },
-  {
-    name: 'Lakeside Sectional',
-    daysAgo: 27,
-    type: 'sectional',
-    location: 'Lakeside Sports Hall',
-    teams: Object.keys(SAMPLE_TEAMS),
-  },
-  {
-    name: 'Winter Classic',
-    daysAgo: 0,
-    type: 'invitational',
-    location: 'Northgate Fieldhouse',
-    teams: DUAL_TEAMS,
-  },
-];
