@@ -15,4 +15,3 @@ export function loadStore(services) {
 /** Resolves to whether everything dispatched so far was stored. */
 export const waitForWrites = (store) =>
   store.dispatch((_dispatch, _getState, { storageEngine }) => storageEngine.waitForWrites());
-

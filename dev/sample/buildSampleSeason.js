@@ -29,7 +29,9 @@ const { events } = INITIAL_DATASET;
 /** `{ [eventId]: getValue(eventIndex) }` for the events of `gymnast`. */
 const mapEvents = (gymnast, getValue) =>
   Object.fromEntries(
-    events.filter(({ gender }) => gender === gymnast.gender).map(({ id }, index) => [id, getValue(index)]),
+    events
+      .filter(({ gender }) => gender === gymnast.gender)
+      .map(({ id }, index) => [id, getValue(index)]),
   );
 
 function addTeam(session, { school, name, gender, gymnasts }) {
@@ -38,12 +40,23 @@ function addTeam(session, { school, name, gender, gymnasts }) {
   return {
     id,
     gymnasts: gymnasts.map(([firstName, lastName, level, ownGender = gender]) =>
-      session.findOrCreateGymnast({ teamId: id, firstName, lastName, gender: ownGender, levelId: `level-${level}` }),
+      session.findOrCreateGymnast({
+        teamId: id,
+        firstName,
+        lastName,
+        gender: ownGender,
+        levelId: `level-${level}`,
+      }),
     ),
   };
 }
 
-const addMeet = (session, { name, location, isHosted, daysAgo, type = 'invitational' }, teamIds, { now }) =>
+const addMeet = (
+  session,
+  { name, location, isHosted, daysAgo, type = 'invitational' },
+  teamIds,
+  { now },
+) =>
   session.findOrCreateRow('meets', {
     name,
     location,
@@ -63,7 +76,9 @@ function buildLineupEdit(gymnast, index, generateValue) {
   if (index >= LINEUP_SIZE) return {};
   return {
     routineFields: mapEvents(gymnast, () => ({ order: index + 1 })),
-    values: mapEvents(gymnast, (eventIndex) => (index < TODAY_SCORED_COUNTS[eventIndex] ? generateValue() : null)),
+    values: mapEvents(gymnast, (eventIndex) =>
+      index < TODAY_SCORED_COUNTS[eventIndex] ? generateValue() : null,
+    ),
   };
 }
 
@@ -75,7 +90,8 @@ function addTeamMeets(session, teams, context) {
   function buildEdit({ daysAgo, isHosted }, meetIndex, gymnast, index) {
     function generateValue() {
       const [base, spread] = gymnast.gender === 'F' ? [8250, 450] : [10800, 1100];
-      const value = base + spread * (abilities.get(gymnast.id) + getRandomFraction() + meetIndex / 4.5);
+      const value =
+        base + spread * (abilities.get(gymnast.id) + getRandomFraction() + meetIndex / 4.5);
       return Math.round(value / SCORE_STEP) * SCORE_STEP;
     }
 
@@ -88,7 +104,12 @@ function addTeamMeets(session, teams, context) {
   }
 
   return SAMPLE_MEETS.flatMap((source, meetIndex) => {
-    const meet = addMeet(session, source, source.teams.map((key) => teams[key].id), context);
+    const meet = addMeet(
+      session,
+      source,
+      source.teams.map((key) => teams[key].id),
+      context,
+    );
     return source.teams.flatMap((key) =>
       teams[key].gymnasts.map((gymnast, index) =>
         buildChanges(meet, gymnast, buildEdit(source, meetIndex, gymnast, index), context),
@@ -98,9 +119,15 @@ function addTeamMeets(session, teams, context) {
 }
 
 function addFollowedGymnastMeets(session, context) {
-  const gymnast = Object.values(session.tables.gymnasts).find(({ lastName }) => lastName === FOLLOWED_GYMNAST.lastName);
+  const gymnast = Object.values(session.tables.gymnasts).find(
+    ({ lastName }) => lastName === FOLLOWED_GYMNAST.lastName,
+  );
   for (const target of FOLLOWED_GYMNAST.targets) {
-    session.findOrCreateRow('targets', { ...target, levelId: gymnast.levelId, gender: gymnast.gender });
+    session.findOrCreateRow('targets', {
+      ...target,
+      levelId: gymnast.levelId,
+      gender: gymnast.gender,
+    });
   }
   return FOLLOWED_GYMNAST.meets.map((source) => {
     const ranks = source.ranks.split(' ').map(parseRank);
@@ -109,7 +136,12 @@ function addFollowedGymnastMeets(session, context) {
       values: mapEvents(gymnast, (index) => toThousandths(source.points[index])),
       scoreFields: mapEvents(gymnast, (index) => ({ officialRank: ranks[index] })),
     };
-    return buildChanges(addMeet(session, source, [gymnast.teamId], context), gymnast, edit, context);
+    return buildChanges(
+      addMeet(session, source, [gymnast.teamId], context),
+      gymnast,
+      edit,
+      context,
+    );
   });
 }
 
@@ -117,6 +149,9 @@ function addFollowedGymnastMeets(session, context) {
 export function buildSampleSeason(context) {
   const session = createImportSession(indexTables(INITIAL_DATASET), context);
   const teams = mapValues(SAMPLE_TEAMS, (team) => addTeam(session, team));
-  const entryChanges = [...addTeamMeets(session, teams, context), ...addFollowedGymnastMeets(session, context)];
+  const entryChanges = [
+    ...addTeamMeets(session, teams, context),
+    ...addFollowedGymnastMeets(session, context),
+  ];
   return mergeDatasets(INITIAL_DATASET, concatChanges([session.getChanges(), ...entryChanges]));
 }

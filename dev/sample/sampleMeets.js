@@ -22,7 +22,8 @@ export const SAMPLE_MEETS = [
     name: 'Annual Harvest Invite',
     daysAgo: 55,
     type: 'invitational',
-    location: 'Savannah Civic Center', isHosted: true,
+    location: 'Savannah Civic Center',
+    isHosted: true,
     teams: Object.keys(SAMPLE_TEAMS),
   },
   {
@@ -53,10 +54,34 @@ export const SAMPLE_MEETS = [
 export const FOLLOWED_GYMNAST = {
   lastName: 'Sutter',
   meets: [
-    { name: 'Frost Invite', daysAgo: 345, level: 5, points: [9.1, 8.9, 9.05, 9.2], ranks: '5 8 4T 6 5' },
-    { name: 'Spring State', daysAgo: 290, level: 5, points: [9.35, 9.2, 9.3, 9.45], ranks: '3 6 2 1T 2' },
-    { name: 'Judges Cup', daysAgo: 111, level: 6, points: [8.7, 8.3, 8.55, 8.8], ranks: '9 12 10T 7 11' },
-    { name: 'Holiday Classic', daysAgo: 20, level: 6, points: [9.3, 9.075, 9.525, 9.4], ranks: '4 7T 1 3 2' },
+    {
+      name: 'Frost Invite',
+      daysAgo: 345,
+      level: 5,
+      points: [9.1, 8.9, 9.05, 9.2],
+      ranks: '5 8 4T 6 5',
+    },
+    {
+      name: 'Spring State',
+      daysAgo: 290,
+      level: 5,
+      points: [9.35, 9.2, 9.3, 9.45],
+      ranks: '3 6 2 1T 2',
+    },
+    {
+      name: 'Judges Cup',
+      daysAgo: 111,
+      level: 6,
+      points: [8.7, 8.3, 8.55, 8.8],
+      ranks: '9 12 10T 7 11',
+    },
+    {
+      name: 'Holiday Classic',
+      daysAgo: 20,
+      level: 6,
+      points: [9.3, 9.075, 9.525, 9.4],
+      ranks: '4 7T 1 3 2',
+    },
   ],
   targets: [
     { name: 'Move up', value: 36000, requiredCount: 2 },

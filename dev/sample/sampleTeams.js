@@ -48,18 +48,22 @@ export const SAMPLE_TEAMS = {
       ['Danny', 'Kim', 9],
     ],
   },
-  savannahJuniors: { school: 'Savannah Gym Club', name: 'Juniors', gender: 'F', gymnasts: [['Wren', 'Sutter', 6]] },
- savannahFlyers: {
+  savannahJuniors: {
+    school: 'Savannah Gym Club',
+    name: 'Juniors',
+    gender: 'F',
+    gymnasts: [['Wren', 'Sutter', 6]],
+  },
+  savannahFlyers: {
     school: 'Savannah Gym Club',
     name: 'Flyers',
     gender: 'Mixed',
     gymnasts: [
       ['Ella', 'Jansen', 8, 'F'],
       ['Amara', 'Diallo', 8, 'F'],
-      
+
       ['Theo', 'Marsh', 9, 'M'],
       ['Ravi', 'Shah', 8, 'M'],
     ],
   },
 };
-

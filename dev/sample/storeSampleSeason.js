@@ -8,7 +8,7 @@ export async function storeSampleSeason(services) {
   const store = await loadStore(services);
   const dataset = buildSampleSeason({ now: Date.now(), createId: services.crypto.createId });
   await store.dispatch(restoreBackup({ dataset }));
- const { id } = dataset.gymnasts.find(({ lastName }) => lastName === FOLLOWED_GYMNAST.lastName);
- store.dispatch(settingsChanged({ followChoices: { [id]: true }, progressGymnastId: id }));
- await waitForWrites(store);
+  const { id } = dataset.gymnasts.find(({ lastName }) => lastName === FOLLOWED_GYMNAST.lastName);
+  store.dispatch(settingsChanged({ followChoices: { [id]: true }, progressGymnastId: id }));
+  await waitForWrites(store);
 }

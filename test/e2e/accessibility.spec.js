@@ -4,28 +4,90 @@ import { test } from './fixtures';
 
 // The page is scanned after each step. A step is the name of a button, or [role, name].
 const TOURS = {
-  scoring: [
+  meet: [
     'Continue scoring',
-    /Grace Yoon/,
-    'Back',
-    /^Vault/,
-    'Back',
+    'Filters',
     /^Options/,
     ['menuitem', 'Edit'],
+    /^Hosting/,
+    'Add opponent',
   ],
-  results: [
+  lineup: [
+    'Continue scoring',
+    'Line-ups',
+    'Options for Maya Alvarez',
+    ['menuitem', 'Exhibition'],
+    'From another team',
+  ],
+  'event scoring': [
+    'Continue scoring',
+    /^Floor/,
+    'Calculator',
+    'Add a judge',
+    'Back',
+    'Routine options',
+  ],
+  'score entry': [/Holiday Classic/, 'Options for Vault'],
+  'team results': [
     /Lakeside/,
     'Team Results',
-    /High JV/,
+    /High JV.*Team total/,
+    'Options for Northgate High JV',
+    ['menuitem', 'Add deduction'],
     'Back',
-    'Meet Report',
-    /Sort by$/,
-    'Close',
-    'Email',
+    'Options for Northgate High JV',
+    ['menuitem', 'Enter totals only'],
   ],
-  roster: [['tab', 'Roster'], /^Northgate/, /^JV/, /^Priya Nair/, 'Email', 'Back', 'Edit'],
-  tabs: [['tab', 'Meets'], ['tab', 'Progress'], ['radio', 'Bar'], ['tab', 'Home'], 'Search'],
-  settings: [['tab', 'Settings'], /^Sync/, 'Back', 'Events', 'Add event'],
+  report: [/Lakeside/, 'Meet Report', /Sort by$/, 'Close', 'Email'],
+  hosting: [
+    /Harvest/,
+    'Awards',
+    'Print or save as PDF',
+    'Cancel',
+    'Back',
+    'Entries',
+    'Number everyone',
+  ],
+  roster: [
+    ['tab', 'Roster'],
+    /^Northgate/,
+    /^JV/,
+    /^Priya Nair/,
+    'Email',
+    'Back',
+    'Options for Priya Nair',
+    ['menuitem', 'Share latest result as picture'],
+  ],
+  'team season': [
+    ['tab', 'Roster'],
+    /^Northgate/,
+    'Options for Northgate High Varsity',
+    ['menuitem', 'View scores'],
+    'Options for Northgate High Varsity',
+    ['menuitem', 'Next season'],
+  ],
+  tabs: [
+    ['tab', 'Meets'],
+    ['tab', 'Progress'],
+    ['radio', 'Bar'],
+    'Add target',
+    'Back',
+    ['tab', 'Home'],
+    'Search',
+    'Back',
+    'New Gymnast',
+  ],
+  settings: [
+    ['tab', 'Settings'],
+    /^Sync/,
+    'Back',
+    /^Restore/,
+    'Back',
+    /^Targets/,
+    'Back',
+    'Events',
+    'Add event',
+  ],
 };
 
 async function listSeriousViolations(page) {
@@ -54,6 +116,24 @@ for (const themeName of ['Podium', 'Midnight']) {
     });
   }
 }
+
+test('the import screens and their preview have no serious axe violation', async ({ openApp }) => {
+  const app = await openApp('?sample', { reducedMotion: 'reduce' });
+  await app.pressButton('Continue scoring');
+  await app.selectMenuItem('Winter Classic', 'Import CSV');
+
+  await app.pickFile(
+    Buffer.from(
+      'Name,Club,Level,VT,Shirt\nMaya Alvarez,Northgate High,7,5,YM\nIvy Stone,Elm,3,9,\nAda Fox,Elm,3,91,',
+    ),
+  );
+  await app.getByRole('button', 'Preview').waitFor();
+  expect.soft(await listSeriousViolations(app.page)).toEqual([]);
+
+  await app.pressButton('Preview');
+  await app.getByRole('radio', /5\.000/).waitFor();
+  expect(await listSeriousViolations(app.page)).toEqual([]);
+});
 
 test('Help & Feedback opens a user guide with no serious axe violation', async ({ openApp }) => {
   const app = await openApp();

@@ -115,6 +115,15 @@ describe('a late entry for another team', () => {
     expect(getEntry('ann-lee')).toMatchObject({ teamId: VARSITY_ID, values: { [VAULT_ID]: 9100 } });
   });
 
+  test('has no old division when she is taken out and entered again', () => {
+    applyEdit('ann-lee', { fields: { division: 'Junior' } });
+    store.dispatch(removeEntry(MEET_ID, 'ann-lee'));
+
+    setVault('ann-lee', 9000);
+
+    expect(getEntry('ann-lee').division).toBeUndefined();
+  });
+
   test('can be taken out again', () => {
     store.dispatch(removeEntry(MEET_ID, 'ann-lee'));
 

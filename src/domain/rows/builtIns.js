@@ -52,5 +52,3 @@ export const listItemNames = (item) =>
 
 export const findBuiltInRow = (tableName, id) =>
   INITIAL_DATASET[tableName].find((row) => row.id === id);
-
-export const isNumberedLevel = (levelId) => numberedLevels.some((level) => level.id === levelId);

@@ -12,7 +12,7 @@ import {
   stampFields,
   updateRow,
 } from '../rows';
-import { getRowKey } from '../tables';
+import { getRowKey, TABLES } from '../tables';
 import { findEventRow } from './entries';
 import { buildExpectedEventRows } from './meetEvents';
 
@@ -57,7 +57,7 @@ function buildScoreRows(key, storedScores, value, fields, context) {
  * Returns the row to write, if any, to give `fields` to a row that may be missing or deleted. It is
  * created first and then edited, so that only `fields` beat another device's edits in a merge.
  */
-export function buildKeyedRows(tableName, storedRow, initialFields, fields, context) {
+function buildKeyedRows(tableName, storedRow, initialFields, fields, context) {
   const row = storedRow ?? createRow(tableName, initialFields, context);
   const updatedRow = updateRow(tableName, row, fields, context);
   return updatedRow === row ? [] : [updatedRow];
@@ -129,13 +129,14 @@ export function buildEntryChanges({ meet, meetRows, events, entry }, edit, conte
   return { scores, routines, entries, expectedEvents };
 }
 
-const BLANK_ROUTINE = { order: null, isExhibition: false, isScratched: false, teamId: null };
-
-/** A later edit undeletes the same routine row, which must not bring its old marks back. */
+/** A later edit undeletes the same entry or routine row, which must not bring its old values back. */
 function removeOwnedRow(tableName, row, context) {
-  const blankRow =
-    tableName === 'routines' ? updateRow(tableName, row, BLANK_ROUTINE, context) : row;
-  return removeRow(tableName, blankRow, context);
+  const { fields, visibleNames } = TABLES[tableName];
+  const blankFields = buildObject(
+    visibleNames.filter((name) => fields[name].isOptional),
+    () => null,
+  );
+  return removeRow(tableName, updateRow(tableName, row, blankFields, context), context);
 }
 
 /** The change set that reverts `changes`: each row as in `previousMeetRows`, or removed if it is new. */

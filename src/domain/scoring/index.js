@@ -4,6 +4,7 @@ export * from './entryChanges';
 export * from './entryRanks';
 export * from './groups';
 export * from './history';
+export * from './lineups';
 export * from './meetEvents';
 export * from './meetProgress';
 export * from './meetResult';

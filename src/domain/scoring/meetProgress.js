@@ -3,11 +3,8 @@ import { buildObject, groupBy, sumValues } from '../collections';
 import { getOwnedRows, isLive, listMeetRows } from '../rows';
 import { getGroup } from './groups';
 import { groupEventsByGender } from './meetEvents';
-import { findRoutine, hasScore, isCounted, isInLineup, isPending } from './routines';
+import { hasScore, isCounted, isInLineup, isPending } from './routines';
 import { listRosterlessTeamIds, listTeamRecords } from './teamRecords';
-
-export const listEventEntries = (entries, event) =>
-  entries.filter((entry) => findRoutine(entry, event.id));
 
 const isContested = (routine) => routine.isRequired || hasScore(routine) || isInLineup(routine);
 

@@ -14,7 +14,7 @@ export const listParticipation = (meets, meetIndex) =>
     .filter(({ gymnasts }) => gymnasts.length > 0);
 
 /** Keeps the gymnasts that satisfy `predicate`, and the meets that have any. */
-export const filterParticipation = (participation, predicate) =>
+const filterParticipation = (participation, predicate) =>
   participation
     .map(({ meet, gymnasts }) => ({ meet, gymnasts: gymnasts.filter(predicate) }))
     .filter(({ gymnasts }) => gymnasts.length > 0);

@@ -48,7 +48,7 @@ export const getLineupKey = (routine, entry) =>
  * True if `routine` has a score or is still to get one. Where a team has a line-up on an event, only
  * its routines are. `sheet` is the meet sheet that holds `entry`.
  */
-export function isExpected(routine, entry, sheet) {
+function isExpected(routine, entry, sheet) {
   if (hasScore(routine)) return true;
   if (entry.isAbsent || routine.isScratched) return false;
   return (

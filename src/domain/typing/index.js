@@ -1,4 +1,3 @@
-export * from '../scoring/lineups';
 export * from './calculator';
 export * from './drafts';
 export * from './eventSections';

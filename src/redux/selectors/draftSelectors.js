@@ -22,8 +22,6 @@ import { selectEntry, selectMeetRows, selectMeetSheet } from './meetSelectors';
 import { selectNextGymnastId } from './scoringSelectors';
 import { selectData, selectRow } from './tableSelectors';
 
-export * from './scoringSelectors';
-
 // A `routineKey` is `{ meetId, gymnastId, eventId }`.
 
 export const selectScoreDraft = (state, { meetId, gymnastId, eventId }) =>

@@ -3,7 +3,9 @@ import {
   buildEntryRemovalChanges,
   buildEntryUndoRows,
   concatChanges,
+  mapValues,
 } from '../../domain';
+import { noticeShown } from '../NoticeSlice';
 import { selectEntry, selectMeet, selectMeetRows } from '../selectors/meetSelectors';
 import { selectEvents } from '../selectors/tableSelectors';
 import { commitChanges, createWriteContext } from './commitChanges';
@@ -34,6 +36,18 @@ export const editEntriesWithUndo = (meetId, editsByGymnastId) => (dispatch, getS
   const previousMeetRows = selectMeetRows(getState(), meetId);
   const changes = dispatch(editEntries(meetId, editsByGymnastId));
   return buildEntryUndoRows(previousMeetRows, changes, createWriteContext(services));
+};
+
+/** Writes `{ [gymnastId]: fields }` to the entry rows of a meet, and offers Undo. */
+export const assignEntryFields = (meetId, fieldsByGymnastId) => (dispatch) => {
+  const undoRows = dispatch(
+    editEntriesWithUndo(
+      meetId,
+      mapValues(fieldsByGymnastId, (fields) => ({ fields })),
+    ),
+  );
+  const params = { count: Object.keys(fieldsByGymnastId).length };
+  dispatch(noticeShown({ messageKey: 'entries.updated', params, undoRows }));
 };
 
 export const editRoutine = ({ meetId, gymnastId, eventId }, fields) =>

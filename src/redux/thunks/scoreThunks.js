@@ -21,8 +21,6 @@ import { selectRow } from '../selectors/tableSelectors';
 import { editEntriesWithUndo, editEntry } from './entryThunks';
 import { undoChange } from './rowThunks';
 
-export * from './lineupThunks';
-
 const playTickWhenStored =
   () =>
   async (_dispatch, _getState, { storageEngine, haptics }) => {

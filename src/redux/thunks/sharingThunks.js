@@ -1,8 +1,6 @@
 import { createTextFile, exceedsBodyLimit, formatFileTimestamp } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
 
-export * from './hostingThunks';
-
 // The composer and the share sheets report a cancel as success, so no thunk here says "sent".
 
 /** Writes each `{ name, mimeType, text }`. Returns them with a `uri`, or null if a write failed. */

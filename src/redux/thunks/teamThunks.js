@@ -56,5 +56,3 @@ export const addOpponent = (opponent, t) => (dispatch, getState, services) => {
 
 export const finishMeet = (meetId) => (dispatch, getState) =>
   dispatch(editEntries(meetId, buildFinishingEdits(selectMeetSheet(getState(), meetId))));
-
-export * from '../selectors/resultSelectors';

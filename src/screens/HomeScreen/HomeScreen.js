@@ -3,6 +3,7 @@ import {
   CardGroup,
   MeetResultRow,
   NoMeetsYet,
+  OverflowMenu,
   Screen,
   ScrollBody,
   useI18n,
@@ -16,15 +17,35 @@ import FollowedGymnasts from './FollowedGymnasts';
 import Shortcuts from './Shortcuts';
 import TodayCard from './TodayCard';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { t } = useI18n();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
   const today = useToday();
   const { todayMeets, nextMeet, recentMeets } = buildMeetSchedule(meets, today);
 
+  const fileActions = [
+    {
+      icon: 'file-import-outline',
+      label: t('csv.importTitle'),
+      onPress: () => navigation.navigate('ImportCsv'),
+    },
+    {
+      icon: 'sync',
+      label: t('sync.mergeScores'),
+      onPress: () => navigation.navigate('Sync', { picksFile: true }),
+    },
+  ];
+
   return (
-    <Screen title={t('common.appName')}>
+    <Screen
+      title={t('common.appName')}
+      actions={
+        hasGymnasts && (
+          <OverflowMenu title={t('tabs.home')} color="onHeader" actions={fileActions} />
+        )
+      }
+    >
       <ScrollBody>
         <DraftCards />
         {!hasGymnasts && <FirstSteps />}
