@@ -17,7 +17,7 @@ import deviceV1 from '../fixtures/device-v1.json';
 import storageV1 from '../fixtures/storage-v1.json';
 import { createFakeServices } from '../support/fakeServices';
 import { createFakeStorage } from '../support/fakeStorage';
-import { createSeededStore, waitForWrites } from '../support/storeHelpers';
+import { createFixtureServices, createSeededStore, waitForWrites } from '../support/storeHelpers';
 
 // The fixtures are what release 1.0.0 wrote. Never edit them: add a set for each new version.
 
@@ -83,16 +83,7 @@ test.each([
 });
 
 describe('a device that ran 1.0.0, with a late entry, a sync, a password and a restore point', () => {
-  function createDevice() {
-    const services = createFakeServices(createFakeStorage(Object.entries(deviceV1.storage)));
-    for (const [key, text] of Object.entries(deviceV1.secureStore)) {
-      services.secureStore.values.set(key, text);
-    }
-    for (const [name, text] of Object.entries(deviceV1.documents)) {
-      services.files.documents.set(name, text);
-    }
-    return services;
-  }
+  const createDevice = () => createFixtureServices(deviceV1);
 
   /** In the form of `deviceV1.results`, which is what 1.0.0 showed. */
   const listResults = (store) =>

@@ -2,6 +2,7 @@ import { loadStore, waitForWrites } from '../../dev/loadStore';
 import { isLive } from '../../src/domain';
 import { restoreBackup, selectDataset } from '../../src/redux';
 import { createFakeServices } from './fakeServices';
+import { createFakeStorage } from './fakeStorage';
 
 export { waitForWrites };
 
@@ -26,4 +27,12 @@ export async function damageDocument({ storage }, name) {
     candidate.startsWith(`chalkbook/main/${name}`),
   );
   await storage.setItem(key, '{"cut');
+}
+
+/** The services of a device that holds what a `device-*.json` fixture recorded. */
+export function createFixtureServices({ storage, secureStore, documents }) {
+  const services = createFakeServices(createFakeStorage(Object.entries(storage)));
+  for (const [key, text] of Object.entries(secureStore)) services.secureStore.values.set(key, text);
+  for (const [name, text] of Object.entries(documents)) services.files.documents.set(name, text);
+  return services;
 }
