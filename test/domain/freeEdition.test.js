@@ -121,3 +121,18 @@ test.each([
 ])('rejects %s', (_description, file, expectedMessage) => {
   expect(captureErrorMessage(() => importFile(file))).toContain(expectedMessage);
 });
+
+test.each([
+  ['F', 'UB', BARS_ID],
+  ['F', 'Salto', VAULT_ID],
+  ['M', 'Floor Exercise', 'event-m-floor'],
+  ['M', 'Pommel', 'event-m-pommel-horse'],
+  ['M', 'Horizontal Bar', 'event-m-high-bar'],
+])('for gender %s, the event "%s" is %s', (gender, name, eventId) => {
+  const file = {
+    ...FILE,
+    gymnasts: [{ ...FILE.gymnasts[0], gender }],
+    scores: [createScore(name, 9)],
+  };
+  expect(importFile(file).scores).toMatchObject([{ eventId }]);
+});

@@ -2,18 +2,9 @@ import { buildMap, groupBy, mapValues } from '../collections';
 import { createImportSession } from '../roster';
 import { concatChanges, EMPTY_MEET_ROWS, getOwnedRows, listLiveRows } from '../rows';
 import { buildEntryChanges, getEntry, getMeetEvents } from '../scoring';
+import { createEventFinder } from '../spreadsheets';
 import { toNameKey } from '../text';
 import { createRowError } from './rowParser';
-
-const EVENT_ALIASES = new Map([
-  ['F/bars', 'Uneven Bars'],
-  ['F/beam', 'Balance Beam'],
-  ['F/floor exercise', 'Floor'],
-  ['M/floor exercise', 'Floor'],
-  ['M/pommel', 'Pommel Horse'],
-  ['M/still rings', 'Rings'],
-  ['M/horizontal bar', 'High Bar'],
-]);
 
 /**
  * Returns `resolveRow(tableName, sourceNames, findOrCreate)`. It gives the row that an earlier import
@@ -60,8 +51,9 @@ function importMeet({ session, resolveRow }, { name, date, type, location }) {
 }
 
 /** An unknown event is created outside the All Around, so that it cannot distort a total. */
-function importEvent({ session, resolveRow }, sourceName, gender) {
-  const name = EVENT_ALIASES.get(`${gender}/${toNameKey(sourceName)}`) ?? sourceName;
+function importEvent({ session, resolveRow, eventFinder }, sourceName, gender) {
+  const knownEvent = eventFinder.findByAlias(sourceName);
+  const name = knownEvent?.genders.includes(gender) ? knownEvent.name : sourceName;
   return resolveRow(
     'events',
     [gender, name],
@@ -101,7 +93,11 @@ function importEntry({ session, events, meetIndex, context }, sourceScores) {
 /** Returns the changes that add `file`, the result of readFreeEdition, to `data`. */
 export function buildFreeEditionChanges(file, { tables, meetIndex }, context) {
   const session = createImportSession(tables, context);
-  const importer = { session, resolveRow: createRowResolver(session, tables) };
+  const importer = {
+    session,
+    resolveRow: createRowResolver(session, tables),
+    eventFinder: createEventFinder(tables),
+  };
   const gymnasts = new Map(
     file.gymnasts.map((source) => [source.id, importGymnast(importer, source)]),
   );
