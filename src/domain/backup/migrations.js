@@ -1,4 +1,4 @@
-import { buildMapById, groupBy } from '../collections';
+import { buildMapById, buildObject, groupBy } from '../collections';
 import { getEntryKey } from '../scoring';
 import { EMPTY_DATASET, getMaxLength } from '../tables';
 
@@ -70,6 +70,24 @@ function truncateLocation(meet) {
     : meet;
 }
 
+/**
+ * Version 1 did not record why a row was deleted, but gave a parent and its dependents one time.
+ * `parentsByField` is `{ [foreign key]: the rows of its table }`.
+ */
+function markCascadedDeletions(rows, parentsByField) {
+  const parentIndexes = Object.entries(parentsByField).map(([field, parents]) => ({
+    field,
+    deletedRowsById: buildMapById(listObjects(parents).filter((parent) => parent.deleted)),
+  }));
+  const isCascaded = (row) =>
+    row.deleted &&
+    !row.mergedInto &&
+    parentIndexes.some(
+      ({ field, deletedRowsById }) => deletedRowsById.get(row[field])?.updatedAt === row.updatedAt,
+    );
+  return mapRows(rows, (row) => (isCascaded(row) ? { ...row, deletedWithParent: true } : row));
+}
+
 const VERSION_1_ENTITY_TABLES = [
   'events',
   'levels',
@@ -80,17 +98,24 @@ const VERSION_1_ENTITY_TABLES = [
   'meets',
 ];
 
-// { [version]: (sections of the previous version) => sections }
-const MIGRATIONS = {
-  2: (sections) => ({
-    ...Object.fromEntries(
-      VERSION_1_ENTITY_TABLES.map((name) => [name, mapRows(sections[name], resetJoinTime)]),
-    ),
-    meets: mapRows(sections.meets, (meet) => truncateLocation(resetJoinTime(meet))),
-    scores: mapRows(sections.scores, ({ teamId, levelId, ...score }) => score),
+function migrateVersion1(sections) {
+  const entities = buildObject(VERSION_1_ENTITY_TABLES, (name) =>
+    mapRows(sections[name], resetJoinTime),
+  );
+  const { schools, teams, gymnasts, meets } = entities;
+  const scores = mapRows(sections.scores, ({ teamId, levelId, ...score }) => score);
+  return {
+    ...entities,
+    teams: markCascadedDeletions(teams, { schoolId: schools }),
+    gymnasts: markCascadedDeletions(gymnasts, { teamId: teams }),
+    meets: mapRows(meets, truncateLocation),
+    scores: markCascadedDeletions(scores, { gymnastId: gymnasts, meetId: meets }),
     entries: deriveEntries(sections),
-  }),
-};
+  };
+}
+
+// { [version]: (sections of the previous version) => sections }
+const MIGRATIONS = { 2: migrateVersion1 };
 
 /** A table that a migration does not mention is new, and starts empty. */
 export function migrateSections(sections, version) {
