@@ -23,6 +23,8 @@ const DELETION_FLAGS_REMOVED = {
 /** `deleted` is the specified field, so it decides where the reasons for it are missing or stale. */
 function reconcileDeletion(row) {
   if (row.deleted === deriveDeleted(row)) return row;
+  // A join is permanent.
+  if (row.mergedInto) return { ...row, deleted: true };
   return patchRow(row, row.deleted ? { deletedByUser: true } : DELETION_FLAGS_REMOVED);
 }
 

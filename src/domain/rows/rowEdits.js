@@ -1,6 +1,6 @@
 import areEqual from 'fast-deep-equal';
 import { mapValues } from '../collections';
-import { normalizeValue, TABLES } from '../tables';
+import { normalizeValue, TABLES, TIMESTAMP } from '../tables';
 import { getCreationTime, getElementKey, getFieldTimes } from './fieldTimes';
 import { isRemoved, patchRow } from './rows';
 
@@ -49,7 +49,8 @@ function writeFields(tableName, row, fields, getTime) {
       ? listToggledIds(row[name], value).map((id) => getElementKey(name, id))
       : [name];
     for (const key of keys) {
-      fieldTimes[key] = getTime(fieldTimes[key] ?? fieldTimes[name] ?? getCreationTime(row));
+      const previousTime = fieldTimes[key] ?? fieldTimes[name] ?? getCreationTime(row);
+      fieldTimes[key] = Math.min(getTime(previousTime), TIMESTAMP.max);
       updatedAt = Math.max(updatedAt, fieldTimes[key]);
     }
   }

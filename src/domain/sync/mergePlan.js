@@ -12,6 +12,7 @@ import { buildKeepChanges, groupRemovals } from './removals';
  * What merging a file would do. Nothing changes until it is applied.
  *
  * @typedef {object} MergePlan
+ * @property {{ data, incoming }} inputs The arguments of planMerge.
  * @property {object} data The result, with the default of every choice.
  * @property {boolean} isIdentical False even if only timestamps or deleted rows differ.
  * @property {Change[]} added
@@ -51,6 +52,7 @@ export function planMerge(data, incoming) {
   const conflicts = listConflicts(result, redirects);
   const conflictIds = new Set(conflicts.map((conflict) => conflict.id));
   return {
+    inputs: { data, incoming },
     data: result.data,
     merged,
     redirects,
@@ -63,6 +65,13 @@ export function planMerge(data, incoming) {
     conflicts,
     namesakes: listNewNamesakes(data.tables.gymnasts, merged.gymnasts),
   };
+}
+
+/** Plans again if the store's `data` has changed since `plan` was made, as it does by an Undo. */
+export function refreshMergePlan(plan, data) {
+  const { data: plannedData, incoming } = plan.inputs;
+  const isCurrent = plannedData.tables === data.tables && plannedData.meetIndex === data.meetIndex;
+  return isCurrent ? plan : planMerge(data, incoming);
 }
 
 /** Entering the chosen value again makes it the latest on every device. */

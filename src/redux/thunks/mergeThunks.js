@@ -8,6 +8,7 @@ import {
   planMerge,
   readFreeEdition,
   readSyncFile,
+  refreshMergePlan,
   resolveMergePlan,
 } from '../../domain';
 import { selectData } from '../selectors/tableSelectors';
@@ -44,8 +45,9 @@ export const pickFreeEditionFile =
 /** Stores `plan` whole, or throws a UserFacingError. `notice` is the snackbar afterwards. */
 export const applyMergePlan =
   (plan, { choices = DEFAULT_MERGE_CHOICES, notice } = {}) =>
-  (dispatch, _getState, services) => {
-    const data = resolveMergePlan(plan, choices, createWriteContext(services));
+  (dispatch, getState, services) => {
+    const currentPlan = refreshMergePlan(plan, selectData(getState()));
+    const data = resolveMergePlan(currentPlan, choices, createWriteContext(services));
     return dispatch(replaceData({ data, reason: 'merge', notice }));
   };
 
