@@ -115,3 +115,26 @@ describe.each([
     expect(await loadStoredValues(device.services)).toEqual([9000, 8000]);
   });
 });
+
+test('a point whose manifest cannot be read for a moment is not deleted', async () => {
+  await refreshAfter(25);
+  const readDocument = jest.spyOn(device.services.files, 'readDocument');
+  readDocument.mockRejectedValue(new Error('EIO'));
+
+  await mergeFile(device, toBackupText(buildDataset({ gymnasts: { 'Tessa Chen': {} } })));
+  readDocument.mockRestore();
+
+  expect(await listPoints('automatic')).toHaveLength(1);
+});
+
+test('a new point copies again the documents that an earlier one has lost', async () => {
+  await refreshAfter(25);
+  for (const name of listFileNames().filter((fileName) => fileName.startsWith('document-'))) {
+    device.services.files.documents.delete(name);
+  }
+
+  await refreshAfter(25);
+
+  const [point] = await listPoints('automatic');
+  expect((await device.store.dispatch(readRestorePoint(point))).dataset.scores).toHaveLength(2);
+});

@@ -116,6 +116,8 @@ export function mergeVersions(tableName, local, incoming) {
 
   const [older, newer] =
     incoming.updatedAt > local.updatedAt ? [local, incoming] : [incoming, local];
+  // A placeholder has time 0, and none of its values may outlast the real row.
+  if (older.updatedAt === 0 && newer.updatedAt > 0) return newer;
   if ([older, newer].every(isWrittenWhole)) {
     if (older.updatedAt < newer.updatedAt) return newer;
     return patchRow(mergeRows(tableName, newer, older), { fieldTimes: undefined });

@@ -1,3 +1,5 @@
+import { encodeStateChanges } from './stateEncoder';
+
 /*
  * A restore point is a copy of the stored documents, kept as files so that it outlasts damage to
  * the database:
@@ -16,29 +18,43 @@ const EXCLUDED_NAMES = ['lockout', 'drafts'];
 // Counted per reason, so that a few small syncs cannot push out the copy made before a restore.
 export const MAX_POINT_COUNTS = { restore: 3, merge: 10, automatic: 1, recovery: 1 };
 
+const isIncluded = ({ name }) => !EXCLUDED_NAMES.includes(name);
+
 const getDocumentFileName = (revision) => `${DOCUMENT_PREFIX}${revision}.json`;
+
+/** Returns null for a manifest that a kill or a full disk left incomplete. */
+function parseManifest(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
 
 export function createRestorePointStore({ files, crypto }, storageEngine) {
   let queue = Promise.resolve();
 
-  /** Resolves to the manifests, newest first. One that a kill left incomplete is skipped. */
-  async function listPoints() {
+  /** Resolves to the manifests, newest first. */
+  async function readManifests(readFile) {
     const fileNames = (await files.listDocuments()).filter((name) =>
       name.startsWith(MANIFEST_PREFIX),
     );
-    const readManifest = (name) =>
-      files
-        .readDocument(name)
-        .then(JSON.parse)
-        .catch(() => null);
-    const points = await Promise.all(fileNames.map(readManifest));
-    return points.filter(Boolean).sort((left, right) => right.createdAt - left.createdAt);
+    const texts = await Promise.all(fileNames.map((name) => readFile(name)));
+    return texts
+      .map(parseManifest)
+      .filter(Boolean)
+      .sort((left, right) => right.createdAt - left.createdAt);
   }
 
-  /** Deletes the points over each limit, and every file that no remaining point needs. */
+  const listPoints = () => readManifests((name) => files.readDocument(name).catch(() => ''));
+
+  /**
+   * Deletes the points over each limit, and every file that no remaining point needs. A read error
+   * may be transient, so it rejects before anything is deleted.
+   */
   async function deleteUnusedFiles() {
     const counts = {};
-    const keptPoints = (await listPoints()).filter(({ reason }) => {
+    const keptPoints = (await readManifests(files.readDocument)).filter(({ reason }) => {
       counts[reason] = (counts[reason] ?? 0) + 1;
       return counts[reason] <= MAX_POINT_COUNTS[reason];
     });
@@ -56,14 +72,23 @@ export function createRestorePointStore({ files, crypto }, storageEngine) {
 
   const writeManifest = (point) => files.writeDocument(point.fileName, JSON.stringify(point));
 
-  async function writePoint(fileName, details) {
-    const points = await listPoints();
+  const createManifestName = () => `${MANIFEST_PREFIX}${crypto.createId()}.json`;
+
+  /** Resolves to the stored documents, with the `text` of those that `points` have no copy of. */
+  async function readStoredDocuments(points) {
     // Only a manifest proves that a document's file is complete.
-    const copiedRevisions = new Set(points.flatMap((point) => Object.values(point.revisions)));
-    const isIncluded = ({ name }) => !EXCLUDED_NAMES.includes(name);
-    const documents = await storageEngine.readSnapshot(
-      (document) => isIncluded(document) && !copiedRevisions.has(document.revision),
-    );
+    const listedRevisions = new Set(points.flatMap((point) => Object.values(point.revisions)));
+    const fileNames = new Set(await files.listDocuments());
+    const isCopied = ({ revision }) =>
+      listedRevisions.has(revision) && fileNames.has(getDocumentFileName(revision));
+    return storageEngine.readSnapshot((document) => isIncluded(document) && !isCopied(document));
+  }
+
+  async function writePoint(fileName, { state, ...details }) {
+    const points = await listPoints();
+    const documents = state
+      ? encodeStateChanges({}, state, crypto.createId)
+      : await readStoredDocuments(points);
     const revisions = {};
     for (const { name, revision, text } of documents.filter(isIncluded)) {
       if (text) await files.writeDocument(getDocumentFileName(revision), text);
@@ -80,7 +105,7 @@ export function createRestorePointStore({ files, crypto }, storageEngine) {
   }
 
   async function runWithPoint(details, operation) {
-    const fileName = `${MANIFEST_PREFIX}${crypto.createId()}.json`;
+    const fileName = createManifestName();
     try {
       await writePoint(fileName, details);
       await operation?.();
@@ -97,8 +122,8 @@ export function createRestorePointStore({ files, crypto }, storageEngine) {
     listPoints,
 
     /**
-     * Copies the stored state with `details` (`{ reason, rowCounts }`), and then runs `operation`. If
-     * either fails, it rejects and leaves the points as they were.
+     * Copies `details.state`, or else the stored state, and then runs `operation`. If either fails,
+     * it rejects and leaves the points as they were. `details` is `{ reason, rowCounts, state? }`.
      */
     createPoint(details, operation) {
       const result = queue.then(() => runWithPoint(details, operation));
@@ -106,7 +131,16 @@ export function createRestorePointStore({ files, crypto }, storageEngine) {
       return result;
     },
 
-    changeReason: (point, reason) => writeManifest({ ...point, reason }),
+    /**
+     * Keeps the daily refresh from replacing what may be the only copy of damaged documents. It writes
+     * a new manifest, because a failed overwrite would leave the old one empty.
+     */
+    async preserveAutomaticPoint() {
+      const point = (await listPoints()).find(({ reason }) => reason === 'automatic');
+      if (!point) return;
+      await writeManifest({ ...point, fileName: createManifestName(), reason: 'recovery' });
+      await files.deleteDocument(point.fileName);
+    },
 
     /** Resolves to a Map from each document's name to its text. */
     async readPoint({ revisions }) {

@@ -38,7 +38,7 @@ function parseDocument(text) {
 
 /** A key that was added after the slice was stored gets its initial value. */
 function decodeObjectSlice(name, content) {
-  if (typeof content !== 'object' || Array.isArray(content)) {
+  if (!content || typeof content !== 'object' || Array.isArray(content)) {
     throw new TypeError(`The document "${name}" does not hold an object.`);
   }
   return { ...OBJECT_SLICES[name].getInitialState(), ...content };

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { addPlaceholderRows, EMPTY_DATASET, mergeDatasets } from '../../domain';
 import { getDocumentMeetId } from '../persistence/stateDecoder';
 import { selectLoadDamage } from '../StorageSlice';
-import { selectTables } from './tableSelectors';
+import { selectDataset, selectTables } from './tableSelectors';
 
 /** After a failed load, the unreadable documents as `parts`: `[{ name, meetId?, meet? }]`. */
 export const selectDamage = createSelector(
@@ -14,3 +15,7 @@ export const selectDamage = createSelector(
     }),
   }),
 );
+
+/** After a failed load, the rows that could be read, with placeholders for those they refer to. */
+export const selectReadableDataset = (state, today) =>
+  mergeDatasets(EMPTY_DATASET, addPlaceholderRows(selectDataset(state), today));

@@ -1,14 +1,15 @@
-import { UserFacingError } from '../../domain';
+import { countUserRows, getToday, indexDataset, UserFacingError } from '../../domain';
 import { dataReplaced } from '../actions';
-import { noticeShown } from '../NoticeSlice';
+import { noticeDismissed, noticeShown } from '../NoticeSlice';
+import { selectReadableDataset } from '../selectors/recoverySelectors';
 import { selectRowCounts } from '../selectors/tableSelectors';
 import { selectSettings } from '../SettingsSlice';
-import { selectLoadStatus } from '../StorageSlice';
+import { selectLoadDamage, selectLoadStatus } from '../StorageSlice';
 
 /**
  * Replaces all rows with `data`, whole or not at all: the current data first becomes a restore point
  * for `reason`, and the store changes only once `data` is written. Shows `notice` afterwards, or
- * throws a UserFacingError.
+ * throws a UserFacingError. After a failed load, `reason` is omitted if `data` is the readable data.
  */
 export const replaceData =
   ({ data, preferences, reason, notice }) =>
@@ -33,9 +34,23 @@ export const replaceData =
       );
     }
 
+    async function writeAfterFailedLoad() {
+      await restorePoints.preserveAutomaticPoint();
+      if (!reason || !selectLoadDamage(getState()).hasReadableData) return writeData();
+      const dataset = selectReadableDataset(getState(), getToday());
+      const state = { ...indexDataset(dataset), settings: selectSettings(getState()) };
+      return restorePoints.createPoint(
+        { reason, rowCounts: countUserRows(dataset), state },
+        writeData,
+      );
+    }
+
+    // An Undo during the write would be overwritten by `data`.
+    dispatch(noticeDismissed());
     try {
-      // After a failed load the old keys stay untouched, so they need no copy.
-      await (selectLoadStatus(getState()) === 'failed' ? writeData() : writeWithRestorePoint());
+      await (selectLoadStatus(getState()) === 'failed'
+        ? writeAfterFailedLoad()
+        : writeWithRestorePoint());
     } catch {
       throw new UserFacingError('errors.saveFailed');
     }
