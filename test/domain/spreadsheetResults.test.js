@@ -18,6 +18,8 @@ describe('scores', () => {
     ['', { value: null }],
     ['-', { value: null }],
     ['0', { value: null }],
+    ['x', { value: null }],
+    ['DNP', { value: null, isScratched: true }],
     ['scr', { value: null, isScratched: true }],
     ['9.25 EX', { value: 9250, isExhibition: true }],
     ['9.250 (2T)', { value: 9250, officialRank: { position: 2, isTied: true } }],

@@ -1,12 +1,17 @@
 import { listTranslations } from '../translations';
-import { hasField, HEADER_KEYS_BY_FIELD } from './columnRoles';
+import { hasField, HEADER_KEYS_BY_FIELD, NAME_FIELDS } from './columnRoles';
 import { createEventReference, parseEventHeader } from './eventNames';
 import { listHeaderKeys, toHeaderKey } from './headerKeys';
 
 const RANK_WORDS = 'place|placing|placement|plc|pl|rank|rk|position|pos|puesto|lugar|posicion';
 const BARE_RANK_PATTERN = new RegExp(`^(${RANK_WORDS})\\d*$`);
 const RANK_AFFIX_PATTERN = new RegExp(`^(puestoen|${RANK_WORDS})|(${RANK_WORDS})$`);
-const SCORE_AFFIX_PATTERN = /^nota (de |en )?|[ _]score$/i;
+const SCORE_AFFIX_PATTERN = /^nota (de |en )?|[ _](final score|score|final|total|nota)$/i;
+// Entry forms qualify a header and add a hint: "Athlete First Name", "DOB (mm/dd/yy)".
+const QUALIFIER_PATTERN =
+  /^(athlete|gymnast|student|child|competiti(on|ve)|comp|current)(['’]s)?[ _]/i;
+const HINT_PATTERN = /\([^()]*\)$/;
+const QUALIFIABLE_FIELDS = [...NAME_FIELDS, 'school', 'gender', 'level', 'birthYear', 'date'];
 const ALL_LEVELS_RANK_KEYS = listHeaderKeys('report.rankAcrossLevels');
 const REPORT_FIELDS = ['firstName', 'lastName', 'level', 'allAround', 'partial'];
 
@@ -23,9 +28,18 @@ export const isReportLayout = (roles) => REPORT_FIELDS.every((field) => hasField
 export const hasAllLevelsRank = (headers) =>
   listTranslations('report.rankAcrossLevels').some((header) => headers.includes(header));
 
+function findField(header) {
+  const getField = (text) => FIELDS_BY_KEY.get(toHeaderKey(text));
+  const field = getField(header);
+  if (field) return field;
+  if (getField(header.replace(SCORE_AFFIX_PATTERN, '')) === 'allAround') return 'allAround';
+  const baseField = getField(header.replace(HINT_PATTERN, '').replace(QUALIFIER_PATTERN, ''));
+  return QUALIFIABLE_FIELDS.includes(baseField) ? baseField : undefined;
+}
+
 /** The role that `header` gives on its own, or null. */
 export function identifyHeader(header, eventFinder) {
-  const field = FIELDS_BY_KEY.get(toHeaderKey(header));
+  const field = findField(header);
   if (field) return { field };
   const { name, gender } = parseEventHeader(header.replace(SCORE_AFFIX_PATTERN, ''));
   const event = eventFinder.findByName(header) ?? eventFinder.findByAlias(name);
@@ -45,6 +59,22 @@ function identifyReportEvents(roles, headers, eventFinder) {
     const { name, gender = sharedGender, inAllAround } = parseEventHeader(headers[index]);
     const event = eventFinder.findByName(name) ?? createEventReference(name, inAllAround);
     return { field: 'eventScore', event: { ...event, gender } };
+  });
+}
+
+/**
+ * In Spain "Paralelas" and "Barra" are the women's bars and beam, or the men's parallel and high
+ * bar. The sheet is a men's one if it has another men's event.
+ */
+function identifySpanishBars(roles, keys, eventFinder) {
+  const hasEvent = (name) => roles.some((role) => role?.event?.name === name);
+  const isMensSheet = ['Pommel Horse', 'Rings', 'High Bar'].some(hasEvent);
+  const hasBeam = !isMensSheet && (keys.includes('barra') || hasEvent('Balance Beam'));
+  const toRole = (name) => ({ field: 'eventScore', event: eventFinder.findByName(name) });
+  return roles.map((role, index) => {
+    if (keys[index] === 'barra') return role ?? toRole(isMensSheet ? 'High Bar' : 'Balance Beam');
+    const isUnevenBars = keys[index] === 'paralelas' && hasBeam && !hasEvent('Uneven Bars');
+    return isUnevenBars ? toRole('Uneven Bars') : role;
   });
 }
 
@@ -108,7 +138,9 @@ function resolveDependentFields(roles) {
 export function identifyColumns(headers, eventFinder) {
   const keys = headers.map(toHeaderKey);
   let roles = headers.map((header) => identifyHeader(header, eventFinder));
-  if (isReportLayout(roles)) roles = identifyReportEvents(roles, headers, eventFinder);
+  roles = isReportLayout(roles)
+    ? identifyReportEvents(roles, headers, eventFinder)
+    : identifySpanishBars(roles, keys, eventFinder);
   roles = identifyNamedRanks(roles, keys, eventFinder);
   return resolveDependentFields(identifyBareRanks(roles, keys));
 }

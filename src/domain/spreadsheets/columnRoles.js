@@ -13,16 +13,16 @@ export const HEADER_KEYS_BY_FIELD = {
   fullName:
     'name names fullname athlete athletename gymnast gymnastname competitor student studentname ' +
     'participant gimnasta atleta deportista participante nombrecompleto nombreyapellidos ' +
-    'nombreyapellido',
+    'nombreyapellido apellidosynombre',
   firstName: 'firstname first fname givenname forename nombre nombres',
-  lastName: 'lastname last lname surname familyname apellido apellidos',
+  lastName: 'lastname last lname surname familyname apellido apellidos primerapellido',
   school: 'school schoolname club clubname gym gymname escuela colegio gimnasio',
   team: 'team teamname squad equipo',
   gender: 'gender sex mf genero sexo',
   level: 'level lvl lv lev nivel',
   birthYear:
     'birthyear yearofbirth yob born dob dateofbirth birthdate birthday nacimiento ' +
-    'anodenacimiento fechadenacimiento fechanacimiento',
+    'anodenacimiento fechadenacimiento fechanacimiento fnacimiento fechanac fnac',
   division: 'division div agegroup agegrp agediv agedivision category categoria grupodeedad',
   number: '# number no num bib bibnumber athlete# comp# dorsal numero',
   session: 'session sess sesion',

@@ -19,7 +19,7 @@ import { toHeaderKey } from './headerKeys';
 
 // In addition to the names, short names and codes of every language.
 const ALIASES_BY_NAME = {
-  Vault: ['VLT', 'Potro'],
+  Vault: ['V', 'VLT', 'Potro'],
   'Uneven Bars': ['Asymmetric Bars', 'Asimétricas', 'Paralelas asimétricas'],
   'Balance Beam': ['Barra de equilibrio', 'Equilibrio'],
   Floor: ['Floor Exercise', 'Floor Ex', 'FLR', 'Piso'],

@@ -64,10 +64,11 @@ function suggestMeet({ fileName = '', roles, columns }, tables, today) {
   return { name: storedMeet?.name ?? name, date: storedMeet?.date ?? date ?? today };
 }
 
-/** On a results sheet without a school column, "Team" is the club, unless it holds a known team. */
+/** Beside scores or divisions and no school, "Team" is the club, unless it holds a known team. */
 function suggestRoles({ roles, columns }, tables) {
   const teamIndex = roles.findIndex((role) => role?.field === 'team');
-  if (teamIndex < 0 || hasField(roles, 'school') || !hasAnyField(roles, SCORE_FIELDS)) return roles;
+  const isMeetSheet = hasAnyField(roles, [...SCORE_FIELDS, 'division']);
+  if (teamIndex < 0 || hasField(roles, 'school') || !isMeetSheet) return roles;
   const teamNames = [...USUAL_TEAM_NAMES, ...listLiveRows(tables.teams).map(({ name }) => name)];
   if (teamNames.map(toNameKey).includes(toNameKey(columns[teamIndex].example))) return roles;
   return replaceRole(roles, teamIndex, { field: 'school' });

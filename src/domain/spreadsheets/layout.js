@@ -5,6 +5,7 @@ import { getRoleKey, hasAnyField, NAME_FIELDS } from './columnRoles';
 import { parseDates } from './dateText';
 import { createEventFinder } from './eventNames';
 import { parseGenders } from './genderText';
+import { listMergedFields } from './mergedCells';
 
 /** Returns `{ event, eventScore?, eventRank? }` with the column indexes of each event. */
 function listEventColumns(roles) {
@@ -47,6 +48,7 @@ export function buildLayout(spreadsheet, settings, tables) {
     hasNames: hasAnyField(roles, NAME_FIELDS),
     // The app's own files hold names exactly as they are stored.
     hasExactNames: spreadsheet.isRosterExport || spreadsheet.isReport,
+    mergedFields: listMergedFields(spreadsheet, indexes),
     eventColumns: listEventColumns(roles),
     eventFinder: createEventFinder(tables),
     gendersByText: parseGenders([...listTexts('gender'), ...listTexts('teamGender')]),

@@ -8,6 +8,20 @@ const SUFFIX_PATTERN = /,? (jr\.?|sr\.?|ii|iii|iv)$/i;
 const EVENT_CODE = '(?:VT|UB|BB|FX|PH|SR|PB|HB|AA)';
 const EVENT_CODES_PATTERN = new RegExp(` ${EVENT_CODE}(?:[, /]+${EVENT_CODE}){0,6}$`);
 const PARENTHESES_PATTERN = / ?\(([^()]+)\)$/;
+const LIST_MARKER_PATTERN = /^(\d+[.)]|[•*-]) ?/;
+const ANNOTATION_PATTERN = /^#?\d+ | ?\([^()]*\)$| [-–—] [^,]*$| ?\*+$/g;
+
+/**
+ * Separates what a list adds to a full name: "1. ", which is dropped, and an `annotation` such as
+ * "101", "(new)", "- injured" or "*". It keeps whatever is needed for a first and a last name.
+ */
+export function extractAnnotation(text) {
+  const annotatedName = text.replace(LIST_MARKER_PATTERN, '');
+  const name = annotatedName.replace(ANNOTATION_PATTERN, '');
+  if (name === annotatedName || !/[ ,]/.test(name)) return { name: annotatedName };
+  const annotations = annotatedName.match(ANNOTATION_PATTERN).map((match) => match.trim());
+  return { name, annotation: annotations.join(' ') };
+}
 
 /** Removes the list of events that results pages put after a specialist: "Rhea Oakes (VT, FX)". */
 export function removeEventList(name, eventFinder) {

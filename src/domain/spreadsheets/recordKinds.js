@@ -1,3 +1,5 @@
+import { getOnlyItem } from '../collections';
+import { standardizeLevelName } from '../roster';
 import { normalizeName } from '../text';
 import { NAME_FIELDS } from './columnRoles';
 
@@ -5,6 +7,18 @@ export const EXPORTED_GYMNAST_FIELDS = ['firstName', 'lastName', 'gender', 'leve
 
 const SUMMARY_PATTERN =
   /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
+
+// Captures the level in "Xcel Gold", "LEVEL 3 GIRLS" or "Level 4 - Saturday".
+const HEADING_PATTERN = /^(\p{L}+(?: ?\w+)??)(?: (?:girls|boys|women|men))?(?::.*| [-–—·(].*)?$/iu;
+const STANDARD_LEVEL_PATTERN = /^(Level \d+|Xcel \w+|Elite)$/;
+
+/** The level that `record` names, if it is a heading with no other value. */
+export function parseLevelHeading({ fields }) {
+  const match = HEADING_PATTERN.exec(normalizeName(getOnlyItem(fields.filter(Boolean)) ?? ''));
+  return match && STANDARD_LEVEL_PATTERN.test(standardizeLevelName(match[1]))
+    ? match[1]
+    : undefined;
+}
 
 export const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
 
@@ -16,8 +30,13 @@ export function hasGymnast(cells, { fields }, layout) {
   if (!layout.hasNames) return Boolean(cells.date) || !isSummary({ fields });
   const name = joinName(cells);
   if (name === '' || SUMMARY_PATTERN.test(name)) return false;
-  const isOnlyValue = fields.filter(Boolean).length === 1;
-  return !(isOnlyValue && (/\d/.test(name) || 'level' in cells || 'gender' in cells));
+  // "Total, 12" has its count in the name column.
+  if (/^\d/.test(name) && isSummary({ fields })) return false;
+  if (fields.filter(Boolean).length > 1) return true;
+  const lacksRequiredCell = ['level', 'gender'].some(
+    (field) => field in cells && !layout.mergedFields.includes(field),
+  );
+  return !(lacksRequiredCell || /\d/.test(name) || parseLevelHeading({ fields }));
 }
 
 /** Returns `classifyHeader(record)`, which is 'same' or 'other' for a further header row. */

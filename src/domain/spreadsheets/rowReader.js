@@ -1,12 +1,14 @@
 import { normalizeName } from '../text';
 import { parseBirthYear } from './dateText';
-import { removeEventList, splitFullName } from './nameText';
+import { fillFromAbove } from './mergedCells';
+import { extractAnnotation, removeEventList, splitFullName } from './nameText';
 import {
   createHeaderClassifier,
   EXPORTED_GYMNAST_FIELDS,
   hasGymnast,
   isSummary,
   joinName,
+  parseLevelHeading,
 } from './recordKinds';
 import { readResults } from './resultsReader';
 import { validateCells, validateRecord } from './rowValidation';
@@ -44,7 +46,10 @@ function readCells({ line, fields }, layout) {
     cells[field] = normalizeName(fields[layout.indexes[field]] ?? '');
   }
   if ('fullName' in cells) {
-    Object.assign(cells, splitFullName(removeEventList(cells.fullName, layout.eventFinder)));
+    const { name, annotation } = extractAnnotation(
+      removeEventList(cells.fullName, layout.eventFinder),
+    );
+    Object.assign(cells, splitFullName(name), { annotation });
   }
   if (layout.hasExactNames) return cells;
 
@@ -54,17 +59,6 @@ function readCells({ line, fields }, layout) {
     if (cells[field] && isBlankCell(cells[field])) cells[field] = '';
   }
   return cells;
-}
-
-/** Fills the blanks that merged cells leave. Returns whether a school or a team was filled. */
-function fillFromAbove(cells, cellsAbove) {
-  const isFilled = ['school', 'team'].some((field) => cells[field] === '' && cellsAbove[field]);
-  if (cells.meet && cells.meet !== cellsAbove.meet) delete cellsAbove.date;
-  for (const field of ['school', 'team', 'meet', 'date', 'event']) {
-    if (cells[field]) cellsAbove[field] = cells[field];
-    else if (cellsAbove[field]) cells[field] = cellsAbove[field];
-  }
-  return isFilled;
 }
 
 function readGymnastRow({ fields }, cells, layout) {
@@ -77,10 +71,13 @@ function readGymnastRow({ fields }, cells, layout) {
   const birthYear = cells.birthYear
     ? parseBirthYear(cells.birthYear, layout.currentYear)
     : undefined;
-  if (cells.birthYear && !birthYear) {
-    const params = { column: layout.headers.birthYear, value: cells.birthYear };
-    notes.push({ reasonKey: 'rowNotes.unreadable', params });
-  }
+  const addUnreadableNote = (field, value) =>
+    notes.push({
+      reasonKey: 'rowNotes.unreadable',
+      params: { column: layout.headers[field], value },
+    });
+  if (cells.birthYear && !birthYear) addUnreadableNote('birthYear', cells.birthYear);
+  if (cells.annotation) addUnreadableNote('fullName', cells.annotation);
   const row = {
     ...cells,
     gender: layout.gendersByText.get(cells.gender),
@@ -122,12 +119,14 @@ export function readRows(layout) {
     const error = otherTableError ?? validateRecord(record, layout);
     if (error) return { error };
     if (hasGymnast(cells, record, layout)) {
-      if (!layout.isRosterExport && fillFromAbove(cells, cellsAbove)) counts.filledCount += 1;
+      if (!layout.isRosterExport && fillFromAbove(cells, cellsAbove, layout)) {
+        counts.filledCount += 1;
+      }
       return readGymnastRow(record, cells, layout);
     }
-    // A heading such as "Elm Gym" applies to the rows below it, but a total does not.
+    // A heading such as "Elm Gym" or "Level 4" applies to the rows below it, but a total does not.
     if (!isSummary(record)) {
-      fillFromAbove({ ...cells }, cellsAbove);
+      fillFromAbove({ level: parseLevelHeading(record), ...cells }, cellsAbove, layout);
     }
     return readEmptyRow(record, cells, layout);
   }

@@ -1,4 +1,5 @@
 import { getMaxLength, GYMNAST_GENDERS } from '../tables';
+import { parseLevelHeading } from './recordKinds';
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 const MAX_LENGTHS = Object.entries({
@@ -26,7 +27,7 @@ export function validateRecord(record, layout) {
     return { reasonKey: 'skipReasons.enclosedRows', params: { lastLine } };
   }
   if (record.hasUnmatchedQuote) return { reasonKey: 'skipReasons.unmatchedQuote' };
-  if (fields.length === 1 && layout.columns.length > 1) {
+  if (fields.length === 1 && layout.columns.length > 1 && !parseLevelHeading(record)) {
     return { reasonKey: 'skipReasons.noColumns' };
   }
   const hasExtraFields = fields.slice(layout.columns.length).some(Boolean);

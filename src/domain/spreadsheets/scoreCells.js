@@ -3,7 +3,7 @@ import { MAX_SCORE_VALUE, THOUSANDTHS_PER_POINT, toThousandths } from '../points
 import { parseRank } from '../scoring';
 
 const BLANK_PATTERN = /^([-–—−_.]*|n\/?a|null|none|nan)$/i;
-const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|ret|retirad[ao])\.?$/;
+const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|dnp|wd|ret|retirad[ao])\.?$/;
 const POINTS_PATTERN = /^\+?(\d{1,3}([.,]\d*)?|[.,]\d+)(e[+-]\d\d)?$/i;
 const WHOLE_NUMBER_PATTERN = /^(\d{1,3}[ ,.']\d{3}|\d+)(?:[.,]0+)?$/;
 const EXHIBITION_PATTERN = /^(exh?|x) ?(?=\d)| ?\(?(exh?|x)\)?$/;
@@ -35,7 +35,7 @@ export function parsePoints(text) {
  */
 export const parseScoreCell = weakMapMemoize((text) => {
   const cell = normalizeCell(text);
-  if (isBlankCell(cell)) return {};
+  if (isBlankCell(cell) || cell === 'x') return {};
   if (SCRATCH_PATTERN.test(cell)) return { isScratched: true };
 
   const unmarkedCell = cell.replace(EXHIBITION_PATTERN, '');

@@ -1,11 +1,11 @@
 import { findMostCommon } from '../collections';
 import { decodeUtf8, exceedsLineCount, exceedsSize, parseCsv } from '../files';
-import { normalizeName } from '../text';
 import { UserFacingError } from '../UserFacingError';
 import { identifyColumns, identifyHeader, isReportLayout } from './columnDetection';
 import { getRoleKey, NAME_FIELDS } from './columnRoles';
 import { createEventFinder } from './eventNames';
 import { toHeaderKey } from './headerKeys';
+import { splitHeader } from './headerRows';
 import { ROSTER_CSV_COLUMNS } from './rosterCsvExport';
 
 /**
@@ -87,16 +87,18 @@ export function readSpreadsheet(file, { tables, t }) {
   const text = decodeSpreadsheet(file.bytes);
   const eventFinder = createEventFinder(tables);
   const { delimiter, header, columnCount } = findLayout(text, eventFinder);
-  const headers = header ? header.fields.map(normalizeName) : Array(columnCount).fill('');
+  const allRecords = parseCsv(text, delimiter);
+  for (const record of allRecords) {
+    record.fields = record.fields.map((field) => field.slice(0, MAX_CELL_LENGTH));
+  }
+  const { headers, records } = header
+    ? splitHeader(allRecords, header.line, eventFinder)
+    : { headers: Array(columnCount).fill(''), records: allRecords };
   // A spreadsheet that once had formatting far to the right saves thousands of empty columns.
   if (headers.splice(MAX_COLUMN_COUNT).some(Boolean)) {
     throw new UserFacingError('sheetErrors.tooManyColumns', { maxCount: MAX_COLUMN_COUNT });
   }
-  const records = parseCsv(text, delimiter).filter(({ line }) => line > (header?.line ?? 0));
   if (records.length === 0) throw new UserFacingError('sheetErrors.emptyCsv');
-  for (const record of records) {
-    record.fields = record.fields.map((field) => field.slice(0, MAX_CELL_LENGTH));
-  }
 
   const roles = identifyColumns(headers, eventFinder);
   const listSortedKeys = (names) => names.filter(Boolean).map(toHeaderKey).sort().join();

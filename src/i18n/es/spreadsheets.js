@@ -73,8 +73,10 @@ export default {
     allUsed: 'Se usan todas',
     unusedColumns: 'No se usan: {{names}}',
     filledTitle: 'Celdas combinadas',
-    filledCount_one: '{{count}} fila toma la escuela o el equipo de la fila anterior',
-    filledCount_other: '{{count}} filas toman la escuela o el equipo de la fila anterior',
+    filledCount_one:
+      '{{count}} fila toma la escuela, el equipo, el nivel o la categoría de una fila anterior',
+    filledCount_other:
+      '{{count}} filas toman la escuela, el equipo, el nivel o la categoría de una fila anterior',
     keepZeros_one: 'Guardar {{count}} cero como nota',
     keepZeros_other: 'Guardar {{count}} ceros como notas',
     keepZerosHint: 'Si no, 0 significa sin nota',
