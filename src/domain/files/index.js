@@ -1,2 +1,8 @@
 export { exceedsLineCount, formatCsv, parseCsv } from './csv';
-export { assertTextSize, createTextFile, decodeUtf8, exceedsSize } from './textFiles';
+export {
+  assertTextSize,
+  buildFileName,
+  createTextFile,
+  decodeUtf8,
+  exceedsSize,
+} from './textFiles';

@@ -12,7 +12,7 @@ const MIME_TYPES = {
 };
 
 /** Keeps letters and digits only: "[" and "|" throw on Android, and "/" changes directory. */
-function buildFileName(title, date, extension) {
+export function buildFileName(title, date, extension) {
   const shortTitle = [...title].slice(0, MAX_TITLE_LENGTH).join('');
   const words = shortTitle.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
   return `${[...words, date].join('-')}.${extension}`;

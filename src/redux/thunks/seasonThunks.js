@@ -1,6 +1,6 @@
 import {
+  buildFileName,
   buildGymnastChanges,
-  createTextFile,
   findMoveConflict,
   formatGymnastName,
   mapValues,
@@ -84,7 +84,7 @@ export const shareScorePicture =
   (viewRef, { gymnast, meet }) =>
   async (dispatch, _getState, { viewCapture }) => {
     const title = `${formatGymnastName(gymnast)} ${meet.name}`;
-    const { name } = createTextFile({ title, date: meet.date, extension: 'png' });
+    const name = buildFileName(title, meet.date, 'png');
     try {
       const uri = await viewCapture.writePicture(viewRef, { name, ...PICTURE_SIZE });
       await dispatch(shareExport({ uri, mimeType: 'image/png' }));
