@@ -82,6 +82,14 @@ export function formatTeamAndLevel({ teamId, levelId }, tables, t) {
   return joinDetails([formatTeamName(team, tables), levelName !== team.name && levelName]);
 }
 
+/** For a list under the heading of `levelId`, where a team named after that level is its school. */
+export function formatTeamInLevel({ teamId, levelId }, tables, t) {
+  const team = tables.teams[teamId];
+  const level = tables.levels[levelId];
+  const repeatsLevel = level && [level.name, formatItemName(level, t)].includes(team.name);
+  return repeatsLevel ? tables.schools[team.schoolId].name : formatTeamName(team, tables);
+}
+
 export function formatRowName(tableName, row, tables) {
   if (tableName === 'gymnasts') return formatGymnastName(row);
   if (tableName === 'teams') return formatTeamName(row, tables);

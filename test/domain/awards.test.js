@@ -141,3 +141,11 @@ describe('the printed pages', () => {
     expect(awardsHtml + cardsHtml).not.toContain('<i>');
   });
 });
+
+test.each([
+  ['Level 7', 'Northgate'],
+  ['Varsity', 'Northgate Varsity'],
+])('a Level 7 winner of the team %j is announced for %j', (team, expectedDetail) => {
+  const { groups, display } = buildCeremony({ scores: { 'Ann A': [9] } }, { 'Ann A': { team } });
+  expect(listAwardLines(groups[0], VAULT_ID, 1, display)[0].detail).toBe(expectedDetail);
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDataset } from '../support/buildDataset';
-import { launchApp, openMeet, pressButton, pressControl } from '../support/renderApp';
+import { launchApp, openMeet, pressButton, pressControl, relaunchApp } from '../support/renderApp';
 
 const DATASET = buildDataset({
   meets: [
@@ -41,6 +41,15 @@ test('Next keeps the chosen depth', async () => {
   await pressControl('radio', 'Everyone');
   await pressButton('Next: Bars');
   expect(listNames()).toEqual(['Ann Lee', 'Cat Lee', 'Bea Lee']);
+});
+
+test('the chosen depth survives a restart', async () => {
+  await pressButton(/Places awarded$/);
+  await pressControl('radio', '1 place');
+  await relaunchApp(services);
+  await openMeet();
+  await pressButton('Awards');
+  expect(listNames()).toEqual(['Ann Lee']);
 });
 
 test('the next group follows the All Around', async () => {

@@ -146,3 +146,12 @@ test('finds a gymnast by her number', () => {
   typeText('Name or number', '2');
   expect(screen.getByRole('button', { name: /Number for/ })).toHaveAccessibleName(/Dee D/);
 });
+
+test('Split by birth year opens on the first level without divisions', async () => {
+  screen.unmount();
+  await launchApp(patchDataset(DATASET, 'gymnasts', 'ann-a', { levelId: 'level-8' }));
+  await openMeet();
+  await pressButton('Entries');
+  await pressButton('Split by birth year');
+  expect(screen.getByRole('tab', { name: 'Level 8' })).toBeSelected();
+});

@@ -3,7 +3,7 @@ import {
   formatEventShortName,
   formatGymnastName,
   formatNameList,
-  formatTeamName,
+  formatTeamInLevel,
   joinDetails,
 } from '../labels';
 import { ALL_AROUND } from '../scoring';
@@ -68,7 +68,7 @@ export function listAwardLines(group, columnId, depth, { tables, t }) {
     name: formatGymnastName(entry.gymnast),
     detail: joinDetails([
       formatEntryNumber(entry),
-      formatTeamName(tables.teams[teamId], tables),
+      formatTeamInLevel({ teamId, levelId: group.levelId }, tables, t),
       columnId === ALL_AROUND && entry.allAround.isPartial && t('scores.partial'),
     ]),
   });

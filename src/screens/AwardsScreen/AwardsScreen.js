@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   ActionButton,
   CardList,
@@ -20,7 +20,7 @@ import {
   listCeremonySteps,
   TOP_HALF,
 } from '../../domain';
-import { selectMeetSheet } from '../../redux';
+import { selectMeetSheet, selectSettings, settingsChanged } from '../../redux';
 import AwardControls from './AwardControls';
 import AwardHeading from './AwardHeading';
 import AwardRow from './AwardRow';
@@ -30,11 +30,12 @@ import PrintAwardsDialog from './PrintAwardsDialog';
 export default function AwardsScreen({ navigation, route }) {
   const { meetId } = route.params;
   const { t, locale } = useI18n();
+  const dispatch = useDispatch();
   const today = useToday();
   const tables = useTables('teams', 'schools', 'levels', 'events');
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
+  const depth = useSelector((state) => selectSettings(state).awardDepth ?? TOP_HALF);
   const [stepId, setStepId] = useState(null);
-  const [depth, setDepth] = useState(TOP_HALF);
   const [isPrintDialogOpen, setIsPrintDialogOpen] = useState(false);
 
   const headerProps = { title: t('awards.title'), subtitle: sheet.meet.name };
@@ -107,7 +108,7 @@ export default function AwardsScreen({ navigation, route }) {
               depth={depth}
               getGroupName={getGroupName}
               onStepChange={setStepId}
-              onDepthChange={setDepth}
+              onDepthChange={(awardDepth) => dispatch(settingsChanged({ awardDepth }))}
             />
             <MissingRoutines
               missingRoutines={step.group.missingRoutines}

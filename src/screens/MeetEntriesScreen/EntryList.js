@@ -12,7 +12,7 @@ import {
   formatEntryNumber,
   formatGroupName,
   formatGymnastName,
-  formatTeamName,
+  formatTeamInLevel,
   joinDetails,
 } from '../../domain';
 import { SPACING, TOUCH_TARGET } from '../../theme';
@@ -41,10 +41,7 @@ function EntryRow({ entry, onNumberPress, ...rowProps }) {
   return (
     <CheckRow
       title={name}
-      description={joinDetails([
-        formatTeamName(tables.teams[entry.teamId], tables),
-        entry.gymnast.birthYear,
-      ])}
+      description={joinDetails([formatTeamInLevel(entry, tables, t), entry.gymnast.birthYear])}
       trailing={entry.isAbsent && <Tag tone="warning" label={t('entries.absent')} />}
       action={
         <OptionChip

@@ -17,11 +17,16 @@ import { SPACING } from '../../theme';
 
 const YEAR_COUNT_OPTIONS = [1, 2, 3].map((value) => ({ value, label: String(value) }));
 
+const findUndividedLevel = (levels, entries) =>
+  levels.find(({ id }) => !entries.some((entry) => entry.levelId === id && entry.division));
+
 export default function SplitLevelDialog({ entries, onAssign, onDismiss }) {
   const { t } = useI18n();
   const tables = useTables('levels');
   const levels = listEntryLevels(entries, tables);
-  const [levelId, setLevelId] = useState(levels[0].id);
+  const [levelId, setLevelId] = useState(
+    () => (findUndividedLevel(levels, entries) ?? levels[0]).id,
+  );
   const [yearCount, setYearCount] = useState(1);
 
   const levelEntries = filterEntries(entries, { levelId });
