@@ -24,6 +24,15 @@ test('in Score Entry the result is a draft until Save', async () => {
   ]);
 });
 
+test('Score Entry follows Use & next to the last event', async () => {
+  await openMaya(DATASET);
+  await calculateAverage();
+  await pressButton('Use & next');
+  await pressButton('Back');
+  await pressButton('Next field');
+  expect(getFocusedLabel()).toBe('Balance Beam');
+});
+
 describe('in Score by event', () => {
   let services;
 
@@ -37,6 +46,13 @@ describe('in Score by event', () => {
     expect(await loadStoredValues(services)).toEqual([8675]);
     expect(screen.getByRole('heading', { name: 'Tessa Chen' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Judge 1')).toHaveDisplayValue('');
+  });
+
+  test('the list follows Use & next to the last gymnast', async () => {
+    await pressButton('Use & next');
+    await pressButton('Back');
+    await pressButton('Calculator');
+    expect(screen.getByRole('heading', { name: 'Tessa Chen' })).toBeOnTheScreen();
   });
 
   test("the row shows the judges' scores", async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { addRows, buildMeetDataset } from '../support/buildDataset';
 import {
   advanceTime,
@@ -60,6 +61,17 @@ test('a score typed in Score by event continues there after a kill', async () =>
   await pressButton('Continue typing');
   expect(getFocusedLabel()).toBe('Tessa Chen');
   expect(screen.getByLabelText('Tessa Chen')).toHaveDisplayValue('92');
+});
+
+test('a half-typed score is not selected after a kill, so the next key continues it', async () => {
+  const services = await openVault(DATASET);
+  typeText('Tessa Chen', '8.');
+  await killAndRelaunch(services);
+  await pressButton('Continue typing');
+  expect(screen.getByLabelText('Tessa Chen')).toHaveProp('selectTextOnFocus', false);
+  TextInput.prototype.setSelection.mockClear();
+  typeText('Tessa Chen', '8.4');
+  expect(TextInput.prototype.setSelection).not.toHaveBeenCalled();
 });
 
 test("a judge's score continues in the calculator after a kill", async () => {

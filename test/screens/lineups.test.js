@@ -44,6 +44,17 @@ describe('the Line-up screen', () => {
     await expectScoringOrder(['Ann Lee', 'Zoe Dubois', 'Tessa Chen']);
   });
 
+  test('Score by event continues on the first gymnast of the new line-up', async () => {
+    await pressButton('Done');
+    expect(getFocusedLabel()).toBe('Zoe Dubois');
+  });
+
+  test('adding an absent gymnast ends her absence', async () => {
+    await selectMenuItem('Maya Alvarez', 'Absent');
+    await pressButton(/^Add Maya Alvarez/);
+    expect(screen.getByRole('heading', { name: /3 up/ })).toBeOnTheScreen();
+  });
+
   test('moves a gymnast up', async () => {
     await selectMenuItem('Tessa Chen', 'Move up');
     await expectScoringOrder(['Ann Lee', 'Tessa Chen', 'Zoe Dubois']);
@@ -128,9 +139,59 @@ describe('Score by event with line-ups', () => {
     expect(screen.getByText('Scratch')).toBeOnTheScreen();
   });
 
+  test.each(['Scratch', 'Absent'])('%s moves the focus to the next gymnast', async (actionName) => {
+    await selectRoutineAction(actionName);
+    expect(getFocusedLabel()).toBe('Maya Alvarez');
+  });
+
+  test('an event opens on a line-up before a team that has none', async () => {
+    await pressControl('tab', 'Bars');
+    expect(getFocusedLabel()).toBe('Ann Lee');
+  });
+
+  test('Move this score lists the line-up first', async () => {
+    typeText('Maya Alvarez', '925');
+    await selectRoutineAction('Move this score');
+    expect(screen.getAllByRole('radio', { name: /Varsity/ })[0]).toHaveTextContent(/Zoe Dubois/);
+  });
+
+  test('a move to a field with an error swaps with its stored score', async () => {
+    typeText('Maya Alvarez', '8');
+    await pressButton('Next');
+    typeText('Maya Alvarez', '95');
+    typeText('Zoe Dubois', '925');
+    await selectRoutineAction('Move this score');
+    await pressControl('radio', /Maya Alvarez/);
+    expect(screen.getByLabelText('Zoe Dubois')).toHaveDisplayValue('8.000');
+  });
+
   test('a routine that counts for another team is listed with that team', async () => {
     await selectRoutineAction('Counts for…');
     await pressControl('radio', 'Westfield Varsity');
     expect(listScoreLabels()).toEqual(['Maya Alvarez', 'Zoe Dubois', 'Ann Lee']);
+  });
+});
+
+describe('the team buttons of a varsity and JV dual', () => {
+  beforeEach(async () => {
+    const juniorVarsity = { team: 'JV', levelId: 'level-4' };
+    const gymnasts = {
+      ...GYMNASTS,
+      'Ann Lee': juniorVarsity,
+      'Mia Frost': { ...juniorVarsity, school: 'Westfield' },
+      'Ivy Adams': { school: 'Westfield' },
+    };
+    const routines = { ...OPENER.routines, 'Ivy Adams': { 'event-f-floor': { order: 1 } } };
+    await openVault(buildDataset({ gymnasts, meets: [{ routines }] }));
+  });
+
+  test('start with the opponent', () => {
+    expect(screen.getAllByRole('button', { name: /^Switch to/ })[0]).toHaveTextContent(/Ivy Adams/);
+  });
+
+  test('suggest the event on which a team has a line-up', () => {
+    expect(screen.getByRole('button', { name: /^Switch to Westfield Varsity/ })).toHaveTextContent(
+      /Floor/,
+    );
   });
 });

@@ -59,6 +59,14 @@ describe('in a dual', () => {
     expect(getTeamCard('Northgate Varsity')).toHaveTextContent(/^1Northgate VarsityWon by 0\.100/);
   });
 
+  test('Undo reopens a finished meet', async () => {
+    await pressButton('Back');
+    await selectMenuItem('Winter Classic', 'Finish meet');
+    await pressButton('Finish meet');
+    await pressButton('Undo');
+    expect(screen.getByRole('radio', { name: 'Partial 1' })).toBeOnTheScreen();
+  });
+
   test('the large total says when it is incomplete', async () => {
     await pressButton('Count more scores');
     expect(getTeamCard('Westfield Varsity')).toHaveTextContent(/69\.700Team totalincomplete/);

@@ -60,7 +60,7 @@ export default function InputRow({
             key={index}
             isCompact
             variant="titleMedium"
-            numberOfLines={isFixedHeight ? 1 : undefined}
+            numberOfLines={isFixedHeight || labelLines ? 1 : undefined}
             ellipsizeMode="middle"
           >
             {line}

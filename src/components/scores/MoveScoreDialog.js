@@ -8,7 +8,7 @@ import {
   formatTeamName,
   hasScore,
   joinDetails,
-  listRoutineItems,
+  listMoveTargetIds,
 } from '../../domain';
 import { moveScore, selectDraftEntry, selectIsOvertyped, selectMeetSheet } from '../../redux';
 import { useRow, useTables } from '../hooks';
@@ -26,9 +26,9 @@ export default function MoveScoreDialog({ source, onDismiss }) {
   const isOvertyped = useSelector((state) => selectIsOvertyped(state, source));
   const otherEntries = useSelector(
     (state) =>
-      listRoutineItems(selectMeetSheet(state, meetId), eventId)
-        .filter(({ id }) => id !== gymnastId)
-        .map(({ id }) => selectDraftEntry(state, meetId, id)),
+      listMoveTargetIds(selectMeetSheet(state, meetId), entry, eventId).map((id) =>
+        selectDraftEntry(state, meetId, id),
+      ),
     shallowEqual,
   );
   // The field of `source` that the move changes.
@@ -46,7 +46,7 @@ export default function MoveScoreDialog({ source, onDismiss }) {
     value: other.id,
     label: formatScoringName(other, meet),
     description: joinDetails([
-      formatTeamName(tables.teams[other.teamId], tables),
+      formatTeamName(tables.teams[findRoutine(other, eventId).teamId], tables),
       formatEffect(findRoutine(other, eventId)),
     ]),
   });
@@ -57,10 +57,7 @@ export default function MoveScoreDialog({ source, onDismiss }) {
   });
   const options =
     changedField === 'gymnastId'
-      ? [
-          ...otherEntries.filter((other) => other.teamId === entry.teamId),
-          ...otherEntries.filter((other) => other.teamId !== entry.teamId),
-        ].map(buildGymnastOption)
+      ? otherEntries.map(buildGymnastOption)
       : entry.routines.filter((routine) => routine.event.id !== eventId).map(buildEventOption);
 
   return (

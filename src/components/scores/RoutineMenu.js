@@ -14,8 +14,11 @@ import { ActionSheet, useI18n } from '../ui';
 import MoveScoreDialog from './MoveScoreDialog';
 import useEntryActions from './useEntryActions';
 
-/** The menu of one routine, with its dialogs. It is visible while mounted. `extraActions` lead. */
-export default function RoutineMenu({ routineKey, extraActions = [], onDismiss }) {
+/**
+ * The menu of one routine, with its dialogs. It is visible while mounted. `extraActions` lead.
+ * `onWithdrawn` is called after a scratch, an absence or her removal from the meet.
+ */
+export default function RoutineMenu({ routineKey, extraActions = [], onWithdrawn, onDismiss }) {
   const { meetId, gymnastId } = routineKey;
   const { t } = useI18n();
   const dispatch = useDispatch();
@@ -24,7 +27,10 @@ export default function RoutineMenu({ routineKey, extraActions = [], onDismiss }
   const routine = useSelector((state) => selectDraftRoutine(state, routineKey));
   const storedRoutine = useSelector((state) => selectRoutine(state, routineKey));
   const meetTeamIds = useSelector((state) => selectMeetTeamIds(state, meetId));
-  const entryActions = useEntryActions(meetId, gymnastId);
+  const entryActions = useEntryActions(meetId, gymnastId, {
+    onAbsent: onWithdrawn,
+    onRemoved: onWithdrawn,
+  });
   const [dialogName, setDialogName] = useState(null);
 
   const teams = listUnique([
@@ -34,6 +40,11 @@ export default function RoutineMenu({ routineKey, extraActions = [], onDismiss }
 
   function selectTeam(teamId) {
     if (teamId !== routine.teamId) dispatch(assignRoutineTeam(routineKey, teamId));
+  }
+
+  function toggleScratch() {
+    dispatch(editRoutine(routineKey, { isScratched: !routine.isScratched }));
+    if (!routine.isScratched) onWithdrawn?.();
   }
 
   if (dialogName === 'move') return <MoveScoreDialog source={routineKey} onDismiss={onDismiss} />;
@@ -60,7 +71,7 @@ export default function RoutineMenu({ routineKey, extraActions = [], onDismiss }
       !hasScore(storedRoutine) && {
         icon: isScratched ? 'undo' : 'cancel',
         label: isScratched ? t('routineMenu.clearScratch') : t('marks.scratch'),
-        onPress: () => dispatch(editRoutine(routineKey, { isScratched: !isScratched })),
+        onPress: toggleScratch,
       },
     teams.length > 1 && {
       icon: 'account-switch-outline',

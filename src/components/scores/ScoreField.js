@@ -82,6 +82,7 @@ export default function ScoreField({
         focusKey={focusKey}
         aria-label={label}
         value={field.text}
+        isUnfinished={field.isUnfinished}
         hasError={Boolean(field.errorKey)}
         onChangeText={editDraft}
         onBlur={() => dispatch(draftFinalized(routineKey))}

@@ -11,28 +11,41 @@ import {
 } from '../../theme';
 import { useCompactFontScale, useFocusedKey } from '../ui';
 
-export const SCORE_INPUT_WIDTHS = { regular: 96, small: 52 };
+// `content` is what the longest valid text needs at the default font scale.
+const WIDTHS = { regular: { min: 96, content: 80 }, small: { min: 52, content: 42 } };
 const MAX_TEXT_LENGTH = 16;
 
-/** A numeric input that `focusRegistry` knows as `focusKey`. `isSmall` suits a rank. */
+export function useScoreInputWidth({ isSmall = false } = {}) {
+  const fontScale = useCompactFontScale();
+  const { min, content } = WIDTHS[isSmall ? 'small' : 'regular'];
+  return Math.max(min, content * fontScale);
+}
+
+/**
+ * A numeric input that `focusRegistry` knows as `focusKey`. `isSmall` suits a rank. Focusing it selects
+ * `value`, so that the next key replaces it, unless `isUnfinished`.
+ */
 export default function ScoreInput({
   focusRegistry,
   focusKey,
   value,
   isSmall = false,
+  isUnfinished = false,
   hasError = false,
   onBlur,
   ...inputProps
 }) {
   const styles = useStyles();
   const theme = useTheme();
-  const width = SCORE_INPUT_WIDTHS[isSmall ? 'small' : 'regular'] * useCompactFontScale();
+  const width = useScoreInputWidth({ isSmall });
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   // On Android, focus() opens no keyboard before the view is attached, which autoFocus waits for.
   const [autoFocus] = useState(() => focusRegistry.isPending(focusKey));
   // The footer acts on this field even while the keyboard is closed.
   const isCurrent = useFocusedKey(focusRegistry, (key) => key === focusKey);
+
+  const selectsOnFocus = value !== '' && !isUnfinished;
 
   useLayoutEffect(() => {
     focusRegistry.registerInput(focusKey, inputRef.current);
@@ -41,7 +54,7 @@ export default function ScoreInput({
 
   function handleFocus() {
     // iOS applies selectTextOnFocus to the focus() command only, and not to a tap.
-    if (Platform.OS === 'ios' && value !== '') inputRef.current.setSelection(0, value.length);
+    if (Platform.OS === 'ios' && selectsOnFocus) inputRef.current.setSelection(0, value.length);
     setIsFocused(true);
     focusRegistry.setFocusedKey(focusKey);
   }
@@ -62,7 +75,7 @@ export default function ScoreInput({
         // Keeps the keyboard open on Android's return key, which moves to the next field.
         submitBehavior="submit"
         // The selection is applied a moment after the focus, and could swallow a quick first digit.
-        selectTextOnFocus={!isFocused && value !== ''}
+        selectTextOnFocus={!isFocused && selectsOnFocus}
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}

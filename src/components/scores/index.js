@@ -1,3 +1,4 @@
+export { default as ArrowToolbar } from './ArrowToolbar';
 export { default as FieldToolbar } from './FieldToolbar';
 export { default as HeaderScore } from './HeaderScore';
 export { default as InputRow, INPUT_ROW_HEIGHT } from './InputRow';
@@ -7,7 +8,8 @@ export { default as RankBadge } from './RankBadge';
 export { formatOrigin, listRoutineTags } from './routineLabels';
 export { default as RoutineMenu } from './RoutineMenu';
 export { default as ScoreField } from './ScoreField';
-export { default as ScoreInput, SCORE_INPUT_WIDTHS } from './ScoreInput';
+export { default as ScoreInput, useScoreInputWidth } from './ScoreInput';
 export { default as ScoreText } from './ScoreText';
 export { default as TotalScore } from './TotalScore';
+export { default as useCalculatorListener } from './useCalculatorListener';
 export { default as useEntryActions } from './useEntryActions';

@@ -3,7 +3,7 @@ import { editEntry, removeEntry, selectDraftEntry, selectEntry, selectMeet } fro
 import { useI18n } from '../ui';
 
 /** The menu actions of one gymnast in one meet. There are none once she has a score. */
-export default function useEntryActions(meetId, gymnastId, { onRemoved } = {}) {
+export default function useEntryActions(meetId, gymnastId, { onAbsent, onRemoved } = {}) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const selectShownEntry = (state) => selectDraftEntry(state, meetId, gymnastId);
@@ -16,6 +16,11 @@ export default function useEntryActions(meetId, gymnastId, { onRemoved } = {}) {
     return gymnast.hasLeft || !selectMeet(state, meetId).teamIds.includes(gymnast.teamId);
   });
 
+  function toggleAbsence() {
+    dispatch(editEntry(meetId, gymnastId, { fields: { isAbsent: !isAbsent } }));
+    if (!isAbsent) onAbsent?.();
+  }
+
   function removeFromMeet() {
     dispatch(removeEntry(meetId, gymnastId));
     onRemoved?.();
@@ -26,7 +31,7 @@ export default function useEntryActions(meetId, gymnastId, { onRemoved } = {}) {
     {
       icon: isAbsent ? 'account-check-outline' : 'account-off-outline',
       label: isAbsent ? t('routineMenu.clearAbsent') : t('routineMenu.absent'),
-      onPress: () => dispatch(editEntry(meetId, gymnastId, { fields: { isAbsent: !isAbsent } })),
+      onPress: toggleAbsence,
     },
     isLateEntry && {
       icon: 'account-remove-outline',

@@ -74,7 +74,7 @@ export function listBorrowableGymnasts(sheet, lineupKey, gymnasts, teamsById) {
  * `gymnastIds`. No score changes, and a scored routine that leaves a line-up keeps its team.
  */
 export function buildLineupEdits(sheet, lineups) {
-  const entryTeamIds = new Map(sheet.entries.map((entry) => [entry.id, entry.teamId]));
+  const entriesById = new Map(sheet.entries.map((entry) => [entry.id, entry]));
   const edits = {};
   const getEdit = (gymnastId) => (edits[gymnastId] ??= { routineFields: {} });
 
@@ -87,11 +87,13 @@ export function buildLineupEdits(sheet, lineups) {
       };
     }
     gymnastIds.forEach((gymnastId, index) => {
+      const entry = entriesById.get(gymnastId);
       const edit = getEdit(gymnastId);
       const isAdded = !(eventId in edit.routineFields);
       // She is entered for this team, because an entry for her own would add that team to the meet.
-      if (!entryTeamIds.has(gymnastId)) edit.fields = { teamId };
-      const isBorrowed = (entryTeamIds.get(gymnastId) ?? teamId) !== teamId;
+      if (!entry) edit.fields = { teamId };
+      else if (isAdded && entry.isAbsent) edit.fields = { isAbsent: false };
+      const isBorrowed = (entry?.teamId ?? teamId) !== teamId;
       edit.routineFields[eventId] = {
         order: index + 1,
         teamId: isBorrowed ? teamId : null,

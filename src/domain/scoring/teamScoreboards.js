@@ -13,6 +13,7 @@ import { rankTeamRecords } from './teamStandings';
 const MIN_TEAM_COUNT = 2;
 const MAX_TEAM_COUNT = 4;
 const MAX_SCOREBOARD_COUNT = 3;
+const MAX_INLINE_NAME_LENGTH = 16;
 
 /**
  * The running or final totals of two to four teams that are ranked together.
@@ -95,11 +96,24 @@ export function formatScoreboardStatus({ teams, isFinal, margin }, t) {
   });
 }
 
+/** A long name without the words that every other team has too, such as "High School". */
+function formatInlineName({ name }, teams) {
+  if (name.length <= MAX_INLINE_NAME_LENGTH) return name;
+  const isShared = (word) => teams.every((team) => team.name.split(' ').includes(word));
+  return (
+    name
+      .split(' ')
+      .filter((word) => !isShared(word))
+      .join(' ') || name
+  );
+}
+
 /** "Northgate 68.150 · Westfield 67.400". Unequal numbers of counted scores follow in brackets. */
 export const formatScoreboardText = ({ teams, isComparable }) =>
   joinDetails(
-    teams.map(({ name, total, countedScoreCount }) => {
-      const text = `${name} ${formatScore(total)}`;
+    teams.map((team) => {
+      const { total, countedScoreCount } = team;
+      const text = `${formatInlineName(team, teams)} ${formatScore(total)}`;
       return isComparable || total === null ? text : `${text} (${countedScoreCount})`;
     }),
   );

@@ -1,6 +1,6 @@
 import { getOnlyItem, groupBy, listUnique } from '../collections';
 import { formatGymnastName, formatTeamName } from '../labels';
-import { formatEntryNumber } from '../reports';
+import { findEntryWithNumber, formatEntryNumber } from '../reports';
 import { getRoutineLevelId, hasScore, isInLineup } from '../scoring';
 import { listRoutineItems, sortLineup } from '../scoring/lineups';
 import { compareText } from '../text';
@@ -12,7 +12,7 @@ import { compareText } from '../text';
  * @property {string} id The same on every event.
  * @property {string} [teamId] Absent in the section that is ordered by number.
  * @property {'F' | 'M'} [gender] Women and men are never summed together, so a Mixed team is split.
- * @property {string} [levelId] Set if all its gymnasts share a level.
+ * @property {string} [levelId] Set if all its routines share a level.
  * @property {boolean} hasLineup
  * @property {RoutineItem[]} items
  */
@@ -23,18 +23,21 @@ export const formatScoringName = (entry, meet) =>
     .filter(Boolean)
     .join(' ');
 
-function buildTeamSection(id, teamItems, matchesLevel) {
+function buildTeamSection(id, teamItems, sheet, levelId) {
+  const getLevelId = ({ entry, routine }) => getRoutineLevelId(routine, entry, sheet);
   const lineup = sortLineup(teamItems);
   const hasLineup = lineup.length > 0;
   const scoredReserves = teamItems.filter(
     ({ routine }) => !isInLineup(routine) && hasScore(routine),
   );
-  const items = (hasLineup ? [...lineup, ...scoredReserves] : teamItems).filter(matchesLevel);
+  const items = (hasLineup ? [...lineup, ...scoredReserves] : teamItems).filter(
+    (item) => !levelId || getLevelId(item) === levelId,
+  );
   return {
     id,
     teamId: teamItems[0].routine.teamId,
     gender: teamItems[0].entry.gymnast.gender,
-    levelId: getOnlyItem(listUnique(items.map(({ entry }) => entry.levelId))),
+    levelId: getOnlyItem(listUnique(items.map(getLevelId))),
     hasLineup,
     items,
   };
@@ -65,11 +68,9 @@ export function buildEventSections(sheet, tables, eventId, teamId, levelId) {
     listRoutineItems(sheet, eventId).filter(({ routine }) => !teamId || routine.teamId === teamId),
     ({ entry, routine }) => `${routine.teamId}/${entry.gymnast.gender}`,
   );
-  const matchesLevel = ({ entry, routine }) =>
-    !levelId || getRoutineLevelId(routine, entry, sheet) === levelId;
   const getName = (section) => formatTeamName(tables.teams[section.teamId], tables);
   const sections = [...itemsBySection]
-    .map(([id, items]) => buildTeamSection(id, items, matchesLevel))
+    .map(([id, items]) => buildTeamSection(id, items, sheet, levelId))
     .filter((section) => section.items.length > 0)
     .sort(
       (left, right) => compareText(getName(left), getName(right)) || compareText(left.id, right.id),
@@ -90,16 +91,12 @@ export const buildEventLayout = (sections) =>
 export const findGymnastSection = (sections, gymnastId) =>
   sections.find((section) => section.items.some((item) => item.id === gymnastId));
 
-const toNumberKey = (text) =>
-  text
-    .trim()
-    .toLowerCase()
-    .replace(/^0+(?=.)/, '');
-
-/** Ignores case and leading zeros. Of gymnasts who share a number, one without a score comes first. */
+/** Of gymnasts who share the number `text`, one without a score comes first. */
 export function findEntryByNumber(sections, text) {
-  const matches = sections
-    .flatMap((section) => section.items)
-    .filter(({ entry }) => entry.number && toNumberKey(entry.number) === toNumberKey(text));
-  return (matches.find(({ routine }) => !hasScore(routine)) ?? matches[0])?.entry;
+  const items = sections.flatMap((section) => section.items);
+  const unscoredItems = items.filter(({ routine }) => !hasScore(routine));
+  return findEntryWithNumber(
+    [...unscoredItems, ...items].map(({ entry }) => entry),
+    text,
+  );
 }

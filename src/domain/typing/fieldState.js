@@ -12,19 +12,28 @@ import { TABLES } from '../tables';
 const MAX_RANK_DIGITS = String(TABLES.scores.columns.officialRank.fields.position.max).length;
 const TIE_SUFFIX = 'T';
 
-/** Returns what a score field displays: `{ text, value, replacedValue?, isShorthand?, errorKey? }`. */
+/**
+ * Returns what a score field displays:
+ * `{ text, value, replacedValue?, isShorthand?, isUnfinished?, errorKey? }`.
+ */
 export function getFieldState(draft, storedValue = null) {
   if (!draft) return { text: formatScore(storedValue, ''), value: storedValue };
 
   const { value, isShorthand, errorKey } = parseScore(draft.text);
+  const isUnfinished = !draft.isFinal;
   if (errorKey) {
     const isErrorVisible = draft.isFinal || !isScorePrefix(draft.text);
-    return { text: draft.text, value, errorKey: isErrorVisible ? errorKey : undefined };
+    return {
+      text: draft.text,
+      value,
+      isUnfinished,
+      errorKey: isErrorVisible ? errorKey : undefined,
+    };
   }
 
   const replacedValue = storedValue === value ? null : storedValue;
   if (draft.isFinal) return { text: formatScore(value, ''), value, replacedValue };
-  return { text: draft.text, value, replacedValue, isShorthand };
+  return { text: draft.text, value, replacedValue, isShorthand, isUnfinished };
 }
 
 /** `columnId` is an event id or ALL_AROUND. */

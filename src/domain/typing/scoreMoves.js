@@ -1,3 +1,7 @@
+import { listUnique } from '../collections';
+import { findRoutine } from '../scoring';
+import { listRoutineItems, splitTeamRoutines } from '../scoring/lineups';
+
 /**
  * Returns `{ [gymnastId]: EntryEdit }` for `assignments` (`[{ gymnastId, eventId, routine }]`). Each
  * gives one gymnast, on one event, the score of `routine`, or clears hers if `routine` has none.
@@ -13,4 +17,19 @@ export function buildScoreAssignmentEdits(assignments) {
     };
   }
   return edits;
+}
+
+/**
+ * The ids of the gymnasts to whom `entry` can give her score on `eventId`, the likeliest first: the
+ * line-up of the team that it counts for, then that team's reserves, and then everyone else.
+ */
+export function listMoveTargetIds(sheet, entry, eventId) {
+  const { teamId } = findRoutine(entry, eventId);
+  const { lineup, reserves } = splitTeamRoutines(sheet, {
+    teamId,
+    gender: entry.gymnast.gender,
+    eventId,
+  });
+  const items = [...lineup, ...reserves, ...listRoutineItems(sheet, eventId)];
+  return listUnique(items.map(({ id }) => id)).filter((id) => id !== entry.id);
 }

@@ -27,6 +27,7 @@ export function findFirstItem(sheet, sections, preferredSectionId) {
   const section =
     lineups.find(isStarted) ??
     lineups.find(({ id }) => id === preferredSectionId) ??
+    lineups[0] ??
     openSections[0];
   return section && findOpenItem(section, sheet);
 }
@@ -68,22 +69,29 @@ function findCurrentSection(sheet, teamSections, occupiedEventId) {
   if (unfinishedSections.includes(latestSection)) return latestSection;
 
   const unstartedSections = unfinishedSections.filter((section) => !isStarted(section));
+  const unstartedLineups = unstartedSections.filter(({ hasLineup }) => hasLineup);
+  const candidates = unstartedLineups.length > 0 ? unstartedLineups : unstartedSections;
   return (
-    unstartedSections.find(({ items }) => items[0].routine.event.id !== occupiedEventId) ??
-    unstartedSections[0] ??
+    candidates.find(({ items }) => items[0].routine.event.id !== occupiedEventId) ??
+    candidates[0] ??
     unfinishedSections[0]
   );
 }
 
 /**
- * Returns `{ section, item }` for the open routine of each team that has one. A team that is between
- * events is assumed not to start on `occupiedEventId`, where another team still has routines.
+ * Returns `{ section, item, isStarted }` for the open routine of each team that has one. A team that
+ * is between events is assumed to go to one of its line-ups, and not to start on `occupiedEventId`,
+ * where another team still has routines.
  */
 export function listOpenRoutines(sheet, allSections, occupiedEventId) {
   return [...groupBy(allSections, (section) => section.id).values()]
     .map((teamSections) => findCurrentSection(sheet, teamSections, occupiedEventId))
     .filter((section) => section?.teamId)
-    .map((section) => ({ section, item: findOpenItem(section, sheet) }));
+    .map((section) => ({
+      section,
+      item: findOpenItem(section, sheet),
+      isStarted: isStarted(section),
+    }));
 }
 
 /**

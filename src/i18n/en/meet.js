@@ -16,6 +16,7 @@ export default {
     best: 'Best',
     lineups: 'Line-ups',
     finish: 'Finish meet',
+    finished: 'Meet finished',
     finishTitle: 'Finish this meet?',
     finishMessage_one:
       '{{count}} routine has no score. It becomes a scratch, or the gymnast is marked absent. You can still add the score later.',

@@ -16,6 +16,7 @@ export default {
     best: 'Mejor',
     lineups: 'Alineaciones',
     finish: 'Terminar torneo',
+    finished: 'Torneo terminado',
     finishTitle: '¿Terminar este torneo?',
     finishMessage_one:
       'Hay {{count}} rutina sin nota. Quedará como retirada o ausencia. Podrás añadir la nota más tarde.',

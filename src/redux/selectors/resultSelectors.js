@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   buildMeetResult,
+  buildPublishedStandings,
   buildScoreboards,
   getGroupLevelFilter,
   getOwnedRows,
   hasMeetStarted,
   isLive,
   isMeetInProgress,
-  removeComputedRanks,
 } from '../../domain';
 import { selectFollowedGymnasts } from './historySelectors';
 import { selectMeet, selectMeetRows, selectMeetSheet, selectTeamStandings } from './meetSelectors';
@@ -20,14 +20,16 @@ export const selectIsMeetInProgress = (state, meetId, today) =>
 
 export const selectHasMeetStarted = createSelector([selectMeetSheet], hasMeetStarted);
 
-/** Like selectTeamStandings, without computed ranks while the meet is in progress. */
+/** See buildPublishedStandings. */
 export const selectPublishedStandings = createSelector(
   [
-    (state, meetId, _today, levelFilter) => selectTeamStandings(state, meetId, levelFilter),
-    selectIsMeetInProgress,
+    selectMeetSheet,
+    selectTables,
+    (_state, _meetId, today) => today,
+    (_state, _meetId, _today, levelFilter) => levelFilter,
   ],
-  (standingsList, isInProgress) =>
-    isInProgress ? standingsList.map(removeComputedRanks) : standingsList,
+  (sheet, tables, today, levelFilter) =>
+    buildPublishedStandings(sheet, tables, { today, levelFilter }),
 );
 
 /** The level filter that decides who wins. A hosted meet has team awards at each level. */

@@ -57,7 +57,14 @@ export const selectPageNumbers = createSelector(
 export const selectNextGymnastId = (state, page, gymnastId) =>
   findNextItem(selectPageSheet(state, page), selectEventSections(state, page), gymnastId)?.id;
 
-/** Returns `{ sectionId, teamId, eventId, gymnastId }` for each team, in a meet with line-ups. */
+const toTarget = ({ section, item }) => ({
+  sectionId: section.id,
+  teamId: section.teamId,
+  eventId: item.routine.event.id,
+  gymnastId: item.id,
+});
+
+/** The result of listOpenRoutines, in a meet with line-ups. */
 function selectOpenRoutines(state, page, occupiedEventId) {
   const sheet = selectPageSheet(state, page);
   if (sheet.lineupKeys.size === 0 || sheet.meet.teamIds.length > MAX_SWITCHABLE_TEAM_COUNT) {
@@ -67,33 +74,36 @@ function selectOpenRoutines(state, page, occupiedEventId) {
   const allSections = selectPageProgress(state, page).flatMap(({ event }) =>
     selectEventSections(state, { ...page, eventId: event.id }),
   );
-  return listOpenRoutines(sheet, allSections, occupiedEventId).map(({ section, item }) => ({
-    sectionId: section.id,
-    teamId: section.teamId,
-    eventId: item.routine.event.id,
-    gymnastId: item.id,
-  }));
+  return listOpenRoutines(sheet, allSections, occupiedEventId);
 }
 
 export const selectGymnastSection = (state, page, gymnastId) =>
   findGymnastSection(selectEventLayout(state, page), gymnastId);
 
-/** The open routines of the teams other than that of `gymnastId`. Returns a new array on each call. */
+/**
+ * The open routines of the teams other than that of `gymnastId`, the likeliest first: teams that are
+ * partway through an event, and those at the same level. Returns a new array on each call.
+ */
 export function selectOtherOpenRoutines(state, page, gymnastId) {
   if (selectPageSheet(state, page).lineupKeys.size === 0) return [];
-  const sectionId = selectGymnastSection(state, page, gymnastId)?.id;
+  const currentSection = selectGymnastSection(state, page, gymnastId);
   const occupiedEventId = selectNextGymnastId(state, page, gymnastId) && page.eventId;
-  return selectOpenRoutines(state, page, occupiedEventId).filter(
-    (routine) => routine.sectionId !== sectionId,
-  );
+  const isAtSameLevel = ({ section }) => section.levelId === currentSection?.levelId;
+  return selectOpenRoutines(state, page, occupiedEventId)
+    .filter(({ section }) => section.id !== currentSection?.id)
+    .sort(
+      (left, right) =>
+        right.isStarted - left.isStarted || isAtSameLevel(right) - isAtSameLevel(left),
+    )
+    .map(toTarget);
 }
 
 /** The `{ eventId, gymnastId? }` to offer after `gymnastId` has ended `page`, if any is left. */
 export function selectNextEventTarget(state, page, gymnastId) {
   const section = selectGymnastSection(state, page, gymnastId);
-  const openRoutine = selectOpenRoutines(state, page).find(
-    ({ sectionId, eventId }) => sectionId === section?.id && eventId !== page.eventId,
-  );
+  const openRoutine = selectOpenRoutines(state, page)
+    .map(toTarget)
+    .find(({ sectionId, eventId }) => sectionId === section?.id && eventId !== page.eventId);
   if (openRoutine && section.hasLineup) return openRoutine;
   const event = findNextEvent(selectPageProgress(state, page), page.eventId);
   return event && { eventId: event.id };

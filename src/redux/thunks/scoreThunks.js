@@ -12,6 +12,7 @@ import { draftEdited, draftsDiscarded, listDraftRecords, selectEntryDrafts } fro
 import { noticeShown, selectNotice } from '../NoticeSlice';
 import {
   selectDraftRoutine,
+  selectIsDraftInvalid,
   selectIsOvertyped,
   selectRoutine,
   selectScoreDraft,
@@ -93,9 +94,12 @@ export const applyCalculation = (routineKey, calculation, isByEvent) => (dispatc
 export const moveScore = (source, target) => (dispatch, getState) => {
   const state = getState();
   const movedRoutine = selectDraftRoutine(state, source);
+  const targetRoutine = selectIsDraftInvalid(state, target)
+    ? selectRoutine(state, target)
+    : selectDraftRoutine(state, target);
   const remainingRoutine = selectIsOvertyped(state, source)
     ? selectRoutine(state, source)
-    : selectDraftRoutine(state, target);
+    : targetRoutine;
   const undoDrafts = [source, target].flatMap(({ meetId, gymnastId, eventId }) =>
     listDraftRecords(selectEntryDrafts(state, meetId, gymnastId)).filter(
       ({ columnId }) => columnId === eventId,

@@ -11,7 +11,7 @@ import { noticeShown } from '../NoticeSlice';
 import { selectMeetRows, selectMeetSheet } from '../selectors/meetSelectors';
 import { selectTables } from '../selectors/tableSelectors';
 import { commitChanges, createWriteContext } from './commitChanges';
-import { editEntries } from './entryThunks';
+import { editEntriesWithUndo } from './entryThunks';
 
 /** See buildTeamRowChanges. `key` includes `meetId`, `teamId` and `gender`. */
 export const editTeamRow = (tableName, key, fields) =>
@@ -54,5 +54,9 @@ export const addOpponent = (opponent, t) => (dispatch, getState, services) => {
   return teamIds;
 };
 
-export const finishMeet = (meetId) => (dispatch, getState) =>
-  dispatch(editEntries(meetId, buildFinishingEdits(selectMeetSheet(getState(), meetId))));
+/** See buildFinishingEdits. Offers Undo. */
+export const finishMeet = (meetId) => (dispatch, getState) => {
+  const edits = buildFinishingEdits(selectMeetSheet(getState(), meetId));
+  const undoRows = dispatch(editEntriesWithUndo(meetId, edits));
+  dispatch(noticeShown({ messageKey: 'meetDetail.finished', undoRows }));
+};

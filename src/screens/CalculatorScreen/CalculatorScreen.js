@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
+  ArrowToolbar,
   Caption,
-  FieldToolbar,
   HeaderScore,
   LeaveGuard,
   Screen,
@@ -38,20 +38,7 @@ export default function CalculatorScreen({ route }) {
 
   const footer = (
     <>
-      <FieldToolbar
-        actions={[
-          {
-            icon: 'chevron-up',
-            label: t('scores.previousField'),
-            onPress: () => calculator.moveFocus(-1),
-          },
-          {
-            icon: 'chevron-down',
-            label: t('scores.nextField'),
-            onPress: () => calculator.moveFocus(1),
-          },
-        ]}
-      />
+      <ArrowToolbar isBesideTwoButtons={calculator.hasNext} onMoveFocus={calculator.moveFocus} />
       {calculator.hasNext && hasResult && (
         <ActionButton
           grows

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import areEqual from 'fast-deep-equal';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { useDoubleTapGuard, useFocusRegistry } from '../../components';
@@ -64,6 +64,11 @@ export default function useCalculator(routineKey, page) {
   function applyAndAdvance() {
     if (!applyResult()) return;
     navigation.setParams(nextRoutineKey);
+    // For useCalculatorListener in the screen below.
+    navigation.dispatch({
+      ...CommonActions.setParams({ calculatorRoutineKey: nextRoutineKey }),
+      source: navigation.getState().routes.at(-2).key,
+    });
     focusBlockingInput(selectCalculatorForm(store.getState(), nextRoutineKey));
   }
 

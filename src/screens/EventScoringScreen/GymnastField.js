@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import {
   AppIcon,
   Caption,
   formatOrigin,
   ScoreField,
+  useCompactFontScale,
   useI18n,
   useIsNarrow,
   useRow,
+  useScoreInputWidth,
   useTables,
 } from '../../components';
 import {
@@ -19,11 +22,12 @@ import {
   joinDetails,
 } from '../../domain';
 import { selectDraftEntry, selectIsScoreStored } from '../../redux';
-import { SPACING } from '../../theme';
+import { CENTERED_COLUMN, SPACING } from '../../theme';
 import { toFocusKey } from './focusKeys';
 
-// About what fits beside the input.
-const MAX_LINE_LENGTHS = { narrow: 15, regular: 22 };
+// What a row takes besides the name and the input, and the mean width of a name's character.
+const ROW_INSET_WIDTH = 110;
+const CHARACTER_WIDTH = 8;
 
 function StoredMark({ routineKey }) {
   const { t } = useI18n();
@@ -36,10 +40,14 @@ function StoredMark({ routineKey }) {
   );
 }
 
-/** A long `name` breaks before `lastName`, so that it never takes more than two lines. */
-function splitName(name, lastName, isNarrow) {
-  const maxLength = MAX_LINE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
-  return name.length > maxLength ? [name.slice(0, -lastName.length).trim(), lastName] : [name];
+/** A `name` that may not fit beside the input breaks before `lastName`, into two lines at most. */
+function useNameLines(name, lastName) {
+  const { width } = useSafeAreaFrame();
+  const inputWidth = useScoreInputWidth();
+  const fontScale = useCompactFontScale();
+  const lineWidth = Math.min(width, CENTERED_COLUMN.maxWidth) - ROW_INSET_WIDTH - inputWidth;
+  if (name.length * CHARACTER_WIDTH * fontScale <= lineWidth) return [name];
+  return [name.slice(0, -lastName.length).trim(), lastName];
 }
 
 /** Omits an All Around that would only repeat the score of `routine`. */
@@ -65,6 +73,7 @@ export default function GymnastField({
   const entry = useSelector((state) => selectDraftEntry(state, meetId, gymnastId));
   const routine = findRoutine(entry, eventId);
   const name = formatScoringName(entry, meet);
+  const nameLines = useNameLines(name, entry.gymnast.lastName);
 
   return (
     <ScoreField
@@ -80,7 +89,7 @@ export default function GymnastField({
         )
       }
       label={name}
-      labelLines={splitName(name, entry.gymnast.lastName, isNarrow)}
+      labelLines={nameLines}
       summary={formatAllAround(entry.allAround, routine, isNarrow, t)}
       detail={joinDetails([
         meet.isHosted && entry.division,

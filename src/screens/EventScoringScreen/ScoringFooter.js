@@ -41,7 +41,7 @@ function NextEventOffer({ page, focus }) {
   );
 }
 
-function CurrentRoutineMenu({ routineKey, onSubstitute, onDismiss }) {
+function CurrentRoutineMenu({ routineKey, onSubstitute, ...menuProps }) {
   const { t } = useI18n();
   const { gymnastId, eventId } = routineKey;
   const { gender } = useRow('gymnasts', gymnastId);
@@ -59,7 +59,7 @@ function CurrentRoutineMenu({ routineKey, onSubstitute, onDismiss }) {
     <RoutineMenu
       routineKey={routineKey}
       extraActions={isInLineup(routine) && !hasScore(routine) ? [substituteAction] : []}
-      onDismiss={onDismiss}
+      {...menuProps}
     />
   );
 }
@@ -122,6 +122,7 @@ export default function ScoringFooter({ page, focus, onSubstitute }) {
         <CurrentRoutineMenu
           routineKey={menuRoutineKey}
           onSubstitute={onSubstitute}
+          onWithdrawn={focus.focusNext}
           onDismiss={() => setMenuRoutineKey(null)}
         />
       )}

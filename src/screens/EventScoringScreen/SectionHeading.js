@@ -1,12 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Caption, Row, ScoreText, TeamCaption, useI18n, useRow } from '../../components';
+import {
+  Caption,
+  Row,
+  ScoreText,
+  TeamCaption,
+  useI18n,
+  useIsNarrow,
+  useRow,
+} from '../../components';
 import { formatItemName, isCounted, joinDetails, sumTopScores } from '../../domain';
 import { selectDraftRoutine } from '../../redux';
 import { SPACING } from '../../theme';
 
 function TeamSummary({ page, section }) {
   const { t } = useI18n();
+  const isNarrow = useIsNarrow();
   const { topN } = useRow('meets', page.meetId);
   const team = useRow('teams', section.teamId);
   const level = useRow('levels', section.levelId);
@@ -18,7 +27,7 @@ function TeamSummary({ page, section }) {
   });
   const detail = joinDetails([
     team.gender === 'Mixed' && t(`genders.${section.gender}`),
-    level && formatItemName(level, t),
+    level && !isNarrow && formatItemName(level, t),
   ]);
 
   return (

@@ -54,6 +54,8 @@ export default function TeamSwitcher({ page, focus }) {
   if (routines.length === 0) return null;
   return (
     <ScrollView
+      // A new key scrolls back to the first button.
+      key={routines.map(({ sectionId }) => sectionId).join()}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { useDoubleTapGuard, useFocusRegistry } from '../../components';
+import { useCalculatorListener, useDoubleTapGuard, useFocusRegistry } from '../../components';
 import { findEntryByNumber, findFirstItem } from '../../domain';
 import {
   draftFinalized,
@@ -57,6 +57,11 @@ export default function useScoringFocus(page, listRef) {
       }),
     [focusRegistry, dispatch],
   );
+
+  useCalculatorListener((routineKey) => {
+    focusRegistry.setFocusedKey(toFocusKey(routineKey));
+    listRef.current.scrollToGymnast(routineKey.gymnastId);
+  });
 
   const getCurrentRoutineKey = () => parseFocusKey(focusRegistry.getFocusedKey());
   const isInvalid = (routineKey) => selectIsDraftInvalid(store.getState(), routineKey);

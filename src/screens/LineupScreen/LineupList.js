@@ -136,6 +136,6 @@ export default function LineupList({ sheet, teamId, gender, event, tabs }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: SPACING.xs, marginVertical: -SPACING.xs },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexShrink: 0 },
   totalLabel: { flexShrink: 1, textAlign: 'right' },
 });

@@ -75,7 +75,8 @@ export default function LineupScreen({ navigation, route }) {
   return (
     <Screen
       title={t('lineup.title')}
-      subtitle={joinDetails([teamOption?.label, sheet.meet.name])}
+      // The team is last, because a long subtitle keeps its end.
+      subtitle={joinDetails([sheet.meet.name, teamOption?.label])}
       footer={footer}
     >
       {eventOption ? (

@@ -9,11 +9,10 @@ import {
   NameText,
   RoutineMenu,
   Row,
-  SCORE_INPUT_WIDTHS,
   ScoreText,
-  useCompactFontScale,
   useI18n,
   useIsNarrow,
+  useScoreInputWidth,
 } from '../../components';
 import { ALL_AROUND, findBestValue, formatMeetAndDate } from '../../domain';
 import { selectDraftEntry } from '../../redux';
@@ -23,7 +22,7 @@ import RankInput, { useRankError } from './RankInput';
 
 function ColumnTitles() {
   const { t } = useI18n();
-  const rankWidth = SCORE_INPUT_WIDTHS.small * useCompactFontScale();
+  const rankWidth = useScoreInputWidth({ isSmall: true });
   return (
     <>
       <Caption isCompact variant="titleSmall" style={styles.score}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { FieldToolbar, useFocusedKey, useI18n, useIsNarrow } from '../../components';
+import { ArrowToolbar, useFocusedKey, useI18n } from '../../components';
 import { toggleTie } from '../../domain';
 import { editRankDraft, selectRankFieldState } from '../../redux';
 import { parseFocusKey } from './focusKeys';
@@ -10,7 +10,6 @@ export default function SheetToolbar({ meetId, gymnastId, focus, isBesideTwoButt
   const { t } = useI18n();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
   const focusKey = useFocusedKey(focus.focusRegistry);
   const { kind, columnId } = parseFocusKey(focusKey);
   const rankKey = { meetId, gymnastId, columnId };
@@ -33,16 +32,10 @@ export default function SheetToolbar({ meetId, gymnastId, focus, isBesideTwoButt
   };
 
   return (
-    <FieldToolbar
-      actions={[
-        !(isNarrow && isBesideTwoButtons) && {
-          icon: 'chevron-up',
-          label: t('scores.previousField'),
-          onPress: () => focus.moveFocus(-1),
-        },
-        { icon: 'chevron-down', label: t('scores.nextField'), onPress: () => focus.moveFocus(1) },
-        kind === 'rank' ? tieAction : calculatorAction,
-      ]}
+    <ArrowToolbar
+      isBesideTwoButtons={isBesideTwoButtons}
+      extraAction={kind === 'rank' ? tieAction : calculatorAction}
+      onMoveFocus={focus.moveFocus}
     />
   );
 }

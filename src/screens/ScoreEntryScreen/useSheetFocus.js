@@ -1,5 +1,5 @@
 import { useDispatch, useStore } from 'react-redux';
-import { useFocusRegistry } from '../../components';
+import { useCalculatorListener, useFocusRegistry } from '../../components';
 import { ALL_AROUND, findOpenRoutine } from '../../domain';
 import {
   draftFinalized,
@@ -22,6 +22,8 @@ export default function useSheetFocus({ meet, entry, showsRanks }) {
   const focusRegistry = useFocusRegistry(() =>
     findFirstEmptyKey(store.getState(), meet.id, entry.id),
   );
+
+  useCalculatorListener(({ eventId }) => focusRegistry.setFocusedKey(toFocusKey('score', eventId)));
 
   const entryKey = { meetId: meet.id, gymnastId: entry.id };
   const eventIds = entry.routines.map((routine) => routine.event.id);

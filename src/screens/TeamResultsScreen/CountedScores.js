@@ -12,7 +12,7 @@ import {
 } from '../../domain';
 import { createStyleHook, FONT_FAMILIES, SPACING } from '../../theme';
 
-const MIN_CELL_WIDTH = 43;
+const MIN_CELL_WIDTH = 42;
 const PREFERRED_CELL_WIDTH = 52;
 
 /** If the cells do not fit beside the name, they move to a line of their own. */

@@ -16,7 +16,7 @@ import {
   useTables,
   useToday,
 } from '../../components';
-import { formatMeetAndDate, isMeetInProgress, toggleValue } from '../../domain';
+import { formatMeetAndDate, toggleValue } from '../../domain';
 import {
   selectMeetSheet,
   selectPublishedStandings,
@@ -41,7 +41,7 @@ export default function TeamResultsScreen({ route }) {
   const initialLevelFilter = useSelector((state) => selectResultLevelFilter(state, meetId));
   const [levelFilter, setLevelFilter] = useState(initialLevelFilter);
   const [expandedIds, setExpandedIds] = useState([]);
-  const standingsList = useSelector((state) =>
+  const { standingsList, isInProgress } = useSelector((state) =>
     selectPublishedStandings(state, meetId, today, levelFilter),
   );
   const sharing = useStandingsSharing(meetId, levelFilter);
@@ -56,7 +56,7 @@ export default function TeamResultsScreen({ route }) {
             meetId={meetId}
             team={team}
             standings={standings}
-            isInProgress={isMeetInProgress(sheet, today)}
+            isInProgress={isInProgress}
             isExpanded={expandedIds.includes(team.id)}
             onToggle={() => setExpandedIds(toggleValue(expandedIds, team.id))}
           />
