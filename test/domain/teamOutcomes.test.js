@@ -66,6 +66,13 @@ describe('the scoreboard', () => {
     expect(listScoreboards(dataset)).toHaveLength(expectedCount);
   });
 
+  test('omits the words that long names share from its text', () => {
+    const [scoreboard] = listScoreboards(
+      buildSchoolMeet({ 'Northgate High School': [8], 'Westfield High School': [9] }),
+    );
+    expect(formatScoreboardText(scoreboard)).toBe('Northgate 8.000 · Westfield 9.000');
+  });
+
   test('names two teams of one school by team', () => {
     const dataset = buildMeetDataset(
       { 'Ann Lee': [8], 'Bo Kim': [9] },

@@ -135,7 +135,7 @@ test('a full disk warns that closing the app would lose changes', async () => {
 
 test('a keystroke updates her All Around and the team total', async () => {
   await openVault(TESSA_SCORED);
-  typeText('Maya Alvarez', '925');
+  typeText('Maya Alvarez', '9.25');
   expect(screen.getByText('AA 18.250 · partial')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: /Top 3/ })).toHaveTextContent(/17\.275$/);
 });
@@ -190,4 +190,17 @@ test('leaving with an invalid score asks first', async () => {
 test('a long name keeps its surname on a line of its own', async () => {
   await openVault(buildMeetDataset({ 'Alexandria Montgomery-Smith': [], 'Tessa Chen': [] }));
   expect(screen.getByText('Montgomery-Smith')).toBeOnTheScreen();
+});
+
+describe('on a small phone with large text', () => {
+  beforeEach(() => openVault(buildMeetDataset({ 'Maya Alvarez': [], 'Tessa Chen': [] })));
+
+  test('a name of average length breaks before the surname', () => {
+    expect(screen.getByText('Alvarez')).toBeOnTheScreen();
+  });
+
+  test('the calculator omits the up arrow to fit both of its buttons', async () => {
+    await pressButton('Calculator');
+    expect(screen.queryByRole('button', { name: 'Previous field' })).toBeNull();
+  });
 });

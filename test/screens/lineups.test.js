@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BARS_ID, buildDataset, VAULT_ID } from '../support/buildDataset';
 import {
+  fillGymnastForm,
   getFocusedLabel,
   pressButton,
   pressControl,
@@ -118,6 +119,14 @@ describe('Score by event with line-ups', () => {
     await pressControl('radio', 'Tessa Chen');
     expect(listScoreLabels()).toEqual(['Zoe Dubois', 'Maya Alvarez', 'Tessa Chen', 'Ann Lee']);
     expect(getFocusedLabel()).toBe('Tessa Chen');
+  });
+
+  test('a substitute who is new to the roster joins the line-up', async () => {
+    await pressButton('Add a substitute');
+    await pressButton('Add gymnast');
+    await fillGymnastForm('Nia', 'Young');
+    await pressButton('Save');
+    expect(listScoreLabels()).toEqual(['Zoe Dubois', 'Maya Alvarez', 'Nia Young', 'Ann Lee']);
   });
 
   test('a substitute can take the position of the focused gymnast', async () => {

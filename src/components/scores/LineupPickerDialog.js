@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import {
   formatGymnastName,
@@ -8,25 +8,36 @@ import {
   splitTeamRoutines,
 } from '../../domain';
 import { selectGymnasts, selectMeetSheet } from '../../redux';
-import { useTables } from '../hooks';
+import { useNewRowListener, useTables } from '../hooks';
 import { OptionDialog } from '../pickers';
-import { Caption, useI18n } from '../ui';
+import { ActionButton, Caption, useI18n } from '../ui';
 
 /**
  * Picks a gymnast of another team for a line-up, or with `includesReserves` also one of its own.
- * Other props go to OptionDialog.
+ * A gymnast who is created from here is picked at once.
  */
 export default function LineupPickerDialog({
+  title,
   meetId,
   lineupKey,
   includesReserves = false,
-  ...dialogProps
+  onChange,
+  onDismiss,
 }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const tables = useTables('teams', 'schools');
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const gymnasts = useSelector(selectGymnasts);
+
+  const isFocused = useIsFocused();
+  useNewRowListener('gymnasts', ({ id, gender }) => {
+    if (gender !== lineupKey.gender) return;
+    onDismiss();
+    onChange(id);
+  });
+  // The dialog stays mounted below the gymnast form, and must not cover it.
+  if (!isFocused) return null;
 
   const reserves = includesReserves ? splitTeamRoutines(sheet, lineupKey).reserves : [];
   const options = [
@@ -45,15 +56,14 @@ export default function LineupPickerDialog({
   ];
 
   return (
-    <OptionDialog
-      options={options}
-      addAction={{
-        label: t('add.gymnasts'),
-        onPress: () => navigation.navigate('GymnastForm', { teamId: lineupKey.teamId }),
-      }}
-      {...dialogProps}
-    >
+    <OptionDialog title={title} options={options} onChange={onChange} onDismiss={onDismiss}>
       {options.length === 0 && <Caption>{t('lineup.noCandidates')}</Caption>}
+      <ActionButton
+        emphasis="tonal"
+        icon="plus"
+        label={t('add.gymnasts')}
+        onPress={() => navigation.navigate('GymnastForm', { teamId: lineupKey.teamId })}
+      />
     </OptionDialog>
   );
 }

@@ -19,7 +19,7 @@ function findOpenItem({ items, hasLineup }, sheet) {
 
 /**
  * The routine to focus on opening an event: in a line-up that is under way, or else in the line-up of
- * `preferredSectionId`, or else the first.
+ * `preferredSectionId`, or else in any line-up, or else the first.
  */
 export function findFirstItem(sheet, sections, preferredSectionId) {
   const openSections = sections.filter((section) => findOpenItem(section, sheet));

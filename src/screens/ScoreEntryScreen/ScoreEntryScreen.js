@@ -19,6 +19,7 @@ import {
   joinDetails,
 } from '../../domain';
 import { rankFieldsToggled } from '../../redux';
+import { TOUCH_TARGET } from '../../theme';
 import AffiliationFields from './AffiliationFields';
 import AllAroundPanel from './AllAroundPanel';
 import ScoreCard from './ScoreCard';
@@ -67,10 +68,11 @@ export default function ScoreEntryScreen({ navigation, route }) {
           emphasis="tonal"
           label={t('scoreEntry.saveAndNext')}
           disabled={!nextGymnastId}
+          style={styles.saveAndNext}
           onPress={saveAndAdvance}
         />
       )}
-      <ActionButton grows label={t('common.save')} onPress={saveAndClose} />
+      <ActionButton grows label={t('common.save')} style={styles.save} onPress={saveAndClose} />
     </>
   );
 
@@ -121,4 +123,7 @@ export default function ScoreEntryScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   hint: { textAlign: 'center' },
+  // With large text on a small phone, only the longer label is shortened.
+  saveAndNext: { minWidth: TOUCH_TARGET },
+  save: { flexShrink: 0 },
 });
