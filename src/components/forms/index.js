@@ -1,3 +1,4 @@
+export { default as DateField } from './DateField';
 export { default as GenderField } from './GenderField';
 export { default as NameField } from './NameField';
 export { default as RowSelectField } from './RowSelectField';

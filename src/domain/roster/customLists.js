@@ -2,12 +2,11 @@ import { listUnique } from '../collections';
 import { updateRow } from '../rows';
 import { toNameKey } from '../text';
 import { createImportSession } from './importSession';
-
-const XCEL_DIVISIONS = ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Sapphire'];
+import { XCEL_LEVEL_NAMES } from './levelNames';
 
 /** The sets of list items that Settings adds with one tap. */
 export const LIST_PRESETS = {
-  xcel: { tableName: 'levels', names: XCEL_DIVISIONS.map((division) => `Xcel ${division}`) },
+  xcel: { tableName: 'levels', names: XCEL_LEVEL_NAMES },
   highSchool: { tableName: 'levels', names: ['JV', 'Varsity'] },
   dual: { tableName: 'meetTypes', names: ['Dual'] },
 };

@@ -13,12 +13,16 @@ const XCEL_DIVISIONS_BY_CODE = {
   xsa: 'Sapphire',
 };
 
+const formatXcelName = (division) => `Xcel ${division}`;
+
+export const XCEL_LEVEL_NAMES = Object.values(XCEL_DIVISIONS_BY_CODE).map(formatXcelName);
+
 const STANDARD_NAMES = new Map([
   ...INITIAL_DATASET.levels.flatMap((level) =>
     listItemNames(level).map((name) => [toNameKey(name), level.name]),
   ),
   ...Object.entries(XCEL_DIVISIONS_BY_CODE).flatMap(([code, division]) =>
-    [code, toNameKey(division)].map((key) => [key, `Xcel ${division}`]),
+    [code, toNameKey(division)].map((key) => [key, formatXcelName(division)]),
   ),
 ]);
 

@@ -1,7 +1,7 @@
 import {
   buildDeletionChanges,
   buildEntryRemovalChanges,
-  buildFirstGymnastChanges,
+  buildGymnastWithTeamChanges,
   buildFormChanges,
   updateRow,
 } from '../../domain';
@@ -30,8 +30,8 @@ export const saveForm = (tableName, values) =>
   }));
 
 /** Creates a gymnast with her school and team, in one write. */
-export const saveFirstGymnast = (values) =>
-  commitChanges((_state, context) => buildFirstGymnastChanges(values, context));
+export const saveGymnastWithTeam = (values) =>
+  commitChanges((_state, context) => buildGymnastWithTeamChanges(values, context));
 
 export const updateFields = (tableName, id, fields) =>
   commitChanges((state, context) => ({

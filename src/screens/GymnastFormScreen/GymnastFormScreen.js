@@ -14,10 +14,10 @@ import {
   getToday,
   matchesFields,
   normalizeName,
-  validateFirstGymnast,
+  validateGymnastWithTeam,
 } from '../../domain';
 import {
-  saveFirstGymnast,
+  saveGymnastWithTeam,
   selectGymnast,
   selectGymnastHistory,
   selectOutdatedMeets,
@@ -34,14 +34,14 @@ const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
 const NEW_TEAM_FIELDS = { schoolName: '', teamName: '' };
 
 /** Saves a school and a team with the gymnast. A blank team name means "Girls" or "Boys". */
-function createFirstGymnastAdapter(t) {
+function createGymnastWithTeamAdapter(t) {
   const fillTeamName = (values) => ({
     ...values,
     teamName: normalizeName(values.teamName) || t(`firstSteps.defaultTeamNames.${values.gender}`),
   });
   return {
-    validateValues: (values, tables) => validateFirstGymnast(fillTeamName(values), tables),
-    createSaveThunk: (values) => saveFirstGymnast(fillTeamName(values)),
+    validateValues: (values, tables) => validateGymnastWithTeam(fillTeamName(values), tables),
+    createSaveThunk: (values) => saveGymnastWithTeam(fillTeamName(values)),
   };
 }
 
@@ -70,7 +70,7 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       levelId: undefined,
       gender: team?.gender === 'M' ? 'M' : 'F',
     },
-    createsTeam && createFirstGymnastAdapter(t),
+    createsTeam && createGymnastWithTeamAdapter(t),
   );
   const affiliation = { teamId: form.values.teamId, levelId: form.values.levelId };
 

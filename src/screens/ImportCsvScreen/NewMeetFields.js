@@ -1,6 +1,5 @@
-import { CardGroup, SwitchRow, TextField, useI18n } from '../../components';
+import { CardGroup, DateField, SwitchRow, TextField, useI18n } from '../../components';
 import { getMaxLength } from '../../domain';
-import DateField from '../MeetFormScreen/DateField';
 
 /** `onChange` receives the changed fields of `newMeet`. */
 export default function NewMeetFields({ newMeet, asksName, asksDate, nameError, onChange }) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
+  DateField,
   Field,
   NameField,
   RosterChecklist,
@@ -28,7 +29,6 @@ import {
   settingsChanged,
 } from '../../redux';
 import FormScreen from '../FormScreen/FormScreen';
-import DateField from './DateField';
 import ScoringOptions from './ScoringOptions';
 import TeamActions from './TeamActions';
 

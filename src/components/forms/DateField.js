@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Field, FieldButton, useI18n } from '../../components';
 import { formatLongDate, toIsoDate, toJsDate } from '../../domain';
 import { useServices } from '../../services';
+import { Field, FieldButton, useI18n } from '../ui';
 
 export default function DateField({ value, onChange }) {
   const { t, locale } = useI18n();

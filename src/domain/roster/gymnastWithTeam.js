@@ -5,7 +5,7 @@ import { validateForm, validateTextLength } from './validation';
 // Without any school, the gymnast form holds `schoolName` and `teamName` in place of `teamId`.
 
 /** Like validateForm, with the errors in the order of the form's fields. */
-export function validateFirstGymnast(values, tables) {
+export function validateGymnastWithTeam(values, tables) {
   const { firstName, lastName, levelId, birthYear } = validateForm('gymnasts', values, tables);
   const errors = {
     firstName,
@@ -18,7 +18,7 @@ export function validateFirstGymnast(values, tables) {
   return Object.fromEntries(Object.entries(errors).filter(([, errorKey]) => errorKey));
 }
 
-export function buildFirstGymnastChanges({ schoolName, teamName, ...values }, context) {
+export function buildGymnastWithTeamChanges({ schoolName, teamName, ...values }, context) {
   const school = createRow('schools', { name: schoolName }, context);
   const team = createRow(
     'teams',
