@@ -107,12 +107,12 @@ export const formatRowCounts = (rowCounts, t) =>
 export const formatSchoolSummary = (school, t) =>
   joinDetails([
     t('counts.teams', { count: school.teams.length }),
-    t('counts.gymnasts', { count: school.gymnastCount }),
+    t('counts.gymnasts', { count: school.memberCount }),
   ]);
 
 /** `team` is a node of the roster tree. */
 export const formatTeamSummary = (team, t) =>
-  joinDetails([t(`genders.${team.gender}`), t('counts.gymnasts', { count: team.gymnasts.length })]);
+  joinDetails([t(`genders.${team.gender}`), t('counts.gymnasts', { count: team.memberCount })]);
 
 /** "Maya, Tessa and 3 more", with `maxCount` names written out. */
 export function formatNameList(names, maxCount, t) {

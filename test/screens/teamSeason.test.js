@@ -128,3 +128,24 @@ describe('the emailed season', () => {
     expect(attachments[0].text).not.toContain('<b>');
   });
 });
+
+describe('with a gymnast who has left', () => {
+  const dataset = patchDataset(TEAM_SEASON_DATASET, 'gymnasts', MAYA_ID, {
+    hasLeft: true,
+    levelId: 'level-9',
+  });
+
+  test('her school and team do not count her', async () => {
+    await launchApp(dataset);
+    await openTab('Roster');
+    await pressButton(/^Northgate/);
+    expect(screen.getByRole('button', { name: /^Northgate/ })).toHaveTextContent(/1 gymnast$/);
+    expect(screen.getByRole('button', { name: /^Varsity/ })).toHaveTextContent(/1 gymnast$/);
+  });
+
+  test('a new team target ignores her level', async () => {
+    await openTeamPage(dataset);
+    await selectMenuItem('Northgate Varsity', 'Add target');
+    expect(screen.getByRole('button', { name: /^Level/ })).toHaveTextContent(/Level 7/);
+  });
+});

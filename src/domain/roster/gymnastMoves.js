@@ -1,7 +1,7 @@
 import { groupBy, listUnique } from '../collections';
 import { updateRow } from '../rows';
 import { TABLES } from '../tables';
-import { listTeamGymnasts, resolveTeamGender } from './rosterTree';
+import { listCurrentMembers, listTeamGymnasts, resolveTeamGender } from './rosterTree';
 
 const listMembersAfterMove = (gymnasts, teamId, tables) =>
   listUnique([...listTeamGymnasts(teamId, tables), ...gymnasts]);
@@ -28,6 +28,6 @@ export function buildGymnastChanges(gymnasts, fields, tables, context) {
 
 /** Moves those who have left the team to the end. */
 export const sortByMembership = (gymnasts) => [
-  ...gymnasts.filter((gymnast) => !gymnast.hasLeft),
+  ...listCurrentMembers(gymnasts),
   ...gymnasts.filter((gymnast) => gymnast.hasLeft),
 ];

@@ -1,17 +1,27 @@
 import { groupBy, listUnique, sumValues } from '../collections';
 import { listLiveRows } from '../rows';
 
+export const listCurrentMembers = (gymnasts) => gymnasts.filter((gymnast) => !gymnast.hasLeft);
+
 /**
- * Nests rows as `[{ ...school, gymnastCount, teams: [{ ...team, gymnasts }] }]`, in input order.
+ * Nests rows as `[{ ...school, memberCount, teams: [{ ...team, memberCount, gymnasts }] }]`, in input
+ * order. `memberCount` excludes gymnasts with `hasLeft`, and `gymnasts` includes them.
  */
 export function buildRosterTree(schools, teams, gymnasts) {
   const gymnastsByTeam = groupBy(gymnasts, (gymnast) => gymnast.teamId);
-  const teamNodes = teams.map((team) => ({ ...team, gymnasts: gymnastsByTeam.get(team.id) ?? [] }));
+  const teamNodes = teams.map((team) => {
+    const teamGymnasts = gymnastsByTeam.get(team.id) ?? [];
+    return {
+      ...team,
+      gymnasts: teamGymnasts,
+      memberCount: listCurrentMembers(teamGymnasts).length,
+    };
+  });
   const teamsBySchool = groupBy(teamNodes, (team) => team.schoolId);
   return schools.map((school) => {
     const schoolTeams = teamsBySchool.get(school.id) ?? [];
-    const gymnastCount = sumValues(schoolTeams.map((team) => team.gymnasts.length));
-    return { ...school, teams: schoolTeams, gymnastCount };
+    const memberCount = sumValues(schoolTeams.map((team) => team.memberCount));
+    return { ...school, teams: schoolTeams, memberCount };
   });
 }
 

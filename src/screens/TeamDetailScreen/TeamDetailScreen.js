@@ -1,6 +1,12 @@
 import { useSelector } from 'react-redux';
 import { GymnastRow, TABLE_ICONS, useI18n, useRow, useTables } from '../../components';
-import { findMostCommon, formatItemName, joinDetails, sortByMembership } from '../../domain';
+import {
+  findMostCommon,
+  formatItemName,
+  joinDetails,
+  listCurrentMembers,
+  sortByMembership,
+} from '../../domain';
 import { selectGymnasts } from '../../redux';
 import GroupDetailScreen from '../GroupDetailScreen/GroupDetailScreen';
 import SeasonList from './SeasonList';
@@ -47,7 +53,7 @@ export default function TeamDetailScreen({ navigation, route }) {
       label: t('add.targets'),
       onPress: () =>
         navigation.navigate('TargetForm', {
-          levelId: findMostCommon(gymnasts.map((gymnast) => gymnast.levelId)),
+          levelId: findMostCommon(listCurrentMembers(gymnasts).map((gymnast) => gymnast.levelId)),
           gender: season?.gender ?? gymnasts[0]?.gender,
         }),
     },
