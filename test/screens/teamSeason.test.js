@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { parseCsv } from '../../src/domain';
-import { MAYA_ID, patchDataset } from '../support/buildDataset';
+import { buildMeetDataset, MAYA_ID, patchDataset } from '../support/buildDataset';
 import {
   launchApp,
   openTab,
@@ -147,5 +147,37 @@ describe('with a gymnast who has left', () => {
     await openTeamPage(dataset);
     await selectMenuItem('Northgate Varsity', 'Add target');
     expect(screen.getByRole('button', { name: /^Level/ })).toHaveTextContent(/Level 7/);
+  });
+});
+
+describe('moving a gymnast who is entered in today’s meet', () => {
+  let services;
+
+  async function loadLevelIds() {
+    const { gymnasts, entries } = await loadStoredDataset(services);
+    return { gymnast: gymnasts[0].levelId, entry: entries[0].levelId };
+  }
+
+  beforeEach(async () => {
+    services = await launchApp(buildMeetDataset({ 'Maya Alvarez': [9] }));
+    await openTab('Roster');
+    await selectMenuItem('Roster', 'Next season');
+    await pressControl('checkbox', /^Maya/);
+    await pressButton('To level…');
+    await pressControl('radio', 'Level 8');
+  });
+
+  test.each([
+    ['Update', 'level-8'],
+    ['Leave as is', 'level-7'],
+  ])('%s puts her entry at %s', async (buttonName, expectedLevelId) => {
+    await pressButton(buttonName);
+    expect(await loadLevelIds()).toEqual({ gymnast: 'level-8', entry: expectedLevelId });
+  });
+
+  test('Undo reverts both her level and her entry', async () => {
+    await pressButton('Update');
+    await pressButton('Undo');
+    expect(await loadLevelIds()).toEqual({ gymnast: 'level-7', entry: 'level-7' });
   });
 });

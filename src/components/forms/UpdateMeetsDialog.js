@@ -1,27 +1,11 @@
-import { useDispatch } from 'react-redux';
-import { buildObject } from '../../domain';
-import { editEntries } from '../../redux';
 import { AppDialog, useI18n } from '../ui';
 
 /**
- * Offers to write `fields`, a new team or level, to `outdatedMeets` from selectOutdatedMeets.
- * `affiliation` is their display text.
+ * Asks whether a new team or level, named by `affiliation`, also applies to `outdatedMeets` from
+ * selectOutdatedMeets. `onAnswer` receives the meets to update, which are all or none.
  */
-export default function UpdateMeetsDialog({ outdatedMeets, fields, affiliation, onClose }) {
+export default function UpdateMeetsDialog({ outdatedMeets, affiliation, onAnswer }) {
   const { t } = useI18n();
-  const dispatch = useDispatch();
-
-  function updateMeets() {
-    for (const { meet, gymnastIds } of outdatedMeets) {
-      dispatch(
-        editEntries(
-          meet.id,
-          buildObject(gymnastIds, () => ({ fields })),
-        ),
-      );
-    }
-    onClose();
-  }
 
   return (
     <AppDialog
@@ -30,8 +14,8 @@ export default function UpdateMeetsDialog({ outdatedMeets, fields, affiliation, 
       })}
       message={t('forms.updateMeetsMessage', { affiliation })}
       dismissLabel={t('forms.leaveMeets')}
-      confirmAction={{ label: t('forms.updateMeets'), onPress: updateMeets }}
-      onDismiss={onClose}
+      confirmAction={{ label: t('forms.updateMeets'), onPress: () => onAnswer(outdatedMeets) }}
+      onDismiss={() => onAnswer([])}
     />
   );
 }

@@ -1,6 +1,8 @@
 import {
   buildFileName,
   buildGymnastChanges,
+  buildObject,
+  concatChanges,
   findMoveConflict,
   formatGymnastName,
   mapValues,
@@ -10,6 +12,7 @@ import { noticeShown } from '../NoticeSlice';
 import { selectTables } from '../selectors/tableSelectors';
 import { selectSettings, settingsChanged } from '../SettingsSlice';
 import { commitChanges } from './commitChanges';
+import { editEntriesWithUndo } from './entryThunks';
 import { shareExport } from './sharingThunks';
 
 const PICTURE_SIZE = { width: 1080, height: 1350 };
@@ -38,46 +41,55 @@ export const keepFollowing = (gymnastId) => (dispatch, getState) => {
   dispatch(settingsChanged({ followChoices: { ...followChoices, [gymnastId]: true } }));
 };
 
-/** Sets `fields` on all `gymnastIds` in one write, and shows `notice` with Undo. */
-const updateGymnasts = (gymnastIds, fields, notice) => (dispatch, getState) => {
+/** Sets `fields` on the entries of `outdatedMeets`, from selectOutdatedMeets. Returns `undoRows`. */
+export const updateOutdatedMeets = (outdatedMeets, fields) => (dispatch) =>
+  concatChanges(
+    outdatedMeets.map(({ meet, gymnastIds }) => {
+      const edits = buildObject(gymnastIds, () => ({ fields }));
+      return dispatch(editEntriesWithUndo(meet.id, edits));
+    }),
+  );
+
+/** Sets `fields` on all `gymnastIds` in one write. Returns `undoRows`. */
+const updateGymnasts = (gymnastIds, fields) => (dispatch, getState) => {
   const tables = selectTables(getState());
   const gymnasts = gymnastIds.map((id) => tables.gymnasts[id]);
   const changes = dispatch(
     commitChanges((_state, context) => buildGymnastChanges(gymnasts, fields, tables, context)),
   );
-  const undoRows = mapValues(changes, (rows, tableName) =>
-    rows.map(({ id }) => tables[tableName][id]),
-  );
-  dispatch(noticeShown({ ...notice, undoRows }));
+  return mapValues(changes, (rows, tableName) => rows.map(({ id }) => tables[tableName][id]));
 };
 
-export const setHasLeft = (gymnastIds, hasLeft) =>
-  updateGymnasts(
-    gymnastIds,
-    { hasLeft },
-    {
-      messageKey: hasLeft ? 'nextSeason.left' : 'nextSeason.returned',
-      params: { count: gymnastIds.length },
-    },
-  );
+export const setHasLeft = (gymnastIds, hasLeft) => (dispatch) => {
+  const undoRows = dispatch(updateGymnasts(gymnastIds, { hasLeft }));
+  const messageKey = hasLeft ? 'nextSeason.left' : 'nextSeason.returned';
+  dispatch(noticeShown({ messageKey, params: { count: gymnastIds.length }, undoRows }));
+};
 
 /**
  * `fields` is `{ levelId }` or `{ teamId }`, and `destination` is its display name. Returns false,
- * and changes nothing, if a team would get two gymnasts of one name.
+ * and changes nothing, if a team would get two gymnasts of one name. Their entries in
+ * `outdatedMeets` change too, under the same Undo.
  */
-export const moveGymnasts = (gymnastIds, fields, destination) => (dispatch, getState) => {
-  const tables = selectTables(getState());
-  const gymnasts = gymnastIds.map((id) => tables.gymnasts[id]);
-  const conflict = fields.teamId && findMoveConflict(gymnasts, fields.teamId, tables);
-  if (conflict) {
-    const params = { name: formatGymnastName(conflict), destination };
-    dispatch(noticeShown({ messageKey: 'nextSeason.nameConflict', params }));
-    return false;
-  }
-  const params = { count: gymnastIds.length, destination };
-  dispatch(updateGymnasts(gymnastIds, fields, { messageKey: 'nextSeason.moved', params }));
-  return true;
-};
+export const moveGymnasts =
+  (gymnastIds, fields, destination, outdatedMeets = []) =>
+  (dispatch, getState) => {
+    const tables = selectTables(getState());
+    const gymnasts = gymnastIds.map((id) => tables.gymnasts[id]);
+    const conflict = fields.teamId && findMoveConflict(gymnasts, fields.teamId, tables);
+    if (conflict) {
+      const params = { name: formatGymnastName(conflict), destination };
+      dispatch(noticeShown({ messageKey: 'nextSeason.nameConflict', params }));
+      return false;
+    }
+    const params = { count: gymnastIds.length, destination };
+    const undoRows = {
+      ...dispatch(updateGymnasts(gymnastIds, fields)),
+      ...dispatch(updateOutdatedMeets(outdatedMeets, fields)),
+    };
+    dispatch(noticeShown({ messageKey: 'nextSeason.moved', params, undoRows }));
+    return true;
+  };
 
 /** Captures `viewRef`, which shows the score card of `entry`, and shares the PNG. */
 export const shareScorePicture =

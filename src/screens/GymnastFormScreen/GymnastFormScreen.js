@@ -25,6 +25,7 @@ import {
   selectTables,
   selectTeams,
   showNoticeWhenStored,
+  updateOutdatedMeets,
 } from '../../redux';
 import FormScreen from '../FormScreen/FormScreen';
 import GymnastFields from './GymnastFields';
@@ -107,7 +108,8 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
     form.focusField('firstName');
   }
 
-  function closeDialog() {
+  function updateMeetsAndClose(meets) {
+    dispatch(updateOutdatedMeets(meets, affiliation));
     setOutdatedMeets([]);
     navigation.goBack();
   }
@@ -124,9 +126,9 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       {outdatedMeets.length > 0 && (
         <UpdateMeetsDialog
           outdatedMeets={outdatedMeets}
-          fields={affiliation}
+
           affiliation={formatTeamAndLevel(affiliation, tables, t)}
-          onClose={closeDialog}
+          onAnswer={updateMeetsAndClose}
         />
       )}
     </FormScreen>

@@ -51,15 +51,20 @@ export default function MoveButtons({ gymnasts, onMoved }) {
   const store = useStore();
 
   const [destinationTableName, setDestinationTableName] = useState(null);
-  const [meetUpdate, setMeetUpdate] = useState(null);
+  const [pendingMove, setPendingMove] = useState(null);
   const gymnastIds = gymnasts.map((gymnast) => gymnast.id);
   const haveAllLeft = gymnasts.length > 0 && gymnasts.every((gymnast) => gymnast.hasLeft);
 
-  function moveSelection(fields, affiliation) {
-    if (!dispatch(moveGymnasts(gymnastIds, fields, affiliation))) return;
+  function applyMove({ fields, affiliation }, outdatedMeets) {
+    setPendingMove(null);
+    if (dispatch(moveGymnasts(gymnastIds, fields, affiliation, outdatedMeets))) onMoved();
+  }
+
+  // The question precedes the move, because a later write would end the move's Undo.
+  function requestMove(fields, affiliation) {
     const outdatedMeets = selectOutdatedMeets(store.getState(), gymnastIds, fields, getToday());
-    if (outdatedMeets.length > 0) setMeetUpdate({ outdatedMeets, fields, affiliation });
-    onMoved();
+    if (outdatedMeets.length > 0) setPendingMove({ outdatedMeets, fields, affiliation });
+    else applyMove({ fields, affiliation }, []);
   }
 
   function toggleHasLeft() {
@@ -93,11 +98,17 @@ export default function MoveButtons({ gymnasts, onMoved }) {
         <DestinationDialog
           title={t('nextSeason.move', { count: gymnasts.length })}
           tableName={destinationTableName}
-          onSelect={moveSelection}
+          onSelect={requestMove}
           onDismiss={() => setDestinationTableName(null)}
         />
       )}
-      {meetUpdate && <UpdateMeetsDialog {...meetUpdate} onClose={() => setMeetUpdate(null)} />}
+      {pendingMove && (
+        <UpdateMeetsDialog
+          outdatedMeets={pendingMove.outdatedMeets}
+          affiliation={pendingMove.affiliation}
+          onAnswer={(meets) => applyMove(pendingMove, meets)}
+        />
+      )}
     </>
   );
 }
