@@ -3,6 +3,7 @@ import {
   fillGymnastForm,
   getFocusedLabel,
   launchApp,
+  openTab,
   pressButton,
   pressControl,
   selectMenuItem,
@@ -61,6 +62,37 @@ describe('the first gymnast', () => {
     });
   });
 
+  describe('followed by a boy', () => {
+    beforeEach(async () => {
+      await pressButton('Save & add another');
+      typeText('First name', 'Liam');
+      typeText('Last name', 'Reyes');
+      await pressControl('radio', 'Men');
+    });
+
+    test('he gets a team of his own in her school', async () => {
+      await pressButton('Save');
+      const { schools, teams } = await loadStoredDataset(services);
+      expect(schools).toHaveLength(1);
+      expect(teams.map(({ name, gender }) => `${name} ${gender}`).sort()).toEqual([
+        'Boys M',
+        'Girls F',
+      ]);
+    });
+
+    test('he cannot take her name in her team', async () => {
+      typeText('First name', 'Emma');
+      typeText('Team (optional)', 'girls');
+      await pressButton('Save');
+      expect((await loadStoredDataset(services)).gymnasts).toHaveLength(1);
+    });
+
+    test('switching back to Women selects her team again', async () => {
+      await pressControl('radio', 'Women');
+      expect(screen.getByRole('button', { name: /^Team/ })).toHaveTextContent(/Summit Girls/);
+    });
+  });
+
   test('shares her new team with the next one added', async () => {
     typeText('Team (optional)', 'Stars');
     await pressButton('Save & add another');
@@ -99,6 +131,20 @@ describe('with the results of one gymnast', () => {
     await fillGymnastForm('Lucy', 'Alvarez');
     await pressButton('Save');
     expect(screen.getByRole('link', { name: /Maya Alvarez/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Lucy', 'Stop following'],
+    ['Zoe', 'Follow on Home'],
+  ])('after Lucy and then Zoe are added, %s’s menu offers %s', async (firstName, expectedItem) => {
+    await pressButton('New Gymnast');
+    await fillGymnastForm('Lucy', 'Alvarez');
+    await pressButton('Save & add another');
+    await fillGymnastForm('Zoe', 'Alvarez');
+    await pressButton('Save');
+    await openTab('Roster');
+    await pressButton(`Options for ${firstName} Alvarez`);
+    expect(screen.getByRole('menuitem', { name: expectedItem })).toBeOnTheScreen();
   });
 
   describe('her page', () => {

@@ -29,9 +29,11 @@ export const saveForm = (tableName, values) =>
     ...(values.id && values.teamIds && buildDepartureChanges(state, values, context)),
   }));
 
-/** Creates a gymnast with her school and team, in one write. */
+/** Creates a gymnast, and her school and team unless they exist, in one write. */
 export const saveGymnastWithTeam = (values) =>
-  commitChanges((_state, context) => buildGymnastWithTeamChanges(values, context));
+  commitChanges((state, context) =>
+    buildGymnastWithTeamChanges(values, selectTables(state), context),
+  );
 
 export const updateFields = (tableName, id, fields) =>
   commitChanges((state, context) => ({

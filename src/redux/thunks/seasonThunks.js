@@ -5,11 +5,12 @@ import {
   concatChanges,
   findMoveConflict,
   formatGymnastName,
+  getOnlyItem,
   mapValues,
   updateFollowChoices,
 } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
-import { selectTables } from '../selectors/tableSelectors';
+import { selectGymnasts, selectTables } from '../selectors/tableSelectors';
 import { selectSettings, settingsChanged } from '../SettingsSlice';
 import { commitChanges } from './commitChanges';
 import { editEntriesWithUndo } from './entryThunks';
@@ -34,11 +35,18 @@ export const setFollowed = (gymnastId, isFollowed) => (dispatch, getState) => {
   );
 };
 
-/** Stores that a device's only gymnast is followed, so that she still is once others are added. */
+/** Stores a default choice to follow `gymnastId`, so that it lasts once others are added. */
 export const keepFollowing = (gymnastId) => (dispatch, getState) => {
   const { followChoices } = selectSettings(getState());
   if (gymnastId in followChoices) return;
   dispatch(settingsChanged({ followChoices: { ...followChoices, [gymnastId]: true } }));
+};
+
+/** Follows the new `gymnastId` if the device has one other gymnast, with a stored choice to follow. */
+export const followSecondGymnast = (gymnastId) => (dispatch, getState) => {
+  const otherGymnast = getOnlyItem(selectGymnasts(getState()).filter(({ id }) => id !== gymnastId));
+  const { followChoices } = selectSettings(getState());
+  if (otherGymnast && followChoices[otherGymnast.id]) dispatch(keepFollowing(gymnastId));
 };
 
 /** Sets `fields` on the entries of `outdatedMeets`, from selectOutdatedMeets. Returns `undoRows`. */

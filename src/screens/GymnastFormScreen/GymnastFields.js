@@ -4,10 +4,10 @@ import { GYMNAST_GENDERS, predictTeamGender } from '../../domain';
 import { selectTables } from '../../redux';
 import NewTeamFields from './NewTeamFields';
 
-export default function GymnastFields({ form, hasScores, createsTeam }) {
+export default function GymnastFields({ form, hasScores, createsTeam, onGenderChange }) {
   const { t } = useI18n();
   const tables = useSelector(selectTables);
-  const team = tables.teams[form.values.teamId];
+  const team = !createsTeam && tables.teams[form.values.teamId];
   const teamGender = team && predictTeamGender(form.values, tables);
   const movesScores = hasScores && form.values.gender !== tables.gymnasts[form.values.id].gender;
   const scoresHint =
@@ -54,6 +54,7 @@ export default function GymnastFields({ form, hasScores, createsTeam }) {
         genders={GYMNAST_GENDERS}
         hint={[scoresHint, teamHint].filter(Boolean).join(' ')}
         {...form.getFieldProps('gender')}
+        onChange={onGenderChange}
       />
       <TextField
         label={t('forms.birthYear')}

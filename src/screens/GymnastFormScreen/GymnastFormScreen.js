@@ -17,6 +17,7 @@ import {
   validateGymnastWithTeam,
 } from '../../domain';
 import {
+  followSecondGymnast,
   saveGymnastWithTeam,
   selectGymnast,
   selectGymnastHistory,
@@ -33,6 +34,9 @@ import GymnastFields from './GymnastFields';
 const PERSONAL_FIELDS = { firstName: '', lastName: '', birthYear: '' };
 
 const NEW_TEAM_FIELDS = { schoolName: '', teamName: '' };
+
+const hasDefaultName = ({ name, gender }, t) =>
+  gender !== 'Mixed' && name === t(`firstSteps.defaultTeamNames.${gender}`);
 
 /** Saves a school and a team with the gymnast. A blank team name means "Girls" or "Boys". */
 function createGymnastWithTeamAdapter(t) {
@@ -84,16 +88,31 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
     return selectOutdatedMeets(store.getState(), [params.id], affiliation, getToday());
   }
 
+  /** A boy is offered a team of his own if the only one is "Girls", and the reverse. */
+  function selectGender(gender) {
+    form.setFields({ gender });
+    if (!form.isNew || !onlyTeam || !hasDefaultName(onlyTeam, t)) return;
+    setCreatesTeam(gender !== onlyTeam.gender);
+    if (!createsTeam)
+      form.setFields({ ...NEW_TEAM_FIELDS, schoolName: tables.schools[onlyTeam.schoolId].name });
+  }
+
+  function saveValues() {
+    const savedId = form.saveValues();
+    if (savedId && form.isNew) dispatch(followSecondGymnast(savedId));
+    return savedId;
+  }
+
   function saveGymnast() {
     if (isDoubleTap()) return;
     const meets = listOutdatedMeets();
-    if (!isBlankAfterAdding() && !form.saveValues()) return;
+    if (!isBlankAfterAdding() && !saveValues()) return;
     if (meets.length > 0) setOutdatedMeets(meets);
     else navigation.goBack();
   }
 
   function saveAndAddAnother() {
-    const savedId = !isBlankAfterAdding() && form.saveValues();
+    const savedId = !isBlankAfterAdding() && saveValues();
     if (!savedId) return;
     hasAddedRef.current = true;
     dispatch(
@@ -121,7 +140,12 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       onSave={saveGymnast}
     >
       <ScrollBody hasInputs>
-        <GymnastFields form={form} createsTeam={createsTeam} hasScores={history?.length > 0} />
+        <GymnastFields
+          form={form}
+          createsTeam={createsTeam}
+          hasScores={history?.length > 0}
+          onGenderChange={selectGender}
+        />
       </ScrollBody>
       {outdatedMeets.length > 0 && (
         <UpdateMeetsDialog
