@@ -72,9 +72,10 @@ test.each([
 
 describe('the target "36.000 twice" at Level 7', () => {
   const target = { levelId: 'level-7', gender: 'F', value: 36000, requiredCount: 2 };
-  const formatProgress = (results) =>
+  const formatProgress = (results, today = '2026-07-01') =>
     formatTargetProgress(
       computeTargetProgress(target, buildMayaHistory(results)),
+      today,
       buildDisplay(buildWeeklyDataset([])),
     );
 
@@ -84,6 +85,12 @@ describe('the target "36.000 twice" at Level 7', () => {
     [[36, 35, 37, 38], 'Jun 6 and Jun 20'],
   ])('after %j reads "%s"', (totals, expectedText) => {
     expect(formatProgress(totals.map((total) => splitAllAround(total)))).toBe(expectedText);
+  });
+
+  test('names the year of a distant date', () => {
+    expect(formatProgress([splitAllAround(36)], '2027-07-01')).toBe(
+      'Jun 6, 2026 · 1 more time to go',
+    );
   });
 
   test('ignores scores at another level', () => {

@@ -81,6 +81,12 @@ test('a meet that finished today without some of its gymnasts shows its result, 
   expect(screen.getAllByText('68.000')).toHaveLength(2);
 });
 
+test('a followed gymnast’s card replaces the Today card once her meet is finished', async () => {
+  await launchApp(buildMeetDataset({ 'Maya Alvarez': [9, 9, 9, 9] }));
+  expect(screen.getByRole('link', { name: /Maya Alvarez/ })).toHaveTextContent(/36\.000/);
+  expect(screen.queryByText('Today')).not.toBeOnTheScreen();
+});
+
 describe('a meet with one gymnast', () => {
   const getSheetHeading = () => screen.getByRole('heading', { name: 'Maya Alvarez' });
 

@@ -124,6 +124,13 @@ describe('a target', () => {
     );
   });
 
+  test('is listed for a level at which she has no score yet', async () => {
+    await openProgress(addMoveUpTarget(buildWeeklyDataset([splitAllAround(35, 'level-6')])));
+    expect(screen.getByRole('button', { name: /^Move up/ })).toHaveTextContent(
+      /Level 7 · No score to compare yet/,
+    );
+  });
+
   test('is a line on the chart at its score', async () => {
     await openProgress(addMoveUpTarget(dataset));
     const targetLine = listProps(Line).find(({ strokeDasharray }) => strokeDasharray);

@@ -72,6 +72,15 @@ describe('a team’s season', () => {
     ).toBeOnTheScreen();
   });
 
+  test('states the trend of the team totals', () => {
+    expect(screen.getByText('Up 2.000 over 2 meets')).toBeOnTheScreen();
+  });
+
+  test('names the button that emails single scores instead of the season', async () => {
+    await pressButton('Email scores');
+    expect(screen.getByRole('heading', { name: 'Email scores' })).toBeOnTheScreen();
+  });
+
   test('takes the team’s official place', async () => {
     await selectMenuItem('Winter Dual', 'Official place');
     typeText('Place', '3');

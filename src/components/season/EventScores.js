@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatEventShortName, formatOwnMark } from '../../domain';
 import { SPACING } from '../../theme';
 import { ScoreText } from '../scores';
-import { Caption, EventIcon, useI18n } from '../ui';
+import { Caption, EventIcon, useI18n, useIsNarrow } from '../ui';
 import RankPill from './RankPill';
 
 /** Six events take two lines of three. */
@@ -14,6 +14,7 @@ const getColumnCount = (eventCount) => (eventCount === 5 || eventCount === 6 ? 3
  */
 export default function EventScores({ entry, events, isLarge = false }) {
   const { t } = useI18n();
+  const largeVariant = useIsNarrow() ? 'scoreSmall' : 'scoreMedium';
   const width = `${Math.floor(100 / getColumnCount(events.length))}%`;
   return (
     <View style={styles.grid}>
@@ -27,7 +28,7 @@ export default function EventScores({ entry, events, isLarge = false }) {
             </Caption>
             <ScoreText
               value={entry.values[event.id]}
-              variant={isLarge ? 'scoreMedium' : 'scoreCell'}
+              variant={isLarge ? largeVariant : 'scoreCell'}
             />
             <RankPill rank={entry.ranks?.[event.id]} />
             {mark && (

@@ -1,7 +1,14 @@
-import { formatMonthAndDay } from '../dates';
+import { formatDate, formatMonthAndDay } from '../dates';
 import { joinDetails } from '../labels';
 import { validateForm } from '../roster';
-import { ALL_AROUND, filterEntries, formatScore, parseScore, parseTeamTotal } from '../scoring';
+import {
+  ALL_AROUND,
+  filterEntries,
+  formatScore,
+  isDistantMeet,
+  parseScore,
+  parseTeamTotal,
+} from '../scoring';
 import { TOP_N_RANGE } from '../tables';
 import { buildSeries, summarizeSeries } from './progress';
 
@@ -43,11 +50,19 @@ export function formatTarget({ name, value, requiredCount }, eventName, t) {
   return joinDetails([name, words.filter(Boolean).join(' ')]);
 }
 
-/** "0.225 to go", "Dec 5 · 1 more to go" or "Dec 5 and Jan 9". */
-export function formatTargetProgress({ reachedPoints, remainingCount, shortfall }, { t, locale }) {
+/** "0.225 to go", "Dec 5 · 1 more time to go" or "Dec 5 and Jan 9". */
+export function formatTargetProgress(
+  { reachedPoints, remainingCount, shortfall },
+  today,
+  { t, locale },
+) {
   if (shortfall === null) return t('targets.noScore');
   if (shortfall > 0) return t('targets.shortfall', { score: formatScore(shortfall) });
-  const dates = reachedPoints.map(({ meet }) => formatMonthAndDay(meet.date, locale));
+  const dates = reachedPoints.map(({ meet }) =>
+    isDistantMeet(meet, today)
+      ? formatDate(meet.date, locale)
+      : formatMonthAndDay(meet.date, locale),
+  );
   return joinDetails([
     dates.length > 1
       ? t('targets.dateList', { dates: dates.slice(0, -1).join(', '), lastDate: dates.at(-1) })

@@ -6,6 +6,8 @@ import {
   matchesFields,
 } from '../../domain';
 import { selectSettings } from '../SettingsSlice';
+import { selectIsFollowed } from './historySelectors';
+import { selectMeetSheet } from './meetSelectors';
 import {
   selectData,
   selectEvents,
@@ -57,3 +59,6 @@ export function selectOutdatedMeets(state, gymnastIds, fields, today) {
     }))
     .filter((outdatedMeet) => outdatedMeet.gymnastIds.length > 0);
 }
+
+export const selectHasOnlyFollowedScores = (state, meetId) =>
+  selectMeetSheet(state, meetId).scoredEntries.every((entry) => selectIsFollowed(state, entry.id));

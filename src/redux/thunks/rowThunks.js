@@ -1,8 +1,8 @@
 import {
   buildDeletionChanges,
   buildEntryRemovalChanges,
-  buildGymnastWithTeamChanges,
   buildFormChanges,
+  buildGymnastWithTeamChanges,
   updateRow,
 } from '../../domain';
 import { noticeShown, selectNotice } from '../NoticeSlice';

@@ -91,10 +91,10 @@ export const moveGymnasts =
       return false;
     }
     const params = { count: gymnastIds.length, destination };
-    const undoRows = {
-      ...dispatch(updateGymnasts(gymnastIds, fields)),
-      ...dispatch(updateOutdatedMeets(outdatedMeets, fields)),
-    };
+    const undoRows = concatChanges([
+      dispatch(updateGymnasts(gymnastIds, fields)),
+      dispatch(updateOutdatedMeets(outdatedMeets, fields)),
+    ]);
     dispatch(noticeShown({ messageKey: 'nextSeason.moved', params, undoRows }));
     return true;
   };

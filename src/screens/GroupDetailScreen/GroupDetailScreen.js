@@ -71,7 +71,12 @@ export default function GroupDetailScreen({
       }
       footer={
         participation.length > 0 && (
-          <ActionButton grows icon="email-outline" label={t('email.action')} onPress={openEmail} />
+          <ActionButton
+            grows
+            icon="email-outline"
+            label={t(view === 'season' ? 'emailScores.title' : 'email.action')}
+            onPress={openEmail}
+          />
         )
       }
     >

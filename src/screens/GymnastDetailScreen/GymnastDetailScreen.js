@@ -8,11 +8,10 @@ import {
   HeaderAction,
   MeetRow,
   NoScoresYet,
-  RankPill,
+  RankedTotal,
   Screen,
   TABLE_ICONS,
   TargetProgressRow,
-  TotalScore,
   useAffiliationTables,
   useGymnastResults,
   useI18n,
@@ -41,12 +40,7 @@ function ResultRow({ entry, events, onPress }) {
         formatItemName(tables.levels[entry.levelId], t),
         entry.teamId !== entry.gymnast.teamId && formatTeamName(tables.teams[entry.teamId], tables),
       ]}
-      trailing={
-        <>
-          <RankPill rank={entry.ranks[ALL_AROUND]} />
-          <TotalScore {...entry.allAround} />
-        </>
-      }
+      trailing={<RankedTotal rank={entry.ranks[ALL_AROUND]} {...entry.allAround} />}
       onPress={onPress}
     >
       <EventScores entry={entry} events={events} />

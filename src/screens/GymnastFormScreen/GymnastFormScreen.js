@@ -93,8 +93,9 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
     form.setFields({ gender });
     if (!form.isNew || !onlyTeam || !hasDefaultName(onlyTeam, t)) return;
     setCreatesTeam(gender !== onlyTeam.gender);
-    if (!createsTeam)
+    if (!createsTeam) {
       form.setFields({ ...NEW_TEAM_FIELDS, schoolName: tables.schools[onlyTeam.schoolId].name });
+    }
   }
 
   function saveValues() {

@@ -13,6 +13,7 @@ import {
   TargetProgressRow,
   useGymnastResults,
   useI18n,
+  useIsNarrow,
   useRow,
 } from '../../components';
 import {
@@ -29,6 +30,7 @@ import { SPACING } from '../../theme';
 function LatestResult({ results }) {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [entry] = results;
   const level = useRow('levels', entry.levelId);
   const events = useSelector(selectEvents);
@@ -51,6 +53,7 @@ function LatestResult({ results }) {
       role="link"
       gymnast={entry.gymnast}
       description={joinDetails([entry.meet.name, formatItemName(level, t)])}
+      {...(isNarrow && { leading: null })}
       trailing={allAround}
       style={styles.heading}
       onPress={() => navigation.navigate('GymnastDetail', { id: entry.gymnast.id })}

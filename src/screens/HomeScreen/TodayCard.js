@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import {
   selectHasMeetStarted,
+  selectHasOnlyFollowedScores,
   selectIsMeetInProgress,
   selectMeetProgress,
   selectMeetResult,
@@ -49,6 +50,10 @@ export default function TodayCard({ meet }) {
   const isInProgress = useSelector((state) => selectIsMeetInProgress(state, meet.id, today));
   const result = useSelector((state) => selectMeetResult(state, meet.id, today));
   const hasStarted = useSelector((state) => selectHasMeetStarted(state, meet.id));
+  const hasOnlyFollowedScores = useSelector((state) => selectHasOnlyFollowedScores(state, meet.id));
+
+  // The cards of the followed gymnasts already show the whole result.
+  if (result?.gymnasts && hasOnlyFollowedScores) return null;
 
   function renderStatus() {
     if (scoreboards.length > 0) return <Scoreboard scoreboards={scoreboards} />;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
@@ -7,6 +8,7 @@ import {
   buildTeamOptions,
   FORM_ROUTES,
   OptionDialog,
+  Row,
   UpdateMeetsDialog,
   useI18n,
   useTables,
@@ -84,7 +86,7 @@ export default function MoveButtons({ gymnasts, onMoved }) {
   ];
 
   return (
-    <>
+    <Row wraps style={styles.buttons}>
       {actions.map((action) => (
         <ActionButton
           key={action.label}
@@ -109,6 +111,10 @@ export default function MoveButtons({ gymnasts, onMoved }) {
           onAnswer={(meets) => applyMove(pendingMove, meets)}
         />
       )}
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flex: 1 },
+});

@@ -11,11 +11,10 @@ import {
   MeetRow,
   MIN_CHART_POINT_COUNT,
   NoScoresYet,
-  RankPill,
+  RankedTotal,
   Row,
   SeasonFilter,
   TargetProgressRow,
-  TotalScore,
   useGymnastResults,
   useI18n,
   useTables,
@@ -33,6 +32,7 @@ import {
   isEventForGender,
   listScoreColumns,
   listSeasonYears,
+  listUnique,
 } from '../../domain';
 import { selectEvents, selectSeasonStartMonth, selectTargets } from '../../redux';
 import { SPACING } from '../../theme';
@@ -69,10 +69,13 @@ export default function GymnastProgress({ gymnast, view, onViewChange }) {
     ? filter.levelId
     : null;
   const points = buildSeries(filterEntries(seasonHistory, { levelId }), columnId);
-  const targets = filterTargets(
-    allTargets,
-    points.length > 0 ? { ...gymnast, levelId: points.at(-1).entry.levelId } : gymnast,
-  );
+  const chartLevelId = points.at(-1)?.entry.levelId ?? gymnast.levelId;
+  const chartTargets = filterTargets(allTargets, { ...gymnast, levelId: chartLevelId });
+  // After a move up, her current level has targets before it has any scores.
+  const isFiltered = seasonYear !== null || levelId !== null;
+  const targets = isFiltered
+    ? chartTargets
+    : listUnique([...filterTargets(allTargets, gymnast), ...chartTargets]);
   const formatLevel = (id) => formatItemName(tables.levels[id], t);
 
   const header = (
@@ -84,7 +87,7 @@ export default function GymnastProgress({ gymnast, view, onViewChange }) {
           value={columnId}
           onChange={(value) => onViewChange({ ...view, columnId: value })}
         />
-        <Row>
+        <Row wraps>
           <SeasonFilter
             offersAll
             seasonYears={seasonYears}
@@ -104,8 +107,9 @@ export default function GymnastProgress({ gymnast, view, onViewChange }) {
         <ChartPanel
           title={formatColumnName(columnId, { tables, t })}
           points={points}
-          targets={targets.filter((target) => getTargetColumnId(target) === columnId)}
+          targets={chartTargets.filter((target) => getTargetColumnId(target) === columnId)}
           formatSegment={formatLevel}
+          trendScope={t('progress.atLevel', { level: formatLevel(chartLevelId) })}
           legend={t(columnId === ALL_AROUND ? 'progress.allAroundLegend' : 'progress.zeroLegend')}
           chartType={view.chartType}
           onChartTypeChange={(chartType) => onViewChange({ ...view, chartType })}
@@ -114,7 +118,12 @@ export default function GymnastProgress({ gymnast, view, onViewChange }) {
       {targets.length > 0 && (
         <CardGroup>
           {targets.map((target) => (
-            <TargetProgressRow key={target.id} target={target} history={seasonHistory} />
+            <TargetProgressRow
+              key={target.id}
+              target={target}
+              history={seasonHistory}
+              levelName={target.levelId !== chartLevelId && formatLevel(target.levelId)}
+            />
           ))}
         </CardGroup>
       )}
@@ -126,13 +135,11 @@ export default function GymnastProgress({ gymnast, view, onViewChange }) {
       meet={meet}
       details={[formatLevel(entry.levelId), formatOwnMark(entry, columnId, t)]}
       trailing={
-        <>
-          <RankPill rank={entry.ranks[columnId]} />
-          <TotalScore
-            total={value}
-            isPartial={columnId === ALL_AROUND && entry.allAround.isPartial}
-          />
-        </>
+        <RankedTotal
+          rank={entry.ranks[columnId]}
+          total={value}
+          isPartial={columnId === ALL_AROUND && entry.allAround.isPartial}
+        />
       }
       onPress={() => navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId: gymnast.id })}
     />

@@ -15,7 +15,13 @@ import {
   useMeasuredWidth,
   useRow,
 } from '../../components';
-import { formatAchievers, formatItemName, joinDetails, SEASON_STATISTICS } from '../../domain';
+import {
+  formatAchievers,
+  formatItemName,
+  joinDetails,
+  SEASON_STATISTICS,
+  summarizeSeries,
+} from '../../domain';
 import { SPACING } from '../../theme';
 import { SeasonTableHeader, SeasonTableRow } from './SeasonTableRows';
 import { computeTableLayout } from './tableLayout';
@@ -115,6 +121,7 @@ export default function SeasonList({ season }) {
           title={t('teamResults.teamTotal')}
           points={points}
           formatSegment={(topN) => t('season.topN', { topN })}
+          trendScope={t('progress.overMeets', { count: summarizeSeries(points).meetCount })}
           legend={t('season.teamLegend')}
           chartType={chartType}
           onChartTypeChange={setChartType}

@@ -64,8 +64,8 @@ export default function TeamDetailScreen({ navigation, route }) {
       tableName="teams"
       row={team}
       subtitle={joinDetails([
-        tables.schools[team.schoolId].name,
         season?.name ?? t(`genders.${team.gender}`),
+        tables.schools[team.schoolId].name,
       ])}
       teamIds={[team.id]}
       members={members}

@@ -12,6 +12,7 @@ import {
   StatRow,
   useCompactFontScale,
   useI18n,
+  useIsNarrow,
   useMeasuredWidth,
 } from '../../ui';
 import BarChart from './BarChart';
@@ -26,24 +27,31 @@ const CHART_TYPE_WIDTH = 168;
 const MAX_LARGE_STAT_LENGTH = 6;
 const CHARTS = { line: LineChart, bar: BarChart };
 
-function formatTrend({ change, meetCount }, segment, t) {
-  if (meetCount < 2) return t('progress.noTrend', { segment });
-  if (change === 0) return t('progress.unchanged', { segment });
+function formatTrend({ change, meetCount }, scope, t) {
+  if (meetCount < 2) return t('progress.noTrend', { scope });
+  if (change === 0) return t('progress.unchanged', { scope });
   return t(change > 0 ? 'progress.up' : 'progress.down', {
     change: formatScore(Math.abs(change)),
-    segment,
+    scope,
   });
+}
+
+function getStatVariant(stats, isNarrow) {
+  const hasLongStat = stats.some(({ text }) => text.length > MAX_LARGE_STAT_LENGTH);
+  if (hasLongStat && isNarrow) return 'scoreSmall';
+  return hasLongStat || isNarrow ? 'scoreMedium' : 'scoreLarge';
 }
 
 /**
  * The chart and statistics of SeriesPoints. `formatSegment(segmentKey)` names a level or a top N, and
- * `legend` explains the points that are not comparable.
+ * `legend` explains the points that are not comparable. `trendScope` ends the trend: "at Level 4".
  */
 export default function ChartPanel({
   title,
   points,
   targets = [],
   formatSegment,
+  trendScope,
   legend,
   chartType,
   onChartTypeChange,
@@ -51,13 +59,13 @@ export default function ChartPanel({
   const { t } = useI18n();
   const [width, handleLayout] = useMeasuredWidth(4 * SPACING.lg);
   const fontScale = useCompactFontScale();
+  const isNarrow = useIsNarrow();
   const summary = summarizeSeries(points);
-  const trend = formatTrend(summary, formatSegment(summary.segmentKey), t);
+  const trend = formatTrend(summary, trendScope, t);
   const stats = ['best', 'average', 'latest'].map((stat) => ({
     label: t(`progress.stats.${stat}`),
     text: formatScore(summary[stat]),
   }));
-  const hasLongStat = stats.some(({ text }) => text.length > MAX_LARGE_STAT_LENGTH);
   const typeOptions = Object.keys(CHARTS).map((value) => ({
     value,
     label: t(`progress.chartTypes.${value}`),
@@ -113,7 +121,7 @@ export default function ChartPanel({
           <Caption style={styles.titles}>{legend}</Caption>
         </Row>
       )}
-      <StatRow stats={stats} variant={hasLongStat ? 'scoreMedium' : 'scoreLarge'} />
+      <StatRow stats={stats} variant={getStatVariant(stats, isNarrow)} />
     </Panel>
   );
 }
