@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { getToday } from '../../domain';
 import { moveGymnasts, selectLiveRows, selectOutdatedMeets, setHasLeft } from '../../redux';
+import { SPACING } from '../../theme';
 
 const FIELDS_BY_TABLE = { levels: 'levelId', teams: 'teamId' };
 
@@ -116,5 +117,5 @@ export default function MoveButtons({ gymnasts, onMoved }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flex: 1 },
+  buttons: { flex: 1, paddingVertical: SPACING.sm },
 });
