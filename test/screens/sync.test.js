@@ -176,3 +176,11 @@ describe('the meet’s menu', () => {
     expect(screen.getByRole('button', { name: /Maya Alvarez/ })).toHaveTextContent(/18\.250/);
   });
 });
+
+test('a file that is large enough to report its progress reaches the preview', async () => {
+  const text = await buildOtherFile([deleteRow('gymnasts', MAYA_ID)]);
+
+  await previewText(text.padEnd(2 * 1024 * 1024));
+
+  expect(await screen.findByText('Will be removed')).toBeOnTheScreen();
+});

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { createStyleHook, SPACING } from '../../theme';
 import { Caption, ErrorMessage, useI18n } from '../ui';
 
-const STEP_FRACTIONS = { reading: 0.15, checking: 0.45, comparing: 0.8 };
+const STEP_PERCENTAGES = { reading: 15, checking: 45, comparing: 80 };
 
 /** A banner with the progress or the error of `file`, which comes from useFilePreview. */
 export default function FileStatus({ file: { step, errorMessage } }) {
@@ -12,11 +11,12 @@ export default function FileStatus({ file: { step, errorMessage } }) {
   if (!step) return <ErrorMessage isBanner message={errorMessage} />;
 
   const label = t(`fileSteps.${step}`);
+  // Paper's ProgressBar fades in, and a step blocks the JavaScript thread before it is visible.
   return (
-    <View style={styles.banner}>
+    <View accessible role="progressbar" aria-label={label} style={styles.banner}>
       <Caption>{label}</Caption>
-      <View>
-        <ProgressBar aria-label={label} progress={STEP_FRACTIONS[step]} />
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${STEP_PERCENTAGES[step]}%` }]} />
       </View>
     </View>
   );
@@ -24,4 +24,6 @@ export default function FileStatus({ file: { step, errorMessage } }) {
 
 const useStyles = createStyleHook((colors) => ({
   banner: { gap: SPACING.sm, padding: SPACING.lg, backgroundColor: colors.surface },
+  track: { backgroundColor: colors.secondaryContainer },
+  bar: { height: 4, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAsyncAction, waitForPaint } from '../hooks';
 
@@ -12,10 +12,11 @@ export default function useFilePreview(readFile) {
   const [preview, setPreview] = useState(null);
   const [step, setStep] = useState(null);
 
-  function reportStep(nextStep) {
-    setStep(nextStep);
-    return waitForPaint();
-  }
+  // A step blocks the JavaScript thread, so it starts only once its name is rendered and painted.
+  const reportStep = (name) => new Promise((resolve) => setStep({ name, onPainted: resolve }));
+  useEffect(() => {
+    if (step) waitForPaint().then(step.onPainted);
+  }, [step]);
 
   const action = useAsyncAction(async (source) => {
     setStep(null);
@@ -23,7 +24,7 @@ export default function useFilePreview(readFile) {
   });
   return {
     ...action,
-    step: action.isRunning ? step : null,
+    step: action.isRunning ? step?.name : null,
     preview,
     discardPreview: () => setPreview(null),
   };

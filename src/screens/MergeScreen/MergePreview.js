@@ -2,6 +2,7 @@ import { CardList, EmptyState, Panel, StatRow, useI18n } from '../../components'
 import { buildMergeSections } from './mergeSections';
 
 const COUNTED_KINDS = ['added', 'changed', 'removals', 'conflicts'];
+const MAX_LARGE_DIGIT_COUNT = 4;
 
 export default function MergePreview({ plan, choices, onChange }) {
   const { t, locale } = useI18n();
@@ -12,6 +13,7 @@ export default function MergePreview({ plan, choices, onChange }) {
     label: t(`merge.totals.${kind}`),
     text: String(plan[kind].length),
   }));
+  const hasLongCount = stats.some(({ text }) => text.length > MAX_LARGE_DIGIT_COUNT);
 
   return (
     <CardList
@@ -19,7 +21,7 @@ export default function MergePreview({ plan, choices, onChange }) {
       header={
         hasVisibleChanges && (
           <Panel>
-            <StatRow stats={stats} />
+            <StatRow stats={stats} variant={hasLongCount ? 'scoreMedium' : 'scoreLarge'} />
           </Panel>
         )
       }
