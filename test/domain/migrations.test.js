@@ -40,3 +40,12 @@ test('a row that version 1 joined does not overwrite its survivor', () => {
 
   expect(meets.filter(isLive)).toMatchObject([{ topN: 4 }]);
 });
+
+test('a row that version 1 joined does not replace a default of its survivor', () => {
+  const survivor = { ...MEET, topN: 3, updatedAt: MEET.createdAt };
+  const joinedMeet = { ...MEET, id: 'zz-joined', topN: 9, deleted: true, mergedInto: MEET.id };
+
+  const { meets } = mergeDatasets(migrateBackup({ meets: [survivor, joinedMeet] }), {});
+
+  expect(meets.filter(isLive)).toMatchObject([{ topN: 3 }]);
+});

@@ -57,10 +57,14 @@ const mapRows = (rows, transform) =>
   Array.isArray(rows) ? rows.map((row) => row && transform(row)) : rows;
 
 /**
- * Version 1 stamped a row when it was joined. That would now count as an edit, and be applied to
- * its survivor.
+ * Version 1 gave a joined row's values to its survivor, and stamped the row. Its times and optional
+ * fields are reset, because a merge would now apply them to the survivor again.
  */
-const resetJoinTime = (row) => (row.mergedInto ? { ...row, createdAt: 0, updatedAt: 0 } : row);
+function resetJoinedRow(row) {
+  if (!row.mergedInto) return row;
+  const { hidden, birthYear, location, topN, teamIds, ...fields } = row;
+  return { ...fields, ...(teamIds && { teamIds: [] }), createdAt: 0, updatedAt: 0 };
+}
 
 /** Version 1 had no limit, and one longer location must not make the whole dataset invalid. */
 function truncateLocation(meet) {
@@ -100,7 +104,7 @@ const VERSION_1_ENTITY_TABLES = [
 
 function migrateVersion1(sections) {
   const entities = buildObject(VERSION_1_ENTITY_TABLES, (name) =>
-    mapRows(sections[name], resetJoinTime),
+    mapRows(sections[name], resetJoinedRow),
   );
   const { schools, teams, gymnasts, meets } = entities;
   const scores = mapRows(sections.scores, ({ teamId, levelId, ...score }) => score);
