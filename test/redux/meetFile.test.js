@@ -58,7 +58,7 @@ test('the file that comes back adds only the new score', async () => {
   });
 });
 
-test('merging it reads no score but those of the gymnast that it changes', async () => {
+test('the merge is limited to the scores of the gymnast that it changes', async () => {
   const { merged } = await returnVolunteerScore();
 
   expect(merged.scores.map((score) => score.gymnastId)).toEqual(['tessa-chen']);

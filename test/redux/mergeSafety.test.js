@@ -1,4 +1,4 @@
-import { readBackup, TIMESTAMP } from '../../src/domain';
+import { DEFAULT_MERGE_CHOICES, readBackup, TIMESTAMP } from '../../src/domain';
 import { applyMergePlan, deleteRow, editEntry, selectNotice, undoChange } from '../../src/redux';
 import {
   buildMeetDataset,
@@ -9,7 +9,13 @@ import {
   VAULT_ID,
 } from '../support/buildDataset';
 import { createSeededStore, loadStoredValues, waitForWrites } from '../support/storeHelpers';
-import { exportFile, listLiveDeviceRows, mergeFile, previewFile } from '../support/syncDevices';
+import {
+  exportFile,
+  listLiveDeviceRows,
+  mergeDevice,
+  mergeFile,
+  previewFile,
+} from '../support/syncDevices';
 
 const DATASET = buildMeetDataset({ 'Maya Alvarez': [9.5] });
 const OTHER_FILE = toBackupText(buildMeetDataset({ 'Tessa Chen': [8] }));
@@ -19,6 +25,49 @@ let device;
 beforeEach(async () => {
   jest.useFakeTimers();
   device = await createSeededStore(DATASET);
+});
+
+function setVault({ store }, value) {
+  jest.setSystemTime(Date.now() + 1000);
+  store.dispatch(editEntry(MEET_ID, MAYA_ID, { values: { [VAULT_ID]: value } }));
+}
+
+describe('a score that is cleared and retyped', () => {
+  let otherDevice;
+
+  beforeEach(async () => {
+    otherDevice = await createSeededStore(DATASET);
+  });
+
+  test('is no conflict with the value that was cleared', async () => {
+    setVault(device, null);
+    setVault(device, 9700);
+
+    expect((await mergeDevice(device, otherDevice)).conflicts).toEqual([]);
+  });
+
+  describe('after a correction on another device', () => {
+    beforeEach(() => {
+      setVault(otherDevice, 9300);
+      setVault(device, null);
+      setVault(device, 9700);
+    });
+
+    test('conflicts with the correction', async () => {
+      expect((await mergeDevice(device, otherDevice)).conflicts).toMatchObject([
+        { local: { value: 9700 }, incoming: { value: 9300 }, defaultSide: 'local' },
+      ]);
+    });
+
+    test('can be replaced by the correction', async () => {
+      await mergeDevice(device, otherDevice, ({ conflicts }) => ({
+        ...DEFAULT_MERGE_CHOICES,
+        conflictSides: { [conflicts[0].id]: 'incoming' },
+      }));
+
+      expect(await loadStoredValues(device.services)).toEqual([9300]);
+    });
+  });
 });
 
 describe('while the snackbar offers Undo', () => {
@@ -54,7 +103,7 @@ test('editing a row that has the greatest timestamp leaves a readable backup', a
     toBackupText(patchDataset(DATASET, 'scores', DATASET.scores[0].id, fields)),
   );
 
-  await device.store.dispatch(editEntry(MEET_ID, MAYA_ID, { values: { [VAULT_ID]: 9000 } }));
+  setVault(device, 9000);
 
   expect(readBackup(await exportFile(device)).dataset.scores).toMatchObject([{ value: 9000 }]);
 });
@@ -67,3 +116,31 @@ test('a joined row that a file marks as live stays joined', async () => {
 
   expect(listLiveDeviceRows(device, 'schools')).toMatchObject([{ id: school.id }]);
 });
+
+test('the chosen value wins over one from a clock that is ahead', async () => {
+  const dataset = buildMeetDataset(
+    { 'Maya Alvarez': [7] },
+    { idPrefix: 'z-', timestamp: Date.now() + 60000 },
+  );
+
+  await mergeFile(device, toBackupText(dataset), ({ conflicts }) => ({
+    ...DEFAULT_MERGE_CHOICES,
+    conflictSides: { [conflicts[0].id]: 'local' },
+  }));
+
+  expect(await loadStoredValues(device.services)).toEqual([9500]);
+});
+
+test.each([1000, 2000])(
+  'a score that a file gives to another gymnast at time %i is stored once',
+  async (updatedAt) => {
+    const dataset = buildMeetDataset({ 'Tessa Chen': [9.5] });
+    const scores = [{ ...DATASET.scores[0], gymnastId: 'tessa-chen', updatedAt }];
+
+    await mergeFile(device, toBackupText({ ...dataset, scores }));
+
+    expect(readBackup(await exportFile(device)).dataset.scores).toMatchObject([
+      { gymnastId: 'tessa-chen' },
+    ]);
+  },
+);

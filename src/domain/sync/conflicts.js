@@ -25,12 +25,13 @@ export function listConflicts({ local, incoming, merged }, redirects) {
     buildMapById(redirectRows('scores', scores, redirects)),
   );
   const getId = (score) => getChangeId('scores', score, redirects);
+  const isCleared = (score) => isRemoved(mergedScores.get(score.id));
   const indexLiveScores = (scoresById) => buildMap([...scoresById.values()].filter(isLive), getId);
 
   function isConflict(localScore, incomingScore) {
     const scores = [localScore, incomingScore];
     if (!localScore || localScore.value === incomingScore.value) return false;
-    if (scores.some(({ id }) => isRemoved(mergedScores.get(id)))) return false;
+    if (scores.every(isCleared)) return false;
     if (localScore.id !== incomingScore.id) {
       return (
         !holdsValue(localScores, incomingScore) &&
@@ -42,6 +43,13 @@ export function listConflicts({ local, incoming, merged }, redirects) {
     return !isSuccessor(later, earlier);
   }
 
+  function getShownSide(localScore, incomingScore) {
+    if (isCleared(incomingScore)) return 'local';
+    return isCleared(localScore) || compareScoreTimes(incomingScore, localScore) > 0
+      ? 'incoming'
+      : 'local';
+  }
+
   const liveLocalScores = indexLiveScores(localScores);
   return [...indexLiveScores(incomingScores)]
     .filter(([id, score]) => isConflict(liveLocalScores.get(id), score))
@@ -49,6 +57,6 @@ export function listConflicts({ local, incoming, merged }, redirects) {
       id,
       local: liveLocalScores.get(id),
       incoming: score,
-      defaultSide: compareScoreTimes(score, liveLocalScores.get(id)) > 0 ? 'incoming' : 'local',
+      defaultSide: getShownSide(liveLocalScores.get(id), score),
     }));
 }

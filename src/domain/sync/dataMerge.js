@@ -1,7 +1,14 @@
 import { buildMeetIndex, indexDataset, toDataset } from '../rows';
 import { reuseEqualData } from './dataEquality';
 import { mergeDatasets } from './merge';
-import { findChangedScope, findDependentScope, flattenScope, replaceScope } from './mergeScope';
+import {
+  combineScopes,
+  findChangedScope,
+  findDependentScope,
+  findMovedScoreScope,
+  flattenScope,
+  replaceScope,
+} from './mergeScope';
 
 /** Merges the rows of `scope`, and starts again with a wider one if others turn out to matter. */
 function mergeScope(data, incoming, scope) {
@@ -10,23 +17,22 @@ function mergeScope(data, incoming, scope) {
   const mergedData = indexDataset(merged);
   const dependentScope = findDependentScope(data, mergedData, scope);
   if (dependentScope.size > 0) {
-    const widerScope = new Map(scope);
-    dependentScope.forEach((ownerIds, meetId) =>
-      widerScope.set(meetId, new Set([...(scope.get(meetId) ?? []), ...ownerIds])),
-    );
-    return mergeScope(data, incoming, widerScope);
+    return mergeScope(data, incoming, combineScopes(scope, dependentScope));
   }
   const meetIndex = replaceScope(data.meetIndex, scope, mergedData.meetIndex);
   return { data: reuseEqualData(data, { ...mergedData, meetIndex }), local, incoming, merged };
 }
 
 /**
- * Gives the result of mergeDatasets, but where it can it reads only the rows that `incoming` affects,
- * so that the cost does not grow with the seasons stored. Returns the merged `data`, and the three
+ * Gives the result of mergeDatasets, but where it can it merges only the rows that `incoming` affects,
+ * so that the cost barely grows with the seasons stored. Returns the merged `data`, and the three
  * datasets of the merge for those rows: `local`, `incoming` and `merged`.
  */
 export function mergeIntoData(data, incomingDataset) {
   const incomingIndex = buildMeetIndex(incomingDataset);
   const scope = findChangedScope(data.meetIndex, incomingIndex);
-  return mergeScope(data, { ...incomingDataset, ...flattenScope(incomingIndex, scope) }, scope);
+  const incoming = { ...incomingDataset, ...flattenScope(incomingIndex, scope) };
+  const localScores = flattenScope(data.meetIndex, scope).scores;
+  const movedScope = findMovedScoreScope(data.meetIndex, localScores, incoming.scores);
+  return mergeScope(data, incoming, combineScopes(scope, movedScope));
 }

@@ -1,4 +1,5 @@
-import { concatChanges, updateRow } from '../rows';
+import { buildMap } from '../collections';
+import { concatChanges, getValueTime, updateRow } from '../rows';
 import { replaceScoreValue } from '../scoring';
 import { ENTITY_TABLE_NAMES, TABLES } from '../tables';
 import { listConflicts } from './conflicts';
@@ -74,16 +75,24 @@ export function refreshMergePlan(plan, data) {
   return isCurrent ? plan : planMerge(data, incoming);
 }
 
-/** Entering the chosen value again makes it the latest on every device. */
+/**
+ * Entering the chosen value again makes it the latest on every device. Its time exceeds that of the
+ * other value, which may come from a clock that is ahead.
+ */
 function buildConflictChanges({ conflicts, merged }, conflictSides, context) {
-  const scores = conflicts
-    .filter(({ id, defaultSide }) => (conflictSides[id] ?? defaultSide) !== defaultSide)
-    .map((conflict) => conflict[conflictSides[conflict.id]]);
-  const chosenScores = new Map(scores.map((score) => [score.id, score]));
+  const getChosenScore = (conflict) => conflict[conflictSides[conflict.id]];
+  const conflictsByScoreId = buildMap(
+    conflicts.filter(({ id, defaultSide }) => (conflictSides[id] ?? defaultSide) !== defaultSide),
+    (conflict) => getChosenScore(conflict).id,
+  );
   return {
     scores: merged.scores
-      .filter((score) => chosenScores.has(score.id))
-      .map((score) => replaceScoreValue(score, chosenScores.get(score.id), context)),
+      .filter((score) => conflictsByScoreId.has(score.id))
+      .map((score) => {
+        const conflict = conflictsByScoreId.get(score.id);
+        const now = Math.max(context.now, getValueTime(conflict[conflict.defaultSide]) + 1);
+        return replaceScoreValue(score, getChosenScore(conflict), { now });
+      }),
   };
 }
 

@@ -7,11 +7,11 @@ import { areRowsEqual } from './dataEquality';
 // The rows of one gymnast or team in one meet can be merged without any other's. A scope lists such
 // owners: it is a Map from each meet id to a Set of owner ids.
 
-function collectScope(meetIndex, isIncluded) {
+function collectScope(meetIndex, isIncluded, tableNames = MEET_TABLE_NAMES) {
   const scope = new Map();
   for (const meetId in meetIndex) {
     const ownerIds = new Set();
-    for (const tableName of MEET_TABLE_NAMES) {
+    for (const tableName of tableNames) {
       for (const ownerId in meetIndex[meetId][tableName]) {
         if (isIncluded(meetId, tableName, ownerId)) ownerIds.add(ownerId);
       }
@@ -31,6 +31,30 @@ export const findChangedScope = (meetIndex, incomingIndex) =>
         rows.some((row) => areRowsEqual(row, incomingRow)),
     );
   });
+
+/**
+ * The owners in `meetIndex` of those `incomingScores` whose ids `localScores` lacks. Version 1 could
+ * revert a join, which left one score with different gymnasts or meets on two devices.
+ */
+export function findMovedScoreScope(meetIndex, localScores, incomingScores) {
+  const unmatchedIds = new Set(incomingScores.map((score) => score.id));
+  for (const score of localScores) unmatchedIds.delete(score.id);
+  if (unmatchedIds.size === 0) return new Map();
+  const isUnmatched = (score) => unmatchedIds.has(score.id);
+  return collectScope(
+    meetIndex,
+    (meetId, tableName, ownerId) => meetIndex[meetId][tableName][ownerId].some(isUnmatched),
+    ['scores'],
+  );
+}
+
+export function combineScopes(scope, otherScope) {
+  const result = new Map(scope);
+  otherScope.forEach((ownerIds, meetId) =>
+    result.set(meetId, new Set([...(scope.get(meetId) ?? []), ...ownerIds])),
+  );
+  return result;
+}
 
 export const flattenScope = (meetIndex, scope) =>
   buildObject(MEET_TABLE_NAMES, (tableName) =>

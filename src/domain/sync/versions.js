@@ -9,7 +9,7 @@ import {
   listEditedElements,
   patchRow,
 } from '../rows';
-import { TABLES } from '../tables';
+import { joinKeyFields, TABLES } from '../tables';
 import { compareValues } from '../text';
 
 // A version is `{ row, fieldTimes }`. A register is the state of one field or set element in a
@@ -114,8 +114,11 @@ export function mergeVersions(tableName, local, incoming) {
   if (areEqual(local, incoming)) return local;
   if (!local.id) return mergeRows(tableName, local, incoming);
 
-  const [older, newer] =
-    incoming.updatedAt > local.updatedAt ? [local, incoming] : [incoming, local];
+  // Two versions of a score can differ in their keys. See findMovedScoreScope.
+  const order =
+    incoming.updatedAt - local.updatedAt ||
+    compareValues(joinKeyFields(tableName, incoming), joinKeyFields(tableName, local));
+  const [older, newer] = order > 0 ? [local, incoming] : [incoming, local];
   // A placeholder has time 0, and none of its values may outlast the real row.
   if (older.updatedAt === 0 && newer.updatedAt > 0) return newer;
   if ([older, newer].every(isWrittenWhole)) {
