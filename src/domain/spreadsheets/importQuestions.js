@@ -13,7 +13,7 @@ import { inferGender } from './importSettings';
 import { buildLayout } from './layout';
 import { createMeetMatcher, NEW_MEET } from './meetMatching';
 import { splitFullName } from './nameText';
-import { isSummary, parseLevelHeading } from './recordKinds';
+import { parseLevelHeading } from './recordKinds';
 import { readRows } from './rowReader';
 import { matchRows } from './sourceGymnasts';
 
@@ -59,13 +59,6 @@ function hasUnknownGymnasts(layout, settings, data) {
   );
 }
 
-function hasSeveralSchools({ records, indexes }) {
-  const schools = records
-    .filter((record) => !isSummary(record))
-    .map(({ fields }) => fields[indexes.school]);
-  return new Set(schools.filter(Boolean)).size > 1;
-}
-
 /** Preselects the meet that already holds the file's first scores, so that it is not added twice. */
 export function suggestStoredMeet({ spreadsheet, settings }, { fields }, data) {
   if (!needsMeetName(settings, { fields })) return settings;
@@ -105,14 +98,10 @@ export function listQuestions({ spreadsheet, settings }, data) {
   const gymnastFields = GYMNAST_FIELDS.filter((field) => !isInFile(field));
   const needsGymnastFields = gymnastFields.length > 0 && hasUnknownGymnasts(layout, settings, data);
   const hasMeets = hasField(roles, 'meet');
-  // A list of several clubs may be a meet's entries, which is asked only along with other questions.
-  const mayBeMeet =
-    hasAnyField(roles, [...SCORE_FIELDS, ...ENTRY_FIELDS]) ||
-    (needsGymnastFields && hasSeveralSchools(layout));
   const fields = [
     !layout.hasNames && 'gymnast',
     ...(needsGymnastFields ? gymnastFields : []),
-    !hasMeets && mayBeMeet && 'meet',
+    !hasMeets && hasAnyField(roles, [...SCORE_FIELDS, ...ENTRY_FIELDS]) && 'meet',
     hasMeets && !hasField(roles, 'date') && 'date',
   ];
   return { fields: fields.filter(Boolean), ambiguousDate: layout.ambiguousDate };

@@ -8,7 +8,7 @@ const SUFFIX_PATTERN = /,? (jr\.?|sr\.?|ii|iii|iv)$/i;
 const EVENT_CODE = '(?:VT|UB|BB|FX|PH|SR|PB|HB|AA)';
 const EVENT_CODES_PATTERN = new RegExp(` ${EVENT_CODE}(?:[, /]+${EVENT_CODE}){0,6}$`);
 const PARENTHESES_PATTERN = / ?\(([^()]+)\)$/;
-const LIST_MARKER_PATTERN = /^(\d+[.)]|[•*-]) ?/;
+const LIST_MARKER_PATTERN = /^(\d+[.)]|[•*-]+) ?/;
 const ANNOTATION_PATTERN = /^#?\d+ | ?\([^()]*\)$| [-–—] [^,]*$| ?\*+$/g;
 
 /**
