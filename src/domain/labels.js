@@ -72,21 +72,27 @@ export function formatDistinctEventName(event, events, t) {
   return isAmbiguous ? appendGender(name, event.gender, t) : name;
 }
 
+const isNamedAfterLevel = (team, level, t) =>
+  [level.name, formatItemName(level, t)].includes(team.name);
+
 /**
  * Accepts a gymnast or a meet entry. Clubs often name a team after its level, which is then
  * omitted.
  */
 export function formatTeamAndLevel({ teamId, levelId }, tables, t) {
   const team = tables.teams[teamId];
-  const levelName = formatItemName(tables.levels[levelId], t);
-  return joinDetails([formatTeamName(team, tables), levelName !== team.name && levelName]);
+  const level = tables.levels[levelId];
+  return joinDetails([
+    formatTeamName(team, tables),
+    !isNamedAfterLevel(team, level, t) && formatItemName(level, t),
+  ]);
 }
 
 /** For a list under the heading of `levelId`, where a team named after that level is its school. */
 export function formatTeamInLevel({ teamId, levelId }, tables, t) {
   const team = tables.teams[teamId];
   const level = tables.levels[levelId];
-  const repeatsLevel = level && [level.name, formatItemName(level, t)].includes(team.name);
+  const repeatsLevel = level && isNamedAfterLevel(team, level, t);
   return repeatsLevel ? tables.schools[team.schoolId].name : formatTeamName(team, tables);
 }
 

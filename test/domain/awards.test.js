@@ -6,11 +6,13 @@ import {
   formatMissingRoutines,
   formatRank,
   formatScoreCardsHtml,
+  formatTeamAndLevel,
   listAwardLines,
   listCeremonyGroups,
   TEAM_TOTAL,
   TOP_HALF,
 } from '../../src/domain';
+import { i18n } from '../../src/i18n';
 import { BARS_ID, buildDataset, VAULT_ID } from '../support/buildDataset';
 import { buildDisplay, buildSheet } from '../support/domainHelpers';
 
@@ -148,4 +150,11 @@ test.each([
 ])('a Level 7 winner of the team %j is announced for %j', (team, expectedDetail) => {
   const { groups, display } = buildCeremony({ scores: { 'Ann A': [9] } }, { 'Ann A': { team } });
   expect(listAwardLines(groups[0], VAULT_ID, 1, display)[0].detail).toBe(expectedDetail);
+});
+
+test('a team with the English name of its level does not repeat the level in Spanish', () => {
+  const { sheet, display } = buildCeremony({}, { 'Ann A': { team: 'Level 7' } });
+  expect(formatTeamAndLevel(sheet.entries[0], display.tables, i18n.getFixedT('es'))).toBe(
+    'Northgate Level 7',
+  );
 });

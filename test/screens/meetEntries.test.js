@@ -155,3 +155,7 @@ test('Split by birth year opens on the first level without divisions', async () 
   await pressButton('Split by birth year');
   expect(screen.getByRole('tab', { name: 'Level 8' })).toBeSelected();
 });
+
+test('a row ends with the team, since shortening keeps the end of a text', () => {
+  expect(screen.getByText('2017 · Northgate Varsity')).toBeOnTheScreen();
+});

@@ -54,3 +54,12 @@ test('large text wraps sooner', () => {
   const layout = buildLayout({ width: 320, fontScale: 1.3 });
   expect(wrapNameAndCaption('Alexandra Montgomery-Jones', '', layout).nameLines).toHaveLength(2);
 });
+
+test('a long school below a long name keeps its end', () => {
+  const { captionLines } = wrapNameAndCaption(
+    'Alexandra Montgomery-Jones',
+    '#101 Summit Gymnastics Academy South',
+    buildLayout({ width: 320, fontScale: 1.3 }),
+  );
+  expect(captionLines).toEqual(['#101 Summit Gymnastics', 'Academy South']);
+});

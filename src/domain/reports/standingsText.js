@@ -1,4 +1,4 @@
-import { formatEventShortName, formatGymnastName, formatTeamName, joinDetails } from '../labels';
+import { formatEventShortName, formatGymnastName, formatTeamInLevel, joinDetails } from '../labels';
 import { formatScore, listRoutineMarks, sortByValue } from '../scoring';
 import { coversGroup, listAwardGroups, listAwardWinners } from './awards';
 import { formatRoutineText, listReportedRoutines } from './entryText';
@@ -41,8 +41,8 @@ function formatTeamResult(team, events, display) {
   ]);
 }
 
-function formatLeader({ entry, teamId, value, rank }, tables) {
-  const teamName = formatTeamName(tables.teams[teamId], tables);
+function formatLeader({ entry, teamId, value, rank }, { levelId }, { tables, t }) {
+  const teamName = formatTeamInLevel({ teamId, levelId }, tables, t);
   return prependRank(
     rank,
     `${formatGymnastName(entry.gymnast)} (${teamName}) ${formatScore(value)}`,
@@ -51,11 +51,11 @@ function formatLeader({ entry, teamId, value, rank }, tables) {
 
 /** One line per event, as newspapers print results. Returns '' if nobody in `group` is ranked. */
 function formatGroupLeaders(group, display) {
-  const { tables, t } = display;
+  const { t } = display;
   const lines = listScoreColumns(group.events, t).flatMap(({ value: columnId, label }) => {
     const leaders = listAwardWinners(group, columnId, LEADER_COUNT);
     if (leaders.length === 0) return [];
-    return `${label}: ${leaders.map((leader) => formatLeader(leader, tables)).join('; ')}`;
+    return `${label}: ${leaders.map((leader) => formatLeader(leader, group, display)).join('; ')}`;
   });
   if (lines.length === 0) return '';
   const title = joinDetails([

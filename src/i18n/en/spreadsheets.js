@@ -22,6 +22,7 @@ export default {
     columnsTitle: 'Columns in the file',
     unnamedColumn: 'Column {{number}}',
     notUsed: 'Not used',
+    eventRank: '{{event}} place',
     fields: {
       fullName: 'Full name',
       firstName: 'First name',

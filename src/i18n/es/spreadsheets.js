@@ -23,6 +23,7 @@ export default {
     columnsTitle: 'Columnas del archivo',
     unnamedColumn: 'Columna {{number}}',
     notUsed: 'No se usa',
+    eventRank: '{{event}}: puesto',
     fields: {
       fullName: 'Nombre completo',
       firstName: 'Nombre',
@@ -67,7 +68,7 @@ export default {
       noMeetName: 'Pon nombre al torneo nuevo o elige otro',
     },
     newGymnasts: 'Altas',
-    newScores: 'Notas nuevas',
+    newScores: 'Notas',
     otherAdditions: 'Añade {{counts}}.',
     nothingNew: 'No hay nada nuevo que importar.',
     allUsed: 'Se usan todas',

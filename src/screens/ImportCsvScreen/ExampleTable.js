@@ -1,14 +1,20 @@
-import { View } from 'react-native';
-import { AppText, Row, useI18n } from '../../components';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, Row, useCompactFontScale, useI18n } from '../../components';
 import { CONTROL_RADIUS, createStyleHook, SPACING } from '../../theme';
+
+// The share of the window that one column needs at the default text size.
+const MIN_COLUMN_WIDTH = 80;
 
 /** A small spreadsheet that shows what the importer takes. */
 export default function ExampleTable() {
   const { t } = useI18n();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fontScale = useCompactFontScale();
+  const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
   const rows = t('csv.example')
     .split('\n')
-    .map((line) => line.split('|'));
+    .map((line) => line.split('|').slice(0, maxColumnCount));
 
   return (
     <View accessible style={styles.table}>

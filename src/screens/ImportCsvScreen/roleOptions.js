@@ -10,7 +10,7 @@ export function formatRole(role, t) {
   if (!role) return t('csv.notUsed');
   if (!role.event) return t(`csv.fields.${role.field}`);
   const event = formatEventShortName(role.event.item ?? role.event, t);
-  return role.field === 'eventRank' ? t('report.eventRank', { event }) : event;
+  return role.field === 'eventRank' ? t('csv.eventRank', { event }) : event;
 }
 
 /** Every role that a column can take, as `{ value, label, role }`. `roles` may hold new events. */

@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import {
   CardList,
   CheckRow,
+  NameText,
   OptionChip,
+  Row,
   Tag,
   useAffiliationTables,
   useI18n,
@@ -41,8 +43,18 @@ function EntryRow({ entry, onNumberPress, ...rowProps }) {
   return (
     <CheckRow
       title={name}
-      description={joinDetails([formatTeamInLevel(entry, tables, t), entry.gymnast.birthYear])}
-      trailing={entry.isAbsent && <Tag tone="warning" label={t('entries.absent')} />}
+      description={
+        <>
+          <NameText color="onSurfaceVariant">
+            {joinDetails([entry.gymnast.birthYear, formatTeamInLevel(entry, tables, t)])}
+          </NameText>
+          {entry.isAbsent && (
+            <Row>
+              <Tag tone="warning" label={t('entries.absent')} />
+            </Row>
+          )}
+        </>
+      }
       action={
         <OptionChip
           role="button"

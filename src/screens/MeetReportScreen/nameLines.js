@@ -35,14 +35,14 @@ function estimateWidth(text) {
 // A line can break after a space or a hyphen, but not within a detail that follows a "·".
 const SEGMENT_PATTERN = /·[^·]*|[^ ·-]+[ -]*|[ -]+/g;
 
-/** Fills up to `narrowLineCount` lines of `maxWidth` ems, and puts the rest on one more line. */
-function wrapText(text, maxWidth, narrowLineCount) {
-  if (narrowLineCount <= 0 || estimateWidth(text) <= maxWidth) return [text];
+/** `getMaxWidth(lineIndex)` is the width of each line, in ems. */
+function wrapText(text, getMaxWidth) {
+  if (estimateWidth(text) <= getMaxWidth(0)) return [text];
   const [firstSegment, ...segments] = text.match(SEGMENT_PATTERN);
   const lines = [firstSegment];
   for (const segment of segments) {
     const extendedLine = lines.at(-1) + segment;
-    if (lines.length > narrowLineCount || estimateWidth(extendedLine.trim()) <= maxWidth) {
+    if (estimateWidth(extendedLine.trim()) <= getMaxWidth(lines.length - 1)) {
       lines[lines.length - 1] = extendedLine;
     } else lines.push(segment.replace(/^· /, ''));
   }
@@ -50,13 +50,15 @@ function wrapText(text, maxWidth, narrowLineCount) {
 }
 
 /** Returns `{ nameLines, captionLines }`: one line each if they fit their widths, in points. */
-export function wrapNameAndCaption(name, caption, { nameWidth, captionWidth, fontScale }) {
-  const toEms = (width, variant) => width / (TEXT_VARIANTS[variant].fontSize * fontScale);
-  const nameLines = wrapText(name, toEms(nameWidth, 'titleSmall'), NARROW_LINE_COUNT);
-  const captionLines = wrapText(
-    caption,
-    toEms(captionWidth, 'bodySmall'),
-    NARROW_LINE_COUNT - nameLines.length,
-  );
+export function wrapNameAndCaption(name, caption, layout) {
+  function wrapVariant(text, variant, narrowWidth, firstLineIndex) {
+    const fontSize = TEXT_VARIANTS[variant].fontSize * layout.fontScale;
+    return wrapText(text, (lineIndex) => {
+      const isNarrow = firstLineIndex + lineIndex < NARROW_LINE_COUNT;
+      return (isNarrow ? narrowWidth : layout.middleWidth) / fontSize;
+    });
+  }
+  const nameLines = wrapVariant(name, 'titleSmall', layout.nameWidth, 0);
+  const captionLines = wrapVariant(caption, 'bodySmall', layout.captionWidth, nameLines.length);
   return { nameLines, captionLines };
 }

@@ -39,7 +39,7 @@ export function computeTableLayout({ events, rows }, tableWidth, fontScale) {
   const eventIds = events.map((event) => event.id);
   const minWidths = buildObject(eventIds, (id) => getMinEventWidth(id, rows) * fontScale);
   const headerHeight = TITLE_HEIGHT * fontScale + TOUCH_TARGET;
-  const sizes = { fontScale, totalWidth, lineHeight: LINE_HEIGHT * fontScale };
+  const sizes = { fontScale, totalWidth, middleWidth, lineHeight: LINE_HEIGHT * fontScale };
 
   if (sumValues(Object.values(minWidths)) + MIN_NAME_WIDTH * fontScale <= middleWidth) {
     const evenWidth = (middleWidth - PREFERRED_NAME_WIDTH) / events.length;
