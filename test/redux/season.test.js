@@ -12,6 +12,7 @@ import {
   selectGymnastResults,
   selectGymnasts,
   selectMeetsOfTeam,
+  selectProgressGymnast,
   selectRow,
   selectSeasonStartMonth,
   selectSettings,
@@ -164,6 +165,12 @@ test.each([
   const store = await createStore();
   store.dispatch(action);
   expect(selectMeetsOfTeam(store.getState(), TEAM_ID)[0].id).toBe('away-meet');
+});
+
+test('Progress defaults to a followed gymnast', async () => {
+  const store = await createStore();
+  store.dispatch(setFollowed(TESSA_ID, true));
+  expect(selectProgressGymnast(store.getState()).id).toBe(TESSA_ID);
 });
 
 describe('next season', () => {

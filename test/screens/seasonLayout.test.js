@@ -6,6 +6,13 @@ import { buildWeeklyDataset, splitAllAround, TEAM_SEASON_DATASET } from '../supp
 
 const getFontStyle = (variant) => ({ fontSize: TEXT_VARIANTS[variant].fontSize });
 
+async function openTeamPage() {
+  await launchApp(TEAM_SEASON_DATASET);
+  await openTab('Roster');
+  await pressButton(/^Northgate/);
+  await selectMenuItem('Northgate Varsity', 'View scores');
+}
+
 describe.each([
   { width: 320, eventVariant: 'scoreSmall', statVariant: 'scoreMedium', headerTotalCount: 0 },
   { width: 820, eventVariant: 'scoreMedium', statVariant: 'scoreLarge', headerTotalCount: 1 },
@@ -27,10 +34,14 @@ describe.each([
   });
 
   test(`a team’s header shows ${headerTotalCount} best total`, async () => {
-    await launchApp(TEAM_SEASON_DATASET);
-    await openTab('Roster');
-    await pressButton(/^Northgate/);
-    await selectMenuItem('Northgate Varsity', 'View scores');
+    await openTeamPage();
     expect(screen.queryAllByText('Best team total')).toHaveLength(headerTotalCount);
+  });
+
+  test('a team’s meet row has its outcome and total', async () => {
+    await openTeamPage();
+    expect(screen.getByRole('button', { name: /Lost by/ })).toHaveTextContent(
+      /Autumn DualLost by 0\.50035\.000/,
+    );
   });
 });

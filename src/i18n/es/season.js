@@ -34,7 +34,7 @@ export default {
   },
   season: {
     title: 'Temporada',
-    all: 'Todas las temporadas',
+    all: 'Todo el historial',
     choose: 'Elegir temporada',
     startMonth: 'La temporada empieza en',
     follow: 'Seguir en Inicio',

@@ -36,10 +36,11 @@ export const selectGymnastResults = (state, gymnastId, today) =>
     today,
   );
 
-/** The gymnast last shown on the Progress tab, or the first by name if she has been deleted. */
+/** The live gymnast last chosen in Progress, or else the first followed one, or else the first. */
 export function selectProgressGymnast(state) {
   const gymnast = selectGymnast(state, selectSettings(state).progressGymnastId);
-  return gymnast && !gymnast.deleted ? gymnast : selectGymnasts(state)[0];
+  if (gymnast && !gymnast.deleted) return gymnast;
+  return selectFollowedGymnasts(state)[0] ?? selectGymnasts(state)[0];
 }
 
 /** Who has scores in which meet, newest meet first. */

@@ -1,11 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { MeetRow, OverflowMenu, ScoreText, TeamRankDialog, useI18n } from '../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Caption,
+  MeetRow,
+  OverflowMenu,
+  Row,
+  ScoreText,
+  TeamRankDialog,
+  useI18n,
+  useIsNarrow,
+} from '../../components';
 import { formatTeamMeetOutcome } from '../../domain';
 
 export default function TeamMeetRow({ teamMeet, today }) {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const [isEditingRank, setIsEditingRank] = useState(false);
   const { meet, result } = teamMeet;
   const editRankAction = {
@@ -13,13 +24,26 @@ export default function TeamMeetRow({ teamMeet, today }) {
     label: t('teamRank.title'),
     onPress: () => setIsEditingRank(true),
   };
+  const outcome = formatTeamMeetOutcome(teamMeet, today, t);
+  const total = <ScoreText value={result.total} />;
+  const contentProps = isNarrow
+    ? {
+        details: [],
+        children: (
+          <Row>
+            <Caption style={styles.outcome}>{outcome}</Caption>
+            {total}
+          </Row>
+        ),
+      }
+    : { details: [outcome], trailing: total };
+
   return (
     <>
       <MeetRow
         meet={meet}
         showsYear={false}
-        details={[formatTeamMeetOutcome(teamMeet, today, t)]}
-        trailing={<ScoreText value={result.total} />}
+        {...contentProps}
         action={<OverflowMenu title={meet.name} actions={[editRankAction]} />}
         onPress={() => navigation.navigate('TeamResults', { meetId: meet.id })}
       />
@@ -34,3 +58,7 @@ export default function TeamMeetRow({ teamMeet, today }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { flex: 1 },
+});
