@@ -13,6 +13,7 @@ import {
   selectMeetTeamIds,
   selectNextEventTarget,
   selectNextGymnastId,
+  selectPageProgress,
   selectRoutine,
   undoNotice,
   updateFields,
@@ -164,4 +165,10 @@ describe('Next', () => {
       eventId: VAULT_ID,
     });
   });
+});
+
+test('the progress of a team includes the routine that it borrowed', () => {
+  store.dispatch(addToLineup(MEET_ID, LINEUP_KEY, ANN_ID));
+  const [vaultProgress] = selectPageProgress(store.getState(), { ...PAGE, teamId: VARSITY_ID });
+  expect(vaultProgress.expectedCount).toBe(3);
 });

@@ -59,7 +59,7 @@ export default function LineupPickerDialog({
     <OptionDialog title={title} options={options} onChange={onChange} onDismiss={onDismiss}>
       {options.length === 0 && <Caption>{t('lineup.noCandidates')}</Caption>}
       <ActionButton
-        emphasis="tonal"
+        emphasis="text"
         icon="plus"
         label={t('add.gymnasts')}
         onPress={() => navigation.navigate('GymnastForm', { teamId: lineupKey.teamId })}

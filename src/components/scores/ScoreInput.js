@@ -12,7 +12,7 @@ import {
 import { useCompactFontScale, useFocusedKey } from '../ui';
 
 // `content` is what the longest valid text needs at the default font scale.
-const WIDTHS = { regular: { min: 96, content: 80 }, small: { min: 52, content: 42 } };
+const WIDTHS = { regular: { min: 96, content: 83 }, small: { min: 52, content: 42 } };
 const MAX_TEXT_LENGTH = 16;
 
 export function useScoreInputWidth({ isSmall = false } = {}) {

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import { buildObject, groupBy, sumValues } from '../collections';
 import { getOwnedRows, isLive, listMeetRows } from '../rows';
-import { getGroup } from './groups';
+import { getGroup, getRoutineLevelId } from './groups';
 import { groupEventsByGender } from './meetEvents';
 import { hasScore, isCounted, isInLineup, isPending } from './routines';
 import { listRosterlessTeamIds, listTeamRecords } from './teamRecords';
@@ -15,14 +15,20 @@ const isAwaited = (routine, entry, sheet) =>
     (row) => isLive(row) && row.eventId === routine.event.id && row.gender === entry.gymnast.gender,
   );
 
+/** A borrowed routine matches the team that it counts for. A null filter matches every routine. */
+export const matchesRoutineFilters = (routine, entry, sheet, { teamId, levelId }) =>
+  (!teamId || routine.teamId === teamId) &&
+  (!levelId || getRoutineLevelId(routine, entry, sheet) === levelId);
+
 /**
- * Returns `{ event, scoredCount, expectedCount, bestValue, isContested }` for each event on the score
- * sheet of any of `entries`. An optional event is not contested until it has a score or a line-up.
+ * Returns `{ event, scoredCount, expectedCount, bestValue, isContested }` for each event with a routine
+ * that matches `filters`. An optional event is not contested until it has a score or a line-up.
  */
-export function listEventProgress(sheet, entries = sheet.entries) {
+export function listEventProgress(sheet, filters = {}) {
   const progressByEvent = new Map();
-  for (const entry of entries) {
+  for (const entry of sheet.entries) {
     for (const routine of entry.routines) {
+      if (!matchesRoutineFilters(routine, entry, sheet, filters)) continue;
       const { event } = routine;
       if (!progressByEvent.has(event)) {
         progressByEvent.set(event, {

@@ -1,7 +1,7 @@
 import { getOnlyItem, groupBy, listUnique } from '../collections';
 import { formatGymnastName, formatTeamName } from '../labels';
 import { findEntryWithNumber, formatEntryNumber } from '../reports';
-import { getRoutineLevelId, hasScore, isInLineup } from '../scoring';
+import { getRoutineLevelId, hasScore, isInLineup, matchesRoutineFilters } from '../scoring';
 import { listRoutineItems, sortLineup } from '../scoring/lineups';
 import { compareText } from '../text';
 
@@ -23,7 +23,7 @@ export const formatScoringName = (entry, meet) =>
     .filter(Boolean)
     .join(' ');
 
-function buildTeamSection(id, teamItems, sheet, levelId) {
+function buildTeamSection(id, teamItems, sheet, filters) {
   const getLevelId = ({ entry, routine }) => getRoutineLevelId(routine, entry, sheet);
   const lineup = sortLineup(teamItems);
   const hasLineup = lineup.length > 0;
@@ -31,7 +31,7 @@ function buildTeamSection(id, teamItems, sheet, levelId) {
     ({ routine }) => !isInLineup(routine) && hasScore(routine),
   );
   const items = (hasLineup ? [...lineup, ...scoredReserves] : teamItems).filter(
-    (item) => !levelId || getLevelId(item) === levelId,
+    ({ entry, routine }) => matchesRoutineFilters(routine, entry, sheet, filters),
   );
   return {
     id,
@@ -65,12 +65,12 @@ function orderByNumber(sections) {
 /** Returns the EventSections of `eventId`. A null `teamId` or `levelId` matches every routine. */
 export function buildEventSections(sheet, tables, eventId, teamId, levelId) {
   const itemsBySection = groupBy(
-    listRoutineItems(sheet, eventId).filter(({ routine }) => !teamId || routine.teamId === teamId),
+    listRoutineItems(sheet, eventId),
     ({ entry, routine }) => `${routine.teamId}/${entry.gymnast.gender}`,
   );
   const getName = (section) => formatTeamName(tables.teams[section.teamId], tables);
   const sections = [...itemsBySection]
-    .map(([id, items]) => buildTeamSection(id, items, sheet, levelId))
+    .map(([id, items]) => buildTeamSection(id, items, sheet, { teamId, levelId }))
     .filter((section) => section.items.length > 0)
     .sort(
       (left, right) => compareText(getName(left), getName(right)) || compareText(left.id, right.id),

@@ -4,7 +4,6 @@ import {
   buildEventLayout,
   buildEventSections,
   buildReusedLineupEdits,
-  filterEntries,
   findAverageValue,
   findGymnastSection,
   findNextEvent,
@@ -39,8 +38,7 @@ export const selectEventLayout = createSelector([selectEventSections], buildEven
 
 export const selectPageProgress = createSelector(
   [selectPageSheet, ...PAGE_FILTERS],
-  (sheet, teamId, levelId) =>
-    listEventProgress(sheet, filterEntries(sheet.entries, { teamId, levelId })),
+  (sheet, teamId, levelId) => listEventProgress(sheet, { teamId, levelId }),
 );
 
 /** The numbers of the listed gymnasts. Only a hosted meet has any. */

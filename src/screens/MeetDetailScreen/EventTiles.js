@@ -32,10 +32,10 @@ function describeBest({ bestValue }, t) {
  * One tile per event, with its progress or, if `showsBest`, its best score. A meet with women's and
  * men's events has a group for each gender.
  */
-export default function EventTiles({ sheet, entries, showsBest, onSelect }) {
+export default function EventTiles({ sheet, filters, showsBest, onSelect }) {
   const { t } = useI18n();
 
-  const eventProgress = listEventProgress(sheet, entries);
+  const eventProgress = listEventProgress(sheet, filters);
   const events = eventProgress.map(({ event }) => event);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>
     events.some((event) => event.gender === gender),

@@ -46,7 +46,7 @@ export default function MeetDetailScreen({ navigation, route }) {
   const [isAddingEntry, setIsAddingEntry] = useState(false);
 
   const { teamId, levelId } = filters;
-  const { status, filteredEntries, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
+  const { status, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
 
   // Reads the store, because a handler that depended on `sheet` would re-render every row on a save.
   function openScoreEntry(gymnastId) {
@@ -68,7 +68,7 @@ export default function MeetDetailScreen({ navigation, route }) {
     <>
       <EventTiles
         sheet={sheet}
-        entries={filteredEntries}
+        filters={{ teamId, levelId }}
         showsBest={isPast}
         onSelect={(eventId) =>
           navigation.navigate('EventScoring', { meetId, eventId, teamId, levelId })

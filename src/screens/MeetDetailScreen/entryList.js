@@ -37,5 +37,5 @@ export function filterSheet(sheet, chosenFilters) {
     sheet,
     searchEntries(filteredEntries, filters.query),
   );
-  return { status, filteredEntries, entriesByStatus, listedEntries: entriesByStatus[status] };
+  return { status, entriesByStatus, listedEntries: entriesByStatus[status] };
 }
