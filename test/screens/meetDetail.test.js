@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildDataset, patchDataset } from '../support/buildDataset';
+import { createRow } from '../../src/domain';
+import { buildDataset, MEET_ID, patchDataset } from '../support/buildDataset';
 import { launchApp, openMeet, pressButton, pressControl, typeText } from '../support/renderApp';
 
 const SCORES = { 'Maya Alvarez': [9.25], 'Tessa Chen': [8], 'Ann Lee': [] };
@@ -21,6 +22,21 @@ test('a past meet’s event tiles show the best score in place of a count', asyn
   await launchMeet(buildMeet({ date: PAST_DATE }));
   expect(getButton(/^Vault/)).toHaveTextContent('VaultBest9.250');
   expect(screen.queryByText(/\d of \d/)).not.toBeOnTheScreen();
+});
+
+test('a meet lists everyone if its only unscored gymnast has scratched every event', async () => {
+  const dataset = buildMeet();
+  const routines = dataset.events
+    .filter(({ gender }) => gender === 'F')
+    .map(({ id: eventId }) =>
+      createRow(
+        'routines',
+        { meetId: MEET_ID, gymnastId: 'ann-lee', eventId, isScratched: true },
+        { now: 1 },
+      ),
+    );
+  await launchMeet({ ...dataset, routines });
+  expect(screen.getByRole('radio', { name: 'All 3' })).toBeChecked();
 });
 
 describe('an ordinary meet', () => {

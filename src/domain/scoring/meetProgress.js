@@ -63,6 +63,8 @@ export function computeMeetProgress(sheet) {
 export const listPendingRoutines = (entry, sheet) =>
   entry.routines.filter((routine) => isAwaited(routine, entry, sheet) && isContested(routine));
 
+const hasPendingRoutine = (entry, sheet) => listPendingRoutines(entry, sheet).length > 0;
+
 /**
  * Returns a predicate for the entries that are presumed not to compete: they have no score and are
  * in no line-up, although their group has started and their team has its top N without them. In a
@@ -93,9 +95,8 @@ function isAwaitingTotals(teamId, sheet) {
 const isAwaitingResults = weakMapMemoize((sheet) => {
   const isNoShow = createNoShowPredicate(sheet);
   return (
-    sheet.entries.some(
-      (entry) => listPendingRoutines(entry, sheet).length > 0 && !isNoShow(entry),
-    ) || listRosterlessTeamIds(sheet).some((teamId) => isAwaitingTotals(teamId, sheet))
+    sheet.entries.some((entry) => hasPendingRoutine(entry, sheet) && !isNoShow(entry)) ||
+    listRosterlessTeamIds(sheet).some((teamId) => isAwaitingTotals(teamId, sheet))
   );
 });
 
@@ -126,11 +127,11 @@ export function buildFinishingEdits(sheet) {
   return edits;
 }
 
-export function groupEntriesByStatus(sheet, entries) {
-  const pendingEntries = entries.filter((entry) => listPendingRoutines(entry, sheet).length > 0);
-  return {
-    unscored: pendingEntries.filter((entry) => !entry.hasScores),
-    partial: pendingEntries.filter((entry) => entry.hasScores),
-    all: entries,
-  };
-}
+export const isAwaitingFirstScore = (entry, sheet) =>
+  !entry.hasScores && hasPendingRoutine(entry, sheet);
+
+export const groupEntriesByStatus = (sheet, entries) => ({
+  unscored: entries.filter((entry) => isAwaitingFirstScore(entry, sheet)),
+  partial: entries.filter((entry) => entry.hasScores && hasPendingRoutine(entry, sheet)),
+  all: entries,
+});

@@ -4,6 +4,7 @@ import {
   findEntryWithNumber,
   formatGymnastName,
   groupEntriesByStatus,
+  isAwaitingFirstScore,
 } from '../../domain';
 
 export const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
@@ -19,11 +20,10 @@ function searchEntries(entries, query) {
   );
 }
 
-function getDefaultStatus({ entries, scoredEntries }, query) {
-  const isEveryoneScored =
-    scoredEntries.length > 0 && entries.every((entry) => entry.hasScores || entry.isAbsent);
-  return isEveryoneScored || query !== '' ? 'all' : 'unscored';
-}
+const getDefaultStatus = (sheet, query) =>
+  query === '' && sheet.entries.some((entry) => isAwaitingFirstScore(entry, sheet))
+    ? 'unscored'
+    : 'all';
 
 /**
  * `chosenFilters` has the shape of NO_FILTERS. Its `status` is null until the user chooses one. A
