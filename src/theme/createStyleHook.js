@@ -14,3 +14,8 @@ export function createStyleHook(getStyles) {
     return getCachedStyles(useTheme());
   };
 }
+
+/** A text style for each colour role. */
+export const useColorStyles = createStyleHook(({ elevation, ...colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

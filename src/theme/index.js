@@ -1,4 +1,4 @@
-export { createStyleHook } from './createStyleHook';
+export { createStyleHook, useColorStyles } from './createStyleHook';
 export { FONT_ASSETS, FONT_FAMILIES } from './fonts';
 export * from './metrics';
 export { THEMES } from './themes';

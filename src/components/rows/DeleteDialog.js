@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { countUserRows, formatRowCounts } from '../../domain';
 import { deleteRow, selectDependents, setHasLeft } from '../../redux';
@@ -26,7 +25,6 @@ function DepartureOffer({ gymnastId, onAccepted }) {
 
 export default function DeleteDialog({ tableName, id, name, onDeleted, onDismiss }) {
   const { t } = useI18n();
-  const { colors } = useTheme();
   const dispatch = useDispatch();
   const row = useRow(tableName, id);
   const dependents = useSelector((state) => selectDependents(state, tableName, id));
@@ -35,8 +33,8 @@ export default function DeleteDialog({ tableName, id, name, onDeleted, onDismiss
   // Deleting a gymnast's scores changes old team results, which marking her as left does not.
   const offersDeparture = tableName === 'gymnasts' && rowCounts.scores > 0 && !row.hasLeft;
   const deleteButtonProps = offersDeparture
-    ? { emphasis: 'text', textColor: colors.error }
-    : { buttonColor: colors.error, textColor: colors.onError };
+    ? { emphasis: 'text', textColor: 'error' }
+    : { buttonColor: 'error', textColor: 'onError' };
 
   function confirmDeletion() {
     onDismiss();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Appbar, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
 import { NameText, useI18n } from '../ui';
 
@@ -11,12 +12,13 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const isTab = navigation.getState().type === 'tab';
 
   return (
-    <View style={styles.background}>
+    <View style={[styles.background, { paddingTop: insets.top }]}>
       <View style={CENTERED_COLUMN}>
-        <Appbar.Header mode="small" style={styles.bar}>
+        <View style={styles.bar}>
           {!isTab && (
             <Appbar.BackAction
               accessibilityLabel={t('common.back')}
@@ -35,8 +37,8 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
               </NameText>
             )}
           </View>
-          <View style={styles.actions}>{actions}</View>
-        </Appbar.Header>
+          {actions}
+        </View>
         {children}
       </View>
     </View>
@@ -45,9 +47,13 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
 
 const useStyles = createStyleHook((colors) => ({
   background: { backgroundColor: colors.header },
-  bar: { height: 'auto', minHeight: MIN_BAR_HEIGHT, backgroundColor: colors.header },
+  bar: {
+    minHeight: MIN_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
   back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
   titles: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   tabTitles: { paddingLeft: SPACING.md },
-  actions: { flexDirection: 'row' },
 }));

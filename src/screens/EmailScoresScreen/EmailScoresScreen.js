@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
@@ -31,7 +30,6 @@ import useGymnastSelection from './useGymnastSelection';
 export default function EmailScoresScreen({ route: { params = {} } }) {
   const { t } = useI18n();
 
-  const { colors } = useTheme();
   const store = useStore();
   const participation = useSelector(selectParticipation);
   const readDisplay = useDisplayReader();
@@ -115,7 +113,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
         selection.ids.length > 0 && (
           <ActionButton
             emphasis="text"
-            textColor={colors.onHeader}
+            textColor="onHeader"
             label={t('emailScores.clearGymnasts')}
             onPress={() => selection.changeIds([])}
           />

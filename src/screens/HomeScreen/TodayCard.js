@@ -1,4 +1,3 @@
-import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
@@ -42,7 +41,6 @@ function RoutineProgress({ meetId }) {
 
 export default function TodayCard({ meet }) {
   const { t } = useI18n();
-  const { colors } = useTheme();
   const styles = useStyles();
   const today = useToday();
   const openMeet = useMeetOpener();
@@ -71,8 +69,8 @@ export default function TodayCard({ meet }) {
       {renderStatus()}
       <ActionButton
         {...getActionProps(hasStarted, isInProgress, t)}
-        buttonColor={colors.gold}
-        textColor={colors.onMedal}
+        buttonColor="gold"
+        textColor="onMedal"
         onPress={() => openMeet(meet.id)}
       />
     </Panel>

@@ -1,6 +1,6 @@
-import { TouchableRipple } from 'react-native-paper';
 import { createStyleHook, TOUCH_TARGET } from '../../../theme';
 import { AppIcon } from '../icons';
+import Touchable from './Touchable';
 
 /**
  * `label` is the accessible name. It is on every row of long lists, where IconButton is too slow.
@@ -16,8 +16,7 @@ export default function IconAction({
 }) {
   const styles = useStyles();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -25,7 +24,7 @@ export default function IconAction({
       onPress={() => onPress()}
     >
       <AppIcon name={icon} color={color} size={size} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

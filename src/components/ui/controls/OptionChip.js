@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { CONTROL_RADIUS, createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
 import { AppIcon, EventIcon } from '../icons';
 import { AppText } from '../text';
+import Touchable from './Touchable';
 
 // Paper's Chip has a 32-point target, and its trailing icon is a second button.
 export default function OptionChip({
@@ -17,12 +17,7 @@ export default function OptionChip({
   const styles = useStyles();
   const color = isActive ? 'onPrimaryContainer' : 'onSurface';
   return (
-    <TouchableRipple
-      borderless
-      aria-label={label}
-      style={[styles.target, style]}
-      {...touchableProps}
-    >
+    <Touchable aria-label={label} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.chip, isActive && styles.activeChip]}>
         {event && <EventIcon event={event} color={color} size={20} />}
         {icon && <AppIcon name={icon} color={color} size={18} />}
@@ -37,7 +32,7 @@ export default function OptionChip({
         </AppText>
         {trailingIcon && <AppIcon name={trailingIcon} color={color} size={18} />}
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { createStyleHook, SPACING, TOUCH_TARGET } from '../../../theme';
 import { AppIcon } from '../icons';
 import { AppText } from '../text';
+import Touchable from './Touchable';
 
 // The rest of the width goes to labels that need more than an even share.
 const EVENLY_SHARED_PERCENT = 85;
@@ -20,7 +20,7 @@ export default function Segments({ label, options, value, onChange }) {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimaryContainer' : 'onSurface';
         return (
-          <TouchableRipple
+          <Touchable
             key={option.value}
             role="radio"
             aria-label={option.label}
@@ -33,18 +33,16 @@ export default function Segments({ label, options, value, onChange }) {
             ]}
             onPress={() => onChange(option.value)}
           >
-            <View style={styles.content}>
-              {option.icon && <AppIcon name={option.icon} color={color} size={18} />}
-              <AppText
-                isCompact
-                variant={isSelected ? 'titleSmall' : 'labelLarge'}
-                color={color}
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </TouchableRipple>
+            {option.icon && <AppIcon name={option.icon} color={color} size={18} />}
+            <AppText
+              isCompact
+              variant={isSelected ? 'titleSmall' : 'labelLarge'}
+              color={color}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
         );
       })}
     </View>
@@ -64,16 +62,14 @@ const useStyles = createStyleHook((colors) => ({
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     marginVertical: -1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
   },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   selected: { backgroundColor: colors.primaryContainer },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
+
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,20 +1,18 @@
-import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { CARD_RADIUS, createStyleHook } from '../../../theme';
+import Touchable from './Touchable';
 
 /** A small card that is a button. */
 export default function Tile({ label, style, contentStyle, onPress, children }) {
   const styles = useStyles();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={label}
-      style={[styles.tile, style]}
+      style={[styles.tile, contentStyle, style]}
       onPress={onPress}
     >
-      <View style={contentStyle}>{children}</View>
-    </TouchableRipple>
+      {children}
+    </Touchable>
   );
 }
 

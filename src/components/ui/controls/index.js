@@ -6,3 +6,4 @@ export { default as OptionChip } from './OptionChip';
 export { default as SearchField } from './SearchField';
 export { default as Segments } from './Segments';
 export { default as Tile } from './Tile';
+export { default as Touchable } from './Touchable';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTheme } from 'react-native-paper';
 import { useI18n } from '../hooks';
 import AppDialog from './AppDialog';
 
@@ -10,7 +9,6 @@ import AppDialog from './AppDialog';
  */
 export default function LeaveGuard({ title, message, shouldConfirm, onStay, onLeave }) {
   const { t } = useI18n();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -48,7 +46,7 @@ export default function LeaveGuard({ title, message, shouldConfirm, onStay, onLe
       confirmAction={{
         label: t('leave.discard'),
         emphasis: 'text',
-        textColor: colors.error,
+        textColor: 'error',
         onPress: leaveScreen,
       }}
       onDismiss={stayOnScreen}

@@ -1,5 +1,5 @@
-import { TouchableRipple } from 'react-native-paper';
 import { CONTROL_RADIUS, createStyleHook, SPACING } from '../../../theme';
+import { Touchable } from '../controls';
 import { AppIcon } from '../icons';
 import { Row } from '../layout';
 import { NameText } from '../text';
@@ -9,8 +9,7 @@ import { FIELD_HEIGHT } from './Field';
 export default function FieldButton({ label, text, placeholder, icon, hasError, onPress }) {
   const styles = useStyles();
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={`${label}, ${text ?? placeholder}`}
       style={styles.button}
@@ -27,7 +26,7 @@ export default function FieldButton({ label, text, placeholder, icon, hasError, 
         </NameText>
         <AppIcon name={icon} color="onSurfaceVariant" />
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

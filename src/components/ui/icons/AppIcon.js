@@ -1,7 +1,24 @@
-import { Icon, useTheme } from 'react-native-paper';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, Text } from 'react-native';
+import { useColorStyles } from '../../../theme';
 
-/** `color` names a theme role. */
-export default function AppIcon({ name, color = 'primary', size = 24 }) {
-  const { colors } = useTheme();
-  return <Icon source={name} color={colors[color]} size={size} />;
+/**
+ * Decorative. `color` names a theme role. It draws the glyph itself, because the fonts are loaded at
+ * startup and the libraries' icons mount four more components each.
+ */
+export default function AppIcon({ name, color = 'primary', size }) {
+  const colorStyles = useColorStyles();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, colorStyles[color], size && { fontSize: size }]}
+    >
+      {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: 24 },
+});

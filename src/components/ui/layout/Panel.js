@@ -1,14 +1,10 @@
-import { Surface } from 'react-native-paper';
+import { View } from 'react-native';
 import { CARD_RADIUS, createStyleHook, SPACING } from '../../../theme';
 
 /** A padded card. */
 export default function Panel({ style, children }) {
   const styles = useStyles();
-  return (
-    <Surface mode="flat" style={[styles.panel, style]}>
-      {children}
-    </Surface>
-  );
+  return <View style={[styles.panel, style]}>{children}</View>;
 }
 
 const useStyles = createStyleHook((colors) => ({

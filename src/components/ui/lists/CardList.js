@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
 import { Column, InputScrollView, useScrollProps } from '../layout';
 import { SectionTitle } from '../text';
@@ -23,12 +23,12 @@ export default function CardList({
   const scrollProps = useScrollProps();
 
   const renderCell = ({ item: { section, item, isFirst, isLast } }) => (
-    <View style={isLast && styles.spaced}>
+    <>
       {isFirst && section.title && <SectionTitle>{section.title}</SectionTitle>}
-      <CardCell isFirst={isFirst} isLast={isLast}>
+      <CardCell isFirst={isFirst} isLast={isLast} style={isLast && styles.lastCell}>
         {renderItem(item, section)}
       </CardCell>
-    </View>
+    </>
   );
 
   return (
@@ -47,5 +47,6 @@ export default function CardList({
 }
 
 const styles = StyleSheet.create({
+  lastCell: { marginBottom: SPACING.md },
   spaced: { paddingBottom: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { SPACING } from '../../../theme';
+import { Touchable } from '../controls';
 import { AppIcon } from '../icons';
 import { AppText, NameText } from '../text';
 
@@ -27,45 +27,50 @@ export default function ListRow({
   ...touchableProps
 }) {
   const RowText = wraps ? AppText : NameText;
-  const content = (
-    <View>
-      <View style={[styles.content, isDense && styles.dense, action && styles.beforeAction, style]}>
-        {icon ? <AppIcon name={icon} color={color} /> : leading}
-        <View style={styles.fill}>
-          <RowText variant="titleMedium" color={color}>
-            {title}
-          </RowText>
-          {Boolean(description) &&
-            (isValidElement(description) ? (
-              description
-            ) : (
-              <RowText color="onSurfaceVariant">{description}</RowText>
-            ))}
-        </View>
-        {trailing}
-        {hasChevron && <AppIcon name="chevron-right" color="onSurfaceVariant" />}
+  const lineStyle = [styles.content, isDense && styles.dense, action && styles.beforeAction, style];
+  const line = (
+    <>
+      {icon ? <AppIcon name={icon} color={color} /> : leading}
+      <View style={styles.fill}>
+        <RowText variant="titleMedium" color={color}>
+          {title}
+        </RowText>
+        {Boolean(description) &&
+          (isValidElement(description) ? (
+            description
+          ) : (
+            <RowText color="onSurfaceVariant">{description}</RowText>
+          ))}
       </View>
-      {children && <View style={styles.details}>{children}</View>}
-    </View>
+      {trailing}
+      {hasChevron && <AppIcon name="chevron-right" color="onSurfaceVariant" />}
+    </>
   );
 
+  // Rows fill long lists, so a view is added only where `children` or `action` needs one.
+  const contentStyle = [!children && lineStyle, action && styles.fill];
+  const content = children ? (
+    <>
+      <View style={lineStyle}>{line}</View>
+      <View style={styles.details}>{children}</View>
+    </>
+  ) : (
+    line
+  );
+  const target = onPress ? (
+    <Touchable role="button" style={contentStyle} onPress={() => onPress()} {...touchableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={contentStyle}>
+      {content}
+    </View>
+  );
+  if (!action) return target;
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <TouchableRipple
-          role="button"
-          style={styles.fill}
-          onPress={() => onPress()}
-          {...touchableProps}
-        >
-          {content}
-        </TouchableRipple>
-      ) : (
-        <View accessible style={styles.fill}>
-          {content}
-        </View>
-      )}
-      {action && <View style={styles.action}>{action}</View>}
+      {target}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }

@@ -13,6 +13,8 @@ export const listCells = (sections) =>
 export const VIRTUALIZATION_PROPS = {
   initialNumToRender: 11,
   maxToRenderPerBatch: 6,
+  // Otherwise each batch also renders every row that is already mounted.
+  strictMode: true,
   // Two screens of rows on either side of the visible ones, instead of the default ten.
   windowSize: 5,
   // On Android, clipping takes the focus from off-screen inputs and ignores transforms.

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { createStyleHook, MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS } from '../../../theme';
+import { MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS, useColorStyles } from '../../../theme';
 
 /**
  * `color` names a theme role. `isCompact` caps text scaling where the layout cannot grow. Unlike
@@ -23,7 +23,3 @@ export default function AppText({
 }
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
-
-const useColorStyles = createStyleHook(({ elevation, ...colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
-);
