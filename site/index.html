@@ -125,9 +125,10 @@
         <h1>Chalkbook <span>Help</span></h1>
         <p>Gymnastics scores on your phone. No account, and no signal needed.</p>
         <nav aria-label="Topics">
-          <a href="#score">Scoring</a> <a href="#reports">Reports</a>
-          <a href="#progress">Progress</a> <a href="#sync">Two phones</a>
-          <a href="#backup">Backup</a> <a href="#csv">CSV</a> <a href="#password">Password</a>
+          <a href="#score">Scoring</a> <a href="#team">Team meets</a> <a href="#reports">Results</a>
+          <a href="#hosting">Hosting</a> <a href="#progress">Seasons</a>
+          <a href="#csv">Spreadsheets</a> <a href="#sync">Two phones</a>
+          <a href="#backup">Backup</a> <a href="#password">Password</a>
           <a href="#feedback">Feedback</a>
         </nav>
       </div>
@@ -136,7 +137,9 @@
       <section id="score">
         <h2>Score a meet</h2>
         <ol>
-          <li>Add a school, a team and its gymnasts from <b>Home</b> or <b>Roster</b>.</li>
+          <li>
+            On <b>Home</b>, tap <b>Add a gymnast</b>, or <a href="#csv">import your roster</a>.
+          </li>
           <li>Tap <b>New Meet</b> and tick the teams that compete.</li>
           <li>
             Tap an event, type each score and tap <b>Next</b>. A green tick means it is stored. Or
@@ -167,79 +170,149 @@
           Zero is a score; an empty field is none. The All Around says “partial” until every event
           is in.
         </p>
+        <ul>
+          <li>
+            <b>Wrong score?</b> Type over it, or tap <b>Undo</b>. If it belongs to someone else,
+            choose <b>Move this score</b> from the dots.
+          </li>
+          <li><b>Several judges, or D and E?</b> Tap the calculator above the keyboard.</li>
+          <li>
+            <b>Interrupted?</b> What you typed is kept, and Home offers <b>Continue typing</b>.
+          </li>
+          <li>
+            <b>An old season?</b> A meet remembers each gymnast’s team and level. Correct them with
+            <b>Change team or level</b> under her scores.
+          </li>
+        </ul>
         <p>
-          A meet remembers the team and level that each gymnast had. When you type in an old season,
-          use <b>Change team or level</b> under her scores. Your own events, levels and meet types
-          are under <b>Settings</b>, where one tap adds the Xcel divisions, or Varsity and JV as
-          levels so that they can be ranked apart.
+          Your own events, levels and meet types are under <b>Settings</b>, where one tap adds the
+          Xcel divisions, or Varsity and JV as levels.
+        </p>
+      </section>
+      <section id="team">
+        <h2>Run a team meet</h2>
+        <ol>
+          <li>
+            In the meet’s form, set how many <b>Top scores</b> count. <b>Add opponent</b> needs only
+            a school’s name.
+          </li>
+          <li>
+            Open <b>Line-ups</b> and tap the names in order. A routine’s dots mark an exhibition or
+            a scratch, or count it for another team.
+          </li>
+          <li>
+            Score by event. The button above the list jumps to the other team’s next routine, and
+            the scoreboard follows.
+          </li>
+          <li>
+            In <b>Team Results</b>, tap a team to see which scores count. Its dots add a deduction,
+            or take an opponent’s event totals.
+          </li>
+        </ol>
+        <p>
+          A winner is named once every routine is in. If some never will be, choose
+          <b>Finish meet</b> in the meet’s menu.
         </p>
       </section>
       <section id="reports">
         <h2>Send the results</h2>
         <ul>
           <li>
-            <b>Meet Report</b> ranks the gymnasts. Tap a column to sort, and pick a level to rank it
-            alone. <b>Email</b> attaches exactly the rows that you see, as a page to print (HTML), a
-            spreadsheet (CSV) or both.
+            <b>Meet Report</b> places each gymnast within her level and division. Tap a column to
+            sort. <b>Email</b> attaches exactly the rows that you see, as a page (HTML), a
+            spreadsheet (CSV) or both. The printer icon prints it or saves a PDF.
           </li>
           <li>
-            <b>Team Results</b> adds each team’s top scores on every event. Set how many count, and
-            tap a team to see which did.
+            <b>Email scores</b>, on the Meets tab, sends chosen gymnasts from chosen meets. For one
+            family, open the gymnast and tap <b>Email</b>.
           </li>
           <li>
-            <b>Email scores</b>, on the Meets tab, sends chosen gymnasts from chosen meets, each
-            placed within her level. For one family, open the gymnast and tap <b>Email</b>.
+            <b>Share score</b>, at the top of a gymnast’s scores, makes a short text message. The
+            menu beside it makes a picture.
           </li>
-          <li><b>Share score</b>, at the top of a gymnast’s scores, makes a short text message.</li>
         </ul>
-        <p>Without a mail app, Chalkbook offers your other apps instead.</p>
+        <p>
+          For Gmail on an iPhone, or any other app, tap <b>Share</b> instead of <b>Open email</b>.
+        </p>
+      </section>
+      <section id="hosting">
+        <h2>Host a meet</h2>
+        <ol>
+          <li>
+            In the meet’s form, open <b>Hosting, places and events</b> and turn on
+            <b>I’m hosting this meet</b>.
+          </li>
+          <li>In <b>Entries</b>, give out divisions and numbers, and mark who is absent.</li>
+          <li>While scoring, type a card’s number in <b>Find by number</b>.</li>
+          <li>
+            <b>Awards</b> steps through each group, ending with first place. It also prints the list
+            and the score cards.
+          </li>
+        </ol>
       </section>
       <section id="progress">
-        <h2>Follow a gymnast</h2>
+        <h2>Follow a season</h2>
+        <ul>
+          <li><b>Follow on Home</b>, in a gymnast’s menu, keeps her latest result in view.</li>
+          <li><b>Add places</b>, under her scores, records the places that were announced.</li>
+          <li>
+            <b>Progress</b> charts any event. Her best and average are for her latest level, and
+            leave out zeros and partial All Arounds.
+          </li>
+          <li>
+            A <b>target</b>, such as 36.000 twice to move up, shows how far she has to go. Add one
+            with the flag on Progress.
+          </li>
+          <li>
+            <b>View scores</b>, in a team’s menu, has everyone’s averages and the team’s totals.
+          </li>
+          <li>
+            <b>Next season</b>, in the Roster’s menu, moves gymnasts up or marks who has left. Past
+            meets stay as they were.
+          </li>
+        </ul>
+      </section>
+      <section id="csv">
+        <h2>Bring in a spreadsheet</h2>
         <p>
-          On <b>Progress</b>, pick a gymnast and an event. Her best is marked in gold. A partial All
-          Around is drawn hollow and left out of her best and average.
+          Choose <b>Import CSV</b> in the menu of Home, the Roster or a meet. It takes a roster, a
+          list of entries or a meet’s results, with one gymnast per row and a heading over each
+          column. Save the sheet as <b>CSV UTF-8</b>, or copy its cells and paste them.
+        </p>
+        <p>
+          Chalkbook asks about anything that is missing, and shows what is new and which rows have a
+          problem before anything changes. <b>Export CSV</b> writes your roster. It has no scores; a
+          backup does.
         </p>
       </section>
       <section id="sync">
         <h2>Score on two phones</h2>
         <ol>
           <li>
-            On each phone, open <b>Settings › Sync</b>, tap <b>Send file</b> and share it with the
-            other.
+            In the meet’s menu, choose <b>Send this meet</b>. To share everything, use
+            <b>Settings › Sync › Send file</b>.
           </li>
-          <li>Save the file that you receive, then tap <b>Choose file</b>.</li>
-          <li>Check the list of changes and tap <b>Sync</b>.</li>
+          <li>
+            On the other phone, save the file, open <b>Settings › Sync</b> and tap
+            <b>Choose file</b>.
+          </li>
+          <li>Check the list of changes and confirm. Send a file back the same way.</li>
         </ol>
         <p>
-          Repeat as often as you like, with any number of phones. A gymnast or meet that you both
-          typed becomes one, as long as the names (and the meet’s date) match. If you both scored
-          the same routine, the later score stays. If something shows up twice, edit one to match
-          the other and choose <b>Merge</b>.
+          Repeat as often as you like, with any number of phones on the same version of Chalkbook. A
+          gymnast or meet that you both typed becomes one, as long as the names (and the meet’s
+          date) match. If you gave one routine different scores, you choose which stays. If
+          something shows up twice, edit one to match the other and choose <b>Merge</b>.
         </p>
       </section>
       <section id="backup">
         <h2>Back up and restore</h2>
         <p>
-          <b>Settings › Backup</b> makes one file with everything. Keep it somewhere other than this
-          phone. <b>Restore</b> replaces all data with a backup, and can take you back to before any
-          of the last three restores or syncs that changed something.
-          <b>Import from the free edition</b> adds that edition’s scores to yours.
-        </p>
-      </section>
-      <section id="csv">
-        <h2>Bring in a roster</h2>
-        <p>
-          Make a spreadsheet with one gymnast per row and the columns <code>school</code>,
-          <code>team</code>, <code>team_gender</code>, <code>first_name</code>,
-          <code>last_name</code>, <code>gender</code> and <code>level</code>, in any order. You can
-          leave <code>team_gender</code> blank. Save it as <b>CSV UTF-8</b>, then choose
-          <b>Import CSV</b> in the Roster’s menu.
-        </p>
-        <p>
-          You see what is new, and any rows with a problem, before anything changes. Gymnasts who
-          are already on that team stay as they are, unless you tick the offer to update their
-          levels. <b>Export CSV</b> makes the same kind of file. It has no scores; a backup does.
+          In <b>Settings</b>, <b>Backup</b> and <b>Save to a folder</b> make one file with
+          everything. Keep it somewhere other than this phone. <b>Restore</b> replaces all data with
+          a backup. It can also take you back to before a recent restore, sync or import, or to the
+          copy that Chalkbook makes each day. <b>Import from the free edition</b> adds that
+          edition’s scores to yours.
         </p>
       </section>
       <section id="password">
