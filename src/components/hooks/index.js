@@ -1,5 +1,6 @@
 export { default as useAffiliationTables } from './useAffiliationTables';
 export { default as useAsyncAction, waitForPaint } from './useAsyncAction';
+export { default as useDeferredSelector } from './useDeferredSelector';
 export { default as useDisplayReader } from './useDisplayReader';
 export { default as useDoubleTapGuard } from './useDoubleTapGuard';
 export { default as useLockout } from './useLockout';

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { groupBy, listUnique } from '../collections';
 import { formatTeamName } from '../labels';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
@@ -134,5 +135,6 @@ export function rankTeamRecords(teamRecords, sheet, tables, levelFilter = null) 
  * The team results of a meet, which every screen and file shows. Returns a list of Standings.
  * `levelFilter` is null to sum each team whole, EACH_GROUP to split teams by level, or a level id.
  */
-export const buildTeamStandings = (sheet, tables, levelFilter = null) =>
-  rankTeamRecords(listTeamRecords(sheet), sheet, tables, levelFilter);
+export const buildTeamStandings = weakMapMemoize((sheet, tables, levelFilter = null) =>
+  rankTeamRecords(listTeamRecords(sheet), sheet, tables, levelFilter),
+);

@@ -82,10 +82,8 @@ export const selectMeetSheet = createSelector(
 export const selectMeetProgress = createSelector([selectMeetSheet], computeMeetProgress);
 
 /** See buildTeamStandings for `levelFilter`. */
-export const selectTeamStandings = createSelector(
-  [selectMeetSheet, selectTables, (_state, _meetId, levelFilter = null) => levelFilter],
-  buildTeamStandings,
-);
+export const selectTeamStandings = (state, meetId, levelFilter = null) =>
+  buildTeamStandings(selectMeetSheet(state, meetId), selectTables(state), levelFilter);
 
 export const selectMeetTeamIds = createSelector(
   [selectMeet, selectMeetRows, (state) => selectTables(state).teams],

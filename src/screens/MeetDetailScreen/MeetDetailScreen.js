@@ -104,7 +104,7 @@ export default function MeetDetailScreen({ navigation, route }) {
     >
       <CardList
         hasInputs
-        initialNumToRender={6}
+        initialNumToRender={4}
         windowSize={3}
         sections={[{ id: 'entries', items: listedEntries }]}
         header={header}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { MeetResultLine, Scoreboard, useToday } from '../../components';
+import { MeetResultLine, Scoreboard, useDeferredSelector, useToday } from '../../components';
 import { selectMeetResult, selectScoreboards } from '../../redux';
 import { SPACING } from '../../theme';
 
@@ -8,7 +8,8 @@ import { SPACING } from '../../theme';
 export default function MeetScore({ meetId, teamId }) {
   const today = useToday();
   const scoreboards = useSelector((state) => selectScoreboards(state, meetId, today));
-  const result = useSelector((state) => selectMeetResult(state, meetId, today));
+  // Ranking the teams of a large meet must not delay the return from a save.
+  const result = useDeferredSelector((state) => selectMeetResult(state, meetId, today));
   if (scoreboards.length === 0 && !result) return null;
 
   return (

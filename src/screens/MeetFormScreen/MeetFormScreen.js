@@ -97,6 +97,7 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
     <FormScreen form={form} onSave={saveMeet}>
       <RosterChecklist
         hasInputs
+        initialNumToRender={3}
         schools={schools}
         describeTeam={describeTeam}
         lockedTeamIds={scoredTeamIds}

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { TEXT_VARIANTS } from '../../theme';
 
 // A virtualized list needs each row's height before the row is laid out, so the line breaks come
@@ -49,16 +50,21 @@ function wrapText(text, getMaxWidth) {
   return lines.map((line) => line.trim());
 }
 
+function wrapVariant(layout, text, variant, narrowWidth, firstLineIndex) {
+  const fontSize = TEXT_VARIANTS[variant].fontSize * layout.fontScale;
+  return wrapText(text, (lineIndex) => {
+    const isNarrow = firstLineIndex + lineIndex < NARROW_LINE_COUNT;
+    return (isNarrow ? narrowWidth : layout.middleWidth) / fontSize;
+  });
+}
+
+// The gymnasts of a team share a caption.
+const wrapCaption = weakMapMemoize((layout, caption, firstLineIndex) =>
+  wrapVariant(layout, caption, 'bodySmall', layout.captionWidth, firstLineIndex),
+);
+
 /** Returns `{ nameLines, captionLines }`: one line each if they fit their widths, in points. */
 export function wrapNameAndCaption(name, caption, layout) {
-  function wrapVariant(text, variant, narrowWidth, firstLineIndex) {
-    const fontSize = TEXT_VARIANTS[variant].fontSize * layout.fontScale;
-    return wrapText(text, (lineIndex) => {
-      const isNarrow = firstLineIndex + lineIndex < NARROW_LINE_COUNT;
-      return (isNarrow ? narrowWidth : layout.middleWidth) / fontSize;
-    });
-  }
-  const nameLines = wrapVariant(name, 'titleSmall', layout.nameWidth, 0);
-  const captionLines = wrapVariant(caption, 'bodySmall', layout.captionWidth, nameLines.length);
-  return { nameLines, captionLines };
+  const nameLines = wrapVariant(layout, name, 'titleSmall', layout.nameWidth, 0);
+  return { nameLines, captionLines: wrapCaption(layout, caption, nameLines.length) };
 }
