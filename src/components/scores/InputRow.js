@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { SPACING, TOUCH_TARGET } from '../../theme';
-import { AppIcon, AppText, Row, Tag, useAnnouncement, useI18n } from '../ui';
+import { AppIcon, AppText, Row, Tag, Touchable, useAnnouncement, useI18n } from '../ui';
 
 /** The height of a row with `isFixedHeight`, which fits MAX_LINE_COUNT lines of text. */
 export const INPUT_ROW_HEIGHT = 68;
@@ -90,7 +89,7 @@ export default function InputRow({
   return (
     <Row style={styles.row}>
       {onOpenMenu ? (
-        <TouchableRipple
+        <Touchable
           role="button"
           aria-label={t('common.optionsFor', { name: label })}
           // The button's name hides its content from a screen reader.
@@ -99,7 +98,7 @@ export default function InputRow({
           onPress={() => onOpenMenu()}
         >
           {content}
-        </TouchableRipple>
+        </Touchable>
       ) : (
         <View style={styles.fill}>{content}</View>
       )}

@@ -1,8 +1,16 @@
 import areEqual from 'fast-deep-equal';
 import { ScrollView, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { AppIcon, AppText, Row, TeamCaption, useI18n, useRow, useTables } from '../../components';
+import {
+  AppIcon,
+  AppText,
+  Row,
+  TeamCaption,
+  Touchable,
+  useI18n,
+  useRow,
+  useTables,
+} from '../../components';
 import { formatEventShortName, formatGymnastName, formatTeamName, joinDetails } from '../../domain';
 import { selectOtherOpenRoutines } from '../../redux';
 import { CONTROL_RADIUS, createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
@@ -19,8 +27,7 @@ function OpenRoutineButton({ teamId, eventId, gymnastId, onPress }) {
   const routine = joinDetails([formatEventShortName(event, t), formatGymnastName(gymnast)]);
 
   return (
-    <TouchableRipple
-      borderless
+    <Touchable
       role="button"
       aria-label={t('eventScoring.switchTeam', {
         team: formatTeamName(tables.teams[teamId], tables),
@@ -38,7 +45,7 @@ function OpenRoutineButton({ teamId, eventId, gymnastId, onPress }) {
           </AppText>
         </View>
       </Row>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { AppText } from '../../components';
+import { AppText, Touchable } from '../../components';
 import { createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
 
 /** Tabs for `options` (`[{ value, label }]`) along the bottom of the header. */
@@ -11,7 +10,7 @@ export default function HeaderTabs({ options, value, onChange }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <TouchableRipple
+          <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
@@ -25,7 +24,7 @@ export default function HeaderTabs({ options, value, onChange }) {
             >
               {option.label}
             </AppText>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>

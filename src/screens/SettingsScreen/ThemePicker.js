@@ -1,8 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useDispatch } from 'react-redux';
-import { AppText, useCompactFontScale, useI18n, useMeasuredWidth } from '../../components';
+import {
+  AppText,
+  Touchable,
+  useCompactFontScale,
+  useI18n,
+  useMeasuredWidth,
+} from '../../components';
 import { changeTheme } from '../../redux';
 import { CONTROL_RADIUS, SPACING, THEMES } from '../../theme';
 
@@ -47,9 +53,8 @@ export default function ThemePicker() {
       onLayout={handleLayout}
     >
       {Object.values(THEMES).map((theme) => (
-        <TouchableRipple
+        <Touchable
           key={theme.id}
-          borderless
           role="radio"
           aria-checked={theme.id === selectedId}
           style={[styles.option, fitsOneRow && styles.singleRowOption]}
@@ -61,7 +66,7 @@ export default function ThemePicker() {
               {t(`themes.${theme.id}`)}
             </AppText>
           </View>
-        </TouchableRipple>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import {
   AppIcon,
   AppText,
   Caption,
   NameText,
   ScoreText,
+  Touchable,
   useI18n,
   useTables,
 } from '../../components';
@@ -40,7 +40,7 @@ function SortButton({ season: { sort, updateSelection }, columnId, label, style 
   };
 
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={`${label}, ${hint}`}
       style={[styles.target, style]}
@@ -54,7 +54,7 @@ function SortButton({ season: { sort, updateSelection }, columnId, label, style 
           <AppIcon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} color={color} size={14} />
         )}
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
@@ -107,33 +107,32 @@ export function SeasonTableRow({ season, layout, row }) {
     );
 
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={[name, levelName, ...spokenValues].join(', ')}
+      style={[styles.row, styles.target]}
       onPress={() => navigation.navigate('GymnastDetail', { id: row.id })}
     >
-      <View style={[styles.row, styles.target]}>
-        <View style={[styles.name, layout.name]}>
-          <NameText isCompact variant="titleSmall">
-            {name}
-          </NameText>
-          {hasSeveralLevels && (
-            <Caption isCompact variant="bodySmall">
-              {levelName}
-            </Caption>
-          )}
-        </View>
-        {columnIds.map((columnId) => (
-          <View key={columnId} style={getCellStyle(columnId, season, layout, styles)}>
-            <ScoreText
-              value={getValue(columnId)}
-              variant={columnId === ALL_AROUND ? 'scoreSmall' : 'scoreCell'}
-              color={columnId === season.sort.columnId ? 'onPrimaryContainer' : 'onSurface'}
-            />
-          </View>
-        ))}
+      <View style={[styles.name, layout.name]}>
+        <NameText isCompact variant="titleSmall">
+          {name}
+        </NameText>
+        {hasSeveralLevels && (
+          <Caption isCompact variant="bodySmall">
+            {levelName}
+          </Caption>
+        )}
       </View>
-    </TouchableRipple>
+      {columnIds.map((columnId) => (
+        <View key={columnId} style={getCellStyle(columnId, season, layout, styles)}>
+          <ScoreText
+            value={getValue(columnId)}
+            variant={columnId === ALL_AROUND ? 'scoreSmall' : 'scoreCell'}
+            color={columnId === season.sort.columnId ? 'onPrimaryContainer' : 'onSurface'}
+          />
+        </View>
+      ))}
+    </Touchable>
   );
 }
 

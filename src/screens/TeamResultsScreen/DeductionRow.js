@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { AppIcon, Caption, useI18n } from '../../components';
+import { AppIcon, Caption, Touchable, useI18n } from '../../components';
 import { formatScore, joinDetails } from '../../domain';
 import { SPACING, TOUCH_TARGET } from '../../theme';
 
@@ -11,20 +10,19 @@ export default function DeductionRow({ deduction }) {
   const { meetId, teamId, gender, value, reason } = deduction;
 
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
+      style={styles.row}
       onPress={() => navigation.navigate('Deduction', { meetId, teamId, gender, deduction })}
     >
-      <View style={styles.row}>
-        <Caption style={styles.label}>{joinDetails([t('deductions.label'), reason])}</Caption>
-        <Caption isCompact variant="scoreCell">
-          {`−${formatScore(value)}`}
-        </Caption>
-        <View style={styles.icon}>
-          <AppIcon name="pencil-outline" color="onSurfaceVariant" size={18} />
-        </View>
+      <Caption style={styles.label}>{joinDetails([t('deductions.label'), reason])}</Caption>
+      <Caption isCompact variant="scoreCell">
+        {`−${formatScore(value)}`}
+      </Caption>
+      <View style={styles.icon}>
+        <AppIcon name="pencil-outline" color="onSurfaceVariant" size={18} />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 
