@@ -23,6 +23,11 @@ test('a longer name is shortened before its last words', () => {
   expect(screen.getByText('Session 2')).not.toHaveProp('numberOfLines');
 });
 
+test('a list of details is shortened before a whole detail', () => {
+  renderName('Greater Lakeside Academy · Level 7 · Vault', 3);
+  expect(screen.getByText('Vault')).toBeOnTheScreen();
+});
+
 test('a name without spaces keeps its last characters', () => {
   renderName(LONG_NAME.replaceAll(' ', '-'), 3);
   expect(screen.getByText('ional-Session-2')).toBeOnTheScreen();

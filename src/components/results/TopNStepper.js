@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOP_N_RANGE } from '../../domain';
 import { SPACING } from '../../theme';
-import { AppText, CardGroup, IconAction, ListRow, Row, useI18n } from '../ui';
+import { AppText, Caption, CardGroup, IconAction, ListRow, Row, useI18n, useIsNarrow } from '../ui';
 
 export default function TopNStepper({ hint, value, onChange }) {
   const { t } = useI18n();
+  const isNarrow = useIsNarrow();
   const buttonProps = { isTonal: true, color: 'onPrimaryContainer' };
   const stepper = (
     <Row style={styles.stepper}>
@@ -36,12 +37,21 @@ export default function TopNStepper({ hint, value, onChange }) {
 
   return (
     <CardGroup>
-      <ListRow wraps title={t('teamResults.topScores')} description={hint} action={stepper} />
+      <View>
+        <ListRow
+          wraps
+          title={t('teamResults.topScores')}
+          description={!isNarrow && hint}
+          action={stepper}
+        />
+        {isNarrow && <Caption style={styles.hint}>{hint}</Caption>}
+      </View>
     </CardGroup>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { gap: 0, paddingHorizontal: SPACING.xs },
+  hint: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   value: { minWidth: 36, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 export { default as DeleteDialog } from './DeleteDialog';
 export { default as GymnastMenu } from './GymnastMenu';
 export { default as GymnastRow } from './GymnastRow';
+export { default as MeetOutcomeRow } from './MeetOutcomeRow';
 export { default as MeetRow } from './MeetRow';
 export { default as NoMeetsYet } from './NoMeetsYet';
 export { default as NoRosterYet } from './NoRosterYet';

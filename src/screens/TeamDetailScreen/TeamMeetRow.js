@@ -1,22 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  Caption,
-  MeetRow,
-  OverflowMenu,
-  Row,
-  ScoreText,
-  TeamRankDialog,
-  useI18n,
-  useIsNarrow,
-} from '../../components';
+import { MeetOutcomeRow, OverflowMenu, ScoreText, TeamRankDialog, useI18n } from '../../components';
 import { formatTeamMeetOutcome } from '../../domain';
 
 export default function TeamMeetRow({ teamMeet, today }) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+
   const [isEditingRank, setIsEditingRank] = useState(false);
   const { meet, result } = teamMeet;
   const editRankAction = {
@@ -24,26 +14,14 @@ export default function TeamMeetRow({ teamMeet, today }) {
     label: t('teamRank.title'),
     onPress: () => setIsEditingRank(true),
   };
-  const outcome = formatTeamMeetOutcome(teamMeet, today, t);
-  const total = <ScoreText value={result.total} />;
-  const contentProps = isNarrow
-    ? {
-        details: [],
-        children: (
-          <Row>
-            <Caption style={styles.outcome}>{outcome}</Caption>
-            {total}
-          </Row>
-        ),
-      }
-    : { details: [outcome], trailing: total };
 
   return (
     <>
-      <MeetRow
+      <MeetOutcomeRow
         meet={meet}
         showsYear={false}
-        {...contentProps}
+        outcome={formatTeamMeetOutcome(teamMeet, today, t)}
+        total={<ScoreText value={result.total} />}
         action={<OverflowMenu title={meet.name} actions={[editRankAction]} />}
         onPress={() => navigation.navigate('TeamResults', { meetId: meet.id })}
       />
@@ -58,7 +36,3 @@ export default function TeamMeetRow({ teamMeet, today }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  outcome: { flex: 1 },
-});

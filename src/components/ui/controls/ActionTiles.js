@@ -29,7 +29,7 @@ export default function ActionTiles({ actions }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  third: { flexGrow: 1, flexBasis: '30%' },
+  third: { flexGrow: 1, minWidth: '30%' },
   half: { flexGrow: 1, flexBasis: '45%' },
   content: {
     alignItems: 'center',

@@ -7,7 +7,8 @@ const MAX_STATS_PER_LINE = 5;
 
 /** `stats` is `[{ label, text, note?, event? }]`. An `event` shows its apparatus. More than five wrap. */
 export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge', color }) {
-  const cellStyle = isGrid || stats.length > MAX_STATS_PER_LINE ? styles.gridCell : styles.lineCell;
+  const lineStyle = isGrid || stats.length < 3 ? styles.gridCell : styles.lineCell;
+  const cellStyle = stats.length > MAX_STATS_PER_LINE ? styles.thirdCell : lineStyle;
   return (
     <View style={styles.row}>
       {stats.map(({ label, text, note, event }, index) => (
@@ -34,8 +35,9 @@ export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge',
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.xs },
-  lineCell: { flexGrow: 1, minWidth: 50, maxWidth: '34%', paddingRight: SPACING.xs },
+  lineCell: { flexGrow: 1, minWidth: 50, paddingRight: SPACING.xs },
   gridCell: { minWidth: '25%', paddingRight: SPACING.xs },
+  thirdCell: { minWidth: '33%', paddingRight: SPACING.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { maxWidth: 96 },
   // As narrow as a score, so that a note does not shift the columns.

@@ -11,7 +11,11 @@ const MIN_MEASURED_LENGTH = 32;
 function splitTail(text, tailLength) {
   const characters = [...text];
   const cutIndex = characters.length - tailLength;
-  const spaceIndex = characters.indexOf(' ', cutIndex - 1);
+  // A whole detail, which follows a "·", is preferred to the end of the one before it.
+  const spaceIndex = characters.indexOf(
+    ' ',
+    Math.max(cutIndex - 1, characters.indexOf('·', cutIndex)),
+  );
   const tailIndex = spaceIndex === -1 ? cutIndex : spaceIndex + 1;
   return [characters.slice(0, tailIndex).join(''), characters.slice(tailIndex).join('')];
 }
