@@ -29,6 +29,14 @@ describe('Score by event in a hosted meet', () => {
     expect(getFocusedLabel()).toBe('#101 Maya Alvarez');
   });
 
+  test('returns to the number field after a gymnast who was found by it', async () => {
+    typeText('Find by number', '101');
+    await pressButton('Next');
+    typeText('#101 Maya Alvarez', '925');
+    await pressButton('Next');
+    expect(getFocusedLabel()).toBe('Find by number');
+  });
+
   test('stays on an unknown number', async () => {
     typeText('Find by number', '10');
     await pressButton('Next');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useCalculatorListener, useDoubleTapGuard, useFocusRegistry } from '../../components';
 import { findEntryByNumber, findFirstItem } from '../../domain';
@@ -47,6 +47,7 @@ export default function useScoringFocus(page, listRef) {
   // The gymnast on whom Next reached the end of the list.
   const [lastGymnastId, setLastGymnastId] = useState();
   const [numberText, setNumberText] = useState('');
+  const foundGymnastIdRef = useRef(null);
 
   useEffect(
     () =>
@@ -103,6 +104,10 @@ export default function useScoringFocus(page, listRef) {
     const nextGymnastId = selectNextGymnastId(store.getState(), page, routineKey.gymnastId);
     if (isInvalid(routineKey)) {
       revealError(routineKey);
+    } else if (routineKey.gymnastId === foundGymnastIdRef.current) {
+      // Score cards arrive in any order, so the next one is looked up too.
+      foundGymnastIdRef.current = null;
+      focusRegistry.focusInput(NUMBER_FOCUS_KEY);
     } else if (nextGymnastId) {
       focusGymnast(nextGymnastId);
     } else {
@@ -123,6 +128,7 @@ export default function useScoringFocus(page, listRef) {
   function focusNumberedGymnast() {
     const entry = findEntryByNumber(selectEventSections(store.getState(), page), numberText);
     recordTap();
+    foundGymnastIdRef.current = entry?.id;
     if (entry) focusGymnast(entry.id);
     else focusRegistry.focusInput(NUMBER_FOCUS_KEY);
   }
@@ -141,6 +147,7 @@ export default function useScoringFocus(page, listRef) {
       ? toFocusKey({ ...nextPage, gymnastId })
       : findInitialKey(state, nextPage, section?.id);
     setLastGymnastId(undefined);
+    foundGymnastIdRef.current = null;
     if (focusKey === null) focusRegistry.clearFocus();
     else if (eventId === page.eventId) focusGymnast(parseFocusKey(focusKey).gymnastId);
     else focusRegistry.focusInput(focusKey);
