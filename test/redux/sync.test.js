@@ -391,3 +391,20 @@ test('a sync that only adds can be gone back on', async () => {
 
   expect(getDataset(emptyDevice)).toEqual(INITIAL_DATASET);
 });
+
+test('a later calculation that confirms a score stays with that score', async () => {
+  const calculation = { mode: 'sum', inputs: [4000, 5100], deduction: 0 };
+  setScore(deviceB, ANN_ID, 8000);
+  dispatchOn(
+    deviceA,
+    editEntry(MEET_ID, ANN_ID, {
+      values: { [VAULT_ID]: 9100 },
+      scoreFields: { [VAULT_ID]: { calculation } },
+    }),
+  );
+
+  await mergeDevice(deviceB, deviceA);
+
+  const [routine] = selectEntry(deviceB.store.getState(), MEET_ID, ANN_ID).routines;
+  expect(routine).toMatchObject({ value: 9100, calculation });
+});

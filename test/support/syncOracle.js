@@ -65,6 +65,10 @@ export function createOracle(edits, dataset) {
     if (!row.deleted) history.lastWrite = stepIndex;
     // A new value replaces a score's calculation, whichever device stored that.
     if (previousRow?.value !== row.value) history.values.delete('calculation');
+    // A new calculation enters its value again.
+    if (!isDeepStrictEqual(previousRow?.calculation, row.calculation)) {
+      history.values.set('value', { name: 'value', value: row.value, stepIndex });
+    }
     // A new row's fields are defaults, except the value that the user typed.
     const names = previousRow
       ? Object.keys({ ...previousRow, ...row })

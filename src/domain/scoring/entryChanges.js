@@ -1,3 +1,4 @@
+import areEqual from 'fast-deep-equal';
 import { buildObject } from '../collections';
 import {
   createRow,
@@ -45,10 +46,12 @@ function buildScoreRows(key, storedScores, value, fields, context) {
   if (!score) {
     return value === undefined ? [] : [createRow('scores', { ...key, value, ...fields }, context)];
   }
-  const keepsValue = value === undefined || value === score.value;
+  const nextFields = { value: value ?? score.value, calculation: score.calculation, ...fields };
+  const keepsValue =
+    nextFields.value === score.value && areEqual(nextFields.calculation, score.calculation);
   const revaluedScore = keepsValue
     ? score
-    : replaceScoreValue(score, { value, ...fields }, context);
+    : replaceScoreValue(score, { value: nextFields.value, ...fields }, context);
   const updatedScore = updateRow('scores', revaluedScore, fields, context);
   return updatedScore === score ? [] : [updatedScore];
 }
