@@ -2,7 +2,7 @@ const fs = require('node:fs/promises');
 const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-// Android stops backing up an app whose data exceeds 25 MB, and each restore point is a full copy.
+// Android stops backing up an app whose data exceeds 25 MB, and restore points double it.
 // The "file" domain is the documents directory. Every other domain, "database" included, stays in.
 const EXCLUDE_DOCUMENTS = '<exclude domain="file" path="." />';
 

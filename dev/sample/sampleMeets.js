@@ -16,15 +16,15 @@ export const SAMPLE_MEETS = [
     daysAgo: 76,
     type: 'invitational',
     location: 'Ridgeview Arena',
-    teams: [...DUAL_TEAMS, 'ridgeviewMen'],
+    teams: Object.keys(SAMPLE_TEAMS),
   },
   {
     name: 'Annual Harvest Invite',
     daysAgo: 55,
     type: 'invitational',
-    location: 'Savannah Civic Center',
+    location: 'Northgate Fieldhouse',
     isHosted: true,
-    teams: Object.keys(SAMPLE_TEAMS),
+    teams: [...DUAL_TEAMS, 'ridgeviewMen'],
   },
   {
     name: 'Ironwood Boys’ Open',

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_PREFERENCES, DEFAULT_TOP_N } from '../domain';
+import { DEFAULT_PREFERENCES, DEFAULT_TOP_N, TOP_HALF } from '../domain';
 import { dataReplaced } from './actions';
 
 const initialState = {
@@ -11,6 +11,7 @@ const initialState = {
   lastBackupAt: null,
   lastBackupSavedAt: null,
   defaultTopN: DEFAULT_TOP_N,
+  awardDepth: TOP_HALF,
   progressGymnastId: null,
   // { [gymnastId]: isFollowed }
   followChoices: {},

@@ -37,6 +37,7 @@ test.each([
   ['a conflicting team gender', `${HEADER}\nNorthgate,Varsity,M,Zoë,Núñez,F,4`],
   ['full-width characters', `${HEADER}\nNorthgate,Varsity,Ｆ,Zoë,Núñez,Ｆ,４`],
   ['decomposed accents', `${HEADER}\n${ROW}`.normalize('NFD')],
+  ['the level "DP 4"', `${HEADER}\nNorthgate,Varsity,F,Zoë,Núñez,F,DP 4`],
   ['the level "L4"', `${HEADER}\nNorthgate,Varsity,F,Zoë,Núñez,F,L4`],
   ['the level " level 4"', `${HEADER}\nNorthgate,Varsity,F,Zoë,Núñez,F, level 4`],
 ])('a file with %s equals the clean file', (_description, text) => {

@@ -2,7 +2,8 @@ import { weakMapMemoize } from 'reselect';
 import { INITIAL_DATASET, listItemNames } from '../rows';
 import { toNameKey } from '../text';
 
-const NUMBERED_LEVEL_PATTERN = /^(?:(?:l|lv|lvl|level|n|nivel)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
+const NUMBERED_LEVEL_PATTERN =
+  /^(?:(?:l|lv|lvl|level|n|nivel|dp|jo)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
 const XCEL_PREFIX_PATTERN = /^(?:e?xcel|x)[ -]+/;
 const XCEL_DIVISIONS_BY_CODE = {
   xb: 'Bronze',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Caption, ChipTabs, Row, SelectChip, useI18n } from '../../components';
 import {
   ALL_AROUND,
@@ -37,7 +37,7 @@ export default function AwardControls({
 
   return (
     <View>
-      <Row>
+      <Row wraps style={styles.chips}>
         <SelectChip
           isWide
           title={t('awards.group')}
@@ -70,3 +70,7 @@ export default function AwardControls({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -18,7 +18,6 @@ import {
   listAwardLines,
   listCeremonyGroups,
   listCeremonySteps,
-  TOP_HALF,
 } from '../../domain';
 import { selectMeetSheet, selectSettings, settingsChanged } from '../../redux';
 import AwardControls from './AwardControls';
@@ -34,7 +33,7 @@ export default function AwardsScreen({ navigation, route }) {
   const today = useToday();
   const tables = useTables('teams', 'schools', 'levels', 'events');
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
-  const depth = useSelector((state) => selectSettings(state).awardDepth ?? TOP_HALF);
+  const depth = useSelector((state) => selectSettings(state).awardDepth);
   const [stepId, setStepId] = useState(null);
   const [isPrintDialogOpen, setIsPrintDialogOpen] = useState(false);
 
