@@ -5,8 +5,9 @@ import { launchApp, openMeet, pressButton, pressControl } from './renderApp';
 /** Opens Maya's score sheet from Home. A meet with no other gymnast opens on it. */
 export async function openMayaFromHome() {
   await openMeet();
-  if (!screen.queryByRole('button', { name: 'Share score' }))
+  if (!screen.queryByRole('button', { name: 'Share score' })) {
     await pressButton(/^(?!Options).*Maya Alvarez/);
+  }
 }
 
 export async function openMaya(dataset) {
