@@ -72,7 +72,7 @@ test('acceptance check 9: three meets give three points or bars in date order', 
 
   await app.pressControl('radio', 'Bar');
   const expectedLabels = [];
-  for (const meetName of [/Season Opener/, /Harvest Invite/, /Lakeside Sectional/]) {
+  for (const meetName of [/Season Opener/, /River Cup/, /Lakeside Sectional/]) {
     expectedLabels.push(
       await app
         .getByRole('button', meetName)

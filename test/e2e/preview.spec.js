@@ -24,9 +24,8 @@ test('a score saved on a full disk is stored once there is space', async ({ open
   const app = await openApp('?sample', WIDE_WINDOW);
   await app.pressControl('checkbox', 'Disk full');
   await app.pressButton('Continue scoring');
-  await app.pressControl('radio', /^All/);
-  await app.pressButton(/Grace Yoon/);
-  await app.typeText('Vault', '9');
+  await app.pressButton(/Maya Alvarez/);
+  await app.typeText('Floor', '9');
   await app.pressButton('Save');
   await expect(app.getByRole('alert')).toContainText('Could not save file; free some space.');
 
@@ -34,6 +33,6 @@ test('a score saved on a full disk is stored once there is space', async ({ open
   await expect(app.getByRole('alert')).toBeHidden();
   await app.page.reload();
   await app.pressButton('Continue scoring');
-  await app.pressControl('radio', /^All/);
-  await expect(app.getByRole('button', /Grace Yoon/)).toContainText('9.000');
+  await app.pressButton(/Maya Alvarez/);
+  await expect(app.getField('Floor')).toHaveValue('9.000');
 });
