@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../theme';
+import { useIsNarrow } from '../hooks';
 import { AppIcon } from '../icons';
 import { AppText } from '../text';
 import Tile from './Tile';
 
 /** One tile for each of `actions` (`[{ icon, label, onPress }]`), at most three to a line. */
 export default function ActionTiles({ actions }) {
-  const tileStyle = actions.length === 4 ? styles.half : styles.third;
+  const thirdStyle = useIsNarrow() ? styles.fitted : styles.third;
+  const tileStyle = actions.length === 4 ? styles.half : thirdStyle;
   return (
     <View style={styles.grid}>
       {actions.map(({ icon, label, onPress }) => (
@@ -29,7 +31,9 @@ export default function ActionTiles({ actions }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  third: { flexGrow: 1, minWidth: '30%' },
+  third: { flexGrow: 1, flexBasis: '30%' },
+  // Equal widths would clip a long word.
+  fitted: { flexGrow: 1, minWidth: '30%' },
   half: { flexGrow: 1, flexBasis: '45%' },
   content: {
     alignItems: 'center',
