@@ -1,4 +1,6 @@
 const BYTE_ORDER_MARK = '\uFEFF';
+const LF = 0x0a;
+const CR = 0x0d;
 const LINE_BREAK_PATTERN = /\r\n|\r|\n/g;
 // Leading apostrophes are matched too, so that text such as "'=1" survives a round trip.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
@@ -17,13 +19,13 @@ function formatField(text) {
 export const formatCsv = (rows) =>
   BYTE_ORDER_MARK + rows.map((fields) => `${fields.map(formatField).join(',')}\r\n`).join('');
 
-/** Stops counting at `maxLineCount`, so that a huge text is refused at once. */
-export function exceedsLineCount(text, maxLineCount) {
-  const lineBreakPattern = new RegExp(LINE_BREAK_PATTERN);
-  for (let lineCount = 0; lineCount < maxLineCount; lineCount += 1) {
-    if (!lineBreakPattern.test(text)) return false;
+/** Stops counting at `maxLineCount`, so that a huge file is refused before it is decoded. */
+export function exceedsLineCount(bytes, maxLineCount) {
+  let lineCount = 1;
+  for (let index = 0; index < bytes.length - 1 && lineCount <= maxLineCount; index += 1) {
+    if (bytes[index] === LF || (bytes[index] === CR && bytes[index + 1] !== LF)) lineCount += 1;
   }
-  return lineBreakPattern.lastIndex < text.length;
+  return lineCount > maxLineCount;
 }
 
 /** Captures one field as (quoted content | unquoted content), then its terminator. */

@@ -44,11 +44,10 @@ function decodeSpreadsheet(bytes) {
   }
   const hasSignature = (signature) => signature.every((byte, index) => bytes[index] === byte);
   if (WORKBOOK_SIGNATURES.some(hasSignature)) throw new UserFacingError('sheetErrors.workbook');
-  const text = decodeUtf8(bytes, 'sheetErrors.notUtf8');
-  if (exceedsLineCount(text, MAX_LINE_COUNT)) {
+  if (exceedsLineCount(bytes, MAX_LINE_COUNT)) {
     throw new UserFacingError('sheetErrors.tooManyLines', { maxCount: MAX_LINE_COUNT });
   }
-  return text;
+  return decodeUtf8(bytes, 'sheetErrors.notUtf8');
 }
 
 const findBest = (items, getScore) =>
