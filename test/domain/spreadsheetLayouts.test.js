@@ -18,7 +18,8 @@ describe('headers', () => {
       'fullName,eventScore/rings,eventScore/parallel bars,eventScore/high bar',
     ],
   ])('recognises %s', (header, expectedRoles) => {
-    expect(openText([header, 'x,x']).settings.roles.map(getRoleKey).join()).toBe(expectedRoles);
+    const row = header.replace(/[^,]+/g, 'x');
+    expect(openText([header, row]).settings.roles.map(getRoleKey).join()).toBe(expectedRoles);
   });
 
   test('an entry form is read from the gymnasts’ header', () => {
@@ -125,8 +126,8 @@ describe('annotated names', () => {
   );
 
   test('a note quotes the text that is left out', () => {
-    expect(planName('Ivy Stone (EX)').notes).toMatchObject([
-      { line: 2, params: { column: 'Name', value: '(EX)' } },
+    expect(planName('Ivy Stone (new)').notes).toMatchObject([
+      { line: 2, params: { column: 'Name', value: '(new)' } },
     ]);
   });
 });

@@ -20,6 +20,7 @@ describe('scores', () => {
     ['0', { value: null }],
     ['x', { value: null }],
     ['DNP', { value: null, isScratched: true }],
+    ['NP', { value: null, isScratched: true }],
     ['scr', { value: null, isScratched: true }],
     ['9.25 EX', { value: 9250, isExhibition: true }],
     ['9.250 (2T)', { value: 9250, officialRank: { position: 2, isTied: true } }],
@@ -32,6 +33,22 @@ describe('scores', () => {
       skippedRows: [{ line: 2, reasonKey: 'skipReasons.score', params: { column: 'VT', value } }],
       dataset: { gymnasts: [], meets: [] },
     });
+  });
+
+  test.each([
+    ['8.9*', '*'],
+    ['*8.9', '*'],
+    ['8.9 **', '**'],
+    ['8.9†', '†'],
+    ['8.9²', '²'],
+  ])('names the footnote mark of %j as the reason to skip its row', (value, mark) => {
+    expect(planRow('VT,UB', `${value},9`).skippedRows).toMatchObject([
+      { reasonKey: 'skipReasons.footnoteMark', params: { column: 'VT', value, mark } },
+    ]);
+  });
+
+  test('a superscript is no digit of a rank', () => {
+    expect(planRow('VT,Place', '9,3²').notes).toMatchObject([{ params: { value: '3²' } }]);
   });
 
   test('counts the zeros', () => {

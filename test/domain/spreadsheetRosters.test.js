@@ -23,7 +23,8 @@ describe('columns', () => {
     ],
     ['Name,Team,Vault', 'fullName school eventScore/vault'],
   ])('recognises %s', (header, expectedRoles) => {
-    expect(openText([header, 'x,x']).settings.roles.map(getRoleKey).join(' ')).toBe(expectedRoles);
+    const row = header.replace(/[^,]+/g, 'x');
+    expect(openText([header, row]).settings.roles.map(getRoleKey).join(' ')).toBe(expectedRoles);
   });
 
   test('asks for what the file lacks', () => {
@@ -52,9 +53,11 @@ describe('columns', () => {
 
   test.each([
     ['two columns of one role', `${HEADER},Lvl`, 'csv.errors.repeatedRole'],
-    ['no header', 'Ivy Stone,Elm,3', 'csv.errors.noNames'],
+    ['no header', 'Ivy Stone,Elm,A,F,3,3', 'csv.errors.noNames'],
   ])('a file with %s needs its columns set', (_description, header, expectedKey) => {
-    expect(validateRoles(openText([header, 'Ada Fox,Elm,4']).settings.roles)).toBe(expectedKey);
+    expect(validateRoles(openText([header, 'Ada Fox,Elm,A,F,4,4']).settings.roles)).toBe(
+      expectedKey,
+    );
   });
 
   test('cells without a header keep their first row', () => {

@@ -41,6 +41,8 @@ export const HEADER_KEYS_BY_FIELD = {
 export const ASSIGNABLE_FIELDS = Object.keys(HEADER_KEYS_BY_FIELD);
 
 export const NAME_FIELDS = ['fullName', 'firstName', 'lastName'];
+/** What a new gymnast needs, apart from a name. */
+export const GYMNAST_FIELDS = ['school', 'gender', 'team', 'level'];
 export const SCORE_FIELDS = ['eventScore', 'score'];
 /** What only a meet can record, apart from scores. */
 export const ENTRY_FIELDS = ['division', 'number', 'rank', 'eventRank', 'order', 'marks'];

@@ -1,7 +1,8 @@
+import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { getLevelKey } from '../roster';
 import { getMaxLength } from '../tables';
-import { toNameKey } from '../text';
+import { foldText, toNameKey } from '../text';
 
 const MAX_DIVISION_LENGTH = getMaxLength('entries', 'division');
 const MAX_SESSION_LENGTH = 24;
@@ -14,8 +15,10 @@ function appendSession(division, session, sessionHeader) {
   return division.slice(0, MAX_DIVISION_LENGTH - suffix.length) + suffix;
 }
 
+const getDivisionKey = weakMapMemoize((division) => foldText(toNameKey(division)));
+
 const getGroupKey = ({ meet = '', level = '', gender, division }) =>
-  [toNameKey(meet), getLevelKey(level), gender, toNameKey(division)].join('\n');
+  [toNameKey(meet), getLevelKey(level), gender, getDivisionKey(division)].join('\n');
 
 /**
  * Gives each division of `rows` its first spelling. A name that occurs in two sessions of one level

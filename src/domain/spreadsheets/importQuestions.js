@@ -4,6 +4,7 @@ import { normalizeName } from '../text';
 import {
   ENTRY_FIELDS,
   findRepeatedRole,
+  GYMNAST_FIELDS,
   hasAnyField,
   hasField,
   NAME_FIELDS,
@@ -19,7 +20,6 @@ import { matchRows } from './sourceGymnasts';
 
 // Each validator returns a translation key, or undefined if the value is valid.
 
-const GYMNAST_FIELDS = ['school', 'gender', 'team', 'level'];
 // A file of new gymnasts shows that within its first records, which saves reading it twice.
 const SAMPLE_RECORD_COUNT = 20;
 // Fewer equal scores can be a coincidence.

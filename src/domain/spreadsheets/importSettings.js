@@ -3,9 +3,10 @@ import { isIsoDate } from '../dates';
 import { listLiveRows } from '../rows';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
 import { toNameKey } from '../text';
-import { hasAnyField, hasField, SCORE_FIELDS } from './columnRoles';
+import { GYMNAST_FIELDS, hasAnyField, hasField, SCORE_FIELDS } from './columnRoles';
 import { toHeaderKey } from './headerKeys';
 import { NEW_MEET } from './meetMatching';
+import { isPlaceholder } from './placeholders';
 import { TEAM_PER_LEVEL } from './sourceGymnasts';
 
 /**
@@ -39,6 +40,8 @@ const REPORT_NAME_PATTERN = /^(.+)-(\d{4}-\d{2}-\d{2})\b[^.]*\.csv$/i;
 
 const USUAL_TEAM_NAMES = ['Varsity', 'Junior Varsity', 'JV', 'Girls', 'Boys'];
 
+const SPANISH_GENDER_KEYS = ['sexo', 'genero'];
+
 const replaceRole = (roles, columnIndex, role) =>
   roles.map((other, index) => (index === columnIndex ? role : other));
 
@@ -64,19 +67,33 @@ function suggestMeet({ fileName = '', roles, columns }, tables, today) {
   return { name: storedMeet?.name ?? name, date: storedMeet?.date ?? date ?? today };
 }
 
+/** Drops the role of each GYMNAST_FIELDS column that gives no value, so that the user is asked. */
+function dropEmptyRoles(roles, { columns, records, isRosterExport, isReport }) {
+  if (isRosterExport || isReport) return roles;
+  return roles.map((role, index) => {
+    if (!GYMNAST_FIELDS.includes(role?.field)) return role;
+    // Without an "F" or an "H" in its column, "M" may be masculino or mujer.
+    const isSpanishGender = SPANISH_GENDER_KEYS.includes(toHeaderKey(columns[index].header));
+    const isValue = (text = '') => !isPlaceholder(text) && !(isSpanishGender && /^m$/i.test(text));
+    return records.some(({ fields }) => isValue(fields[index])) ? role : null;
+  });
+}
+
 /** Beside scores or divisions and no school, "Team" is the club, unless it holds a known team. */
-function suggestRoles({ roles, columns }, tables) {
+function suggestRoles({ roles, records }, tables) {
   const teamIndex = roles.findIndex((role) => role?.field === 'team');
   const isMeetSheet = hasAnyField(roles, [...SCORE_FIELDS, 'division']);
   if (teamIndex < 0 || hasField(roles, 'school') || !isMeetSheet) return roles;
   const teamNames = [...USUAL_TEAM_NAMES, ...listLiveRows(tables.teams).map(({ name }) => name)];
-  if (teamNames.map(toNameKey).includes(toNameKey(columns[teamIndex].example))) return roles;
+  const teamRecord = records.find(({ fields }) => !isPlaceholder(fields[teamIndex] ?? ''));
+  const teamKey = toNameKey(teamRecord?.fields[teamIndex] ?? '');
+  if (teamNames.map(toNameKey).includes(teamKey)) return roles;
   return replaceRole(roles, teamIndex, { field: 'school' });
 }
 
 /** The initial ImportSettings. `meetId` is the meet from whose menu the import was opened. */
 export function createImportSettings(spreadsheet, tables, { meetId, today, topN }) {
-  const roles = suggestRoles(spreadsheet, tables);
+  const roles = dropEmptyRoles(suggestRoles(spreadsheet, tables), spreadsheet);
   return {
     roles,
     gymnastId: null,

@@ -6,6 +6,7 @@ import { parseDates } from './dateText';
 import { createEventFinder } from './eventNames';
 import { parseGenders } from './genderText';
 import { listMergedFields } from './mergedCells';
+import { detectNameOrder } from './nameText';
 
 /** Returns `{ event, eventScore?, eventRank? }` with the column indexes of each event. */
 function listEventColumns(roles) {
@@ -32,11 +33,12 @@ export function buildLayout(spreadsheet, settings, tables) {
     headers[role.field] = spreadsheet.columns[index].header;
   });
 
-  function listTexts(field) {
+  function listRawTexts(field) {
     if (!(field in indexes)) return [];
-    const texts = spreadsheet.records.map(({ fields }) => fields[indexes[field]] ?? '');
-    return listUnique(texts).map(normalizeName);
+    return listUnique(spreadsheet.records.map(({ fields }) => fields[indexes[field]] ?? ''));
   }
+  const listTexts = (field) => listRawTexts(field).map(normalizeName);
+  const eventFinder = createEventFinder(tables);
   const { datesByText, ambiguous } = parseDates(listTexts('date'), settings.dateOrder);
 
   return {
@@ -46,11 +48,12 @@ export function buildLayout(spreadsheet, settings, tables) {
     headers: { firstName: headers.fullName, lastName: headers.fullName, ...headers },
     usedCount: roles.filter(Boolean).length,
     hasNames: hasAnyField(roles, NAME_FIELDS),
-    // The app's own files hold names exactly as they are stored.
-    hasExactNames: spreadsheet.isRosterExport || spreadsheet.isReport,
+    // The app's own files hold names exactly as they are stored, in two columns.
+    hasExactNames: (spreadsheet.isRosterExport || spreadsheet.isReport) && !('fullName' in indexes),
+    nameOrder: detectNameOrder(headers.fullName ?? '', listRawTexts('fullName'), eventFinder),
     mergedFields: listMergedFields(spreadsheet, indexes),
     eventColumns: listEventColumns(roles),
-    eventFinder: createEventFinder(tables),
+    eventFinder,
     gendersByText: parseGenders([...listTexts('gender'), ...listTexts('teamGender')]),
     datesByText,
     ambiguousDate: ambiguous,

@@ -3,7 +3,7 @@ const ALWAYS_MERGED_FIELDS = ['school', 'team', 'meet', 'date', 'event'];
 const GROUP_FIELDS = ['level', 'division', 'session'];
 const FILLABLE_FIELDS = [...ALWAYS_MERGED_FIELDS, ...GROUP_FIELDS];
 const REPORTED_FIELDS = ['school', 'team', ...GROUP_FIELDS];
-const DITTO_PATTERN = /^(["“”〃]|''|same|ditto|[ií]dem)$/i;
+const DITTO_PATTERN = /^(["“”〃^↑]|''|same( as above)?|ditto|igual|[ií]dem)$/i;
 
 /** Merged cells leave a value at the top of each of several runs, and at least as many blanks. */
 function isMergedColumn(texts) {

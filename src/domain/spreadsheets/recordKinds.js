@@ -8,6 +8,12 @@ export const EXPORTED_GYMNAST_FIELDS = ['firstName', 'lastName', 'gender', 'leve
 const SUMMARY_PATTERN =
   /^((team|grand) )?((sub)?total(s|es)?|average|promedio)\b|^team (score|result)|\btotals?:?$/i;
 
+// A name made only of these words labels a statistic or a group: "Season High", "Junior Varsity".
+const LABEL_WORDS =
+  'team|event|season|personal|top|start|high|highest|low|lowest|best|avg|average|scores?|value|' +
+  'junior|varsity|jv|girls|boys|mejor|nota|media|equipo|\\d+';
+const LABEL_PATTERN = new RegExp(`^(?!\\d)((${LABEL_WORDS})[.:]?( |$))+$`, 'i');
+
 // Captures the level in "Xcel Gold", "LEVEL 3 GIRLS" or "Level 4 - Saturday".
 const HEADING_PATTERN = /^(\p{L}+(?: ?\w+)??)(?: (?:girls|boys|women|men))?(?::.*| [-–—·(].*)?$/iu;
 const STANDARD_LEVEL_PATTERN = /^(Level \d+|Xcel \w+|Elite)$/;
@@ -20,7 +26,9 @@ export function parseLevelHeading({ fields }) {
     : undefined;
 }
 
-export const joinName = ({ firstName = '', lastName = '' }) => `${firstName} ${lastName}`.trim();
+/** The name of a row, in the word order of the file. */
+export const joinName = ({ fullName, firstName = '', lastName = '' }) =>
+  fullName ?? `${firstName} ${lastName}`.trim();
 
 export const isSummary = ({ fields }) => fields.some((field) => SUMMARY_PATTERN.test(field));
 
@@ -29,7 +37,7 @@ export function hasGymnast(cells, { fields }, layout) {
   if (layout.isRosterExport) return EXPORTED_GYMNAST_FIELDS.some((field) => cells[field]);
   if (!layout.hasNames) return Boolean(cells.date) || !isSummary({ fields });
   const name = joinName(cells);
-  if (name === '' || SUMMARY_PATTERN.test(name)) return false;
+  if (name === '' || SUMMARY_PATTERN.test(name) || LABEL_PATTERN.test(name)) return false;
   // "Total, 12" has its count in the name column.
   if (/^\d/.test(name) && isSummary({ fields })) return false;
   if (fields.filter(Boolean).length > 1) return true;

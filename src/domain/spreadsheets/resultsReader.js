@@ -3,7 +3,7 @@ import { parseMarksCell } from '../reports';
 import { validateTextLength } from '../roster';
 import { formatScore } from '../scoring';
 import { createEventReference } from './eventNames';
-import { parsePoints, parseRankCell, parseScoreCell } from './scoreCells';
+import { findFootnoteMark, parsePoints, parseRankCell, parseScoreCell } from './scoreCells';
 
 /**
  * What a row says about one event. Every property but `event` is optional.
@@ -68,10 +68,15 @@ function checkAllAround(text, routines) {
  */
 export function readResults(fields, cells, layout) {
   const results = { routines: [], zeroCount: 0, notes: [] };
-  const describeCell = (reasonKey, index) => ({
+  const describeCell = (reasonKey, index, params) => ({
     reasonKey,
-    params: { column: layout.columns[index].header, value: fields[index] },
+    params: { column: layout.columns[index].header, value: fields[index], ...params },
   });
+
+  function describeInvalidScore(index) {
+    const mark = findFootnoteMark(fields[index]);
+    return describeCell(mark ? 'skipReasons.footnoteMark' : 'skipReasons.score', index, { mark });
+  }
 
   function readRank(index) {
     if (!fields[index]) return undefined;
@@ -82,7 +87,7 @@ export function readResults(fields, cells, layout) {
 
   for (const { event, eventScore, eventRank, order } of listRoutineColumns(cells, layout)) {
     const cell = parseScoreCell(fields[eventScore] ?? '');
-    if (!cell) return { error: describeCell('skipReasons.score', eventScore) };
+    if (!cell) return { error: describeInvalidScore(eventScore) };
     if (cell.value === 0) results.zeroCount += 1;
     if (cell.value === 0 && !layout.keepsZeros) continue;
     const rank = readRank(eventRank) ?? cell.rank;

@@ -1,7 +1,9 @@
 import { normalizeName } from '../text';
 import { parseBirthYear } from './dateText';
 import { fillFromAbove } from './mergedCells';
-import { extractAnnotation, removeEventList, splitFullName } from './nameText';
+import { extractAnnotation, isExhibitionAnnotation } from './nameAnnotations';
+import { splitFullName } from './nameText';
+import { clearPlaceholderName, clearPlaceholders } from './placeholders';
 import {
   createHeaderClassifier,
   EXPORTED_GYMNAST_FIELDS,
@@ -12,7 +14,7 @@ import {
 } from './recordKinds';
 import { readResults } from './resultsReader';
 import { validateCells, validateRecord } from './rowValidation';
-import { isBlankCell, removeNumberFormat } from './scoreCells';
+import { removeNumberFormat } from './scoreCells';
 
 /**
  * One valid record. It has the text of each field in the file, with these replaced or added:
@@ -31,7 +33,6 @@ import { isBlankCell, removeNumberFormat } from './scoreCells';
 
 const REQUIRED_FIELDS = ['school', 'team', 'firstName', 'lastName', 'meet', 'date', 'event'];
 const EXPORTED_FIELDS = ['school', 'team', ...EXPORTED_GYMNAST_FIELDS];
-const OPTIONAL_FIELDS = ['gender', 'level', 'birthYear', 'division', 'number', 'session'];
 
 /** Adds the `line` and the `name` of `row` to a `{ reasonKey, params? }`. */
 export const createRowMessage = (row, reason) => ({
@@ -40,23 +41,30 @@ export const createRowMessage = (row, reason) => ({
   ...reason,
 });
 
+/** Returns the name fields that replace those of `cells`, and any `annotation` after the name. */
+function readName(cells, { eventFinder, nameOrder }) {
+  if ('fullName' in cells) {
+    const { name, annotation } = extractAnnotation(cells.fullName, {
+      eventFinder,
+      minWordCount: 2,
+    });
+    return { fullName: name, annotation, ...splitFullName(name, nameOrder) };
+  }
+  const { name, annotation } = extractAnnotation(cells.lastName, { eventFinder, minWordCount: 1 });
+  return { lastName: name, annotation };
+}
+
 function readCells({ line, fields }, layout) {
   const cells = { line };
   for (const field in layout.indexes) {
     cells[field] = normalizeName(fields[layout.indexes[field]] ?? '');
   }
-  if ('fullName' in cells) {
-    const { name, annotation } = extractAnnotation(
-      removeEventList(cells.fullName, layout.eventFinder),
-    );
-    Object.assign(cells, splitFullName(name), { annotation });
-  }
   if (layout.hasExactNames) return cells;
 
-  cells.lastName &&= removeEventList(cells.lastName, layout.eventFinder);
   cells.number &&= removeNumberFormat(cells.number);
-  for (const field of OPTIONAL_FIELDS) {
-    if (cells[field] && isBlankCell(cells[field])) cells[field] = '';
+  if (layout.hasNames) {
+    Object.assign(cells, readName(cells, layout));
+    clearPlaceholderName(cells);
   }
   return cells;
 }
@@ -77,7 +85,11 @@ function readGymnastRow({ fields }, cells, layout) {
       params: { column: layout.headers[field], value },
     });
   if (cells.birthYear && !birthYear) addUnreadableNote('birthYear', cells.birthYear);
-  if (cells.annotation) addUnreadableNote('fullName', cells.annotation);
+  if (cells.annotation && isExhibitionAnnotation(cells.annotation)) {
+    for (const routine of routines) routine.isExhibition = true;
+  } else if (cells.annotation) {
+    addUnreadableNote('lastName', cells.annotation);
+  }
   const row = {
     ...cells,
     gender: layout.gendersByText.get(cells.gender),
@@ -122,8 +134,11 @@ export function readRows(layout) {
       if (!layout.isRosterExport && fillFromAbove(cells, cellsAbove, layout)) {
         counts.filledCount += 1;
       }
+      // After filling, because a gymnast whose club is "N/A" is not in the club of the row above.
+      if (!layout.hasExactNames) clearPlaceholders(cells);
       return readGymnastRow(record, cells, layout);
     }
+    if (!layout.hasExactNames) clearPlaceholders(cells);
     // A heading such as "Elm Gym" or "Level 4" applies to the rows below it, but a total does not.
     if (!isSummary(record)) {
       fillFromAbove({ level: parseLevelHeading(record), ...cells }, cellsAbove, layout);

@@ -2,6 +2,7 @@ import { getMaxLength, GYMNAST_GENDERS } from '../tables';
 import { parseLevelHeading } from './recordKinds';
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
+const SEVERAL_NAMES_PATTERN = / (&|and|\/) /;
 const MAX_LENGTHS = Object.entries({
   school: getMaxLength('schools', 'name'),
   team: getMaxLength('teams', 'name'),
@@ -49,6 +50,13 @@ function validateTexts(cells, { headers }) {
   return undefined;
 }
 
+function validateNameParts({ fullName, firstName, lastName, isNameAmbiguous }) {
+  if (!fullName) return undefined;
+  if (!firstName || !lastName) return { reasonKey: 'skipReasons.oneName' };
+  if (SEVERAL_NAMES_PATTERN.test(fullName)) return { reasonKey: 'skipReasons.severalNames' };
+  return isNameAmbiguous ? { reasonKey: 'skipReasons.nameOrder' } : undefined;
+}
+
 function validateParsedCells({ gender, teamGender, date }, { gendersByText, datesByText }) {
   if (gender && !GYMNAST_GENDERS.includes(gendersByText.get(gender))) {
     return { reasonKey: 'skipReasons.gender', params: { value: gender } };
@@ -68,11 +76,8 @@ export const createBlankError = (field, { headers }) => ({
 });
 
 export function validateCells(cells, requiredFields, layout) {
-  const textError = validateTexts(cells, layout);
+  const textError = validateTexts(cells, layout) ?? validateNameParts(cells);
   if (textError) return textError;
-  if (cells.fullName && !(cells.firstName && cells.lastName)) {
-    return { reasonKey: 'skipReasons.oneName' };
-  }
   const blankField = requiredFields.find((field) => cells[field] === '');
   return blankField ? createBlankError(blankField, layout) : validateParsedCells(cells, layout);
 }

@@ -3,12 +3,15 @@ import { MAX_SCORE_VALUE, THOUSANDTHS_PER_POINT, toThousandths } from '../points
 import { parseRank } from '../scoring';
 
 const BLANK_PATTERN = /^([-–—−_.]*|n\/?a|null|none|nan)$/i;
-const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|dnp|wd|ret|retirad[ao])\.?$/;
+const SCRATCH_PATTERN = /^(scr|scratch|scratched|dns|dnc|dnp|np|wd|ret|retirad[ao])\.?$/;
 const POINTS_PATTERN = /^\+?(\d{1,3}([.,]\d*)?|[.,]\d+)(e[+-]\d\d)?$/i;
 const WHOLE_NUMBER_PATTERN = /^(\d{1,3}[ ,.']\d{3}|\d+)(?:[.,]0+)?$/;
 const EXHIBITION_PATTERN = /^(exh?|x) ?(?=\d)| ?\(?(exh?|x)\)?$/;
 // A results page may put the rank in the score's cell: "9.500 (2T)".
 const TRAILING_RANK_PATTERN = /^(\d+[.,]\d+)(?: ?\((.+)\)| (\S+))$/;
+const FOOTNOTE_MARK_PATTERN = /[*†‡§^#⁰¹²³⁴-⁹]+/;
+// NFKC would turn "8.9²" into 8.92.
+const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴-⁹]/;
 // A spreadsheet saves a computed 9.15 as 9.149999999999999.
 const FLOAT_TOLERANCE = 0.01;
 
@@ -34,6 +37,7 @@ export function parsePoints(text) {
  * Unlike a score field it takes no shorthand, because nobody sees "915" turn into 9.15.
  */
 export const parseScoreCell = weakMapMemoize((text) => {
+  if (SUPERSCRIPT_PATTERN.test(text)) return undefined;
   const cell = normalizeCell(text);
   if (isBlankCell(cell) || cell === 'x') return {};
   if (SCRATCH_PATTERN.test(cell)) return { isScratched: true };
@@ -47,8 +51,19 @@ export const parseScoreCell = weakMapMemoize((text) => {
   return { value, rank, isExhibition: unmarkedCell !== cell };
 });
 
+/**
+ * The footnote mark without which `text` would be a score. It has no fixed meaning: "*" can stand
+ * for an exhibition, a tie or a routine that counts for another team.
+ */
+export function findFootnoteMark(text) {
+  const [mark] = FOOTNOTE_MARK_PATTERN.exec(text) ?? [];
+  const isScore = mark && parseScoreCell(text.replace(mark, '').trim())?.value !== undefined;
+  return isScore ? mark : undefined;
+}
+
 /** Returns `{ rank }`, without a rank for a blank or zero, or undefined if `text` is no rank. */
 export const parseRankCell = weakMapMemoize((text) => {
+  if (SUPERSCRIPT_PATTERN.test(text)) return undefined;
   if (isBlankCell(text) || parsePoints(text) === 0) return {};
   const rank = parseRank(normalizeCell(text));
   return rank && { rank };

@@ -111,10 +111,14 @@ export default {
     blank: '{{column}} is blank',
     tooLong: '{{column}} is longer than {{maxLength}} characters',
     oneName: 'A first and a last name are needed',
+    nameOrder: 'It is not clear which part is the last name. Write it as “Last, First”.',
+    severalNames: 'This names more than one gymnast. Give each their own row.',
     gender: 'Gender must be F or M, not “{{value}}”',
     teamGender: 'Team gender must be F, M, Mixed or blank, not “{{value}}”',
     date: '“{{value}}” is not a date with a day, month and year',
     score: '{{column}}: “{{value}}” is not a score from 0 to 20 with up to three decimals',
+    footnoteMark:
+      '{{column}}: the mark {{mark}} in “{{value}}” can mean several things. Remove it, or write EX for an exhibition.',
     eventGender: '{{event}} is not an event for this gender ({{gender}})',
     duplicate: 'Same gymnast as line {{firstLine}}',
     ambiguous:

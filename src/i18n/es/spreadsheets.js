@@ -114,10 +114,14 @@ export default {
     blank: '{{column}} está en blanco',
     tooLong: '{{column}} tiene más de {{maxLength}} caracteres',
     oneName: 'Hacen falta el nombre y el apellido',
+    nameOrder: 'No está claro cuál es el apellido. Escríbelo como «Apellidos, Nombre».',
+    severalNames: 'Aquí hay más de un gimnasta. Pon a cada uno en su fila.',
     gender: 'El género debe ser F o M, no «{{value}}»',
     teamGender: 'El género del equipo debe ser F, M, Mixto o quedar en blanco, no «{{value}}»',
     date: '«{{value}}» no es una fecha con día, mes y año',
     score: '{{column}}: «{{value}}» no es una nota de 0 a 20 con hasta tres decimales',
+    footnoteMark:
+      '{{column}}: la marca {{mark}} de «{{value}}» puede significar varias cosas. Quítala, o escribe EX si es una exhibición.',
     eventGender: '{{event}} no es un aparato de este género ({{gender}})',
     duplicate: 'Repite al gimnasta de la línea {{firstLine}}',
     ambiguous:
