@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { listItemNames, listLiveRows } from '../rows';
 import { GYMNAST_GENDERS, isEventForGender } from '../tables';
@@ -59,7 +60,7 @@ const listAliases = ({ id, name, builtIn }) =>
     : [];
 
 /** Returns `findByName(text)`, and `findByAlias(text)`, which also accepts codes and short names. */
-export function createEventFinder(tables) {
+export const createEventFinder = weakMapMemoize((tables) => {
   const references = listEventReferences(tables);
   const listPairs = (listNames, toKey) =>
     references.flatMap((event) => listNames(event.item).map((name) => [toKey(name), event]));
@@ -74,7 +75,7 @@ export function createEventFinder(tables) {
     findByName,
     findByAlias: (text) => findByName(text) ?? eventsByAlias.get(toHeaderKey(text)),
   };
-}
+});
 
 /** Splits a header such as "Tumbling · Not in All Around (Women)" into its three parts. */
 export function parseEventHeader(header) {
