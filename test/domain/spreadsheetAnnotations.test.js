@@ -64,6 +64,17 @@ describe('other typed cells', () => {
     expect(describeGymnasts(dataset).at(-1)).toBe(IVY_STONE);
   });
 
+  test('a club is the same with and without its periods', () => {
+    const { dataset } = planImport(['Name,Club,Level', 'Ada Fox,St. Ann,4', 'Ivy Stone,St Ann,4']);
+    expect(dataset.schools).toMatchObject([{ name: 'St. Ann' }]);
+  });
+
+  test('a club without its accent is the stored club', () => {
+    const { dataset } = planImport(['Name,Club,Level', 'Ada Fox,León,4']);
+    const plan = planImport(['Name,Club,Level', 'Ivy Stone,LEON,4'], { dataset });
+    expect(plan.dataset.schools).toEqual(dataset.schools);
+  });
+
   test('a division is the same with and without its accent', () => {
     const { dataset } = planImport([
       'Nombre,Club,Nivel,Categoría,Salto',

@@ -1,8 +1,8 @@
-import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { getLevelKey } from '../roster';
 import { getMaxLength } from '../tables';
-import { foldText, toNameKey } from '../text';
+import { toNameKey } from '../text';
+import { toLooseKey } from './spellings';
 
 const MAX_DIVISION_LENGTH = getMaxLength('entries', 'division');
 const MAX_SESSION_LENGTH = 24;
@@ -15,10 +15,8 @@ function appendSession(division, session, sessionHeader) {
   return division.slice(0, MAX_DIVISION_LENGTH - suffix.length) + suffix;
 }
 
-const getDivisionKey = weakMapMemoize((division) => foldText(toNameKey(division)));
-
 const getGroupKey = ({ meet = '', level = '', gender, division }) =>
-  [toNameKey(meet), getLevelKey(level), gender, getDivisionKey(division)].join('\n');
+  [toNameKey(meet), getLevelKey(level), gender, toLooseKey(division)].join('\n');
 
 /**
  * Gives each division of `rows` its first spelling. A name that occurs in two sessions of one level

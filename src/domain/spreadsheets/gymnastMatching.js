@@ -1,17 +1,14 @@
-import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { formatGymnastName } from '../labels';
 import { getLevelKey } from '../roster';
 import { EMPTY_MEET_ROWS, listLiveRows } from '../rows';
 import { findEntryRow } from '../scoring';
-import { foldText, toNameKey } from '../text';
-
-const foldNameKey = weakMapMemoize((nameKey) => foldText(nameKey).replaceAll('.', ''));
+import { toNameKey } from '../text';
+import { toLooseKey } from './spellings';
 
 const getExactNameKey = (gymnast) => toNameKey(formatGymnastName(gymnast));
 
-/** People type one name with and without its accents and periods. */
-const getLooseNameKey = (gymnast) => foldNameKey(getExactNameKey(gymnast));
+const getLooseNameKey = (gymnast) => toLooseKey(formatGymnastName(gymnast));
 
 const hasName = (row, name) => toNameKey(row.name) === toNameKey(name);
 

@@ -7,6 +7,7 @@ import { createEventFinder } from './eventNames';
 import { parseGenders } from './genderText';
 import { listMergedFields } from './mergedCells';
 import { detectNameOrder } from './nameText';
+import { resolveSchoolNames } from './spellings';
 
 /** Returns `{ event, eventScore?, eventRank? }` with the column indexes of each event. */
 function listEventColumns(roles) {
@@ -54,6 +55,7 @@ export function buildLayout(spreadsheet, settings, tables) {
     mergedFields: listMergedFields(spreadsheet, indexes),
     eventColumns: listEventColumns(roles),
     eventFinder,
+    schoolNamesByText: resolveSchoolNames(listTexts('school'), tables),
     gendersByText: parseGenders([...listTexts('gender'), ...listTexts('teamGender')]),
     datesByText,
     ambiguousDate: ambiguous,

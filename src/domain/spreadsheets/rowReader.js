@@ -61,6 +61,7 @@ function readCells({ line, fields }, layout) {
   }
   if (layout.hasExactNames) return cells;
 
+  cells.school &&= layout.schoolNamesByText.get(cells.school) ?? cells.school;
   cells.number &&= removeNumberFormat(cells.number);
   if (layout.hasNames) {
     Object.assign(cells, readName(cells, layout));
