@@ -55,7 +55,8 @@ const findBest = (items, getScore) =>
 
 /** One known word proves no header, unless it names the gymnast: a data row may say "Vault". */
 function countKnownHeaders({ fields }, eventFinder) {
-  const keys = new Set(fields.map((field) => getRoleKey(identifyHeader(field, eventFinder))));
+  const textFields = fields.filter((field) => Number.isNaN(Number(field)));
+  const keys = new Set(textFields.map((field) => getRoleKey(identifyHeader(field, eventFinder))));
   keys.delete(null);
   return keys.size > 1 || NAME_FIELDS.some((field) => keys.has(field)) ? keys.size : 0;
 }
