@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { dataReplaced, rowsChanged } from './actions';
 
@@ -11,34 +11,34 @@ const initialState = {
   unsavedScoreIds: [],
 };
 
-export const storageSlice = createSlice({
-  name: 'storage',
-  initialState,
-  reducers: {
-    writeSucceeded(state) {
-      state.hasWriteFailed = false;
-      // Every keystroke is a write, and an unchanged state spares all selectors a second run.
-      if (state.unsavedScoreIds.length > 0) state.unsavedScoreIds = [];
-    },
-    writeFailed(state) {
-      state.hasWriteFailed = true;
-    },
-  },
-  extraReducers: (builder) =>
-    builder
-      .addCase(REHYDRATE, (state, { payload }) => {
-        state.damage = payload.storage?.damage ?? null;
-        state.loadStatus = state.damage ? 'failed' : 'ready';
-      })
-      .addCase(dataReplaced, (state) => {
-        state.loadStatus = 'ready';
-      })
-      .addCase(rowsChanged, (state, { payload: { scores = [] } }) => {
-        state.unsavedScoreIds = state.unsavedScoreIds.concat(scores.map((score) => score.id));
-      }),
-});
+export const writeSucceeded = createAction('storage/writeSucceeded');
+export const writeFailed = createAction('storage/writeFailed');
 
-export const { writeSucceeded, writeFailed } = storageSlice.actions;
+// A plain reducer, because it runs twice in every save, and Immer's drafts would slow that down.
+function reduceStorage(state = initialState, { type, payload }) {
+  switch (type) {
+    case REHYDRATE: {
+      const damage = payload.storage?.damage ?? null;
+      return { ...state, damage, loadStatus: damage ? 'failed' : 'ready' };
+    }
+    case dataReplaced.type:
+      return { ...state, loadStatus: 'ready' };
+    case rowsChanged.type: {
+      const scoreIds = (payload.scores ?? []).map((score) => score.id);
+      return { ...state, unsavedScoreIds: state.unsavedScoreIds.concat(scoreIds) };
+    }
+    case writeSucceeded.type:
+      // Every keystroke is a write, and an unchanged state spares all selectors a second run.
+      if (!state.hasWriteFailed && state.unsavedScoreIds.length === 0) return state;
+      return { ...state, hasWriteFailed: false, unsavedScoreIds: [] };
+    case writeFailed.type:
+      return state.hasWriteFailed ? state : { ...state, hasWriteFailed: true };
+    default:
+      return state;
+  }
+}
+
+export const storageSlice = { reducerPath: 'storage', reducer: reduceStorage };
 
 export const selectLoadStatus = (state) => state.storage.loadStatus;
 
