@@ -49,6 +49,7 @@ describe.each([
   'index',
   'lockout',
   'drafts',
+  'journal',
   'settings',
   'events',
   'levels',

@@ -1,6 +1,7 @@
 import { loadStore } from '../../dev/loadStore';
 import { OTHER_PIN, SAMPLE_PIN } from '../../dev/sample/samplePins';
 import { readBackup, TABLE_NAMES } from '../../src/domain';
+import { expandBlocks } from '../../src/domain/backup/fileSections';
 import { selectEntry, selectSettings, selectTeamStandings, verifyPassword } from '../../src/redux';
 import backupV2 from '../fixtures/backup-v2.json';
 import deviceV2 from '../fixtures/device-v2.json';
@@ -9,7 +10,7 @@ import { MAYA_ID, MEET_ID, VAULT_ID } from '../support/buildDataset';
 import { createFixtureServices, createSeededStore } from '../support/storeHelpers';
 import { exportFile, mergeFile, restoreLatestPoint } from '../support/syncDevices';
 
-// The fixtures are what release 1.1.0 wrote. Never edit them: add a set for each new version.
+// The fixtures hold version 2 without blocks. Never edit them: add a set for each new version.
 
 async function openStoredState() {
   const services = createFixtureServices(deviceV2);
@@ -57,7 +58,7 @@ describe.each([
   });
 
   test('keeps every field of every row', async () => {
-    const backup = JSON.parse(await exportFile(await openDevice()));
+    const backup = expandBlocks(JSON.parse(await exportFile(await openDevice())));
 
     for (const tableName of TABLE_NAMES) {
       expect(backup[tableName]).toEqual(expect.arrayContaining(expectedFile[tableName]));

@@ -21,6 +21,10 @@ export const loadStoredDataset = async (services) =>
 export const loadStoredValues = async (services) =>
   (await loadStoredDataset(services)).scores.filter(isLive).map((score) => score.value);
 
+/** New services with a copy of the storage, as after a kill. */
+export const copyStoredServices = ({ storage }) =>
+  createFakeServices(createFakeStorage(storage.listEntries()));
+
 /** Overwrites the stored document `name` with text that is not JSON. */
 export async function damageDocument({ storage }, name) {
   const key = (await storage.getAllKeys()).find((candidate) =>

@@ -1,24 +1,13 @@
-import { mapValues } from '../collections';
 import { isLive } from '../rows';
 import { pickPreferences } from '../settings';
-import { TABLES, TIMESTAMP } from '../tables';
+import { TIMESTAMP } from '../tables';
 import { UserFacingError } from '../UserFacingError';
 import { assertIntegrity, parseDataset } from './datasetReader';
 import { BACKUP_TYPE, MEET_FILE_TYPE, parseEnvelope } from './envelope';
-
-function toFileRows(rows, tableName) {
-  const convertedFields = Object.entries(TABLES[tableName].columns).filter(
-    ([, field]) => field.toFile,
-  );
-  return convertedFields.reduce(
-    (fileRows, [name, { toFile }]) =>
-      fileRows.map((row) => (name in row ? { ...row, [name]: toFile(row[name]) } : row)),
-    rows,
-  );
-}
+import { expandBlocks, formatSections } from './fileSections';
 
 const formatFile = ({ format, version }, header, dataset) =>
-  JSON.stringify({ format, version, ...header, ...mapValues(dataset, toFileRows) });
+  JSON.stringify({ format, version, ...header, ...formatSections(dataset) });
 
 export const formatBackup = (dataset, settings, exportedAt) =>
   formatFile(
@@ -33,7 +22,7 @@ export const formatMeetFile = (dataset, exportedAt) =>
 
 /** Returns `{ dataset, preferences, exportedAt, meetName? }`, or throws a UserFacingError. */
 function readFile(text, acceptedTypes) {
-  const file = parseEnvelope(text, acceptedTypes);
+  const file = expandBlocks(parseEnvelope(text, acceptedTypes));
   if (!TIMESTAMP.isValid(file.exportedAt)) {
     throw new UserFacingError('fileErrors.invalidSection', { section: 'exportedAt' });
   }

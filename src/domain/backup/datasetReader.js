@@ -1,6 +1,6 @@
-import { buildMapById, groupBy, listUnique, mapValues } from '../collections';
-import { deriveDeleted, findBuiltInRow, isLive, patchRow } from '../rows';
-import { buildExpectedEventRows, getEntryKey } from '../scoring';
+import { buildMapById, buildObject, groupBy, listUnique, mapValues } from '../collections';
+import { buildMeetIndex, deriveDeleted, findBuiltInRow, isLive, patchRow } from '../rows';
+import { buildExpectedEventRows } from '../scoring';
 import { compareSurvivors } from '../sync';
 import {
   ENTITY_TABLE_NAMES,
@@ -10,7 +10,7 @@ import {
   TABLES,
 } from '../tables';
 import { migrateSections } from './migrations';
-import { assertReferences, collectKeys, createRowError, parseSections } from './rowParser';
+import { assertReferences, createRowError, parseSections } from './rowParser';
 
 const SCHEMA = mapValues(TABLES, (table) => table.columns);
 
@@ -79,26 +79,33 @@ function assertJoinTargets(tableName, rows) {
   if (index >= 0) throw createRowError('fileErrors.invalidField', tableName, index, 'mergedInto');
 }
 
-const isSameEntry = (row, other) =>
-  row.gymnastId === other?.gymnastId && row.meetId === other.meetId;
-
-function assertEntriesExist(dataset) {
-  const entryKeys = new Set(dataset.entries.map(getEntryKey));
-  for (const tableName of ['scores', 'routines']) {
-    const index = dataset[tableName].findIndex(
-      (row, rowIndex, rows) =>
-        !isSameEntry(row, rows[rowIndex - 1]) && !entryKeys.has(getEntryKey(row)),
-    );
-    if (index >= 0) throw createRowError('fileErrors.brokenReference', tableName, index, 'entry');
+/** Only rows of one owner can have the same key, so most rows need no key string. */
+function assertUniqueKeys(tableName, rows, meetIndex) {
+  for (const meetRows of Object.values(meetIndex)) {
+    for (const ownerRows of Object.values(meetRows[tableName])) {
+      if (ownerRows.length === 1) continue;
+      const keys = new Set();
+      const repeatedRow = ownerRows.find(
+        (row, index) => keys.add(getRowKey(tableName, row)).size === index,
+      );
+      if (repeatedRow) {
+        throw createRowError('fileErrors.repeatedId', tableName, rows.indexOf(repeatedRow), 'id');
+      }
+    }
   }
 }
 
-/** Throws a UserFacingError that locates the first repeated key or broken reference. */
+function assertEntriesExist(tableName, rows, meetIndex) {
+  const index = rows.findIndex((row) => !meetIndex[row.meetId]?.entries[row.gymnastId]);
+  if (index >= 0) throw createRowError('fileErrors.brokenReference', tableName, index, 'entry');
+}
+
+/** Throws a UserFacingError that locates a repeated key or a broken reference. */
 export function assertIntegrity(dataset) {
   assertReferences(dataset, SCHEMA);
   for (const tableName of ENTITY_TABLE_NAMES) assertJoinTargets(tableName, dataset[tableName]);
-  for (const tableName of MEET_TABLE_NAMES.filter((name) => !SCHEMA[name].id)) {
-    collectKeys(dataset[tableName], tableName, (row) => getRowKey(tableName, row));
-  }
-  assertEntriesExist(dataset);
+  const keyedTableNames = MEET_TABLE_NAMES.filter((name) => !SCHEMA[name].id);
+  const meetIndex = buildMeetIndex(buildObject(keyedTableNames, (name) => dataset[name]));
+  for (const name of keyedTableNames) assertUniqueKeys(name, dataset[name], meetIndex);
+  for (const name of ['scores', 'routines']) assertEntriesExist(name, dataset[name], meetIndex);
 }

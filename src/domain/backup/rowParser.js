@@ -11,7 +11,7 @@ export const createRowError = (messageKey, section, index, field) =>
 function parseValue(row, name, field) {
   const fileValue = row?.[name] ?? '';
   const isBlank = fileValue === '';
-  if (!(isBlank && field.isOptional) && !field.isValid(fileValue)) return false;
+  if (isBlank ? !field.isOptional : !field.isValid(fileValue)) return false;
   const value = isBlank
     ? field.defaultValue
     : normalizeValue(field, field.fromFile?.(fileValue) ?? fileValue);
@@ -61,21 +61,21 @@ function parseRows(rows, section, fields) {
 export const parseSections = (file, schema) =>
   mapValues(schema, (fields, section) => parseRows(file[section], section, fields));
 
-export function collectKeys(rows, section, getKey) {
-  const keys = new Set();
+function collectIds(rows, section) {
+  const ids = new Set();
   rows.forEach((row, index) => {
-    if (keys.add(getKey(row)).size === index) {
+    if (ids.add(row.id).size === index) {
       throw createRowError('fileErrors.repeatedId', section, index, 'id');
     }
   });
-  return keys;
+  return ids;
 }
 
 /** Throws a UserFacingError that locates the first repeated id or broken reference. */
 export function assertReferences(sections, schema) {
   const idsBySection = mapValues(
     sections,
-    (rows, section) => schema[section].id && collectKeys(rows, section, (row) => row.id),
+    (rows, section) => schema[section].id && collectIds(rows, section),
   );
   for (const [section, rows] of Object.entries(sections)) {
     for (const [name, { target, isSet }] of Object.entries(schema[section])) {

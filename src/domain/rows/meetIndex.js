@@ -18,6 +18,8 @@ const NO_ROWS = [];
 export const getOwnedRows = (meetRows, tableName, ownerId) =>
   meetRows[tableName][ownerId] ?? NO_ROWS;
 
+export const hasMeetRows = (meetRows, tableName) => Object.keys(meetRows[tableName]).length > 0;
+
 export const listMeetRows = (meetRows, tableName) => Object.values(meetRows[tableName]).flat();
 
 /** Indexes the meet tables of a dataset or change set. */
@@ -25,13 +27,17 @@ export function buildMeetIndex(dataset) {
   const meetIndex = {};
   for (const tableName of MEET_TABLE_NAMES) {
     const { ownerField } = TABLES[tableName];
-    let ownerRows = NO_ROWS;
-    for (const row of dataset[tableName] ?? NO_ROWS) {
-      // Consecutive rows mostly share their owner, and comparing is quicker than a look-up.
-      if (ownerRows[0]?.[ownerField] !== row[ownerField] || ownerRows[0].meetId !== row.meetId) {
-        ownerRows = (meetIndex[row.meetId] ??= createMeetRows())[tableName][row[ownerField]] ??= [];
-      }
-      ownerRows.push(row);
+    const rows = dataset[tableName] ?? NO_ROWS;
+    // The rows of an owner are mostly consecutive, so each run of them takes one look-up.
+    let endIndex = 0;
+    while (endIndex < rows.length) {
+      const startIndex = endIndex;
+      const { meetId, [ownerField]: ownerId } = rows[startIndex];
+      do endIndex += 1;
+      while (rows[endIndex]?.[ownerField] === ownerId && rows[endIndex].meetId === meetId);
+      const run = rows.slice(startIndex, endIndex);
+      const rowsByOwner = (meetIndex[meetId] ??= createMeetRows())[tableName];
+      rowsByOwner[ownerId] = rowsByOwner[ownerId]?.concat(run) ?? run;
     }
   }
   return meetIndex;

@@ -8,15 +8,15 @@ export const compareScoreTimes = (left, right) =>
   left.value - right.value ||
   compareValues(left.id, right.id);
 
-function listSupersededScores(meetScores) {
+/** `eventScores` are those of one event in one meet. */
+function listSupersededScores(eventScores) {
   const latestScores = new Map();
   const supersededScores = [];
-  for (const score of meetScores) {
+  for (const score of eventScores) {
     if (isRemoved(score)) continue;
-    const key = `${score.gymnastId}/${score.eventId}`;
-    const other = latestScores.get(key);
+    const other = latestScores.get(score.gymnastId);
     const isLatest = !other || compareScoreTimes(score, other) > 0;
-    if (isLatest) latestScores.set(key, score);
+    if (isLatest) latestScores.set(score.gymnastId, score);
     if (other) supersededScores.push(isLatest ? other : score);
   }
   return supersededScores;
@@ -27,9 +27,12 @@ function listSupersededScores(meetScores) {
  * changes no time, so a superseded score shows again once the later one is cleared elsewhere.
  */
 export function markSupersededScores(scores) {
-  // Meet by meet, so that the keys of all scores are never in memory at once.
-  const scoresByMeet = groupBy(scores, (score) => score.meetId);
-  const supersededScores = new Set([...scoresByMeet.values()].flatMap(listSupersededScores));
+  // Nested groups are quicker than building a key string for each score.
+  const supersededScores = new Set(
+    [...groupBy(scores, (score) => score.meetId).values()]
+      .flatMap((meetScores) => [...groupBy(meetScores, (score) => score.eventId).values()])
+      .flatMap(listSupersededScores),
+  );
   return mapItems(scores, (score) => {
     const isSuperseded = supersededScores.has(score) || undefined;
     return isSuperseded === score.isSuperseded ? score : patchRow(score, { isSuperseded });

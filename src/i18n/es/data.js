@@ -104,6 +104,7 @@ export default {
       settings: 'Ajustes',
       lockout: 'El recuento de contraseñas erróneas',
       drafts: 'Lo escrito sin guardar',
+      journal: 'Las últimas notas y cambios de un torneo',
     },
     continue: 'Continuar con el resto',
     confirmTitle: '¿Continuar con el resto?',

@@ -11,6 +11,7 @@ import { draftsSlice } from '../DraftsSlice';
 import { lockoutSlice } from '../LockoutSlice';
 import { settingsSlice } from '../SettingsSlice';
 import { INITIAL_TABLES } from '../TablesSlice';
+import { applyJournal, decodeJournal, JOURNAL_NAME } from './journal';
 import { decodeMeet } from './meetCodec';
 import { MEET_PREFIX } from './stateEncoder';
 import { decodeVersion1Scores, VERSION_1_SCORES_PREFIX } from './version1';
@@ -58,11 +59,13 @@ function decodeTable(tableName, rows) {
 
 /**
  * Decodes whatever `textsByName` holds, and migrates it if it has an earlier version. Returns the
- * `state`, the `revisions` of the documents that are current, and the `damagedNames` of those that
- * could not be decoded or have a null text.
+ * `state`, the journal's `checkpoint`, the `revisions` of the documents that are current, and the
+ * `damagedNames` of those that could not be decoded or have a null text.
  */
 export function decodeState(textsByName) {
-  const state = { tables: { ...INITIAL_TABLES }, meetIndex: {} };
+  const state = { tables: { ...INITIAL_TABLES } };
+  const checkpoint = {};
+  let journalIndex = {};
   const revisions = new Map();
   const damagedNames = [];
   const oldTables = {};
@@ -72,9 +75,10 @@ export function decodeState(textsByName) {
     const meetId = getDocumentMeetId(name);
     const isTable = ENTITY_TABLE_NAMES.includes(name);
     if (name in OBJECT_SLICES) state[name] = decodeObjectSlice(name, content);
+    else if (name === JOURNAL_NAME) journalIndex = decodeJournal(content);
     else if (version === 1 && meetId) oldScoreLists.push(decodeVersion1Scores(meetId, content));
     else if (version === 1 && isTable) oldTables[name] = Object.values(decodeTable(name, content));
-    else if (meetId) state.meetIndex[meetId] = decodeMeet(meetId, content);
+    else if (meetId) checkpoint[meetId] = decodeMeet(meetId, content);
     else if (isTable) state.tables[name] = decodeTable(name, content);
     if (revision) revisions.set(name, revision);
   }
@@ -89,9 +93,10 @@ export function decodeState(textsByName) {
     }
   });
 
+  state.meetIndex = applyJournal(checkpoint, journalIndex);
   if (Object.keys(oldTables).length + oldScoreLists.length > 0) {
     const sections = { ...INITIAL_DATASET, ...oldTables, scores: oldScoreLists.flat() };
     Object.assign(state, indexDataset(parseDataset(sections, 1)));
   }
-  return { state, revisions, damagedNames };
+  return { state, checkpoint, revisions, damagedNames };
 }

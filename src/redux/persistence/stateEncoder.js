@@ -1,47 +1,48 @@
 import { ENTITY_TABLE_NAMES, FORMAT_VERSION } from '../../domain';
+import { buildJournal, JOURNAL_NAME, listChangedKeys } from './journal';
 import { encodeMeet } from './meetCodec';
 
 /*
- * The state is stored as one document per entity table, one per meet and one per other slice. Each
- * is `{ version, revision, content }`. `revision` is a new UUID at every write, by which restore
- * points share the documents that have not changed.
+ * The state is stored as one document per entity table, one per meet, one for the journal and one
+ * per other slice. Each is `{ version, revision, content }`. `revision` is a new UUID at every write,
+ * by which restore points share the documents that have not changed.
  */
 
 export const MEET_PREFIX = 'meet/';
 
-const encodeRows = (rowsById) => JSON.stringify(Object.values(rowsById));
-
-function listMeetChanges(previousIndex = {}, nextIndex) {
-  const changedIds = Object.keys(nextIndex).filter((id) => nextIndex[id] !== previousIndex[id]);
-  const removedIds = Object.keys(previousIndex).filter((id) => !nextIndex[id]);
+function listMeetChanges(checkpoint = {}, meetIndex) {
+  const journal = buildJournal(checkpoint, meetIndex);
+  const meetIds = journal ? [] : listChangedKeys(checkpoint, meetIndex);
   return [
-    ...changedIds.map((id) => ({ name: MEET_PREFIX + id, content: encodeMeet(nextIndex[id]) })),
-    ...removedIds.map((id) => ({ name: MEET_PREFIX + id, content: null })),
+    ...meetIds.map((id) => ({
+      name: MEET_PREFIX + id,
+      content: meetIndex[id] && encodeMeet(meetIndex[id]),
+    })),
+    { name: JOURNAL_NAME, content: journal },
   ];
 }
 
-function listSliceChanges(sliceName, previous, next) {
+/** Returns `[{ name, content }]`. A document without content is to be deleted. */
+function listSliceChanges(sliceName, storedState, next) {
+  const previous = storedState[sliceName];
   if (previous === next) return [];
-  if (sliceName === 'meetIndex') return listMeetChanges(previous, next);
-  if (sliceName !== 'tables') return [{ name: sliceName, content: JSON.stringify(next) }];
+  if (sliceName === 'meetIndex') return listMeetChanges(storedState.checkpoint, next);
+  if (sliceName !== 'tables') return [{ name: sliceName, content: next }];
   return ENTITY_TABLE_NAMES.filter((name) => previous?.[name] !== next[name]).map((name) => ({
     name,
-    content: encodeRows(next[name]),
+    content: Object.values(next[name]),
   }));
 }
 
 /**
  * Returns `[{ name, revision, text }]` for the documents of `slices` whose objects differ from those
- * of `previousState`. A null text deletes the document.
+ * of `storedState`, which also has the journal's `checkpoint`. A null text deletes the document.
  */
-export const encodeStateChanges = (previousState, slices, createId) =>
+export const encodeStateChanges = (storedState, slices, createId) =>
   Object.keys(slices)
-    .flatMap((sliceName) =>
-      listSliceChanges(sliceName, previousState[sliceName], slices[sliceName]),
-    )
+    .flatMap((sliceName) => listSliceChanges(sliceName, storedState, slices[sliceName]))
     .map(({ name, content }) => {
       const revision = createId();
-      const text =
-        content && `{"version":${FORMAT_VERSION},"revision":"${revision}","content":${content}}`;
-      return { name, revision, text };
+      const document = { version: FORMAT_VERSION, revision, content };
+      return { name, revision, text: content === undefined ? null : JSON.stringify(document) };
     });

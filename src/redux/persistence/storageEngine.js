@@ -1,7 +1,7 @@
 import { buildObject } from '../../domain';
 import { createDocumentStore } from './documentStore';
 import { decodeState } from './stateDecoder';
-import { encodeStateChanges } from './stateEncoder';
+import { encodeStateChanges, MEET_PREFIX } from './stateEncoder';
 
 const RETRY_DELAY_MS = 3000;
 
@@ -44,6 +44,7 @@ export function createStorageEngine(
     for (const { name, revision, text } of changes) {
       if (text === null) revisions.delete(name);
       else revisions.set(name, revision);
+      if (name.startsWith(MEET_PREFIX)) storedState.checkpoint = slices.meetIndex;
     }
   }
 
@@ -67,13 +68,14 @@ export function createStorageEngine(
 
   async function loadState() {
     const textsByName = await documentStore.loadDocuments();
-    const { state, damagedNames: names, revisions: loadedRevisions } = decodeState(textsByName);
+    const decoded = decodeState(textsByName);
+    const { state, checkpoint, damagedNames: names } = decoded;
     if (names.length > 0) {
       return onDamage(state, { names, hasReadableData: names.length < textsByName.size });
     }
-    revisions = loadedRevisions;
+    revisions = decoded.revisions;
     // Migrated documents have no revision, and are all written anew.
-    if (revisions.size > 0) storedState = state;
+    if (revisions.size > 0) storedState = { ...state, checkpoint };
     return state;
   }
 

@@ -1,0 +1,48 @@
+import { buildObject, mapValues } from '../collections';
+import { buildMeetIndex, hasMeetRows, packRows, unpackRows } from '../rows';
+import { MEET_TABLE_NAMES, TABLES } from '../tables';
+import { UserFacingError } from '../UserFacingError';
+
+// A section is the array of one table in a file. In a meet table's section, each element is a row or
+// a block of rows (see rows/rowBlocks.js).
+
+function toFileRows(rows, tableName) {
+  const convertedFields = Object.entries(TABLES[tableName].columns).filter(
+    ([, field]) => field.toFile,
+  );
+  return convertedFields.reduce(
+    (fileRows, [name, { toFile }]) =>
+      fileRows.map((row) => (name in row ? { ...row, [name]: toFile(row[name]) } : row)),
+    rows,
+  );
+}
+
+/** Converts `dataset` to the sections of a file, with one block per meet in each meet table. */
+export function formatSections(dataset) {
+  const sections = mapValues(dataset, toFileRows);
+  const meetRowsList = Object.values(buildMeetIndex(sections));
+  return {
+    ...sections,
+    ...buildObject(MEET_TABLE_NAMES, (tableName) =>
+      meetRowsList
+        .filter((meetRows) => hasMeetRows(meetRows, tableName))
+        .map((meetRows) => packRows(tableName, meetRows[tableName])),
+    ),
+  };
+}
+
+function expandSection(section, elements) {
+  try {
+    return elements?.flatMap((element) =>
+      element?.columns ? unpackRows(section, element) : [element],
+    );
+  } catch {
+    throw new UserFacingError('fileErrors.invalidSection', { section });
+  }
+}
+
+/** Replaces each block of `file` by its rows, which are not validated yet. */
+export const expandBlocks = (file) => ({
+  ...file,
+  ...buildObject(MEET_TABLE_NAMES, (section) => expandSection(section, file[section])),
+});
