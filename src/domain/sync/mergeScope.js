@@ -1,6 +1,6 @@
 import areEqual from 'fast-deep-equal';
 import { buildObject, mapValues } from '../collections';
-import { EMPTY_MEET_ROWS, getOwnedRows } from '../rows';
+import { EMPTY_MEET_ROWS, getOwnedRows, hasMeetRows } from '../rows';
 import { ENTITY_TABLE_NAMES, MEET_TABLE_NAMES, TABLES } from '../tables';
 import { areRowsEqual } from './dataEquality';
 
@@ -58,11 +58,11 @@ export function combineScopes(scope, otherScope) {
 
 export const flattenScope = (meetIndex, scope) =>
   buildObject(MEET_TABLE_NAMES, (tableName) =>
-    [...scope].flatMap(([meetId, ownerIds]) =>
-      [...ownerIds].flatMap((ownerId) =>
-        getOwnedRows(meetIndex[meetId] ?? EMPTY_MEET_ROWS, tableName, ownerId),
+    [...scope]
+      .filter(([meetId]) => meetId in meetIndex && hasMeetRows(meetIndex[meetId], tableName))
+      .flatMap(([meetId, ownerIds]) =>
+        [...ownerIds].flatMap((ownerId) => getOwnedRows(meetIndex[meetId], tableName, ownerId)),
       ),
-    ),
   );
 
 /** The local rows that a merge joined, deleted or undeleted. */
