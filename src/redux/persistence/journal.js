@@ -1,38 +1,41 @@
-import { buildObject, listUnique, mapValues, MEET_TABLE_NAMES } from '../../domain';
+import { buildObject, listUnique, mapValues, MEET_TABLE_NAMES, sumValues } from '../../domain';
 import { decodeMeet, encodeMeet } from './meetCodec';
 
 /*
- * The meet documents hold a checkpoint of the meet index. The journal holds what has changed since,
- * so that the size of a save does not depend on the size of its meet:
+ * The journal holds what has changed since the meet documents were written, so that the cost of a
+ * save does not depend on the size of its meet. Its document has one record per save:
  *
- *   { meetId, tables }   every row of the changed owners of one meet, or null if there are none
+ *   [{ meetId, tables }]   `tables` has every row of the changed owners, encoded like a meet
  *
- * A change that does not fit is stored as a new checkpoint, in one commit with an empty journal.
+ * In memory a record is `{ meetId, text }`, so that a save encodes only its own. A change that does
+ * not fit is a checkpoint: one commit writes the changed meets and an empty journal.
  */
 
-export const JOURNAL_NAME = 'journal';
-
-// A higher limit makes each save larger, and a lower one makes checkpoints more frequent.
-export const MAX_JOURNAL_OWNER_COUNT = 25;
+// A higher limit makes each save write more characters, and a lower one makes more checkpoints.
+const MAX_JOURNAL_LENGTH = 64000;
+// A change to more owners is not worth encoding twice, as it would be if it did not fit.
+export const MAX_RECORD_OWNER_COUNT = 25;
 
 /** The keys that were added, removed or given another object. No two keys may share an object. */
 export function listChangedKeys(previous, next) {
   if (previous === next) return [];
   // An immutable update keeps the key order, so most keys are ruled out without a look-up.
-  const previousValues = Object.values(previous);
-  const nextValues = Object.values(next);
-  const differsAtIndex = (_key, index) => previousValues[index] !== nextValues[index];
-  return listUnique([
-    ...Object.keys(next).filter(differsAtIndex),
-    ...Object.keys(previous).filter(differsAtIndex),
-  ]).filter((key) => previous[key] !== next[key]);
+  const [previousKeys, nextKeys] = [previous, next].map(Object.keys);
+  const [previousValues, nextValues] = [previous, next].map(Object.values);
+  const keyCount = Math.max(previousKeys.length, nextKeys.length);
+  const candidates = [];
+  for (let index = 0; index < keyCount; index += 1) {
+    if (previousValues[index] === nextValues[index]) continue;
+    candidates.push(previousKeys[index], nextKeys[index]);
+  }
+  return listUnique(candidates).filter((key) => key !== undefined && previous[key] !== next[key]);
 }
 
-/** Returns the journal that turns `checkpoint` into `meetIndex`, or null if none can. */
-export function buildJournal(checkpoint, meetIndex) {
-  const [meetId, ...otherMeetIds] = listChangedKeys(checkpoint, meetIndex);
-  const previous = checkpoint[meetId];
-  const next = meetIndex[meetId];
+/** Returns the record that turns `previousIndex` into `nextIndex`, or null if none can. */
+function buildRecord(previousIndex, nextIndex) {
+  const [meetId, ...otherMeetIds] = listChangedKeys(previousIndex, nextIndex);
+  const previous = previousIndex[meetId];
+  const next = nextIndex[meetId];
   if (otherMeetIds.length > 0 || !previous || !next) return null;
 
   const ownerIds = listUnique(
@@ -40,7 +43,7 @@ export function buildJournal(checkpoint, meetIndex) {
   );
   const isRemoved = (ownerId) =>
     MEET_TABLE_NAMES.some((name) => ownerId in previous[name] && !(ownerId in next[name]));
-  if (ownerIds.length > MAX_JOURNAL_OWNER_COUNT || ownerIds.some(isRemoved)) return null;
+  if (ownerIds.length > MAX_RECORD_OWNER_COUNT || ownerIds.some(isRemoved)) return null;
 
   const changedRows = mapValues(next, (rowsByOwner) =>
     buildObject(
@@ -48,17 +51,31 @@ export function buildJournal(checkpoint, meetIndex) {
       (ownerId) => rowsByOwner[ownerId],
     ),
   );
-  return { meetId, tables: encodeMeet(changedRows) };
+  return { meetId, text: JSON.stringify({ meetId, tables: encodeMeet(changedRows) }) };
 }
 
-/** Returns the rows of a stored `journal` as a meet index. */
-export const decodeJournal = (journal) =>
-  journal === null ? {} : { [journal.meetId]: decodeMeet(journal.meetId, journal.tables) };
+/** Returns the journal with which `storedState` holds `meetIndex`. It is empty for a checkpoint. */
+export function extendJournal({ journal = [], meetIndex: storedIndex = {} }, meetIndex) {
+  if (meetIndex === storedIndex) return journal;
+  const record = buildRecord(storedIndex, meetIndex);
+  const records = record ? [...journal, record] : [];
+  return sumValues(records.map(({ text }) => text.length)) <= MAX_JOURNAL_LENGTH ? records : [];
+}
 
-/** `journalIndex` is the result of decodeJournal. `checkpoint` lacks its meet if that is damaged. */
-export const applyJournal = (checkpoint, journalIndex) => ({
-  ...checkpoint,
-  ...mapValues(journalIndex, (meetRows, meetId) =>
-    mapValues(meetRows, (rowsByOwner, name) => ({ ...checkpoint[meetId]?.[name], ...rowsByOwner })),
-  ),
-});
+export const encodeJournal = (journal) => `[${journal.map(({ text }) => text).join()}]`;
+
+/** Converts the parsed text of encodeJournal. Each record also gets its `meetRows`. */
+export const decodeJournal = (records) =>
+  records.map((record) => ({
+    meetId: record.meetId,
+    text: JSON.stringify(record),
+    meetRows: decodeMeet(record.meetId, record.tables),
+  }));
+
+/** Applies a decoded `journal` to `meetIndex` in place. A meet whose document is damaged is absent. */
+export function replayJournal(meetIndex, journal) {
+  for (const { meetId, meetRows } of journal) {
+    meetIndex[meetId] ??= mapValues(meetRows, () => ({}));
+    for (const name of MEET_TABLE_NAMES) Object.assign(meetIndex[meetId][name], meetRows[name]);
+  }
+}

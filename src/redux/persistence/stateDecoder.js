@@ -11,7 +11,7 @@ import { draftsSlice } from '../DraftsSlice';
 import { lockoutSlice } from '../LockoutSlice';
 import { settingsSlice } from '../SettingsSlice';
 import { INITIAL_TABLES } from '../TablesSlice';
-import { applyJournal, decodeJournal, JOURNAL_NAME } from './journal';
+import { decodeJournal, replayJournal } from './journal';
 import { decodeMeet } from './meetCodec';
 import { MEET_PREFIX } from './stateEncoder';
 import { decodeVersion1Scores, VERSION_1_SCORES_PREFIX } from './version1';
@@ -59,13 +59,12 @@ function decodeTable(tableName, rows) {
 
 /**
  * Decodes whatever `textsByName` holds, and migrates it if it has an earlier version. Returns the
- * `state`, the journal's `checkpoint`, the `revisions` of the documents that are current, and the
+ * `state`, the `journal`, the `revisions` of the documents that are current, and the
  * `damagedNames` of those that could not be decoded or have a null text.
  */
 export function decodeState(textsByName) {
-  const state = { tables: { ...INITIAL_TABLES } };
-  const checkpoint = {};
-  let journalIndex = {};
+  const state = { tables: { ...INITIAL_TABLES }, meetIndex: {} };
+  let journal = [];
   const revisions = new Map();
   const damagedNames = [];
   const oldTables = {};
@@ -75,10 +74,10 @@ export function decodeState(textsByName) {
     const meetId = getDocumentMeetId(name);
     const isTable = ENTITY_TABLE_NAMES.includes(name);
     if (name in OBJECT_SLICES) state[name] = decodeObjectSlice(name, content);
-    else if (name === JOURNAL_NAME) journalIndex = decodeJournal(content);
+    else if (name === 'journal') journal = decodeJournal(content);
     else if (version === 1 && meetId) oldScoreLists.push(decodeVersion1Scores(meetId, content));
     else if (version === 1 && isTable) oldTables[name] = Object.values(decodeTable(name, content));
-    else if (meetId) checkpoint[meetId] = decodeMeet(meetId, content);
+    else if (meetId) state.meetIndex[meetId] = decodeMeet(meetId, content);
     else if (isTable) state.tables[name] = decodeTable(name, content);
     if (revision) revisions.set(name, revision);
   }
@@ -93,10 +92,10 @@ export function decodeState(textsByName) {
     }
   });
 
-  state.meetIndex = applyJournal(checkpoint, journalIndex);
+  replayJournal(state.meetIndex, journal);
   if (Object.keys(oldTables).length + oldScoreLists.length > 0) {
     const sections = { ...INITIAL_DATASET, ...oldTables, scores: oldScoreLists.flat() };
     Object.assign(state, indexDataset(parseDataset(sections, 1)));
   }
-  return { state, checkpoint, revisions, damagedNames };
+  return { state, journal, revisions, damagedNames };
 }

@@ -1,5 +1,5 @@
-import { ENTITY_TABLE_NAMES, FORMAT_VERSION } from '../../domain';
-import { buildJournal, JOURNAL_NAME, listChangedKeys } from './journal';
+import { ENTITY_TABLE_NAMES, FORMAT_VERSION, listUnique } from '../../domain';
+import { encodeJournal, listChangedKeys } from './journal';
 import { encodeMeet } from './meetCodec';
 
 /*
@@ -10,39 +10,47 @@ import { encodeMeet } from './meetCodec';
 
 export const MEET_PREFIX = 'meet/';
 
-function listMeetChanges(checkpoint = {}, meetIndex) {
-  const journal = buildJournal(checkpoint, meetIndex);
-  const meetIds = journal ? [] : listChangedKeys(checkpoint, meetIndex);
-  return [
-    ...meetIds.map((id) => ({
-      name: MEET_PREFIX + id,
-      content: meetIndex[id] && encodeMeet(meetIndex[id]),
-    })),
-    { name: JOURNAL_NAME, content: journal },
-  ];
+/** The meets that differ from their documents: those that changed, and those of the stored journal. */
+function listCheckpointChanges({ journal = [], meetIndex: storedIndex = {} }, meetIndex) {
+  const meetIds = listUnique([
+    ...journal.map((record) => record.meetId),
+    ...listChangedKeys(storedIndex, meetIndex),
+  ]);
+  return meetIds.map((id) => ({
+    name: MEET_PREFIX + id,
+    content: id in meetIndex ? JSON.stringify(encodeMeet(meetIndex[id])) : null,
+  }));
 }
 
-/** Returns `[{ name, content }]`. A document without content is to be deleted. */
-function listSliceChanges(sliceName, storedState, next) {
+function listSliceChanges(sliceName, storedState, slices) {
   const previous = storedState[sliceName];
+  const next = slices[sliceName];
   if (previous === next) return [];
-  if (sliceName === 'meetIndex') return listMeetChanges(storedState.checkpoint, next);
-  if (sliceName !== 'tables') return [{ name: sliceName, content: next }];
-  return ENTITY_TABLE_NAMES.filter((name) => previous?.[name] !== next[name]).map((name) => ({
-    name,
-    content: Object.values(next[name]),
-  }));
+  switch (sliceName) {
+    case 'meetIndex':
+      return slices.journal?.length > 0 ? [] : listCheckpointChanges(storedState, next);
+    case 'journal':
+      return [{ name: sliceName, content: encodeJournal(next) }];
+    case 'tables':
+      return ENTITY_TABLE_NAMES.filter((name) => previous?.[name] !== next[name]).map((name) => ({
+        name,
+        content: JSON.stringify(Object.values(next[name])),
+      }));
+    default:
+      return [{ name: sliceName, content: JSON.stringify(next) }];
+  }
 }
 
 /**
  * Returns `[{ name, revision, text }]` for the documents of `slices` whose objects differ from those
- * of `storedState`, which also has the journal's `checkpoint`. A null text deletes the document.
+ * of `storedState`. Both can include a `journal`. A null text deletes the document.
  */
 export const encodeStateChanges = (storedState, slices, createId) =>
   Object.keys(slices)
-    .flatMap((sliceName) => listSliceChanges(sliceName, storedState, slices[sliceName]))
+    .flatMap((sliceName) => listSliceChanges(sliceName, storedState, slices))
     .map(({ name, content }) => {
       const revision = createId();
-      const document = { version: FORMAT_VERSION, revision, content };
-      return { name, revision, text: content === undefined ? null : JSON.stringify(document) };
+      const text =
+        content && `{"version":${FORMAT_VERSION},"revision":"${revision}","content":${content}}`;
+      return { name, revision, text };
     });

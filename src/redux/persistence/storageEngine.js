@@ -1,7 +1,8 @@
 import { buildObject } from '../../domain';
 import { createDocumentStore } from './documentStore';
+import { extendJournal } from './journal';
 import { decodeState } from './stateDecoder';
-import { encodeStateChanges, MEET_PREFIX } from './stateEncoder';
+import { encodeStateChanges } from './stateEncoder';
 
 const RETRY_DELAY_MS = 3000;
 
@@ -37,6 +38,7 @@ export function createStorageEngine(
 
   async function commitSlices(sliceNames, state) {
     const slices = buildObject(sliceNames, (name) => state[name]);
+    if (slices.meetIndex) slices.journal = extendJournal(storedState, slices.meetIndex);
     const changes = encodeStateChanges(storedState, slices, crypto.createId);
     // The first commit after a migration also drops the documents of the earlier version.
     await documentStore.commitDocuments(changes, { replacesAll: revisions.size === 0 });
@@ -44,7 +46,6 @@ export function createStorageEngine(
     for (const { name, revision, text } of changes) {
       if (text === null) revisions.delete(name);
       else revisions.set(name, revision);
-      if (name.startsWith(MEET_PREFIX)) storedState.checkpoint = slices.meetIndex;
     }
   }
 
@@ -69,13 +70,13 @@ export function createStorageEngine(
   async function loadState() {
     const textsByName = await documentStore.loadDocuments();
     const decoded = decodeState(textsByName);
-    const { state, checkpoint, damagedNames: names } = decoded;
+    const { state, journal, damagedNames: names } = decoded;
     if (names.length > 0) {
       return onDamage(state, { names, hasReadableData: names.length < textsByName.size });
     }
     revisions = decoded.revisions;
     // Migrated documents have no revision, and are all written anew.
-    if (revisions.size > 0) storedState = { ...state, checkpoint };
+    if (revisions.size > 0) storedState = { ...state, journal };
     return state;
   }
 
