@@ -1,5 +1,5 @@
 import { IconAction } from '../ui';
 
-export default function HeaderAction({ icon, label, onPress }) {
-  return <IconAction icon={icon} label={label} color="onHeader" onPress={onPress} />;
+export default function HeaderAction(actionProps) {
+  return <IconAction color="onHeader" {...actionProps} />;
 }

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Appbar, useTheme } from 'react-native-paper';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CENTERED_COLUMN, createStyleHook, SPACING, TOUCH_TARGET } from '../../theme';
+import { CENTERED_COLUMN, createStyleHook, SPACING } from '../../theme';
 import { NameText, useI18n } from '../ui';
+import HeaderAction from './HeaderAction';
 
 const MIN_BAR_HEIGHT = 64;
+const BACK_ICON = Platform.select({
+  ios: { icon: 'chevron-left', size: 36 },
+  default: { icon: 'arrow-left' },
+});
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { t } = useI18n();
-  const { colors } = useTheme();
+
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -20,10 +24,9 @@ export default function ScreenHeader({ title, subtitle, actions, children }) {
       <View style={CENTERED_COLUMN}>
         <View style={styles.bar}>
           {!isTab && (
-            <Appbar.BackAction
-              accessibilityLabel={t('common.back')}
-              color={colors.onHeader}
-              style={styles.back}
+            <HeaderAction
+              {...BACK_ICON}
+              label={t('common.back')}
               onPress={() => navigation.goBack()}
             />
           )}
@@ -53,7 +56,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+
   titles: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   tabTitles: { paddingLeft: SPACING.md },
 }));

@@ -85,7 +85,6 @@ export default {
     born: 'Born {{year}}',
   },
   search: {
-    startTyping: 'Type a search',
     title: 'Search',
     placeholder: 'Search by name',
     prompt: 'Find a gymnast, team, meet or school.',

@@ -86,7 +86,6 @@ export default {
     born: 'Nació en {{year}}',
   },
   search: {
-    startTyping: 'Escribir una búsqueda',
     title: 'Buscar',
     placeholder: 'Buscar por nombre',
     prompt: 'Encuentra gimnastas, equipos, torneos o escuelas.',

@@ -1,22 +1,27 @@
-import { Avatar, useTheme } from 'react-native-paper';
-import { createStyleHook, MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS } from '../../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../../theme';
+import { AppText } from '../text';
+
+const DIAMETER = 40;
 
 export default function CircleBadge({ label }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Avatar.Text
-      aria-hidden
-      size={40}
-      label={label}
-      color={colors.onPrimaryContainer}
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      style={styles.circle}
-      labelStyle={TEXT_VARIANTS.titleSmall}
-    />
+    <View aria-hidden style={styles.circle}>
+      <AppText isCompact variant="titleSmall" color="onPrimaryContainer" numberOfLines={1}>
+        {label}
+      </AppText>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  circle: { backgroundColor: colors.primaryContainer },
+  circle: {
+    width: DIAMETER,
+    height: DIAMETER,
+    borderRadius: DIAMETER / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
 }));
