@@ -1,12 +1,14 @@
+/** `groups` is a Map from each key to its items. */
+export function appendToGroup(groups, key, item) {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** Returns a Map from each key to its items, in input order. */
 export function groupBy(items, getKey) {
   const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) appendToGroup(groups, getKey(item), item);
   return groups;
 }
 

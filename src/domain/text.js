@@ -51,3 +51,10 @@ export const compareValues = (left, right) => Number(left > right) - Number(left
 
 /** Alphabetical order. It avoids Intl.Collator, which makes a JNI call per comparison on Android. */
 export const compareText = (left, right) => compareValues(toSortKey(left), toSortKey(right));
+
+/** A stable sort in the order of compareText, which calls `getText` once per item. */
+export const sortByText = (items, getText) =>
+  items
+    .map((item) => ({ item, key: toSortKey(getText(item)) }))
+    .sort((left, right) => compareValues(left.key, right.key))
+    .map(({ item }) => item);

@@ -1,4 +1,4 @@
-import { compareText, formatGymnastName, formatItemName, formatTeamName } from '../../domain';
+import { formatGymnastName, formatItemName, formatTeamName, sortByText } from '../../domain';
 
 // An option is `{ value, label, description? }`.
 
@@ -6,12 +6,10 @@ export const buildItemOptions = (items, t) =>
   items.map((item) => ({ value: item.id, label: formatItemName(item, t) }));
 
 export const buildTeamOptions = (teams, tables) =>
-  teams
-    .map((team) => ({
-      value: team.id,
-      label: formatTeamName(team, tables),
-    }))
-    .sort((left, right) => compareText(left.label, right.label));
+  sortByText(
+    teams.map((team) => ({ value: team.id, label: formatTeamName(team, tables) })),
+    ({ label }) => label,
+  );
 
 export const buildGymnastOptions = (gymnasts, tables) =>
   gymnasts.map((gymnast) => ({

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from 'reselect';
+import { appendToGroup } from '../collections';
 import { ALL_AROUND } from './allAround';
 import { getGroup, getRoutineGroup } from './groups';
 import { rankContenders } from './ranks';
@@ -9,19 +10,19 @@ function collectContenders(rankedEntries, sheet) {
   const { meet } = sheet;
   const groups = new Map();
 
-  function addContender(group, columnId, contender) {
+  function getColumns(group) {
     if (!groups.has(group.key)) groups.set(group.key, { ...group, columns: new Map() });
-    const { columns } = groups.get(group.key);
-    if (columns.has(columnId)) columns.get(columnId).push(contender);
-    else columns.set(columnId, [contender]);
+    return groups.get(group.key).columns;
   }
 
   for (const entry of rankedEntries) {
-    for (const routine of entry.routines.filter(isCounted)) {
-      const group = isForOtherTeam(routine, entry)
-        ? getRoutineGroup(routine, entry, sheet)
-        : entry.group;
-      addContender(group, routine.event.id, {
+    const ownColumns = getColumns(entry.group);
+    for (const routine of entry.routines) {
+      if (!isCounted(routine)) continue;
+      const columns = isForOtherTeam(routine, entry)
+        ? getColumns(getRoutineGroup(routine, entry, sheet))
+        : ownColumns;
+      appendToGroup(columns, routine.event.id, {
         entry,
         teamId: routine.teamId,
         value: routine.value,
@@ -31,14 +32,14 @@ function collectContenders(rankedEntries, sheet) {
     const { total, isPartial } = entry.allAround;
     if (total === null) continue;
     const value = isPartial && !meet.isHosted ? null : total;
-    addContender(entry.group, ALL_AROUND, {
+    appendToGroup(ownColumns, ALL_AROUND, {
       entry,
       teamId: entry.teamId,
       value,
       officialRank: entry.officialRank,
     });
   }
-  return [...groups.values()];
+  return [...groups.values()].filter(({ columns }) => columns.size > 0);
 }
 
 function hasSeveralGymnasts(columns) {

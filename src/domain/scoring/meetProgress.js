@@ -59,11 +59,15 @@ export function computeMeetProgress(sheet) {
   };
 }
 
-/** The routines that `entry` still has to perform. Optional events count only in a line-up. */
-export const listPendingRoutines = (entry, sheet) =>
-  entry.routines.filter((routine) => isAwaited(routine, entry, sheet) && isContested(routine));
+/** Optional events count only in a line-up. */
+const isOutstanding = (routine, entry, sheet) =>
+  isAwaited(routine, entry, sheet) && isContested(routine);
 
-const hasPendingRoutine = (entry, sheet) => listPendingRoutines(entry, sheet).length > 0;
+export const listPendingRoutines = (entry, sheet) =>
+  entry.routines.filter((routine) => isOutstanding(routine, entry, sheet));
+
+const hasPendingRoutine = (entry, sheet) =>
+  entry.routines.some((routine) => isOutstanding(routine, entry, sheet));
 
 /**
  * Returns a predicate for the entries that are presumed not to compete: they have no score and are
@@ -108,8 +112,9 @@ export const hasMeetStarted = (sheet) =>
 export const isMeetInProgress = (sheet, today) =>
   sheet.meet.date >= today && isAwaitingResults(sheet);
 
-export const countPendingRoutines = (sheet) =>
-  sumValues(sheet.entries.map((entry) => listPendingRoutines(entry, sheet).length));
+export const countPendingRoutines = weakMapMemoize((sheet) =>
+  sumValues(sheet.entries.map((entry) => listPendingRoutines(entry, sheet).length)),
+);
 
 /**
  * Returns the EntryEdits, by gymnast id, after which no routine is pending: a gymnast without a score

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { listUnique } from '../collections';
 import { isLive, listMeetRows } from '../rows';
 import { findEntryRow, getEntry } from './entries';
@@ -18,14 +19,19 @@ import { getLineupKey, isInLineup } from './routines';
  * @property {string[]} teamIds The meet's teams that are not deleted.
  */
 
-/** Those of `gymnasts` who have an entry row in `meet` or are still on one of its teams. */
-function listMeetGymnasts(meet, gymnasts, meetRows) {
+// Memoized by the entry rows alone, which most saves do not change.
+const filterMeetGymnasts = weakMapMemoize((meet, gymnasts, entries) => {
   const teamIds = new Set(meet.teamIds);
+  const meetRows = { entries };
   return gymnasts.filter(
     (gymnast) =>
       (teamIds.has(gymnast.teamId) && !gymnast.hasLeft) || findEntryRow(meetRows, gymnast.id),
   );
-}
+});
+
+/** Those of `gymnasts` who have an entry row in `meet` or are still on one of its teams. */
+const listMeetGymnasts = (meet, gymnasts, meetRows) =>
+  filterMeetGymnasts(meet, gymnasts, meetRows.entries);
 
 function collectLineupKeys(entries) {
   const lineupKeys = new Set();

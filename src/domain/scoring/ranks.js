@@ -8,7 +8,8 @@
  */
 
 function buildRanksByValue(values) {
-  const descendingValues = [...values].sort((left, right) => right - left);
+  // A typed array sorts numerically without calling a comparator.
+  const descendingValues = new Int32Array(values).sort().reverse();
   const ranksByValue = new Map();
   descendingValues.forEach((value, index) => {
     if (ranksByValue.has(value)) return;

@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 import { groupBy, listUnique } from '../collections';
 import { formatTeamName } from '../labels';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
-import { compareText, toNameKey } from '../text';
+import { sortByText, toNameKey } from '../text';
 import { EACH_GROUP, findTeamLevelId } from './groups';
 import { rankContenders, sortByValue } from './ranks';
 import { isCounted } from './routines';
@@ -88,14 +88,15 @@ function buildStandings(records, sheet, tables) {
   );
   const id = [gender, ...levelIds].join('/');
   const events = listTeamEvents(records, sheet);
-  const results = records
-    .map((record) => ({
-      ...buildTeamResult(record, events, sheet.meet.topN),
-      id: `${id}/${record.teamId}`,
-      name: formatTeamName(tables.teams[record.teamId], tables),
-    }))
-    .sort((left, right) => compareText(left.name, right.name));
-  const sortedResults = sortByValue(results, (result) => result.total);
+  const results = records.map((record) => ({
+    ...buildTeamResult(record, events, sheet.meet.topN),
+    id: `${id}/${record.teamId}`,
+    name: formatTeamName(tables.teams[record.teamId], tables),
+  }));
+  const sortedResults = sortByValue(
+    sortByText(results, (result) => result.name),
+    (result) => result.total,
+  );
   const ranks = rankContenders(
     sortedResults.map(({ total, officialRank }) => ({ value: total, officialRank })),
     sheet.meet.isHosted || results.filter((result) => result.total !== null).length > 1,

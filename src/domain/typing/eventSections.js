@@ -3,7 +3,7 @@ import { formatGymnastName, formatTeamName } from '../labels';
 import { findEntryWithNumber, formatEntryNumber } from '../reports';
 import { getRoutineLevelId, hasScore, isInLineup, matchesRoutineFilters } from '../scoring';
 import { listRoutineItems, sortLineup } from '../scoring/lineups';
-import { compareText } from '../text';
+import { compareValues, sortByText } from '../text';
 
 /**
  * One card of Score by event: a team's routines, or in a hosted meet everyone's by number.
@@ -48,9 +48,10 @@ function orderByNumber(sections) {
   const items = sections
     .filter((section) => !section.hasLineup)
     .flatMap((section) => section.items);
-  const numberedItems = items
-    .filter(({ entry }) => entry.number)
-    .sort((left, right) => compareText(left.entry.number, right.entry.number));
+  const numberedItems = sortByText(
+    items.filter(({ entry }) => entry.number),
+    ({ entry }) => entry.number,
+  );
   if (numberedItems.length === 0) return sections;
   return [
     ...sections.filter((section) => section.hasLineup),
@@ -68,14 +69,14 @@ export function buildEventSections(sheet, tables, eventId, teamId, levelId) {
     listRoutineItems(sheet, eventId),
     ({ entry, routine }) => `${routine.teamId}/${entry.gymnast.gender}`,
   );
-  const getName = (section) => formatTeamName(tables.teams[section.teamId], tables);
   const sections = [...itemsBySection]
     .map(([id, items]) => buildTeamSection(id, items, sheet, { teamId, levelId }))
     .filter((section) => section.items.length > 0)
-    .sort(
-      (left, right) => compareText(getName(left), getName(right)) || compareText(left.id, right.id),
-    );
-  return sheet.meet.isHosted ? orderByNumber(sections) : sections;
+    .sort((left, right) => compareValues(left.id, right.id));
+  const sortedSections = sortByText(sections, (section) =>
+    formatTeamName(tables.teams[section.teamId], tables),
+  );
+  return sheet.meet.isHosted ? orderByNumber(sortedSections) : sortedSections;
 }
 
 /** `sections` with `{ id, position? }` as items, which storing a score does not change. */
