@@ -8,12 +8,12 @@ import {
   reuseLineups,
   selectEntry,
   selectEventLayout,
+  selectEventProgress,
   selectLineupSourceMeet,
   selectMeetSheet,
   selectMeetTeamIds,
   selectNextEventTarget,
   selectNextGymnastId,
-  selectPageProgress,
   selectRoutine,
   undoNotice,
   updateFields,
@@ -169,6 +169,6 @@ describe('Next', () => {
 
 test('the progress of a team includes the routine that it borrowed', () => {
   store.dispatch(addToLineup(MEET_ID, LINEUP_KEY, ANN_ID));
-  const [vaultProgress] = selectPageProgress(store.getState(), { ...PAGE, teamId: VARSITY_ID });
+  const vaultProgress = selectEventProgress(store.getState(), { ...PAGE, teamId: VARSITY_ID });
   expect(vaultProgress.expectedCount).toBe(3);
 });

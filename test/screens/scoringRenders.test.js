@@ -53,3 +53,12 @@ test('a keystroke in Score Entry re-renders only its own row', async () => {
   typeText('Vault', '9');
   expect(await listRenderedInputs(() => typeText('Vault', '9.5'))).toEqual(['Vault']);
 });
+
+test('a correction in Score Entry does not re-render the meet’s list', async () => {
+  await openMaya(buildMeetDataset({ 'Maya Alvarez': [9], 'Tessa Chen': [8] }));
+  const listProps = getListProps();
+  typeText('Vault', '9.5');
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: /Maya Alvarez/ })).toHaveTextContent(/9\.500/);
+  expect(getListProps() === listProps).toBe(true);
+});

@@ -23,6 +23,8 @@ import { selectMeets, selectRow, selectTables } from './tableSelectors';
 // Varsity and JV of three schools. A larger meet has too many teams to offer each.
 const MAX_SWITCHABLE_TEAM_COUNT = 6;
 
+const NO_PROGRESS = { scoredCount: 0, expectedCount: 0, bestValue: null };
+
 const selectPageSheet = (state, page) => selectMeetSheet(state, page.meetId);
 const PAGE_FILTERS = [(_state, page) => page.teamId, (_state, page) => page.levelId];
 
@@ -36,10 +38,17 @@ export const selectEventLayout = createSelector([selectEventSections], buildEven
   memoizeOptions: { resultEqualityCheck: areEqual },
 });
 
-export const selectPageProgress = createSelector(
+const selectPageProgress = createSelector(
   [selectPageSheet, ...PAGE_FILTERS],
   (sheet, teamId, levelId) => listEventProgress(sheet, { teamId, levelId }),
 );
+
+/** The events that have a routine within the filters of `page`. Returns a new array on each call. */
+export const selectPageEvents = (state, page) =>
+  selectPageProgress(state, page).map(({ event }) => event);
+
+export const selectEventProgress = (state, page) =>
+  selectPageProgress(state, page).find(({ event }) => event.id === page.eventId) ?? NO_PROGRESS;
 
 /** The numbers of the listed gymnasts. Only a hosted meet has any. */
 export const selectPageNumbers = createSelector(
@@ -69,7 +78,7 @@ function selectOpenRoutines(state, page, occupiedEventId) {
     return [];
   }
 
-  const allSections = selectPageProgress(state, page).flatMap(({ event }) =>
+  const allSections = selectPageEvents(state, page).flatMap((event) =>
     selectEventSections(state, { ...page, eventId: event.id }),
   );
   return listOpenRoutines(sheet, allSections, occupiedEventId);

@@ -13,7 +13,7 @@ export default function MissingRoutines({ missingRoutines, onPress }) {
     <Tile
       label={message}
       style={styles.tile}
-      contentStyle={styles.content}
+
       onPress={() => onPress(listUnique(missingRoutines.map(({ entry }) => entry.id)))}
     >
       <AppIcon name="alert-outline" color="warning" />
@@ -26,7 +26,12 @@ export default function MissingRoutines({ missingRoutines, onPress }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tile: { backgroundColor: colors.warningContainer },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  tile: {
+    backgroundColor: colors.warningContainer,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
   message: { flex: 1 },
 }));

@@ -10,7 +10,7 @@ import {
   useRow,
 } from '../../components';
 import { formatDistinctEventName, formatItemName } from '../../domain';
-import { addToLineup, selectPageProgress } from '../../redux';
+import { addToLineup, selectPageEvents } from '../../redux';
 import { useServices } from '../../services';
 import { CENTERED_COLUMN, SPACING } from '../../theme';
 import LineupAction from './LineupAction';
@@ -39,10 +39,7 @@ export default function EventScoringScreen({ route }) {
   const listRef = useRef(null);
   const focus = useScoringFocus(page, listRef);
   const event = useRow('events', eventId);
-  const events = useSelector(
-    (state) => selectPageProgress(state, page).map((progress) => progress.event),
-    shallowEqual,
-  );
+  const events = useSelector((state) => selectPageEvents(state, page), shallowEqual);
   // `{ lineupKey, replacedId? }` while a substitute is being picked.
   const [substitution, setSubstitution] = useState(null);
   useKeepAwake(route.key);

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useI18n, useRow, useScoreboardText } from '../../components';
 import { joinDetails } from '../../domain';
-import { selectPageProgress } from '../../redux';
+import { selectEventProgress } from '../../redux';
 import useCurrentTeamId from './useCurrentTeamId';
 
 /** The scoreboard, or else the event's progress. A component, so that a save re-renders only this. */
@@ -10,11 +10,7 @@ export default function PageSubtitle({ page, focus }) {
   const meet = useRow('meets', page.meetId);
   const teamId = useCurrentTeamId(page, focus);
   const scoreboardText = useScoreboardText(page.meetId, teamId);
-  const progress = useSelector((state) =>
-    selectPageProgress(state, page).find(({ event }) => event.id === page.eventId),
-  );
-
-  const { scoredCount = 0, expectedCount = 0 } = progress ?? {};
+  const { scoredCount, expectedCount } = useSelector((state) => selectEventProgress(state, page));
   return (
     scoreboardText ??
     joinDetails([t('eventScoring.progress', { scoredCount, expectedCount }), meet.name])

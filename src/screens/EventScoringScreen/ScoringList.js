@@ -23,7 +23,7 @@ const HEADING_HEIGHT = 40;
 const SUBSTITUTE_ROW_HEIGHT = 54;
 const SUBSTITUTE_ITEM = { id: ':substitute' };
 // The keyboard covers the rest of the screen.
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 5;
 
 // The extra offset keeps part of the next gymnast's row in view.
 const renderScrollView = (scrollViewProps) => (

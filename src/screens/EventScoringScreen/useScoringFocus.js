@@ -7,6 +7,7 @@ import {
   draftFinalized,
   draftsDiscarded,
   saveScoreDraft,
+  selectDraftsByEntry,
   selectEventSections,
   selectGymnastSection,
   selectIsDraftInvalid,
@@ -16,14 +17,23 @@ import {
 } from '../../redux';
 import { NUMBER_FOCUS_KEY, parseFocusKey, toFocusKey } from './focusKeys';
 
-const listRoutineKeys = (state, page) =>
-  selectEventSections(state, page).flatMap((section) =>
-    section.items.map(({ id }) => ({ meetId: page.meetId, gymnastId: id, eventId: page.eventId })),
+const listGymnastIds = (state, page) =>
+  selectEventSections(state, page).flatMap((section) => section.items.map(({ id }) => id));
+
+/** The routines of `page` that have a draft, in list order. */
+function listDraftKeys(state, page) {
+  const draftedIds = new Set(
+    Object.values(selectDraftsByEntry(state)).map(({ gymnastId }) => gymnastId),
   );
+  return listGymnastIds(state, page)
+    .filter((id) => draftedIds.has(id))
+    .map((gymnastId) => ({ meetId: page.meetId, gymnastId, eventId: page.eventId }))
+    .filter((routineKey) => selectScoreDraft(state, routineKey));
+}
 
 /** A field with a draft, or else the open routine. Never a stored score, which a key would replace. */
 function findInitialKey(state, page, preferredSectionId) {
-  const draftKey = listRoutineKeys(state, page).find((key) => selectScoreDraft(state, key));
+  const [draftKey] = listDraftKeys(state, page);
   if (draftKey) return toFocusKey(draftKey);
   const item = findFirstItem(
     selectMeetSheet(state, page.meetId),
@@ -66,7 +76,7 @@ export default function useScoringFocus(page, listRef) {
 
   const getCurrentRoutineKey = () => parseFocusKey(focusRegistry.getFocusedKey());
   const isInvalid = (routineKey) => selectIsDraftInvalid(store.getState(), routineKey);
-  const listInvalidKeys = () => listRoutineKeys(store.getState(), page).filter(isInvalid);
+  const listInvalidKeys = () => listDraftKeys(store.getState(), page).filter(isInvalid);
 
   function focusGymnast(gymnastId) {
     const isMounted = focusRegistry.focusInput(toFocusKey({ ...page, gymnastId }));
@@ -117,7 +127,7 @@ export default function useScoringFocus(page, listRef) {
   }
 
   function focusPrevious() {
-    const ids = listRoutineKeys(store.getState(), page).map((key) => key.gymnastId);
+    const ids = listGymnastIds(store.getState(), page);
     const routineKey = getCurrentRoutineKey();
     const gymnastId = routineKey
       ? ids[ids.indexOf(routineKey.gymnastId) - 1]

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   IconAction,
   LevelFilter,
@@ -9,18 +10,39 @@ import {
   TeamFilter,
   useI18n,
 } from '../../components';
+import { mapValues } from '../../domain';
+import { selectMeetSheet } from '../../redux';
 import { SPACING } from '../../theme';
+import { selectFilteredEntries } from './entryList';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 16;
 
-/** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
-export default function EntryFilters({ entries, entriesByStatus, hasNumbers, filters, onChange }) {
+function StatusSegments({ meetId, filters, onChange }) {
   const { t } = useI18n();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const statusOptions = Object.entries(entriesByStatus).map(([status, { length }]) => ({
-    value: status,
-    label: `${t(`meetDetail.statuses.${status}`)} ${length}`,
+  const status = useSelector((state) => selectFilteredEntries(state, meetId, filters).status);
+  const counts = useSelector(
+    (state) =>
+      mapValues(
+        selectFilteredEntries(state, meetId, filters).entriesByStatus,
+        ({ length }) => length,
+      ),
+    shallowEqual,
+  );
+  const options = Object.entries(counts).map(([value, count]) => ({
+    value,
+    label: `${t(`meetDetail.statuses.${value}`)} ${count}`,
   }));
+  return <Segments label={t('common.show')} options={options} value={status} onChange={onChange} />;
+}
+
+/** `filters` is `{ status, teamId, levelId, query }`. `onChange` receives the changed fields. */
+export default function EntryFilters({ meet, filters, onChange }) {
+  const { t } = useI18n();
+  const { entries } = useSelector((state) => selectMeetSheet(state, meet.id));
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (entries.length < 2) return null;
+
+  const hasNumbers = Boolean(meet.isHosted) && entries.some((entry) => entry.number);
   const isSearchable =
     entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || hasNumbers || filters.query !== '';
   const hasChoice = entries.some(
@@ -44,10 +66,9 @@ export default function EntryFilters({ entries, entriesByStatus, hasNumbers, fil
       )}
       <Row style={styles.statusRow}>
         <View style={styles.segments}>
-          <Segments
-            label={t('common.show')}
-            options={statusOptions}
-            value={filters.status}
+          <StatusSegments
+            meetId={meet.id}
+            filters={filters}
             onChange={(status) => onChange({ status })}
           />
         </View>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import {
   AppIcon,
   GymnastRow,
@@ -7,7 +8,22 @@ import {
   useAffiliationTables,
   useI18n,
 } from '../../components';
-import { formatScoringName, formatTeamAndLevel, joinDetails } from '../../domain';
+import {
+  formatEventShortName,
+  formatScoringName,
+  formatTeamAndLevel,
+  isInLineup,
+  joinDetails,
+  listPendingRoutines,
+} from '../../domain';
+import { selectEntry, selectMeetSheet } from '../../redux';
+
+/** "Beam, Floor": the line-ups in which `entry` is still to go. */
+const formatPendingLineups = (entry, sheet, t) =>
+  listPendingRoutines(entry, sheet)
+    .filter(isInLineup)
+    .map(({ event }) => formatEventShortName(event, t))
+    .join(', ');
 
 function EntryStatus({ entry }) {
   const { t } = useI18n();
@@ -17,8 +33,12 @@ function EntryStatus({ entry }) {
 }
 
 /** A hosted meet also shows her number and division. */
-function EntryRow({ entry, meet, detail, onPress }) {
+function EntryRow({ meet, gymnastId, onPress }) {
   const { t } = useI18n();
+  const entry = useSelector((state) => selectEntry(state, meet.id, gymnastId));
+  const pendingLineups = useSelector((state) =>
+    formatPendingLineups(entry, selectMeetSheet(state, meet.id), t),
+  );
   const tables = useAffiliationTables(entry);
   return (
     <GymnastRow
@@ -28,7 +48,7 @@ function EntryRow({ entry, meet, detail, onPress }) {
       description={joinDetails([
         formatTeamAndLevel(entry, tables, t),
         meet.isHosted && entry.division,
-        detail,
+        pendingLineups,
       ])}
       trailing={<EntryStatus entry={entry} />}
       onPress={() => onPress(entry.id)}
@@ -36,5 +56,5 @@ function EntryRow({ entry, meet, detail, onPress }) {
   );
 }
 
-// A save usually changes only one row of the list.
+// The list renders every mounted cell when a save takes a gymnast off it.
 export default memo(EntryRow);

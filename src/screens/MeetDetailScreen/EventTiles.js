@@ -1,61 +1,53 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { SectionTitle, useI18n } from '../../components';
-import {
-  formatDistinctEventName,
-  formatEventShortName,
-  formatScore,
-  groupBy,
-  GYMNAST_GENDERS,
-  joinDetails,
-  listEventProgress,
-} from '../../domain';
-import TileGrid from './TileGrid';
+import { formatDistinctEventName, groupBy, GYMNAST_GENDERS, joinDetails } from '../../domain';
+import { selectPageEvents } from '../../redux';
+import { SPACING } from '../../theme';
+import EventTile from './EventTile';
 
-function describeProgress({ scoredCount, expectedCount }, t) {
-  const counts = t('meetDetail.eventProgress', { scoredCount, expectedCount });
-  const isDone = scoredCount > 0 && scoredCount === expectedCount;
-  return {
-    caption: isDone ? t('common.done') : counts,
-    spokenStatus: counts,
-    progress: { scoredCount, expectedCount },
-  };
-}
+const MAX_COLUMN_COUNT = 4;
 
-function describeBest({ bestValue }, t) {
-  const caption = t('meetDetail.best');
-  const spokenStatus =
-    bestValue === null ? t('meetDetail.statuses.unscored') : `${caption} ${formatScore(bestValue)}`;
-  return { caption, spokenStatus, bestValue };
+/** Spreads the tiles evenly over the fewest rows. A tile with a long text widens and may wrap. */
+function getMinWidth(tileCount) {
+  const rowCount = Math.ceil(tileCount / MAX_COLUMN_COUNT);
+  return `${Math.floor(99 / Math.ceil(tileCount / rowCount))}%`;
 }
 
 /**
- * One tile per event, with its progress or, if `showsBest`, its best score. A meet with women's and
- * men's events has a group for each gender.
+ * One tile per event of `page` (`{ meetId, teamId, levelId }`). A meet with women's and men's events
+ * has a group for each gender.
  */
-export default function EventTiles({ sheet, filters, showsBest, onSelect }) {
+export default function EventTiles({ page, showsBest }) {
   const { t } = useI18n();
-
-  const eventProgress = listEventProgress(sheet, filters);
-  const events = eventProgress.map(({ event }) => event);
+  const events = useSelector((state) => selectPageEvents(state, page), shallowEqual);
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>
     events.some((event) => event.gender === gender),
   );
+  const eventsByTitle = groupBy(events, ({ gender }) =>
+    joinDetails([t('meetDetail.scoreByEvent'), hasBothGenders && t(`genders.${gender}`)]),
+  );
 
-  const tiles = eventProgress.map(({ event, ...progress }) => ({
-    event,
-    groupTitle: joinDetails([
-      t('meetDetail.scoreByEvent'),
-      hasBothGenders && t(`genders.${event.gender}`),
-    ]),
-    name: formatEventShortName(event, t),
-    distinctName: formatDistinctEventName(event, events, t),
-    ...(showsBest ? describeBest(progress, t) : describeProgress(progress, t)),
-  }));
-
-  return [...groupBy(tiles, (tile) => tile.groupTitle)].map(([title, groupTiles]) => (
+  return [...eventsByTitle].map(([title, groupEvents]) => (
     <View key={title}>
       <SectionTitle>{title}</SectionTitle>
-      <TileGrid tiles={groupTiles} onSelect={onSelect} />
+      <View style={styles.grid}>
+        {groupEvents.map((event) => (
+          <View key={event.id} style={[styles.cell, { minWidth: getMinWidth(groupEvents.length) }]}>
+            <EventTile
+              page={page}
+              event={event}
+              distinctName={formatDistinctEventName(event, events, t)}
+              showsBest={showsBest}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   ));
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
+});

@@ -9,17 +9,18 @@ import {
   useTables,
 } from '../../components';
 import { isLive } from '../../domain';
-import { editEntry, selectGymnasts } from '../../redux';
+import { editEntry, selectGymnasts, selectMeetSheet } from '../../redux';
 
 /**
  * Asks for one of the meet's teams, and then for a new gymnast or one from elsewhere on the roster,
  * such as a former member of that team. Gymnasts who have left are offered only if the meet `isPast`.
  */
-export default function LateEntryDialog({ sheet: { meet, entries }, isPast, onDismiss }) {
+export default function LateEntryDialog({ meetId, isPast, onDismiss }) {
   const { t } = useI18n();
   const tables = useTables('teams', 'schools');
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const { meet, entries } = useSelector((state) => selectMeetSheet(state, meetId));
   const [selectedTeamId, setSelectedTeamId] = useState(null);
   const enteredIds = new Set(entries.map((entry) => entry.id));
   const otherGymnasts = useSelector(selectGymnasts).filter(
@@ -36,8 +37,8 @@ export default function LateEntryDialog({ sheet: { meet, entries }, isPast, onDi
   }
 
   function enterGymnast(gymnastId) {
-    dispatch(editEntry(meet.id, gymnastId, { fields: { teamId: selectedTeamId } }));
-    navigation.navigate('ScoreEntry', { meetId: meet.id, gymnastId });
+    dispatch(editEntry(meetId, gymnastId, { fields: { teamId: selectedTeamId } }));
+    navigation.navigate('ScoreEntry', { meetId, gymnastId });
   }
 
   if (!selectedTeamId) {
@@ -50,7 +51,7 @@ export default function LateEntryDialog({ sheet: { meet, entries }, isPast, onDi
         options={buildTeamOptions(teams, tables)}
         addAction={{
           label: t('meetDetail.addTeam'),
-          onPress: () => navigation.navigate('MeetForm', { id: meet.id }),
+          onPress: () => navigation.navigate('MeetForm', { id: meetId }),
         }}
         onChange={selectTeam}
         onDismiss={onDismiss}

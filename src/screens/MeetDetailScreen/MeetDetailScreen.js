@@ -1,18 +1,10 @@
 import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { ActionButton, CardList, Screen, useI18n, useToday } from '../../components';
-import {
-  countPendingRoutines,
-  formatDate,
-  formatEventShortName,
-  isInLineup,
-  isMeetInProgress,
-  joinDetails,
-  listPendingRoutines,
-} from '../../domain';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { ActionButton, CardList, Screen, useI18n, useRow, useToday } from '../../components';
+import { formatDate, joinDetails } from '../../domain';
 import { selectMeetSheet } from '../../redux';
 import EntryFilters from './EntryFilters';
-import { filterSheet, NO_FILTERS } from './entryList';
+import { getInitialFilters, NO_FILTERS, selectListedGymnasts } from './entryList';
 import EntryRow from './EntryRow';
 import EventTiles from './EventTiles';
 import LateEntryDialog from './LateEntryDialog';
@@ -22,40 +14,28 @@ import MeetTiles from './MeetTiles';
 import NoEntries from './NoEntries';
 import RosterlessTeams from './RosterlessTeams';
 
-/** "Beam, Floor": the line-ups in which `entry` is still to go. */
-const formatPendingLineups = (entry, sheet, t) =>
-  listPendingRoutines(entry, sheet)
-    .filter(isInLineup)
-    .map(({ event }) => formatEventShortName(event, t))
-    .join(', ');
-
+/** Each part subscribes to what it shows, so that a save renders only what it changed. */
 export default function MeetDetailScreen({ navigation, route }) {
   const meetId = route.params.id;
   const { t, locale } = useI18n();
   const store = useStore();
   const today = useToday();
-  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
-  const { meet } = sheet;
-  const isPast = meet.date < today;
-  const hasScores = sheet.scoredEntries.length > 0;
-  // A finished meet is opened to read its results.
-  const [filters, setFilters] = useState(() => ({
-    ...NO_FILTERS,
-    status: hasScores && !isMeetInProgress(sheet, today) ? 'all' : null,
-  }));
+  const meet = useRow('meets', meetId);
+  const [filters, setFilters] = useState(() =>
+    getInitialFilters(selectMeetSheet(store.getState(), meetId), today),
+  );
+  const gymnasts = useSelector(
+    (state) => selectListedGymnasts(state, meetId, filters),
+    shallowEqual,
+  );
   const [isAddingEntry, setIsAddingEntry] = useState(false);
-
   const { teamId, levelId } = filters;
-  const { status, entriesByStatus, listedEntries } = filterSheet(sheet, filters);
+  const isPast = meet.date < today;
 
-  // Reads the store, because a handler that depended on `sheet` would re-render every row on a save.
+  // Reads the store, because a handler that depended on `gymnasts` would re-render every row.
   function openScoreEntry(gymnastId) {
-    const entries = filterSheet(selectMeetSheet(store.getState(), meetId), filters).listedEntries;
-    navigation.navigate('ScoreEntry', {
-      meetId,
-      gymnastId,
-      gymnastIds: entries.map(({ id }) => id),
-    });
+    const gymnastIds = selectListedGymnasts(store.getState(), meetId, filters).map(({ id }) => id);
+    navigation.navigate('ScoreEntry', { meetId, gymnastId, gymnastIds });
   }
 
   const lateEntryAction = {
@@ -66,25 +46,14 @@ export default function MeetDetailScreen({ navigation, route }) {
 
   const header = (
     <>
-      <EventTiles
-        sheet={sheet}
-        filters={{ teamId, levelId }}
-        showsBest={isPast}
-        onSelect={(eventId) =>
-          navigation.navigate('EventScoring', { meetId, eventId, teamId, levelId })
-        }
+      <EventTiles page={{ meetId, teamId, levelId }} showsBest={isPast} />
+      <MeetTiles meet={meet} />
+      <RosterlessTeams meetId={meetId} />
+      <EntryFilters
+        meet={meet}
+        filters={filters}
+        onChange={(changed) => setFilters({ ...filters, ...changed })}
       />
-      <MeetTiles meet={meet} entryCount={sheet.entries.length} />
-      <RosterlessTeams sheet={sheet} />
-      {sheet.entries.length > 1 && (
-        <EntryFilters
-          entries={sheet.entries}
-          entriesByStatus={entriesByStatus}
-          hasNumbers={Boolean(meet.isHosted) && sheet.entries.some((entry) => entry.number)}
-          filters={{ ...filters, status }}
-          onChange={(changed) => setFilters({ ...filters, ...changed })}
-        />
-      )}
     </>
   );
 
@@ -92,13 +61,7 @@ export default function MeetDetailScreen({ navigation, route }) {
     <Screen
       title={meet.name}
       subtitle={joinDetails([formatDate(meet.date, locale), meet.location])}
-      actions={
-        <MeetMenu
-          meet={meet}
-          pendingCount={hasScores && !isPast ? countPendingRoutines(sheet) : 0}
-          lateEntryAction={lateEntryAction}
-        />
-      }
+      actions={<MeetMenu meet={meet} isPast={isPast} lateEntryAction={lateEntryAction} />}
       // With the keyboard open, a small phone has no room for both the score and the matches.
       headerContent={filters.query === '' && <MeetScore meetId={meetId} teamId={teamId} />}
     >
@@ -106,28 +69,22 @@ export default function MeetDetailScreen({ navigation, route }) {
         hasInputs
         initialNumToRender={4}
         windowSize={3}
-        sections={[{ id: 'entries', items: listedEntries }]}
+        sections={[{ id: 'entries', items: gymnasts }]}
         header={header}
         footer={<ActionButton emphasis="text" {...lateEntryAction} />}
         empty={
-          <NoEntries
-            entryCount={sheet.entries.length}
-            matchCount={entriesByStatus.all.length}
-            status={status}
-            onShowAll={() => setFilters(NO_FILTERS)}
-          />
+          <NoEntries meetId={meetId} filters={filters} onShowAll={() => setFilters(NO_FILTERS)} />
         }
-        renderItem={(entry) => (
-          <EntryRow
-            entry={entry}
-            meet={meet}
-            detail={formatPendingLineups(entry, sheet, t)}
-            onPress={openScoreEntry}
-          />
+        renderItem={(gymnast) => (
+          <EntryRow meet={meet} gymnastId={gymnast.id} onPress={openScoreEntry} />
         )}
       />
       {isAddingEntry && (
-        <LateEntryDialog sheet={sheet} isPast={isPast} onDismiss={() => setIsAddingEntry(false)} />
+        <LateEntryDialog
+          meetId={meetId}
+          isPast={isPast}
+          onDismiss={() => setIsAddingEntry(false)}
+        />
       )}
     </Screen>
   );

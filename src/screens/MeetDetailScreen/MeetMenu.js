@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { AppDialog, RowMenu, useAsyncAction, useI18n } from '../../components';
-import { finishMeet, shareMeetFile } from '../../redux';
+import { countPendingRoutines } from '../../domain';
+import { finishMeet, selectMeetSheet, shareMeetFile } from '../../redux';
 
-/** "Finish meet" is offered if `pendingCount`, the number of routines that it would drop, is not 0. */
-export default function MeetMenu({ meet, pendingCount, lateEntryAction }) {
+/** "Finish meet" is offered while a meet that has started has routines that it would drop. */
+export default function MeetMenu({ meet, isPast, lateEntryAction }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const pendingCount = useSelector((state) => {
+    const sheet = selectMeetSheet(state, meet.id);
+    return sheet.scoredEntries.length > 0 && !isPast ? countPendingRoutines(sheet) : 0;
+  });
   const [isFinishing, setIsFinishing] = useState(false);
   const sendMeet = useAsyncAction(() => dispatch(shareMeetFile(meet.id)));
 

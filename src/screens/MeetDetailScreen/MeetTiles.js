@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 import { ActionTiles, useI18n } from '../../components';
+import { selectMeetSheet } from '../../redux';
 
 const REPORT_TILE = { routeName: 'MeetReport', icon: 'table', labelKey: 'report.title' };
 const TEAM_RESULTS_TILE = {
@@ -17,9 +19,10 @@ const HOSTING_TILES = [
   { routeName: 'Awards', icon: 'medal-outline', labelKey: 'awards.title' },
 ];
 
-export default function MeetTiles({ meet, entryCount }) {
+export default function MeetTiles({ meet }) {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const entryCount = useSelector((state) => selectMeetSheet(state, meet.id).entries.length);
   const tiles = [
     REPORT_TILE,
     TEAM_RESULTS_TILE,

@@ -1,12 +1,15 @@
+import { useSelector } from 'react-redux';
 import { CardGroup, TeamTotalsRow, useTables } from '../../components';
 import { getTeamRecord, listRosterlessTeamIds, listTeamGenders } from '../../domain';
+import { selectMeetSheet } from '../../redux';
 
 /** Leads to the typed totals of each team that has no gymnasts in the meet. */
-export default function RosterlessTeams({ sheet }) {
+export default function RosterlessTeams({ meetId }) {
+  const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const tables = useTables('teams');
   const teamKeys = listRosterlessTeamIds(sheet).flatMap((teamId) =>
     listTeamGenders(tables.teams[teamId]).map((gender) => ({
-      meetId: sheet.meet.id,
+      meetId,
       teamId,
       gender,
     })),

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import {
   filterByQuery,
   filterEntries,
@@ -5,9 +6,17 @@ import {
   formatGymnastName,
   groupEntriesByStatus,
   isAwaitingFirstScore,
+  isMeetInProgress,
 } from '../../domain';
+import { selectMeetSheet } from '../../redux';
 
 export const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
+
+/** A finished meet is opened to read its results. A null `status` is chosen by getDefaultStatus. */
+export const getInitialFilters = (sheet, today) => ({
+  ...NO_FILTERS,
+  status: sheet.scoredEntries.length > 0 && !isMeetInProgress(sheet, today) ? 'all' : null,
+});
 
 /** A whole number finds its gymnast alone, so that 12 does not also list 120. */
 function searchEntries(entries, query) {
@@ -25,11 +34,8 @@ const getDefaultStatus = (sheet, query) =>
     ? 'unscored'
     : 'all';
 
-/**
- * `chosenFilters` has the shape of NO_FILTERS. Its `status` is null until the user chooses one. A
- * meet's only gymnast is never filtered out.
- */
-export function filterSheet(sheet, chosenFilters) {
+const filterSheet = weakMapMemoize((sheet, chosenFilters) => {
+  // A meet's only gymnast is never filtered out.
   const filters = sheet.entries.length > 1 ? chosenFilters : NO_FILTERS;
   const status = filters.status ?? getDefaultStatus(sheet, filters.query);
   const filteredEntries = filterEntries(sheet.entries, filters);
@@ -37,5 +43,15 @@ export function filterSheet(sheet, chosenFilters) {
     sheet,
     searchEntries(filteredEntries, filters.query),
   );
-  return { status, entriesByStatus, listedEntries: entriesByStatus[status] };
+  return { status, entriesByStatus };
+});
+
+/** Returns `{ status, entriesByStatus }`. `filters` has the shape of NO_FILTERS. */
+export const selectFilteredEntries = (state, meetId, filters) =>
+  filterSheet(selectMeetSheet(state, meetId), filters);
+
+/** Returns a new array on each call. */
+export function selectListedGymnasts(state, meetId, filters) {
+  const { status, entriesByStatus } = selectFilteredEntries(state, meetId, filters);
+  return entriesByStatus[status].map((entry) => entry.gymnast);
 }

@@ -12,13 +12,7 @@ export default function ActionTiles({ actions }) {
   return (
     <View style={styles.grid}>
       {actions.map(({ icon, label, onPress }) => (
-        <Tile
-          key={label}
-          label={label}
-          style={tileStyle}
-          contentStyle={styles.content}
-          onPress={() => onPress()}
-        >
+        <Tile key={label} label={label} style={[styles.tile, tileStyle]} onPress={() => onPress()}>
           <AppIcon name={icon} />
           <AppText isCompact variant="titleSmall" style={styles.label}>
             {label}
@@ -35,7 +29,7 @@ const styles = StyleSheet.create({
   // Equal widths would clip a long word.
   fitted: { flexGrow: 1, minWidth: '30%' },
   half: { flexGrow: 1, flexBasis: '45%' },
-  content: {
+  tile: {
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxs,

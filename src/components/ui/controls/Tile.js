@@ -2,15 +2,10 @@ import { CARD_RADIUS, createStyleHook } from '../../../theme';
 import Touchable from './Touchable';
 
 /** A small card that is a button. */
-export default function Tile({ label, style, contentStyle, onPress, children }) {
+export default function Tile({ label, style, onPress, children }) {
   const styles = useStyles();
   return (
-    <Touchable
-      role="button"
-      aria-label={label}
-      style={[styles.tile, contentStyle, style]}
-      onPress={onPress}
-    >
+    <Touchable role="button" aria-label={label} style={[styles.tile, style]} onPress={onPress}>
       {children}
     </Touchable>
   );
