@@ -3,6 +3,7 @@ export { default as FieldToolbar } from './FieldToolbar';
 export { default as HeaderScore } from './HeaderScore';
 export { default as InputRow, INPUT_ROW_HEIGHT } from './InputRow';
 export { default as LineupPickerDialog } from './LineupPickerDialog';
+export { default as NoScoresScreen } from './NoScoresScreen';
 export { default as NoScoresYet } from './NoScoresYet';
 export { default as RankBadge } from './RankBadge';
 export { formatOrigin, listRoutineTags } from './routineLabels';

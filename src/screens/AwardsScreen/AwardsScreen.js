@@ -6,11 +6,9 @@ import {
   EmptyState,
   HeaderAction,
   IconAction,
-  NoScoresYet,
+  NoScoresScreen,
   Screen,
-  ScrollBody,
   useI18n,
-  useTables,
   useToday,
 } from '../../components';
 import {
@@ -19,7 +17,7 @@ import {
   listCeremonyGroups,
   listCeremonySteps,
 } from '../../domain';
-import { selectMeetSheet, selectSettings, settingsChanged } from '../../redux';
+import { selectMeetSheet, selectSettings, selectTables, settingsChanged } from '../../redux';
 import AwardControls from './AwardControls';
 import AwardHeading from './AwardHeading';
 import AwardRow from './AwardRow';
@@ -31,7 +29,7 @@ export default function AwardsScreen({ navigation, route }) {
   const { t, locale } = useI18n();
   const dispatch = useDispatch();
   const today = useToday();
-  const tables = useTables('teams', 'schools', 'levels', 'events');
+  const tables = useSelector(selectTables);
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const depth = useSelector((state) => selectSettings(state).awardDepth);
   const [stepId, setStepId] = useState(null);
@@ -39,13 +37,7 @@ export default function AwardsScreen({ navigation, route }) {
 
   const headerProps = { title: t('awards.title'), subtitle: sheet.meet.name };
   if (sheet.scoredEntries.length === 0) {
-    return (
-      <Screen {...headerProps}>
-        <ScrollBody>
-          <NoScoresYet meetId={meetId} />
-        </ScrollBody>
-      </Screen>
-    );
+    return <NoScoresScreen {...headerProps} meetId={meetId} />;
   }
 
   const display = { tables, t, locale };
@@ -96,6 +88,7 @@ export default function AwardsScreen({ navigation, route }) {
       <CardList
         // Each award is read from the top of its list.
         key={step.id}
+        initialNumToRender={5}
         sections={[
           { id: step.id, items: listAwardLines(step.group, step.columnId, depth, display) },
         ]}

@@ -4,9 +4,8 @@ import { useSelector, useStore } from 'react-redux';
 import {
   ActionButton,
   Column,
-  NoScoresYet,
+  NoScoresScreen,
   Screen,
-  ScrollBody,
   SegmentsField,
   SendButtons,
   useDisplayReader,
@@ -59,13 +58,7 @@ export default function EmailScoresScreen({ route: { params = {} } }) {
   const sharing = useMessageSharing(buildMessage, selection.markSent);
 
   if (participation.length === 0) {
-    return (
-      <Screen title={t('emailScores.title')}>
-        <ScrollBody>
-          <NoScoresYet />
-        </ScrollBody>
-      </Screen>
-    );
+    return <NoScoresScreen title={t('emailScores.title')} />;
   }
 
   const formatOptions = REPORT_FORMATS.map((value) => ({

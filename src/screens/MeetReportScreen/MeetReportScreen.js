@@ -6,10 +6,9 @@ import {
   HeaderAction,
   LevelFilter,
   NoMatches,
-  NoScoresYet,
+  NoScoresScreen,
   PrintDialog,
   Screen,
-  ScrollBody,
   SendDialog,
   TeamFilter,
   useDisplayReader,
@@ -72,13 +71,7 @@ export default function MeetReportScreen({ navigation, route }) {
     subtitle: formatMeetAndDate(sheet.meet, { locale }),
   };
   if (sheet.scoredEntries.length === 0) {
-    return (
-      <Screen {...headerProps}>
-        <ScrollBody>
-          <NoScoresYet meetId={meetId} />
-        </ScrollBody>
-      </Screen>
-    );
+    return <NoScoresScreen {...headerProps} meetId={meetId} />;
   }
 
   const hasRows = report.sections.length > 0;
