@@ -35,6 +35,7 @@ export default function MeetsScreen({ navigation }) {
   return (
     <Screen title={t('tabs.meets')} actions={actions}>
       <CardList
+        windowSize={3}
         sections={sections}
         empty={<NoMeetsYet />}
         renderItem={(meet) => (

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DUAL_DATASET } from '../support/dualDataset';
 import {
   launchApp,
+  mountMoreRows,
   openMeet,
   openTab,
   pickFile,
@@ -39,6 +40,7 @@ function expectFinalStandings() {
 async function openTeamResults() {
   await openMeet();
   await pressButton('Team Results');
+  await mountMoreRows();
 }
 
 describe('a varsity and JV dual with an exhibition, a borrowed gymnast, a scratch and a deduction', () => {
@@ -64,6 +66,7 @@ describe('a varsity and JV dual with an exhibition, a borrowed gymnast, a scratc
     await pressButton('Save');
 
     await pressButton('Team Results');
+    await mountMoreRows();
     await selectMenuItem('Northgate Varsity', 'Add deduction');
     typeText('Points off', '0.3');
     await pressButton('Save');

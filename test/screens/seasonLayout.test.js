@@ -1,7 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TEXT_VARIANTS } from '../../src/theme';
-import { launchApp, openTab, pressButton, selectMenuItem } from '../support/renderApp';
+import {
+  launchApp,
+  mountMoreRows,
+  openTab,
+  pressButton,
+  selectMenuItem,
+} from '../support/renderApp';
 import { buildWeeklyDataset, splitAllAround, TEAM_SEASON_DATASET } from '../support/seasonDatasets';
 
 const getFontStyle = (variant) => ({ fontSize: TEXT_VARIANTS[variant].fontSize });
@@ -40,6 +46,7 @@ describe.each([
 
   test('a team’s meet row has its outcome and total', async () => {
     await openTeamPage();
+    await mountMoreRows();
     expect(screen.getByRole('button', { name: /Lost by/ })).toHaveTextContent(
       /Autumn DualLost by 0\.50035\.000/,
     );

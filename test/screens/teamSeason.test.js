@@ -3,6 +3,7 @@ import { parseCsv } from '../../src/domain';
 import { buildMeetDataset, MAYA_ID, patchDataset } from '../support/buildDataset';
 import {
   launchApp,
+  mountMoreRows,
   openTab,
   pressButton,
   pressControl,
@@ -60,7 +61,8 @@ describe('a team’s season', () => {
     );
   });
 
-  test('lists the outcome and total of a meet', () => {
+  test('lists the outcome and total of a meet', async () => {
+    await mountMoreRows();
     expect(screen.getByRole('button', { name: /Lost by 0\.500/ })).toHaveTextContent(
       /Autumn Dual.*35\.000/,
     );

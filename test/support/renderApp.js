@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, TextInput } from 'react-native';
+import { AppState, FlatList, ScrollView, TextInput } from 'react-native';
 import App from '../../App';
 import { createSeededStore } from './storeHelpers';
 
@@ -60,6 +60,14 @@ export async function pressTwice(name, intervalMs = 0) {
   fireEvent.press(button);
   if (intervalMs > 0) await advanceTime(intervalMs);
   fireEvent.press(button);
+  await finishTransitions();
+}
+
+/** The list of the top screen mounts only its first few rows until it learns its height. */
+export async function mountMoreRows() {
+  const scrollView = screen.UNSAFE_getAllByType(FlatList).at(-1).findByType(ScrollView);
+  fireEvent(scrollView, 'contentSizeChange', 390, 2000);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 2000 } } });
   await finishTransitions();
 }
 

@@ -50,8 +50,9 @@ export default function InputRow({
   const freeLineCount = MAX_LINE_COUNT - visibleLabelLines.length;
   const visibleNotes = isFixedHeight ? allNotes.slice(-freeLineCount) : allNotes;
 
+  const contentStyle = [styles.content, !isFixedHeight && styles.padded];
   const content = (
-    <Row style={[styles.content, !isFixedHeight && styles.padded]}>
+    <>
       {leading}
       <View style={styles.fill}>
         {visibleLabelLines.map((line, index) => (
@@ -79,11 +80,9 @@ export default function InputRow({
         )}
       </View>
       {onOpenMenu && (
-        <View style={styles.menuIcon}>
-          <AppIcon name="dots-vertical" color="onSurfaceVariant" size={20} />
-        </View>
+        <AppIcon name="dots-vertical" color="onSurfaceVariant" size={20} style={styles.menuIcon} />
       )}
-    </Row>
+    </>
   );
 
   return (
@@ -94,13 +93,13 @@ export default function InputRow({
           aria-label={t('common.optionsFor', { name: label })}
           // The button's name hides its content from a screen reader.
           accessibilityHint={error || visibleNotes.map(formatNote).join(', ')}
-          style={styles.fill}
+          style={contentStyle}
           onPress={() => onOpenMenu()}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.fill}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {children}
     </Row>
@@ -110,7 +109,14 @@ export default function InputRow({
 const styles = StyleSheet.create({
   // The divider above a row takes one point.
   row: { minHeight: INPUT_ROW_HEIGHT - 1, paddingRight: SPACING.md },
-  content: { minHeight: TOUCH_TARGET, paddingLeft: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: SPACING.md,
+  },
   padded: { paddingVertical: SPACING.xs },
   fill: { flex: 1 },
   tags: { gap: SPACING.xs },

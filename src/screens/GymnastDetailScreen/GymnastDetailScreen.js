@@ -149,7 +149,7 @@ export default function GymnastDetailScreen({ navigation, route }) {
       }
     >
       <CardList
-        initialNumToRender={5}
+        initialNumToRender={3}
         sections={[{ id: 'meets', title: t('tables.meets'), items: results }]}
         header={header}
         empty={<NoScoresYet />}

@@ -103,7 +103,15 @@ export default function EntryList({
     id: group.key,
     items: [{ ...group, id: group.key }, ...group.entries],
   }));
-  return <CardList hasInputs sections={sections} renderItem={renderItem} {...listProps} />;
+  return (
+    <CardList
+      hasInputs
+      initialNumToRender={6}
+      sections={sections}
+      renderItem={renderItem}
+      {...listProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

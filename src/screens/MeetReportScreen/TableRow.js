@@ -86,12 +86,11 @@ function renderAllAround({ table: { section }, row }, t, styles) {
   ];
 }
 
-/** The position of the band that shades the ranked column of a table that is not stacked. */
+/** The position of the band that shades the ranked event of a table that is not stacked. */
 function getBandPosition({
   section: { events, rankColumnId },
   layout: { eventWidths, totalWidth },
 }) {
-  if (rankColumnId === ALL_AROUND) return { right: 0, width: totalWidth };
   const laterEvents = events.slice(events.findIndex((event) => event.id === rankColumnId) + 1);
   const laterWidth = sumValues(laterEvents.map((event) => eventWidths[event.id]));
   return { right: totalWidth + laterWidth, width: eventWidths[rankColumnId] };
@@ -102,6 +101,7 @@ function TableRow({ cell, display, onPress }) {
   const { table, row, height } = cell;
   const { section, layout } = table;
   const { isStacked, totalWidth } = layout;
+  const isTotalRanked = section.rankColumnId === ALL_AROUND;
 
   return (
     <Pressable
@@ -114,7 +114,7 @@ function TableRow({ cell, display, onPress }) {
       ]}
       onPress={() => onPress(row.id)}
     >
-      {!isStacked && <View style={[styles.band, getBandPosition(table)]} />}
+      {!isStacked && !isTotalRanked && <View style={[styles.band, getBandPosition(table)]} />}
       <View style={[styles.rankCell, isStacked && styles.stackedCell]}>
         <RankBadge rank={row.ranks[section.rankColumnId]} />
       </View>
@@ -122,7 +122,13 @@ function TableRow({ cell, display, onPress }) {
       <View style={isStacked ? styles.stackedEvents : [styles.events, { right: totalWidth }]}>
         {renderEventLines(cell, display, styles)}
       </View>
-      <View style={[styles.totalCell, isStacked && styles.stackedCell, { width: totalWidth }]}>
+      <View
+        style={[
+          styles.totalCell,
+          isStacked ? styles.stackedCell : isTotalRanked && styles.band,
+          { width: totalWidth },
+        ]}
+      >
         {renderAllAround(cell, display.t, styles)}
       </View>
     </Pressable>

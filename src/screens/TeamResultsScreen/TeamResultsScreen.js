@@ -104,7 +104,7 @@ export default function TeamResultsScreen({ route }) {
       }
     >
       <CardList
-        initialNumToRender={9}
+        initialNumToRender={4}
         windowSize={3}
         sections={[
           ...buildTeamSections(standingsList, sheet, expandedIds, display),

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../../theme';
 import OptionChip from './OptionChip';
@@ -9,16 +9,22 @@ import OptionChip from './OptionChip';
  */
 export default function ChipTabs({ options, value, onChange }) {
   const scrollViewRef = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const selectedOffset = offsets[value];
+  const offsetsRef = useRef(new Map());
 
-  useEffect(() => {
-    if (selectedOffset === undefined) return;
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 2 * TOUCH_TARGET) });
-  }, [selectedOffset]);
+  function scrollToSelection() {
+    const offset = offsetsRef.current.get(value);
+    if (offset !== undefined) {
+      scrollViewRef.current.scrollTo({ x: Math.max(0, offset - 2 * TOUCH_TARGET) });
+    }
+  }
 
-  const storeOffset = (optionValue, { x }) =>
-    setOffsets((current) => ({ ...current, [optionValue]: x }));
+  function storeOffset(optionValue, { x }) {
+    offsetsRef.current.set(optionValue, x);
+    if (optionValue === value) scrollToSelection();
+  }
+
+  const handleValueChange = useEffectEvent(scrollToSelection);
+  useEffect(() => handleValueChange(), [value]);
 
   return (
     <ScrollView

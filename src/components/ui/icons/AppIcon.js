@@ -6,13 +6,13 @@ import { useColorStyles } from '../../../theme';
  * Decorative. `color` names a theme role. It draws the glyph itself, because the fonts are loaded at
  * startup and the libraries' icons mount four more components each.
  */
-export default function AppIcon({ name, color = 'primary', size }) {
+export default function AppIcon({ name, color = 'primary', size, style }) {
   const colorStyles = useColorStyles();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.icon, colorStyles[color], size && { fontSize: size }]}
+      style={[styles.icon, colorStyles[color], size && { fontSize: size }, style]}
     >
       {String.fromCodePoint(MaterialCommunityIcons.glyphMap[name])}
     </Text>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Path, Svg } from 'react-native-svg';
 import { APPARATUS_PATHS } from './apparatusPaths';
@@ -7,17 +7,19 @@ import { APPARATUS_PATHS } from './apparatusPaths';
 export default function ApparatusIcon({ name, color = 'primary', size = 24 }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path
-          d={APPARATUS_PATHS[name].join('')}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path
+        d={APPARATUS_PATHS[name].join('')}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={1.6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});
