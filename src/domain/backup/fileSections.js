@@ -1,5 +1,5 @@
 import { buildObject, mapValues } from '../collections';
-import { buildMeetIndex, hasMeetRows, packRows, unpackRows } from '../rows';
+import { buildMeetIndex, concatRows, hasMeetRows, packRows, unpackRows } from '../rows';
 import { MEET_TABLE_NAMES, TABLES } from '../tables';
 import { UserFacingError } from '../UserFacingError';
 
@@ -32,9 +32,11 @@ export function formatSections(dataset) {
 }
 
 function expandSection(section, elements) {
+  // A version 1 file lacks most of these sections, and validation reports any other that is missing.
+  if (!Array.isArray(elements)) return elements;
   try {
-    return elements?.flatMap((element) =>
-      element?.columns ? unpackRows(section, element) : [element],
+    return concatRows(
+      elements.map((element) => (element?.columns ? unpackRows(section, element) : [element])),
     );
   } catch {
     throw new UserFacingError('fileErrors.invalidSection', { section });

@@ -38,9 +38,15 @@ function parseRows(rows, section, fields) {
 
   for (const name of neededNames) {
     const { isValid, isOptional, fromFile, normalize } = fields[name];
-    const isStoredAsIs = !isOptional && !fromFile && !normalize;
+    const needsParsing = isOptional || normalize;
+    // Consecutive rows mostly share their values, and comparing is quicker than validating.
+    let previousValue;
     for (let index = 0; index < rows.length; index += 1) {
-      if (!isStoredAsIs || !isValid(rows[index]?.[name])) parseField(index, name);
+      const value = rows[index]?.[name];
+      const isRepeated = index > 0 && value === previousValue;
+      if (needsParsing || !(isRepeated || isValid(value))) parseField(index, name);
+      else if (fromFile) rows[index][name] = fromFile(value);
+      previousValue = value;
     }
   }
   rows.forEach((row, index) => {
@@ -83,12 +89,14 @@ export function assertReferences(sections, schema) {
       const isKnownId = (id) => id === undefined || idsBySection[target].has(id);
       // Consecutive rows mostly share their references, and comparing is quicker than a look-up.
       let checkedValue;
-      const index = rows.findIndex(({ [name]: value }) => {
-        if (value === checkedValue) return false;
+      for (let index = 0; index < rows.length; index += 1) {
+        const value = rows[index][name];
+        if (value === checkedValue) continue;
         checkedValue = value;
-        return !(isSet ? value.every(isKnownId) : isKnownId(value));
-      });
-      if (index >= 0) throw createRowError('fileErrors.brokenReference', section, index, name);
+        if (!(isSet ? value.every(isKnownId) : isKnownId(value))) {
+          throw createRowError('fileErrors.brokenReference', section, index, name);
+        }
+      }
     }
   }
 }

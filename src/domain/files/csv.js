@@ -59,7 +59,8 @@ export function parseCsv(text, delimiter) {
       line += quoted?.match(LINE_BREAK_PATTERN)?.length ?? 0;
       hasMoreFields = terminator === delimiter;
     }
-    if (record.fields.some((field) => field !== '')) records.push({ ...record, lastLine: line });
+    record.lastLine = line;
+    if (record.fields.some((field) => field !== '')) records.push(record);
     line += 1;
   }
   return records;

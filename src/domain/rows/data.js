@@ -1,13 +1,13 @@
 import { buildObject, mapValues } from '../collections';
 import { MEET_TABLE_NAMES } from '../tables';
 import { buildMeetIndex, listMeetRows } from './meetIndex';
-import { indexTables } from './rows';
+import { concatRows, indexTables } from './rows';
 
 /** The rows of the meets `meetIds`, as the meet tables of a dataset. */
 export function flattenMeets(meetIndex, meetIds) {
   const meetRowsList = meetIds.map((id) => meetIndex[id]).filter(Boolean);
   return buildObject(MEET_TABLE_NAMES, (tableName) =>
-    meetRowsList.flatMap((meetRows) => listMeetRows(meetRows, tableName)),
+    concatRows(meetRowsList.map((meetRows) => listMeetRows(meetRows, tableName))),
   );
 }
 

@@ -1,5 +1,6 @@
 import { buildObject } from '../collections';
 import { getRowKey, MEET_TABLE_NAMES, TABLE_NAMES, TABLES } from '../tables';
+import { concatRows } from './rows';
 
 /*
  * meetIndex  { [meetId]: meetRows }
@@ -20,7 +21,7 @@ export const getOwnedRows = (meetRows, tableName, ownerId) =>
 
 export const hasMeetRows = (meetRows, tableName) => Object.keys(meetRows[tableName]).length > 0;
 
-export const listMeetRows = (meetRows, tableName) => Object.values(meetRows[tableName]).flat();
+export const listMeetRows = (meetRows, tableName) => concatRows(Object.values(meetRows[tableName]));
 
 /** Indexes the meet tables of a dataset or change set. */
 export function buildMeetIndex(dataset) {

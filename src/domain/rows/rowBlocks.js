@@ -1,5 +1,6 @@
-import { buildObject, listUnique, sumValues } from '../collections';
-import { MEET_TABLE_NAMES, TABLES } from '../tables';
+import { buildObject, listUnique, mapValues, sumValues } from '../collections';
+import { TABLES } from '../tables';
+import { concatRows } from './rows';
 
 /*
  * A block holds the rows of one table in one meet compactly, in storage and in files:
@@ -14,19 +15,9 @@ import { MEET_TABLE_NAMES, TABLES } from '../tables';
  *   value                 every row has this value
  */
 
-function createLayout(tableName) {
-  const { columns: fields, ownerField } = TABLES[tableName];
-  const names = Object.keys(fields);
-  const defaultedNames = names.filter((name) => fields[name].defaultValue !== undefined);
-  return {
-    fields,
-    ownerField,
-    columnNames: names.filter((name) => !fields[name].isOptional),
-    defaults: buildObject(defaultedNames, (name) => fields[name].defaultValue),
-  };
-}
-
-const LAYOUTS = buildObject(MEET_TABLE_NAMES, createLayout);
+const REQUIRED_NAMES = mapValues(TABLES, ({ columns }) =>
+  Object.keys(columns).filter((name) => !columns[name].isOptional),
+);
 
 function packColumn(rows, name, field) {
   const cells = rows.map((row) => row[name]);
@@ -56,8 +47,9 @@ function packExtras(rows, columnNames) {
 
 /** Returns the block of `rowsByOwner`, a table of one meet that has at least one row. */
 export function packRows(tableName, rowsByOwner) {
-  const { fields, ownerField, columnNames } = LAYOUTS[tableName];
-  const rows = Object.values(rowsByOwner).flat();
+  const { columns: fields, ownerField } = TABLES[tableName];
+  const columnNames = REQUIRED_NAMES[tableName];
+  const rows = concatRows(Object.values(rowsByOwner));
   return {
     columns: buildObject(columnNames, (name) =>
       name === ownerField ? packOwnerColumn(rowsByOwner) : packColumn(rows, name, fields[name]),
@@ -107,7 +99,7 @@ function unpackIndexedCells(rows, name, { values, indexes }) {
  * validates no field.
  */
 export function unpackRows(tableName, block) {
-  const { ownerField, defaults } = LAYOUTS[tableName];
+  const { ownerField, defaults } = TABLES[tableName];
   const { columns, extras = {} } = block;
   const { values: ownerIds, counts } = columns[ownerField];
   const rows = new Array(countRows(columns, extras, ownerField));
@@ -130,7 +122,7 @@ export function unpackRows(tableName, block) {
 
 /** Like unpackRows, but returns `{ [ownerId]: row[] }`. */
 export function unpackRowsByOwner(tableName, block) {
-  const { values: ownerIds, counts } = block.columns[LAYOUTS[tableName].ownerField];
+  const { values: ownerIds, counts } = block.columns[TABLES[tableName].ownerField];
   const rows = unpackRows(tableName, block);
   // Without a prototype it is a hash table from the start, instead of changing shape with each id.
   const rowsByOwner = Object.create(null);

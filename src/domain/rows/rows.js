@@ -40,6 +40,14 @@ export const countUserRows = (dataset) =>
     (tableName) => dataset[tableName]?.filter((row) => isLive(row) && !row.builtIn).length ?? 0,
   );
 
+/** Like `rowLists.flat()`, which takes twice as long. */
+export function concatRows(rowLists) {
+  const result = [];
+  const appendRow = (row) => result.push(row);
+  for (const rows of rowLists) rows.forEach(appendRow);
+  return result;
+}
+
 export function indexRows(rows) {
   const rowsById = {};
   for (const row of rows) rowsById[row.id] = row;

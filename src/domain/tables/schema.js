@@ -71,11 +71,15 @@ function completeDescriptor(descriptor, commonMetadata, commonFields) {
   const references = Object.entries(columns)
     .filter(([, field]) => field.target)
     .map(([name, field]) => ({ name, ...field }));
+  const defaultedNames = Object.keys(columns).filter(
+    (name) => columns[name].defaultValue !== undefined,
+  );
   return {
     ...descriptor,
     fields,
     columns,
     references,
+    defaults: buildObject(defaultedNames, (name) => columns[name].defaultValue),
     keyNames: Object.keys(descriptor.keyFields ?? {}),
     visibleNames: Object.keys(descriptor.fields),
   };
@@ -87,8 +91,8 @@ const completeDescriptors = (descriptors, commonMetadata, commonFields) =>
   );
 
 /**
- * The descriptors, each with its `columns` (everything that a row can hold), its `references`, and
- * the names of its key fields and of the fields that users see.
+ * The descriptors, each with its `columns` (everything that a row can hold), its `references`, its
+ * `defaults`, and the names of its key fields and of the fields that users see.
  */
 export const TABLES = {
   ...completeDescriptors(LIST_TABLES, LIST_METADATA, ENTITY_FIELDS),
