@@ -5,7 +5,7 @@ import { dataReplaced, rowsChanged } from './actions';
  * { [meetId]: { [tableName]: { [ownerId]: row[] } } }
  *
  * The scores, entries, routines and other rows of each meet. A save replaces one meet's object, and
- * only that meet is written.
+ * only what differs in it is written.
  */
 
 // A plain reducer, because createSlice would deep-freeze every loaded score on the first save.

@@ -1,4 +1,14 @@
-import { array, assert, asyncProperty, boolean, integer, nat, option, record } from 'fast-check';
+import {
+  array,
+  assert,
+  asyncProperty,
+  boolean,
+  integer,
+  nat,
+  option,
+  readConfigureGlobal,
+  record,
+} from 'fast-check';
 import { loadStore } from '../../dev/loadStore';
 import { buildObject, readBackup } from '../../src/domain';
 import {
@@ -204,5 +214,5 @@ test('storage equals the store after any saves and relaunches', () =>
         expect(selectData(storedState)).toEqual(selectData(device.store.getState()));
       }
     }),
-    { numRuns: 20 },
+    { numRuns: Math.ceil(readConfigureGlobal().numRuns / 10) },
   ));

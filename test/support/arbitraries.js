@@ -44,7 +44,7 @@ export function createValueArbitrary(field, tableName) {
   return integer({ min: field.min, max: field.max });
 }
 
-function createRowArbitrary(tableName, fixedValues) {
+export function createRowArbitrary(tableName, fixedValues) {
   const { columns } = TABLES[tableName];
   const valueArbitraries = mapValues(columns, (field, name) => {
     if (name in fixedValues) return constant(fixedValues[name]);

@@ -12,7 +12,7 @@ import { concatRows } from './rows';
  *   { values, counts }    the owner field only: counts[n] consecutive rows have values[n]
  *   { values, indexes }   row n has values[indexes[n]]
  *   [value, ...]          row n has element n
- *   value                 every row has this value
+ *   value                 every row has this value, which is a primitive
  */
 
 const REQUIRED_NAMES = mapValues(TABLES, ({ columns }) =>
@@ -21,7 +21,8 @@ const REQUIRED_NAMES = mapValues(TABLES, ({ columns }) =>
 
 function packColumn(rows, name, field) {
   const cells = rows.map((row) => row[name]);
-  if (cells.every((cell) => cell === cells[0])) return cells[0];
+  // One column always has a cell per row, against which countRows checks the counts.
+  if (name !== 'updatedAt' && cells.every((cell) => cell === cells[0])) return cells[0];
   const hasFewValues = field.target || field.values;
   if (!hasFewValues) return cells;
   const values = listUnique(cells);
@@ -65,15 +66,14 @@ const listVaryingNames = (columns, ownerField) =>
 function countRows(columns, extras, ownerField) {
   const { values, counts } = columns[ownerField];
   const rowCount = sumValues(counts);
-  const lengths = listVaryingNames(columns, ownerField).map(
-    (name) => (columns[name].indexes ?? columns[name]).length,
+  const cellLists = listVaryingNames(columns, ownerField).map(
+    (name) => columns[name].indexes ?? columns[name],
   );
-  // The rows of one owner differ, so without a varying column each owner has one row.
-  const expectedCounts = lengths.length > 0 ? lengths : [values.length];
   const isConsistent =
     counts.length === values.length &&
     counts.every((count) => Number.isInteger(count) && count > 0) &&
-    expectedCounts.every((count) => count === rowCount) &&
+    cellLists.length > 0 &&
+    cellLists.every((cells) => Array.isArray(cells) && cells.length === rowCount) &&
     Object.keys(extras).every((key) => /^\d+$/.test(key) && Number(key) < rowCount);
   if (!isConsistent) {
     throw new RangeError(`The columns and extras of a block do not match its ${rowCount} rows.`);

@@ -100,7 +100,7 @@ export default {
       settings: 'Settings',
       lockout: 'The count of wrong passwords',
       drafts: 'Unsaved typing',
-      journal: 'The latest scores and changes in one meet',
+      journal: 'The latest changes to scores',
     },
     continue: 'Continue with the rest',
     confirmTitle: 'Continue with the rest?',

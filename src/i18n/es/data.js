@@ -104,7 +104,7 @@ export default {
       settings: 'Ajustes',
       lockout: 'El recuento de contraseñas erróneas',
       drafts: 'Lo escrito sin guardar',
-      journal: 'Las últimas notas y cambios de un torneo',
+      journal: 'Los últimos cambios en las notas',
     },
     continue: 'Continuar con el resto',
     confirmTitle: '¿Continuar con el resto?',
