@@ -1,4 +1,10 @@
-import { buildTeamStandings, EACH_GROUP, formatRank, indexTables } from '../../src/domain';
+import {
+  buildPublishedStandings,
+  buildTeamStandings,
+  EACH_GROUP,
+  formatRank,
+  indexTables,
+} from '../../src/domain';
 import {
   addRows,
   buildDataset,
@@ -116,6 +122,16 @@ describe('ranking', () => {
       ['1 East Varsity 9000', '2 West Varsity 8000'],
       ['1 East JV 8500', '2 West JV 7000', '3 West Varsity 1000'],
     ]);
+  });
+
+  test('"Each group" is published from the lowest level, like the awards', () => {
+    const dataset = buildMeet();
+    const { standingsList } = buildPublishedStandings(buildSheet(dataset), indexTables(dataset), {
+      levelFilter: EACH_GROUP,
+      today: '2027-02-01',
+    });
+
+    expect(standingsList.map(({ levelIds }) => levelIds)).toEqual([['level-4'], ['level-7']]);
   });
 
   test('a meet can rank all levels together', () => {

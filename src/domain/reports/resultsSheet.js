@@ -1,13 +1,27 @@
 import { listUnique } from '../collections';
-import { buildTeamStandings, EACH_GROUP, isMeetInProgress, removeComputedRanks } from '../scoring';
+import {
+  buildTeamStandings,
+  EACH_GROUP,
+  isMeetInProgress,
+  removeComputedRanks,
+  sortGroups,
+} from '../scoring';
 import { buildMeetReport } from './reportModel';
 
 /** The level filter that splits teams as the meet splits its gymnasts. */
 export const getGroupLevelFilter = (meet) => (meet.ranksLevelsTogether ? null : EACH_GROUP);
 
+/** Standings that are split by level take the order of the report's tables and of the awards. */
+const sortByGroup = (standingsList, tables) =>
+  sortGroups(
+    standingsList.map((standings) => ({ ...standings, levelId: standings.levelIds[0] })),
+    tables.levels,
+  );
+
 /** Returns `{ standingsList, isInProgress }`, without computed ranks until the meet is over. */
 export function buildPublishedStandings(sheet, tables, { levelFilter, today }) {
-  const standingsList = buildTeamStandings(sheet, tables, levelFilter);
+  const rankedList = buildTeamStandings(sheet, tables, levelFilter);
+  const standingsList = levelFilter === EACH_GROUP ? sortByGroup(rankedList, tables) : rankedList;
   const isInProgress = isMeetInProgress(sheet, today);
   return {
     standingsList: isInProgress ? standingsList.map(removeComputedRanks) : standingsList,
