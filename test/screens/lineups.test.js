@@ -129,6 +129,12 @@ describe('Score by event with line-ups', () => {
     expect(listScoreLabels()).toEqual(['Zoe Dubois', 'Maya Alvarez', 'Nia Young', 'Ann Lee']);
   });
 
+  test('a new substitute starts at the level of her team', async () => {
+    await pressButton('Add a substitute');
+    await pressButton('Add gymnast');
+    expect(screen.getByRole('button', { name: 'Level, Level 7' })).toBeOnTheScreen();
+  });
+
   test('a substitute can take the position of the focused gymnast', async () => {
     await selectRoutineAction('Replace with a substitute');
     await pressControl('radio', 'Tessa Chen');

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import {
+  findTeamLevelId,
   formatGymnastName,
   formatScoringName,
   formatTeamName,
@@ -39,6 +40,15 @@ export default function LineupPickerDialog({
   // The dialog stays mounted below the gymnast form, and must not cover it.
   if (!isFocused) return null;
 
+  function addGymnast() {
+    const { teamId, gender } = lineupKey;
+    navigation.navigate('GymnastForm', {
+      teamId,
+      gender,
+      levelId: findTeamLevelId(sheet, teamId, gender),
+    });
+  }
+
   const reserves = includesReserves ? splitTeamRoutines(sheet, lineupKey).reserves : [];
   const options = [
     ...reserves.map(({ id, entry }) => ({
@@ -58,12 +68,7 @@ export default function LineupPickerDialog({
   return (
     <OptionDialog title={title} options={options} onChange={onChange} onDismiss={onDismiss}>
       {options.length === 0 && <Caption>{t('lineup.noCandidates')}</Caption>}
-      <ActionButton
-        emphasis="text"
-        icon="plus"
-        label={t('add.gymnasts')}
-        onPress={() => navigation.navigate('GymnastForm', { teamId: lineupKey.teamId })}
-      />
+      <ActionButton emphasis="text" icon="plus" label={t('add.gymnasts')} onPress={addGymnast} />
     </OptionDialog>
   );
 }

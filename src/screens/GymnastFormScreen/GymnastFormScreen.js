@@ -72,8 +72,8 @@ export default function GymnastFormScreen({ navigation, route: { params = {} } }
       ...PERSONAL_FIELDS,
       ...(createsTeam && NEW_TEAM_FIELDS),
       teamId: team?.id,
-      levelId: undefined,
-      gender: team?.gender === 'M' ? 'M' : 'F',
+      levelId: params.levelId,
+      gender: params.gender ?? (team?.gender === 'M' ? 'M' : 'F'),
     },
     createsTeam && createGymnastWithTeamAdapter(t),
   );
