@@ -34,10 +34,10 @@ describe('the scoreboard', () => {
     buildScoreboards(buildSheet(dataset), buildDisplay(dataset).tables, isInProgress);
 
   test.each([
-    [{ Elm: [8.5], Oak: [9.25] }, 'Elm 8.500 · Oak 9.250', 'Oak leads by 0.750'],
-    [{ Elm: [9], Oak: [9] }, 'Elm 9.000 · Oak 9.000', 'Tied: Elm, Oak'],
-    [{ Elm: [8, 8], Oak: [9] }, 'Elm 16.000 (2) · Oak 9.000 (1)', ''],
-    [{ Elm: [8], Oak: [] }, 'Elm 8.000 (1) · Oak –', ''],
+    [{ Elm: [8.5], Oak: [9.25] }, 'Elm\u00A08.500 · Oak\u00A09.250', 'Oak leads by 0.750'],
+    [{ Elm: [9], Oak: [9] }, 'Elm\u00A09.000 · Oak\u00A09.000', 'Tied: Elm, Oak'],
+    [{ Elm: [8, 8], Oak: [9] }, 'Elm\u00A016.000\u00A0(2) · Oak\u00A09.000\u00A0(1)', ''],
+    [{ Elm: [8], Oak: [] }, 'Elm\u00A08.000\u00A0(1) · Oak\u00A0–', ''],
   ])('of %j in progress reads "%s" with the status "%s"', (points, text, status) => {
     const [scoreboard] = listScoreboards(buildSchoolMeet(points));
     expect([formatScoreboardText(scoreboard), formatScoreboardStatus(scoreboard, t)]).toEqual([
@@ -70,7 +70,7 @@ describe('the scoreboard', () => {
     const [scoreboard] = listScoreboards(
       buildSchoolMeet({ 'Northgate High School': [8], 'Westfield High School': [9] }),
     );
-    expect(formatScoreboardText(scoreboard)).toBe('Northgate 8.000 · Westfield 9.000');
+    expect(formatScoreboardText(scoreboard)).toBe('Northgate\u00A08.000 · Westfield\u00A09.000');
   });
 
   test('names two teams of one school by team', () => {
@@ -78,7 +78,9 @@ describe('the scoreboard', () => {
       { 'Ann Lee': [8], 'Bo Kim': [9] },
       { gymnasts: { 'Ann Lee': { team: 'Blue' }, 'Bo Kim': { team: 'Gold' } } },
     );
-    expect(formatScoreboardText(listScoreboards(dataset)[0])).toBe('Blue 8.000 · Gold 9.000');
+    expect(formatScoreboardText(listScoreboards(dataset)[0])).toBe(
+      'Blue\u00A08.000 · Gold\u00A09.000',
+    );
   });
 });
 

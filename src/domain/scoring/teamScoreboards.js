@@ -113,7 +113,7 @@ export const formatScoreboardText = ({ teams, isComparable }) =>
   joinDetails(
     teams.map((team) => {
       const { total, countedScoreCount } = team;
-      const text = `${formatInlineName(team, teams)} ${formatScore(total)}`;
-      return isComparable || total === null ? text : `${text} (${countedScoreCount})`;
+      const text = `${formatInlineName(team, teams)}\u00A0${formatScore(total)}`;
+      return isComparable || total === null ? text : `${text}\u00A0(${countedScoreCount})`;
     }),
   );
