@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { weakMapMemoize } from 'reselect';
 
 // A meet date is a calendar day ("2027-01-09"). Luxon parses it in the local zone, whereas
 // `new Date` parses it as UTC and shifts it by a day in the Americas.
@@ -35,8 +36,9 @@ export const getMinutesBetween = (startTimestamp, endTimestamp) =>
 const formatLocalTime = (dateTime, format, locale) =>
   dateTime.setZone('utc', { keepLocalTime: true }).toLocaleString(format, { locale });
 
-const createDateFormatter = (format) => (isoDate, locale) =>
-  formatLocalTime(DateTime.fromISO(isoDate), format, locale);
+// Memoized, because each Intl call goes through JNI on Android.
+const createDateFormatter = (format) =>
+  weakMapMemoize((isoDate, locale) => formatLocalTime(DateTime.fromISO(isoDate), format, locale));
 
 export const formatDate = createDateFormatter(DateTime.DATE_MED);
 export const formatLongDate = createDateFormatter(DateTime.DATE_HUGE);
