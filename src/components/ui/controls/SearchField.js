@@ -19,7 +19,6 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
 
   return (
     <View style={styles.bar}>
-      <AppIcon name="magnify" color="onSurfaceVariant" />
       <TextInput
         ref={inputRef}
         role="searchbox"
@@ -36,27 +35,29 @@ export default function SearchField({ label, value, onChange, autoFocus = false 
         style={styles.input}
         onChangeText={onChange}
       />
-      {value !== '' && <IconAction icon="close" label={t('search.clear')} onPress={clearQuery} />}
+      <View style={styles.icon}>
+        <AppIcon name="magnify" color="onSurfaceVariant" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clearButton}>
+          <IconAction icon="close" label={t('search.clear')} onPress={clearQuery} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    borderRadius: TOUCH_TARGET,
+  bar: { justifyContent: 'center' },
+  icon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+  input: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
-    borderRadius: TOUCH_TARGET,
     color: colors.onSurface,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
