@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { SectionTitle, useI18n } from '../../components';
+import { SectionTitle, useI18n, useIsExtraNarrow } from '../../components';
 import { formatDistinctEventName, groupBy, GYMNAST_GENDERS, joinDetails } from '../../domain';
 import { selectPageEvents } from '../../redux';
 import { SPACING } from '../../theme';
 import EventTile from './EventTile';
 
-const MAX_COLUMN_COUNT = 4;
-
 /** Spreads the tiles evenly over the fewest rows. A tile with a long text widens and may wrap. */
-function getMinWidth(tileCount) {
-  const rowCount = Math.ceil(tileCount / MAX_COLUMN_COUNT);
+function getMinWidth(tileCount, maxColumnCount) {
+  const rowCount = Math.ceil(tileCount / maxColumnCount);
   return `${Math.floor(99 / Math.ceil(tileCount / rowCount))}%`;
 }
 
@@ -21,6 +19,7 @@ function getMinWidth(tileCount) {
 export default function EventTiles({ page, showsBest }) {
   const { t } = useI18n();
   const events = useSelector((state) => selectPageEvents(state, page), shallowEqual);
+  const maxColumnCount = useIsExtraNarrow() ? 2 : 4;
   const hasBothGenders = GYMNAST_GENDERS.every((gender) =>
     events.some((event) => event.gender === gender),
   );
@@ -33,7 +32,10 @@ export default function EventTiles({ page, showsBest }) {
       <SectionTitle>{title}</SectionTitle>
       <View style={styles.grid}>
         {groupEvents.map((event) => (
-          <View key={event.id} style={[styles.cell, { minWidth: getMinWidth(groupEvents.length) }]}>
+          <View
+            key={event.id}
+            style={[styles.cell, { minWidth: getMinWidth(groupEvents.length, maxColumnCount) }]}
+          >
             <EventTile
               page={page}
               event={event}

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
-import { ActionButton, CardList, Screen, useI18n, useRow, useToday } from '../../components';
+import {
+  ActionButton,
+  CardList,
+  Screen,
+  useI18n,
+  useIsNarrow,
+  useRow,
+  useToday,
+} from '../../components';
 import { formatDate, joinDetails } from '../../domain';
 import { selectMeetSheet } from '../../redux';
 import EntryFilters from './EntryFilters';
@@ -20,6 +28,7 @@ export default function MeetDetailScreen({ navigation, route }) {
   const { t, locale } = useI18n();
   const store = useStore();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const meet = useRow('meets', meetId);
   const [filters, setFilters] = useState(() =>
     getInitialFilters(selectMeetSheet(store.getState(), meetId), today),
@@ -46,6 +55,7 @@ export default function MeetDetailScreen({ navigation, route }) {
 
   const header = (
     <>
+      {isNarrow && <MeetScore isInList meetId={meetId} teamId={teamId} />}
       <EventTiles page={{ meetId, teamId, levelId }} showsBest={isPast} />
       <MeetTiles meet={meet} />
       <RosterlessTeams meetId={meetId} />
@@ -62,8 +72,10 @@ export default function MeetDetailScreen({ navigation, route }) {
       title={meet.name}
       subtitle={joinDetails([formatDate(meet.date, locale), meet.location])}
       actions={<MeetMenu meet={meet} isPast={isPast} lateEntryAction={lateEntryAction} />}
-      // With the keyboard open, a small phone has no room for both the score and the matches.
-      headerContent={filters.query === '' && <MeetScore meetId={meetId} teamId={teamId} />}
+      // A fixed score leaves too little room on a narrow screen, or above the keyboard.
+      headerContent={
+        !isNarrow && filters.query === '' && <MeetScore meetId={meetId} teamId={teamId} />
+      }
     >
       <CardList
         hasInputs

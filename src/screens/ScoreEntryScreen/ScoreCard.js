@@ -11,6 +11,7 @@ import {
   Row,
   ScoreText,
   useI18n,
+  useIsExtraNarrow,
   useIsNarrow,
   useScoreInputWidth,
 } from '../../components';
@@ -56,11 +57,12 @@ function AllAroundRow({ meetId, gymnastId, isCompact, ...inputProps }) {
 export default function ScoreCard({ sheet, focusRegistry, onSubmit }) {
   const { locale } = useI18n();
   const isNarrow = useIsNarrow();
+  const isExtraNarrow = useIsExtraNarrow();
   const [menuRoutineKey, setMenuRoutineKey] = useState(null);
   const { meet, entry, showsRanks } = sheet;
   const rowProps = {
     meetId: meet.id,
-    isCompact: showsRanks && isNarrow,
+    isCompact: showsRanks ? isNarrow : isExtraNarrow,
     focusRegistry,
     onSubmit,
   };

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES, SPACING } from '../../../theme';
+import { useIsExtraNarrow } from '../hooks';
 import { EventIcon } from '../icons';
 import { AppText, Caption } from '../text';
 
@@ -7,7 +8,8 @@ const MAX_STATS_PER_LINE = 5;
 
 /** `stats` is `[{ label, text, note?, event? }]`. An `event` shows its apparatus. More than five wrap. */
 export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge', color }) {
-  const lineStyle = isGrid || stats.length < 3 ? styles.gridCell : styles.lineCell;
+  const gridStyle = useIsExtraNarrow() ? styles.halfCell : styles.quarterCell;
+  const lineStyle = isGrid || stats.length < 3 ? gridStyle : styles.lineCell;
   const cellStyle = stats.length > MAX_STATS_PER_LINE ? styles.thirdCell : lineStyle;
   return (
     <View style={styles.row}>
@@ -36,7 +38,8 @@ export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge',
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.xs },
   lineCell: { flexGrow: 1, minWidth: 50, paddingRight: SPACING.xs },
-  gridCell: { minWidth: '25%', paddingRight: SPACING.xs },
+  halfCell: { minWidth: '50%', paddingRight: SPACING.xs },
+  quarterCell: { minWidth: '25%', paddingRight: SPACING.xs },
   thirdCell: { minWidth: '33%', paddingRight: SPACING.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { maxWidth: 96 },
