@@ -86,6 +86,12 @@ test('a new value drops the stored calculation', () => {
   expect(getEntry(MAYA_ID).routines[0].calculation).toBeUndefined();
 });
 
+test('clearing a calculation that a score does not have writes no score', () => {
+  const edit = { values: { [VAULT_ID]: 9500 }, scoreFields: { [VAULT_ID]: { calculation: null } } };
+
+  expect(applyEdit(MAYA_ID, edit).scores).toEqual([]);
+});
+
 test('a score ends a scratch and an absence for good', () => {
   applyEdit('nora-brandt', {
     fields: { isAbsent: true },

@@ -48,7 +48,8 @@ function buildScoreRows(key, storedScores, value, fields, context) {
   }
   const nextFields = { value: value ?? score.value, calculation: score.calculation, ...fields };
   const keepsValue =
-    nextFields.value === score.value && areEqual(nextFields.calculation, score.calculation);
+    nextFields.value === score.value &&
+    areEqual(nextFields.calculation ?? null, score.calculation ?? null);
   const revaluedScore = keepsValue
     ? score
     : replaceScoreValue(score, { value: nextFields.value, ...fields }, context);
