@@ -7,7 +7,7 @@ export const normalizeName = (text) =>
     .normalize('NFC');
 
 /** Names recur in every sort and merge, and Unicode normalization is a native call on Hermes. */
-function memoizeByText(transform) {
+export function memoizeByText(transform) {
   const cache = new Map();
   return (text) => cache.get(text) ?? cache.set(text, transform(text)).get(text);
 }

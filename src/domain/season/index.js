@@ -1,6 +1,7 @@
 export * from './following';
 export * from './gymnastResults';
 export * from './progress';
+export * from './resultSheet';
 export * from './seasonFiles';
 export * from './seasons';
 export * from './seasonTable';

@@ -60,7 +60,7 @@ export const mergeParticipation = (participation) =>
     .filter(({ gymnasts }) => gymnasts.length > 0);
 
 const listSheetTeamMeets = weakMapMemoize((sheet, tables) =>
-  buildTeamStandings(sheet, tables).flatMap((standings) =>
+  buildTeamStandings(sheet, tables, null).flatMap((standings) =>
     standings.teams.map((result) => ({
       id: sheet.meet.id,
       meet: sheet.meet,

@@ -7,6 +7,7 @@ import {
   findNearestLevelId,
   getEntry,
   getMeetEvents,
+  getResultSheet,
   getToday,
   listLiveTeamIds,
   listMeetTeamIds,
@@ -74,6 +75,10 @@ export const selectMeetSheet = createSelector(
   ],
   (meet, gymnasts, events, meetRows, defaultLevelsJson, teamIds) => {
     const levelIds = new Map(JSON.parse(defaultLevelsJson));
+    // The season screens then reuse what has been ranked for this sheet.
+    if (levelIds.size === 0 && teamIds === meet.teamIds) {
+      return getResultSheet(meet, gymnasts, events, meetRows);
+    }
     const getDefaultLevelId = (gymnast) => levelIds.get(gymnast.id) ?? gymnast.levelId;
     return buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevelId, teamIds);
   },

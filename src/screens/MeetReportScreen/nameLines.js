@@ -1,4 +1,5 @@
 import { weakMapMemoize } from 'reselect';
+import { memoizeByText } from '../../domain';
 import { TEXT_VARIANTS } from '../../theme';
 
 // A virtualized list needs each row's height before the row is laid out, so the line breaks come
@@ -25,13 +26,13 @@ for (const [characters, width] of Object.entries(WIDTHS_BY_CHARACTERS)) {
 /** The lines of a row that have scores beside them. Any later line runs on below the scores. */
 export const NARROW_LINE_COUNT = 2;
 
-function estimateWidth(text) {
+const estimateWidth = memoizeByText((text) => {
   let width = 0;
   for (let index = 0; index < text.length; index += 1) {
     width += WIDTHS_BY_CODE[text.charCodeAt(index)] ?? 1;
   }
   return width;
-}
+});
 
 // A line can break after a space or a hyphen, but not within a detail that follows a "·".
 const SEGMENT_PATTERN = /·[^·]*|[^ ·-]+[ -]*|[ -]+/g;
