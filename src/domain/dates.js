@@ -23,6 +23,12 @@ export const getMonthNumber = (isoDate) => Number(isoDate.slice(5, 7));
 
 export const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => index + 1);
 
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+
+/** Both dates parse as UTC, so the result is whole in every time zone. Luxon's diff is far slower. */
+export const countDaysBetween = (startDate, endDate) =>
+  (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+
 /** The result is absolute, so a clock that was set back cannot postpone a deadline. */
 export const getMinutesBetween = (startTimestamp, endTimestamp) =>
   Math.abs(

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from 'reselect';
+import { countDaysBetween } from '../dates';
 import { isLive } from '../rows';
 import { findEntryRow, getEntry } from './entries';
 import { getMeetEvents } from './meetEvents';
@@ -19,8 +20,7 @@ export function buildHistory(gymnast, meets, events, meetIndex) {
 /** The other `meets` that are nearer in time to a past `meet` than `today` is, nearest first. */
 export function listNearbyMeets(meet, meets, today) {
   if (meet.date >= today) return [];
-  // Every date parses as UTC, so the differences do not depend on the time zone.
-  const getDistance = (date) => Math.abs(Date.parse(date) - Date.parse(meet.date));
+  const getDistance = (date) => Math.abs(countDaysBetween(meet.date, date));
   const maxDistance = getDistance(today);
   const nearbyMeets = meets.filter(
     (other) => other !== meet && getDistance(other.date) < maxDistance,

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { countDaysBetween } from '../dates';
 
 const RECENT_MEET_COUNT = 5;
 const DAYS_PER_WEEK = 7;
@@ -11,16 +11,13 @@ export const buildMeetSchedule = (meets, today) => ({
   recentMeets: meets.filter((meet) => meet.date <= today).slice(0, RECENT_MEET_COUNT),
 });
 
-const countDaysUntil = (meet, today) =>
-  Math.round(DateTime.fromISO(meet.date).diff(DateTime.fromISO(today), 'days').days);
-
 /** True if the day and month of `meet` do not tell its year. */
 export const isDistantMeet = (meet, today) =>
-  Math.abs(countDaysUntil(meet, today)) > MAX_DAYS_WITHOUT_YEAR;
+  Math.abs(countDaysBetween(today, meet.date)) > MAX_DAYS_WITHOUT_YEAR;
 
 /** "Tomorrow", "In 5 days" or "In 2 weeks", for a `meet` after `today`. */
 export function formatTimeUntilMeet(meet, today, t) {
-  const dayCount = countDaysUntil(meet, today);
+  const dayCount = countDaysBetween(today, meet.date);
   if (dayCount === 1) return t('meets.tomorrow');
   return dayCount < 2 * DAYS_PER_WEEK
     ? t('meets.inDays', { dayCount })

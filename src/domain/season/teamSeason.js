@@ -24,7 +24,7 @@ import { getResultSheet } from './resultSheet';
 
 /**
  * Returns a Map from each team with a result in `meet` to `{ meet, gymnasts: [{ id }] }`: its own
- * gymnasts who have scores. It builds no entries, because it runs for every stored meet.
+ * gymnasts who have scores. It builds no entries, because it runs for every meet of a team.
  */
 const indexParticipationByTeam = weakMapMemoize((meet, meetRows) => {
   const index = new Map();
@@ -44,10 +44,24 @@ const indexParticipationByTeam = weakMapMemoize((meet, meetRows) => {
   return index;
 });
 
+/** Every team that a row of the meet names. It spares the other teams from reading its scores. */
+const collectTeamIds = weakMapMemoize((meetRows) => {
+  const teamIds = new Set();
+  for (const tableName of ['entries', 'routines', 'teamTotals']) {
+    for (const rows of Object.values(meetRows[tableName])) {
+      rows.forEach((row) => teamIds.add(row.teamId));
+    }
+  }
+  return teamIds;
+});
+
 /** Returns `{ meet, gymnasts }` for each of `meets` and each of `teamIds` with a result in it. */
 export const listTeamParticipation = (teamIds, meets, meetIndex) =>
   meets
-    .filter((meet) => meet.id in meetIndex)
+    .filter(
+      ({ id }) =>
+        id in meetIndex && teamIds.some((teamId) => collectTeamIds(meetIndex[id]).has(teamId)),
+    )
     .map((meet) => indexParticipationByTeam(meet, meetIndex[meet.id]))
     .flatMap((index) =>
       teamIds.filter((teamId) => index.has(teamId)).map((teamId) => index.get(teamId)),
