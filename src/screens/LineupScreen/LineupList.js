@@ -89,7 +89,7 @@ export default function LineupList({ sheet, teamId, gender, event, tabs }) {
   return (
     <>
       <CardList
-        initialNumToRender={6}
+        initialNumToRender={5}
         sections={[
           { id: 'lineup', items: lineup },
           { id: 'reserves', title: t('lineup.tapToAdd'), items: [...reserves, BORROW_ITEM] },

@@ -138,7 +138,7 @@ export default function SeasonList({ season }) {
 
   return (
     <CardList
-      initialNumToRender={6}
+      initialNumToRender={5}
       sections={sections}
       header={<SeasonControls season={season} onLayout={handleLayout} />}
       renderItem={(item, section) => section.renderItem(item)}
