@@ -84,6 +84,7 @@ describe('a team’s season', () => {
   });
 
   test('takes the team’s official place', async () => {
+    await mountMoreRows();
     await selectMenuItem('Winter Dual', 'Official place');
     typeText('Place', '3');
     await pressButton('Save');
