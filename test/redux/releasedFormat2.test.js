@@ -1,7 +1,6 @@
 import { loadStore } from '../../dev/loadStore';
 import { OTHER_PIN, SAMPLE_PIN } from '../../dev/sample/samplePins';
 import { readBackup, TABLE_NAMES } from '../../src/domain';
-import { expandBlocks } from '../../src/domain/backup/fileSections';
 import { selectEntry, selectSettings, selectTeamStandings, verifyPassword } from '../../src/redux';
 import backupV2 from '../fixtures/backup-v2.json';
 import deviceV2 from '../fixtures/device-v2.json';
@@ -58,7 +57,7 @@ describe.each([
   });
 
   test('keeps every field of every row', async () => {
-    const backup = expandBlocks(JSON.parse(await exportFile(await openDevice())));
+    const backup = JSON.parse(await exportFile(await openDevice()));
 
     for (const tableName of TABLE_NAMES) {
       expect(backup[tableName]).toEqual(expect.arrayContaining(expectedFile[tableName]));

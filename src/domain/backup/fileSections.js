@@ -6,6 +6,9 @@ import { UserFacingError } from '../UserFacingError';
 // A section is the array of one table in a file. In a meet table's section, each element is a row or
 // a block of rows (see rows/rowBlocks.js).
 
+// Plain rows are easier for other programs to read, so only a file of several megabytes is packed.
+const MIN_PACKED_SCORE_COUNT = 10000;
+
 function toFileRows(rows, tableName) {
   const convertedFields = Object.entries(TABLES[tableName].columns).filter(
     ([, field]) => field.toFile,
@@ -17,9 +20,10 @@ function toFileRows(rows, tableName) {
   );
 }
 
-/** Converts `dataset` to the sections of a file, with one block per meet in each meet table. */
+/** Converts `dataset` to the sections of a file. A large one has a block per meet and meet table. */
 export function formatSections(dataset) {
   const sections = mapValues(dataset, toFileRows);
+  if (dataset.scores.length < MIN_PACKED_SCORE_COUNT) return sections;
   const meetRowsList = Object.values(buildMeetIndex(sections));
   return {
     ...sections,
