@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { weakMapMemoize } from 'reselect';
+import { memoizeByText } from './text';
 
 // A meet date is a calendar day ("2027-01-09"). Luxon parses it in the local zone, whereas
 // `new Date` parses it as UTC and shifts it by a day in the Americas.
@@ -42,9 +42,12 @@ export const getMinutesBetween = (startTimestamp, endTimestamp) =>
 const formatLocalTime = (dateTime, format, locale) =>
   dateTime.setZone('utc', { keepLocalTime: true }).toLocaleString(format, { locale });
 
-// Memoized, because each Intl call goes through JNI on Android.
-const createDateFormatter = (format) =>
-  weakMapMemoize((isoDate, locale) => formatLocalTime(DateTime.fromISO(isoDate), format, locale));
+function createDateFormatter(format) {
+  const getFormatter = memoizeByText((locale) =>
+    memoizeByText((isoDate) => formatLocalTime(DateTime.fromISO(isoDate), format, locale)),
+  );
+  return (isoDate, locale) => getFormatter(locale)(isoDate);
+}
 
 export const formatDate = createDateFormatter(DateTime.DATE_MED);
 export const formatLongDate = createDateFormatter(DateTime.DATE_HUGE);

@@ -6,7 +6,7 @@ export const normalizeName = (text) =>
     .trim()
     .normalize('NFC');
 
-/** Names recur in every sort and merge, and Unicode normalization is a native call on Hermes. */
+/** Names and dates recur in every list, and normalizing or formatting one is a native call on Hermes. */
 export function memoizeByText(transform) {
   const cache = new Map();
   return (text) => cache.get(text) ?? cache.set(text, transform(text)).get(text);

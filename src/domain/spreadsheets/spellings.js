@@ -1,10 +1,9 @@
-import { weakMapMemoize } from 'reselect';
 import { groupBy } from '../collections';
 import { listLiveRows } from '../rows';
-import { foldText, toNameKey } from '../text';
+import { foldText, memoizeByText, toNameKey } from '../text';
 import { isPlaceholder } from './placeholders';
 
-const foldNameKey = weakMapMemoize((nameKey) => foldText(nameKey).replaceAll('.', ''));
+const foldNameKey = memoizeByText((nameKey) => foldText(nameKey).replaceAll('.', ''));
 
 /** People type one name with and without its accents and periods. */
 export const toLooseKey = (name) => foldNameKey(toNameKey(name));

@@ -15,7 +15,7 @@ export const encodeMeet = (meetRows) =>
     (tableName) => packRows(tableName, meetRows[tableName]),
   );
 
-/** Version 2 first stored `{ columns: [name], rows: { [ownerId]: [[value, ..., extras?]] } }`. */
+/** Version 2's other layout: `{ columns: [name], rows: { [ownerId]: [[value, ..., extras?]] } }`. */
 const decodeRowArrays = (meetId, tableName, { columns, rows }) =>
   mapValues(rows, (ownerRows, ownerId) =>
     ownerRows.map((values) => ({
