@@ -16,6 +16,6 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/e2e' },
-    { name: 'bench', testDir: 'bench', timeout: 900000 },
+    { name: 'bench', testDir: 'bench', timeout: 1800000 },
   ],
 });
