@@ -1,5 +1,5 @@
-import { buildObject, mapValues } from '../collections';
-import { buildMeetIndex, concatRows, hasMeetRows, packRows, unpackRows } from '../rows';
+import { buildObject, groupBy, mapValues } from '../collections';
+import { buildMeetIndex, concatRows, packRows, unpackRows } from '../rows';
 import { MEET_TABLE_NAMES, TABLES } from '../tables';
 import { UserFacingError } from '../UserFacingError';
 
@@ -20,19 +20,21 @@ function toFileRows(rows, tableName) {
   );
 }
 
+/** Meet by meet, so that the converted copies of all rows are never in memory at once. */
+const packSection = (rows, tableName) =>
+  [...groupBy(rows, (row) => row.meetId)].map(([meetId, rowsOfMeet]) => {
+    const meetIndex = buildMeetIndex({ [tableName]: toFileRows(rowsOfMeet, tableName) });
+    return packRows(tableName, meetIndex[meetId][tableName]);
+  });
+
 /** Converts `dataset` to the sections of a file. A large one has a block per meet and meet table. */
 export function formatSections(dataset) {
-  const sections = mapValues(dataset, toFileRows);
-  if (dataset.scores.length < MIN_PACKED_SCORE_COUNT) return sections;
-  const meetRowsList = Object.values(buildMeetIndex(sections));
-  return {
-    ...sections,
-    ...buildObject(MEET_TABLE_NAMES, (tableName) =>
-      meetRowsList
-        .filter((meetRows) => hasMeetRows(meetRows, tableName))
-        .map((meetRows) => packRows(tableName, meetRows[tableName])),
-    ),
-  };
+  const isLarge = dataset.scores.length >= MIN_PACKED_SCORE_COUNT;
+  return mapValues(dataset, (rows, tableName) =>
+    isLarge && MEET_TABLE_NAMES.includes(tableName)
+      ? packSection(rows, tableName)
+      : toFileRows(rows, tableName),
+  );
 }
 
 function expandSection(section, elements) {
