@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import {
   AppText,
   Caption,
@@ -11,7 +11,7 @@ import {
   useI18n,
 } from '../../components';
 import { formatEventShortName, formatScore } from '../../domain';
-import { selectEventProgress } from '../../redux';
+import { selectEventLayout, selectEventProgress } from '../../redux';
 import { SPACING } from '../../theme';
 
 const formatBest = (bestValue, t) =>
@@ -23,6 +23,7 @@ const formatBest = (bestValue, t) =>
 export default function EventTile({ page, event, distinctName, showsBest }) {
   const eventPage = { ...page, eventId: event.id };
   const { t } = useI18n();
+  const store = useStore();
   const navigation = useNavigation();
   const { scoredCount, expectedCount, bestValue } = useSelector(
     (state) => selectEventProgress(state, eventPage),
@@ -35,6 +36,8 @@ export default function EventTile({ page, event, distinctName, showsBest }) {
     <Tile
       label={`${distinctName}, ${showsBest ? formatBest(bestValue, t) : counts}`}
       style={styles.tile}
+      // The list is memoized, so it is built while the finger is still down.
+      onPressIn={() => selectEventLayout(store.getState(), eventPage)}
       onPress={() => navigation.navigate('EventScoring', eventPage)}
     >
       <EventIcon event={event} size={28} />

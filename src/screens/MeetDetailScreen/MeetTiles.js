@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { ActionTiles, useI18n } from '../../components';
+import { rankEntries } from '../../domain';
 import { selectMeetSheet } from '../../redux';
 
 const REPORT_TILE = { routeName: 'MeetReport', icon: 'table', labelKey: 'report.title' };
@@ -22,6 +23,7 @@ const HOSTING_TILES = [
 export default function MeetTiles({ meet }) {
   const { t } = useI18n();
   const navigation = useNavigation();
+  const store = useStore();
   const entryCount = useSelector((state) => selectMeetSheet(state, meet.id).entries.length);
   const tiles = [
     REPORT_TILE,
@@ -29,9 +31,12 @@ export default function MeetTiles({ meet }) {
     ...(entryCount > 1 ? [LINEUP_TILE] : []),
     ...(meet.isHosted ? HOSTING_TILES : []),
   ];
+  // The ranks are memoized, so the report need not compute them once the finger lifts.
+  const prefetchRanks = () => rankEntries(selectMeetSheet(store.getState(), meet.id));
   const actions = tiles.map(({ routeName, icon, labelKey }) => ({
     icon,
     label: t(labelKey),
+    onPressIn: routeName === REPORT_TILE.routeName ? prefetchRanks : undefined,
     onPress: () => navigation.navigate(routeName, { meetId: meet.id }),
   }));
   return <ActionTiles actions={actions} />;

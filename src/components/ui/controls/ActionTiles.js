@@ -5,14 +5,20 @@ import { AppIcon } from '../icons';
 import { AppText } from '../text';
 import Tile from './Tile';
 
-/** One tile for each of `actions` (`[{ icon, label, onPress }]`), at most three to a line. */
+/** One tile for each of `actions` (`[{ icon, label, onPress, onPressIn? }]`), at most three to a line. */
 export default function ActionTiles({ actions }) {
   const thirdStyle = useIsNarrow() ? styles.fitted : styles.third;
   const tileStyle = actions.length === 4 ? styles.half : thirdStyle;
   return (
     <View style={styles.grid}>
-      {actions.map(({ icon, label, onPress }) => (
-        <Tile key={label} label={label} style={[styles.tile, tileStyle]} onPress={() => onPress()}>
+      {actions.map(({ icon, label, onPress, onPressIn }) => (
+        <Tile
+          key={label}
+          label={label}
+          style={[styles.tile, tileStyle]}
+          onPressIn={onPressIn}
+          onPress={() => onPress()}
+        >
           <AppIcon name={icon} />
           <AppText isCompact variant="titleSmall" style={styles.label}>
             {label}

@@ -2,12 +2,10 @@ import { CARD_RADIUS, createStyleHook } from '../../../theme';
 import Touchable from './Touchable';
 
 /** A small card that is a button. */
-export default function Tile({ label, style, onPress, children }) {
+export default function Tile({ label, style, ...touchableProps }) {
   const styles = useStyles();
   return (
-    <Touchable role="button" aria-label={label} style={[styles.tile, style]} onPress={onPress}>
-      {children}
-    </Touchable>
+    <Touchable role="button" aria-label={label} style={[styles.tile, style]} {...touchableProps} />
   );
 }
 
