@@ -13,7 +13,6 @@ const BACK_ICON = Platform.select({
 
 export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { t } = useI18n();
-
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -56,7 +55,6 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-
   titles: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.xs },
   tabTitles: { paddingLeft: SPACING.md },
 }));

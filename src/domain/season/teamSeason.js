@@ -44,7 +44,7 @@ const indexParticipationByTeam = weakMapMemoize((meet, meetRows) => {
   return index;
 });
 
-/** Every team that a row of the meet names. It spares the other teams from reading its scores. */
+/** The teams that the rows of a meet reference. For any other team, its scores need no index. */
 const collectTeamIds = weakMapMemoize((meetRows) => {
   const teamIds = new Set();
   for (const tableName of ['entries', 'routines', 'teamTotals']) {

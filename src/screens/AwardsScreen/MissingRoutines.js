@@ -13,7 +13,6 @@ export default function MissingRoutines({ missingRoutines, onPress }) {
     <Tile
       label={message}
       style={styles.tile}
-
       onPress={() => onPress(listUnique(missingRoutines.map(({ entry }) => entry.id)))}
     >
       <AppIcon name="alert-outline" color="warning" />

@@ -36,7 +36,7 @@ export default function EventTile({ page, event, distinctName, showsBest }) {
     <Tile
       label={`${distinctName}, ${showsBest ? formatBest(bestValue, t) : counts}`}
       style={styles.tile}
-      // The list is memoized, so it is built while the finger is still down.
+      // The layout is memoized, so building it during the press shortens the screen's first render.
       onPressIn={() => selectEventLayout(store.getState(), eventPage)}
       onPress={() => navigation.navigate('EventScoring', eventPage)}
     >

@@ -31,7 +31,7 @@ export default function MeetTiles({ meet }) {
     ...(entryCount > 1 ? [LINEUP_TILE] : []),
     ...(meet.isHosted ? HOSTING_TILES : []),
   ];
-  // The ranks are memoized, so the report need not compute them once the finger lifts.
+  // The ranks are memoized, so computing them during the press shortens the report's first render.
   const prefetchRanks = () => rankEntries(selectMeetSheet(store.getState(), meet.id));
   const actions = tiles.map(({ routeName, icon, labelKey }) => ({
     icon,
