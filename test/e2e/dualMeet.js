@@ -68,6 +68,6 @@ export async function scoreAlternately(app, teams) {
     await app.pressButton(
       next ? `Switch to ${next.school} Varsity, ${next.event} · ${next.name}` : 'Next',
     );
-    if (total) await expect(app.getText(new RegExp(`${school} ${total}`))).toBeVisible();
+    if (total) await expect(app.getText(new RegExp(`${school}\\s${total}`))).toBeVisible();
   }
 }
