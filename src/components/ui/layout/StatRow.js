@@ -6,11 +6,15 @@ import { AppText, Caption } from '../text';
 
 const MAX_STATS_PER_LINE = 5;
 
+function getCellStyle(statCount, isGrid, isExtraNarrow) {
+  if (statCount > MAX_STATS_PER_LINE) return styles.thirdCell;
+  if (isGrid) return isExtraNarrow ? styles.halfCell : styles.quarterCell;
+  return statCount < 3 ? styles.halfCell : styles.lineCell;
+}
+
 /** `stats` is `[{ label, text, note?, event? }]`. An `event` shows its apparatus. More than five wrap. */
 export default function StatRow({ stats, isGrid = false, variant = 'scoreLarge', color }) {
-  const gridStyle = useIsExtraNarrow() ? styles.halfCell : styles.quarterCell;
-  const lineStyle = isGrid || stats.length < 3 ? gridStyle : styles.lineCell;
-  const cellStyle = stats.length > MAX_STATS_PER_LINE ? styles.thirdCell : lineStyle;
+  const cellStyle = getCellStyle(stats.length, isGrid, useIsExtraNarrow());
   return (
     <View style={styles.row}>
       {stats.map(({ label, text, note, event }, index) => (
