@@ -1,4 +1,3 @@
-import { weakMapMemoize } from 'reselect';
 import { getOnlyItem, listUnique } from '../collections';
 import { formatDate, formatLongDate } from '../dates';
 import {
@@ -99,11 +98,6 @@ export const formatStandingsTitle = ({ gender, levelIds, events }, { tables, t }
 
 const hasComputedRank = (row) => Object.values(row.ranks).some((rank) => rank && !rank.isOfficial);
 
-// Interpolation is slow, and the tables of many meets share a few captions.
-const formatSortCaption = weakMapMemoize((t, rowCount, column, direction) =>
-  t('report.caption', { rowCount, column, direction }),
-);
-
 /** "Northgate Varsity · 10 gymnasts by All Around, highest first". */
 export function formatSectionCaption(section, report, display) {
   const { tables, t } = display;
@@ -112,12 +106,11 @@ export function formatSectionCaption(section, report, display) {
   return joinDetails([
     report.teamId && formatTeamName(tables.teams[report.teamId], tables),
     rowCount > 1 &&
-      formatSortCaption(
-        t,
+      t('report.caption', {
         rowCount,
-        formatColumnName(section.sort.columnId, display),
-        formatSortDirection(section.sort, t),
-      ),
+        column: formatColumnName(section.sort.columnId, display),
+        direction: formatSortDirection(section.sort, t),
+      }),
     rowCount < entryCount &&
       section.groups.length === 1 &&
       section.rows.some(hasComputedRank) &&
