@@ -48,9 +48,7 @@ const indexParticipationByTeam = weakMapMemoize((meet, meetRows) => {
 const collectTeamIds = weakMapMemoize((meetRows) => {
   const teamIds = new Set();
   for (const tableName of ['entries', 'routines', 'teamTotals']) {
-    for (const rows of Object.values(meetRows[tableName])) {
-      rows.forEach((row) => teamIds.add(row.teamId));
-    }
+    for (const row of listMeetRows(meetRows, tableName)) teamIds.add(row.teamId);
   }
   return teamIds;
 });
