@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   computeCellLayouts,
@@ -12,9 +12,14 @@ import TableHeader from './TableHeader';
 import TableRow from './TableRow';
 import useTableScroll from './useTableScroll';
 
+// The first frame starts the screen's transition, during which the other rows mount.
+const INITIAL_CELL_COUNT = 5;
+
 function useTableCells(report, width, display) {
   const fontScale = useCompactFontScale();
-  const cells = listTableCells(report, { width, fontScale }, display);
+  // Wrapping every name of a large meet must not delay the first rows.
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_CELL_COUNT);
+  const cells = listTableCells(report, { width, fontScale, maxRowCount }, display);
   const layouts = computeCellLayouts(cells, (cell) => cell.height);
   const headers = layouts
     .filter(({ index }) => !cells[index].row)
@@ -56,8 +61,7 @@ export default function ReportTable({
       <FlatList
         ref={listRef}
         {...VIRTUALIZATION_PROPS}
-        // The first frame starts the screen's transition, during which the other rows mount.
-        initialNumToRender={5}
+        initialNumToRender={INITIAL_CELL_COUNT}
         maxToRenderPerBatch={8}
         // A sort renders every mounted row again.
         windowSize={3}

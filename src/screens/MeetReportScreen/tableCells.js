@@ -25,14 +25,14 @@ function buildTeamLabels(entries, tables) {
   return new Map(teams.map((team) => [team.id, formatLabel(team)]));
 }
 
-function listRowCells(table, levelCodes, tables) {
+function listRowCells(table, rows, levelCodes, tables) {
   const { section, layout } = table;
   const teamLabels = buildTeamLabels(section.entries, tables);
   // The table's title names what all of its rows have in common.
   const namesLevel = hasMixedLevels(section.entries);
   const namesDivision = section.groups.length > 1;
 
-  return section.rows.map((row, index) => {
+  return rows.map((row, index) => {
     const groupLabel = [namesLevel && levelCodes[row.levelId], namesDivision && row.division]
       .filter(Boolean)
       .join(' ');
@@ -48,8 +48,11 @@ function listRowCells(table, levelCodes, tables) {
   });
 }
 
-/** One list cell for each header and each row of `report`. Only a row's cell has a `row`. */
-export function listTableCells(report, { width, fontScale }, { tables, t }) {
+/**
+ * One list cell for the header and for the first `maxRowCount` rows of each section of `report`.
+ * Only a row's cell has a `row`.
+ */
+export function listTableCells(report, { width, fontScale, maxRowCount }, { tables, t }) {
   const eventCodes = buildEventCodes(listReportEvents(report), t);
   const levelCodes = mapValues(tables.levels, (level) => formatLevelCode(level, t));
   return report.sections.flatMap((section, index) => {
@@ -57,7 +60,7 @@ export function listTableCells(report, { width, fontScale }, { tables, t }) {
     const table = { index, section, layout, eventCodes };
     return [
       { key: String(index), table, height: layout.headerHeight },
-      ...listRowCells(table, levelCodes, tables),
+      ...listRowCells(table, section.rows.slice(0, maxRowCount), levelCodes, tables),
     ];
   });
 }
