@@ -1,36 +1,43 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
-/** A view of `store` that stands still while the screen of `navigation` is not focused. */
-function createFocusedStore(store, navigation) {
+/** A view of `store` whose state is not updated while `isFocused()` is false. */
+function createFocusedStore(store, isFocused) {
+  const listeners = new Set();
   let state = store.getState();
   return {
     ...store,
     getState() {
-      if (state !== store.getState() && navigation.isFocused()) state = store.getState();
+      if (state !== store.getState() && isFocused()) state = store.getState();
       return state;
     },
     subscribe(listener) {
-      const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && listener());
-      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromStore = store.subscribe(() => isFocused() && listener());
+      listeners.add(listener);
       return () => {
         unsubscribeFromStore();
-        unsubscribeFromFocus();
+        listeners.delete(listener);
       };
     },
+    notifyListeners: () => listeners.forEach((listener) => listener()),
   };
 }
 
-function FocusedStoreProvider({ navigation, children }) {
+/**
+ * Hidden screens stay mounted, and would otherwise run their selectors and render at every save.
+ * They catch up when they are focused again.
+ */
+export default function FocusedStoreProvider({ navigation, children }) {
   const store = useStore();
-  const [focusedStore] = useState(() => createFocusedStore(store, navigation));
+  // A preloaded screen receives another `navigation` when it opens.
+  const isFocused = useLatestCallback(navigation.isFocused);
+  const [focusedStore] = useState(() => createFocusedStore(store, isFocused));
+
+  useEffect(
+    () => navigation.addListener('focus', focusedStore.notifyListeners),
+    [navigation, focusedStore],
+  );
+
   return <Provider store={focusedStore}>{children}</Provider>;
 }
-
-/**
- * A navigator's `screenLayout`. Hidden screens stay mounted, and would otherwise run their selectors
- * and render at every save. They catch up when they are focused again.
- */
-export const renderScreenLayout = ({ navigation, children }) => (
-  <FocusedStoreProvider navigation={navigation}>{children}</FocusedStoreProvider>
-);

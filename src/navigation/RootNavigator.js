@@ -2,7 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useAutomaticRestorePoint } from '../components';
-import { renderScreenLayout } from './FocusedStoreProvider';
+import extendStackRouter from './extendStackRouter';
+import renderScreenLayout from './renderScreenLayout';
 import meetRoutes from './routes/meetRoutes';
 import reportRoutes from './routes/reportRoutes';
 import rosterRoutes from './routes/rosterRoutes';
@@ -31,7 +32,11 @@ export default function RootNavigator() {
   useAutomaticRestorePoint();
   return (
     <NavigationContainer theme={theme.navigation}>
-      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        UNSTABLE_router={extendStackRouter}
+        screenLayout={renderScreenLayout}
+        screenOptions={SCREEN_OPTIONS}
+      >
         {Object.entries(COMPONENTS_BY_ROUTE).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

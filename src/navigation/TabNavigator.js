@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppIcon, AppText, useI18n } from '../components';
 import { HomeScreen, MeetsScreen, ProgressScreen, RosterScreen, SettingsScreen } from '../screens';
 import { BOTTOM_BAR_HEIGHT, createStyleHook, SPACING } from '../theme';
-import { renderScreenLayout } from './FocusedStoreProvider';
+import renderScreenLayout from './renderScreenLayout';
 
 const Tab = createBottomTabNavigator();
 

@@ -88,8 +88,11 @@ test('a dual meet takes at most 4.2 taps and keys a score, and every total is ri
   expect(inputsPerScore).toBeLessThanOrEqual(4.2);
 
   await app.pressButton(/^Floor/);
-  await app.getField('Gymnast No15').scrollIntoViewIfNeeded();
-  await expect(app.getByRole('img', 'Saved')).toHaveCount(20);
+  for (const index of gymnastIndexes) {
+    const field = app.getField(`Gymnast No${index}`);
+    await field.scrollIntoViewIfNeeded();
+    await expect(field.locator('../..').getByRole('img', { name: 'Saved' })).toBeVisible();
+  }
   await app.page.reload();
   await app.pressButton('Open meet');
   for (const index of gymnastIndexes) {
@@ -147,6 +150,20 @@ test('two teams alternating on different events take at most 5.5 taps and keys a
   const inputsPerScore = (await getInputCount()) / 32;
   expect(inputsPerScore).toBeGreaterThan(4);
   expect(inputsPerScore).toBeLessThanOrEqual(5.5);
+});
+
+test('an event that is preloaded during a long press opens on its first open score', async ({
+  openApp,
+}) => {
+  const scores = Object.fromEntries(
+    [...Array(40).keys()].map((index) => [`Gymnast No${index}`, index < 25 ? [9] : []]),
+  );
+  const app = await openApp();
+  await openRestoredMeet(app, buildDataset({ meets: [{ scores }] }));
+  await app.getByRole('button', /^Vault/).click({ delay: 400 });
+  await expect(app.getField('Gymnast No25')).toBeFocused();
+  await expect(app.getField('Gymnast No25')).toBeInViewport({ ratio: 1 });
+  await expect(app.getField('Gymnast No24')).toBeInViewport();
 });
 
 test('the sixth event and the All Around stay in view in the space above a small keyboard', async ({

@@ -47,13 +47,28 @@ export async function setAppState(appState) {
   await finishTransitions();
 }
 
-/** Presses the last match, which is the one in a dialog if a dialog is open. */
+/** The last match is the one in a dialog, if a dialog is open. */
+const getControl = (role, name) => screen.getAllByRole(role, { name }).at(-1);
+
 export async function pressControl(role, name) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  const control = getControl(role, name);
+  fireEvent(control, 'responderStart');
+  fireEvent.press(control);
   await finishTransitions();
 }
 
 export const pressButton = (name) => pressControl('button', name);
+
+/** Starts a press. Without releaseButton, it is a touch that became a scroll. */
+export async function touchButton(name) {
+  fireEvent(getControl('button', name), 'responderStart');
+  await finishTransitions();
+}
+
+export async function releaseButton(name) {
+  fireEvent.press(getControl('button', name));
+  await finishTransitions();
+}
 
 export async function pressTwice(name, intervalMs = 0) {
   const button = screen.getByRole('button', { name });

@@ -7,6 +7,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Native has these globals, but its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+global.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
 });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
 import { selectDraftEditCount } from '../../redux';
+import useStableNavigation from './useStableNavigation';
 
 const DOUBLE_TAP_INTERVAL_MS = 333;
 
@@ -11,7 +11,7 @@ const DOUBLE_TAP_INTERVAL_MS = 333;
  */
 export default function useDoubleTapGuard() {
   const store = useStore();
-  const navigation = useNavigation();
+  const navigation = useStableNavigation();
   const lastTapRef = useRef({ timestamp: 0 });
 
   function recordTap() {

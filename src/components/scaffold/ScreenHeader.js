@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, createStyleHook, SPACING } from '../../theme';
+import { useStableNavigation } from '../hooks';
 import { NameText, useI18n } from '../ui';
 import HeaderAction from './HeaderAction';
 
@@ -14,7 +14,7 @@ const BACK_ICON = Platform.select({
 export default function ScreenHeader({ title, subtitle, actions, children }) {
   const { t } = useI18n();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const navigation = useStableNavigation();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState().type === 'tab';
 

@@ -9,6 +9,7 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme';
+import { useIsPreloaded } from '../hooks';
 import { useCompactFontScale, useFocusedKey } from '../ui';
 
 // `content` is what the longest valid text needs at the default font scale.
@@ -41,7 +42,8 @@ export default function ScoreInput({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   // On Android, focus() opens no keyboard before the view is attached, which autoFocus waits for.
-  const [autoFocus] = useState(() => focusRegistry.isPending(focusKey));
+  const [isPending] = useState(() => focusRegistry.isPending(focusKey));
+  const autoFocus = !useIsPreloaded() && isPending;
   // The footer acts on this field even while the keyboard is closed.
   const isCurrent = useFocusedKey(focusRegistry, (key) => key === focusKey);
 
@@ -50,7 +52,7 @@ export default function ScoreInput({
   useLayoutEffect(() => {
     focusRegistry.registerInput(focusKey, inputRef.current);
     return () => focusRegistry.registerInput(focusKey, null);
-  }, [focusRegistry, focusKey]);
+  }, [focusRegistry, focusKey, autoFocus]);
 
   function handleFocus() {
     // iOS applies selectTextOnFocus to the focus() command only, and not to a tap.
@@ -67,6 +69,8 @@ export default function ScoreInput({
   return (
     <View>
       <TextInput
+        // autoFocus applies only on mount, so the input remounts when a preloaded screen opens.
+        key={autoFocus}
         ref={inputRef}
         value={value}
         inputMode="decimal"

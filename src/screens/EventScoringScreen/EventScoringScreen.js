@@ -7,6 +7,7 @@ import {
   LineupPickerDialog,
   Screen,
   useI18n,
+  useIsPreloaded,
   useRow,
 } from '../../components';
 import { formatDistinctEventName, formatItemName } from '../../domain';
@@ -23,12 +24,14 @@ import useScoringFocus from './useScoringFocus';
 
 function useKeepAwake(tag) {
   const { screen } = useServices();
+  const isPreloaded = useIsPreloaded();
   useEffect(() => {
+    if (isPreloaded) return undefined;
     screen.keepAwake(tag);
     return () => {
       screen.allowSleep(tag);
     };
-  }, [screen, tag]);
+  }, [screen, tag, isPreloaded]);
 }
 
 export default function EventScoringScreen({ route }) {

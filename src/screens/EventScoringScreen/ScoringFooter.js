@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import {
   useFocusedKey,
   useI18n,
   useRow,
+  useStableNavigation,
 } from '../../components';
 import { formatEventShortName, hasScore, isInLineup } from '../../domain';
 import { selectDraftRoutine, selectNextEventTarget } from '../../redux';
@@ -67,7 +67,7 @@ function CurrentRoutineMenu({ routineKey, onSubstitute, ...menuProps }) {
 /** The tools for the focused score and Next or, at the end of the list, the next event. */
 export default function ScoringFooter({ page, focus, onSubstitute }) {
   const { t } = useI18n();
-  const navigation = useNavigation();
+  const navigation = useStableNavigation();
   const { focusRegistry } = focus;
   const isAtEnd = useFocusedKey(focusRegistry, (key) => key === null);
   const isOnScore = useFocusedKey(focusRegistry, (key) => parseFocusKey(key) !== null);

@@ -107,7 +107,7 @@ export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubs
       {...scrollProps}
       {...VIRTUALIZATION_PROPS}
       // Every mounted field checks its draft on each keystroke.
-      windowSize={3}
+      windowSize={2}
       initialNumToRender={INITIAL_ROW_COUNT}
       ref={listRef}
       data={cells}

@@ -1,7 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { useCalculatorListener, useDoubleTapGuard, useFocusRegistry } from '../../components';
+import {
+  useCalculatorListener,
+  useDoubleTapGuard,
+  useFocusRegistry,
+  useStableNavigation,
+} from '../../components';
 import { findEntryByNumber, findFirstItem } from '../../domain';
 import {
   draftFinalized,
@@ -51,7 +55,7 @@ function findInitialKey(state, page, preferredSectionId) {
 export default function useScoringFocus(page, listRef) {
   const store = useStore();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const navigation = useStableNavigation();
   const { recordTap, isDoubleTap } = useDoubleTapGuard();
   const focusRegistry = useFocusRegistry(() => findInitialKey(store.getState(), page));
   // The gymnast on whom Next reached the end of the list.

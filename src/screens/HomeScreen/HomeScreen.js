@@ -57,13 +57,13 @@ export default function HomeScreen({ navigation }) {
         <Shortcuts />
         {nextMeet && (
           <CardGroup title={t('home.nextMeet')}>
-            <MeetResultRow meet={nextMeet} />
+            <MeetResultRow preloads meet={nextMeet} />
           </CardGroup>
         )}
         {recentMeets.length > 0 && (
           <CardGroup title={t('home.recentMeets')}>
             {recentMeets.map((meet) => (
-              <MeetResultRow key={meet.id} meet={meet} />
+              <MeetResultRow key={meet.id} preloads meet={meet} />
             ))}
           </CardGroup>
         )}

@@ -43,7 +43,7 @@ export default function TodayCard({ meet }) {
   const { t } = useI18n();
   const styles = useStyles();
   const today = useToday();
-  const openMeet = useMeetOpener();
+  const { openMeet, preloadMeet } = useMeetOpener();
   const scoreboards = useSelector((state) => selectScoreboards(state, meet.id, today));
   const isInProgress = useSelector((state) => selectIsMeetInProgress(state, meet.id, today));
   const result = useSelector((state) => selectMeetResult(state, meet.id, today));
@@ -71,6 +71,7 @@ export default function TodayCard({ meet }) {
         {...getActionProps(hasStarted, isInProgress, t)}
         buttonColor="gold"
         textColor="onMedal"
+        onPreload={() => preloadMeet(meet.id)}
         onPress={() => openMeet(meet.id)}
       />
     </Panel>

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   AppText,
   Caption,
@@ -9,9 +8,10 @@ import {
   ScoreText,
   Tile,
   useI18n,
+  useStableNavigation,
 } from '../../components';
 import { formatEventShortName, formatScore } from '../../domain';
-import { selectEventLayout, selectEventProgress } from '../../redux';
+import { selectEventProgress } from '../../redux';
 import { SPACING } from '../../theme';
 
 const formatBest = (bestValue, t) =>
@@ -23,8 +23,7 @@ const formatBest = (bestValue, t) =>
 export default function EventTile({ page, event, distinctName, showsBest }) {
   const eventPage = { ...page, eventId: event.id };
   const { t } = useI18n();
-  const store = useStore();
-  const navigation = useNavigation();
+  const navigation = useStableNavigation();
   const { scoredCount, expectedCount, bestValue } = useSelector(
     (state) => selectEventProgress(state, eventPage),
     shallowEqual,
@@ -36,8 +35,7 @@ export default function EventTile({ page, event, distinctName, showsBest }) {
     <Tile
       label={`${distinctName}, ${showsBest ? formatBest(bestValue, t) : counts}`}
       style={styles.tile}
-      // The layout is memoized, so building it during the press shortens the screen's first render.
-      onPressIn={() => selectEventLayout(store.getState(), eventPage)}
+      onPreload={() => navigation.preload('EventScoring', eventPage)}
       onPress={() => navigation.navigate('EventScoring', eventPage)}
     >
       <EventIcon event={event} size={28} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {
   ActionButton,
   CardList,
@@ -21,6 +22,7 @@ import MeetScore from './MeetScore';
 import MeetTiles from './MeetTiles';
 import NoEntries from './NoEntries';
 import RosterlessTeams from './RosterlessTeams';
+import useTilePrefetch from './useTilePrefetch';
 
 /** Each part subscribes to what it shows, so that a save renders only what it changed. */
 export default function MeetDetailScreen({ navigation, route }) {
@@ -39,13 +41,18 @@ export default function MeetDetailScreen({ navigation, route }) {
   );
   const [isAddingEntry, setIsAddingEntry] = useState(false);
   const { teamId, levelId } = filters;
+  const page = { meetId, teamId, levelId };
   const isPast = meet.date < today;
+  useTilePrefetch(page);
 
-  // Reads the store, because a handler that depended on `gymnasts` would re-render every row.
-  function openScoreEntry(gymnastId) {
-    const gymnastIds = selectListedGymnasts(store.getState(), meetId, filters).map(({ id }) => id);
-    navigation.navigate('ScoreEntry', { meetId, gymnastId, gymnastIds });
-  }
+  // A handler whose identity changed would re-render every row.
+  const openScoreEntry = useLatestCallback((gymnastId) =>
+    navigation.navigate('ScoreEntry', {
+      meetId,
+      gymnastId,
+      gymnastIds: gymnasts.map(({ id }) => id),
+    }),
+  );
 
   const lateEntryAction = {
     icon: 'account-plus-outline',
@@ -56,7 +63,7 @@ export default function MeetDetailScreen({ navigation, route }) {
   const header = (
     <>
       {isNarrow && <MeetScore isInList meetId={meetId} teamId={teamId} />}
-      <EventTiles page={{ meetId, teamId, levelId }} showsBest={isPast} />
+      <EventTiles page={page} showsBest={isPast} />
       <MeetTiles meet={meet} />
       <RosterlessTeams meetId={meetId} />
       <EntryFilters
@@ -80,7 +87,8 @@ export default function MeetDetailScreen({ navigation, route }) {
       <CardList
         hasInputs
         initialNumToRender={4}
-        windowSize={3}
+        // Every mounted row adds to the time that returning from a save takes.
+        windowSize={2}
         sections={[{ id: 'entries', items: gymnasts }]}
         header={header}
         footer={<ActionButton emphasis="text" {...lateEntryAction} />}

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useSelector, useStore } from 'react-redux';
-import { ActionTiles, useI18n } from '../../components';
-import { rankEntries } from '../../domain';
+import { useSelector } from 'react-redux';
+import { ActionTiles, useI18n, useStableNavigation } from '../../components';
 import { selectMeetSheet } from '../../redux';
 
 const REPORT_TILE = { routeName: 'MeetReport', icon: 'table', labelKey: 'report.title' };
@@ -22,8 +20,7 @@ const HOSTING_TILES = [
 
 export default function MeetTiles({ meet }) {
   const { t } = useI18n();
-  const navigation = useNavigation();
-  const store = useStore();
+  const navigation = useStableNavigation();
   const entryCount = useSelector((state) => selectMeetSheet(state, meet.id).entries.length);
   const tiles = [
     REPORT_TILE,
@@ -31,12 +28,10 @@ export default function MeetTiles({ meet }) {
     ...(entryCount > 1 ? [LINEUP_TILE] : []),
     ...(meet.isHosted ? HOSTING_TILES : []),
   ];
-  // The ranks are memoized, so computing them during the press shortens the report's first render.
-  const prefetchRanks = () => rankEntries(selectMeetSheet(store.getState(), meet.id));
   const actions = tiles.map(({ routeName, icon, labelKey }) => ({
     icon,
     label: t(labelKey),
-    onPressIn: routeName === REPORT_TILE.routeName ? prefetchRanks : undefined,
+    onPreload: () => navigation.preload(routeName, { meetId: meet.id }),
     onPress: () => navigation.navigate(routeName, { meetId: meet.id }),
   }));
   return <ActionTiles actions={actions} />;

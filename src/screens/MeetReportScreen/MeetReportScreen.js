@@ -13,6 +13,7 @@ import {
   TeamFilter,
   useDisplayReader,
   useI18n,
+  useStableNavigation,
   useTables,
 } from '../../components';
 import {
@@ -34,9 +35,10 @@ import TableKey from './TableKey';
 
 const NO_FILTERS = { levelId: null, teamId: null };
 
-export default function MeetReportScreen({ navigation, route }) {
+export default function MeetReportScreen({ route }) {
   const { meetId } = route.params;
   const { t, locale } = useI18n();
+  const navigation = useStableNavigation();
   const sheet = useSelector((state) => selectMeetSheet(state, meetId));
   const tables = useTables('teams', 'schools', 'levels', 'events');
   const readDisplay = useDisplayReader();

@@ -27,6 +27,7 @@ export default function ActionButton({
   textColor,
   accessibilityLabel,
   style,
+  onPreload,
   onPress,
 }) {
   const { colors } = useTheme();
@@ -46,6 +47,7 @@ export default function ActionButton({
         grows && styles.growing,
         style,
       ]}
+      onPreload={onPreload}
       onPress={() => onPress()}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}

@@ -5,18 +5,18 @@ import { AppIcon } from '../icons';
 import { AppText } from '../text';
 import Tile from './Tile';
 
-/** One tile for each of `actions` (`[{ icon, label, onPress, onPressIn? }]`), at most three to a line. */
+/** One tile for each of `actions` (`[{ icon, label, onPress, onPreload? }]`), at most three to a line. */
 export default function ActionTiles({ actions }) {
   const thirdStyle = useIsNarrow() ? styles.fitted : styles.third;
   const tileStyle = actions.length === 4 ? styles.half : thirdStyle;
   return (
     <View style={styles.grid}>
-      {actions.map(({ icon, label, onPress, onPressIn }) => (
+      {actions.map(({ icon, label, onPress, onPreload }) => (
         <Tile
           key={label}
           label={label}
           style={[styles.tile, tileStyle]}
-          onPressIn={onPressIn}
+          onPreload={onPreload}
           onPress={() => onPress()}
         >
           <AppIcon name={icon} />

@@ -6,8 +6,10 @@ const RIPPLE = { color: 'rgba(128, 128, 128, 0.24)', foreground: true };
 /**
  * A ripple on Android, and a dimmed press on iOS. Paper's TouchableRipple parses colours at every
  * render and takes only one child, which costs each row of a list another view.
+ * `onPreload` is called at the start of every touch, including one that becomes a scroll.
  */
-export default function Touchable({ style, ...pressableProps }) {
+export default function Touchable({ style, onPreload, ...otherProps }) {
+  const pressableProps = { onResponderStart: onPreload, ...otherProps };
   if (Platform.OS === 'android') {
     return (
       <Pressable android_ripple={RIPPLE} style={[styles.clipped, style]} {...pressableProps} />
