@@ -7,7 +7,7 @@ import {
   mergeFormWithDuplicate,
   moveGymnasts,
   restoreBackup,
-  selectDataset,
+  selectData,
   selectFollowedGymnasts,
   selectGymnastResults,
   selectGymnasts,
@@ -41,7 +41,7 @@ async function restoreOnNewDevice(store) {
   const state = store.getState();
   const newStore = await createStore(null);
   await newStore.dispatch(
-    restoreBackup(readBackup(formatBackup(selectDataset(state), selectSettings(state), 5000))),
+    restoreBackup(readBackup(formatBackup(selectData(state), selectSettings(state), 5000))),
   );
   return newStore;
 }

@@ -4,6 +4,7 @@ import {
   DEFAULT_PREFERENCES,
   formatBackup,
   getRowKey,
+  indexDataset,
   INITIAL_DATASET,
   patchRow,
   toThousandths,
@@ -164,7 +165,11 @@ export const buildMeetDataset = (scores, options) =>
   buildDataset({ meets: [{ scores }], ...options });
 
 export const toBackupText = (dataset) =>
-  formatBackup(dataset, { ...DEFAULT_PREFERENCES, deviceId: 'device-b' }, 1799452800000);
+  formatBackup(
+    indexDataset(dataset),
+    { ...DEFAULT_PREFERENCES, deviceId: 'device-b' },
+    1799452800000,
+  );
 
 /** Returns a copy of `dataset` in which the row with the id or key `key` has `fields`. */
 export const patchDataset = (dataset, tableName, key, { deleted, ...fields }) => ({

@@ -1,4 +1,4 @@
-import { isLive } from '../rows';
+import { indexDataset, isLive } from '../rows';
 import { pickPreferences } from '../settings';
 import { TIMESTAMP } from '../tables';
 import { UserFacingError } from '../UserFacingError';
@@ -6,19 +6,19 @@ import { assertIntegrity, parseDataset } from './datasetReader';
 import { BACKUP_TYPE, MEET_FILE_TYPE, parseEnvelope } from './envelope';
 import { expandBlocks, formatSections } from './fileSections';
 
-const formatFile = ({ format, version }, header, dataset) =>
-  JSON.stringify({ format, version, ...header, ...formatSections(dataset) });
+const formatFile = ({ format, version }, header, data) =>
+  JSON.stringify({ format, version, ...header, ...formatSections(data) });
 
-export const formatBackup = (dataset, settings, exportedAt) =>
+export const formatBackup = (data, settings, exportedAt) =>
   formatFile(
     BACKUP_TYPE,
     { deviceId: settings.deviceId, exportedAt, settings: [pickPreferences(settings)] },
-    dataset,
+    data,
   );
 
 /** `dataset` is the result of extractMeet. */
 export const formatMeetFile = (dataset, exportedAt) =>
-  formatFile(MEET_FILE_TYPE, { exportedAt }, dataset);
+  formatFile(MEET_FILE_TYPE, { exportedAt }, indexDataset(dataset));
 
 /** Returns `{ dataset, preferences, exportedAt, meetName? }`, or throws a UserFacingError. */
 function readFile(text, acceptedTypes) {

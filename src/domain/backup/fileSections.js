@@ -1,5 +1,5 @@
-import { buildObject, groupBy, mapValues } from '../collections';
-import { buildMeetIndex, concatRows, packRows, unpackRows } from '../rows';
+import { buildObject, mapValues } from '../collections';
+import { concatRows, hasMeetRows, listMeetRows, packRows, toDataset, unpackRows } from '../rows';
 import { MEET_TABLE_NAMES, TABLES } from '../tables';
 import { UserFacingError } from '../UserFacingError';
 
@@ -21,20 +21,27 @@ function toFileRows(rows, tableName) {
 }
 
 /** Meet by meet, so that the converted copies of all rows are never in memory at once. */
-const packSection = (rows, tableName) =>
-  [...groupBy(rows, (row) => row.meetId)].map(([meetId, rowsOfMeet]) => {
-    const meetIndex = buildMeetIndex({ [tableName]: toFileRows(rowsOfMeet, tableName) });
-    return packRows(tableName, meetIndex[meetId][tableName]);
-  });
+const packSection = (meetIndex, tableName) =>
+  Object.values(meetIndex)
+    .filter((meetRows) => hasMeetRows(meetRows, tableName))
+    .map((meetRows) => packRows(tableName, meetRows[tableName], toFileRows));
 
-/** Converts `dataset` to the sections of a file. A large one has a block per meet and meet table. */
-export function formatSections(dataset) {
-  const isLarge = dataset.scores.length >= MIN_PACKED_SCORE_COUNT;
-  return mapValues(dataset, (rows, tableName) =>
-    isLarge && MEET_TABLE_NAMES.includes(tableName)
-      ? packSection(rows, tableName)
-      : toFileRows(rows, tableName),
-  );
+function shouldPack(meetIndex) {
+  let scoreCount = 0;
+  for (const meetRows of Object.values(meetIndex)) {
+    scoreCount += listMeetRows(meetRows, 'scores').length;
+    if (scoreCount >= MIN_PACKED_SCORE_COUNT) return true;
+  }
+  return false;
+}
+
+/** Converts `data` to the sections of a file. A large one has a block per meet and meet table. */
+export function formatSections(data) {
+  if (!shouldPack(data.meetIndex)) return mapValues(toDataset(data), toFileRows);
+  return {
+    ...mapValues(toDataset(data, []), toFileRows),
+    ...buildObject(MEET_TABLE_NAMES, (tableName) => packSection(data.meetIndex, tableName)),
+  };
 }
 
 function expandSection(section, elements) {

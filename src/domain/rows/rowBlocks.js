@@ -46,11 +46,14 @@ function packExtras(rows, columnNames) {
   return extras;
 }
 
-/** Returns the block of `rowsByOwner`, a table of one meet that has at least one row. */
-export function packRows(tableName, rowsByOwner) {
+/**
+ * Returns the block of `rowsByOwner`, a table of one meet that has at least one row.
+ * `convertRows(rows, tableName)` must keep their order.
+ */
+export function packRows(tableName, rowsByOwner, convertRows = (rows) => rows) {
   const { columns: fields, ownerField } = TABLES[tableName];
   const columnNames = REQUIRED_NAMES[tableName];
-  const rows = concatRows(Object.values(rowsByOwner));
+  const rows = convertRows(concatRows(Object.values(rowsByOwner)), tableName);
   return {
     columns: buildObject(columnNames, (name) =>
       name === ownerField ? packOwnerColumn(rowsByOwner) : packColumn(rows, name, fields[name]),

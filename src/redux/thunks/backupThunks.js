@@ -29,7 +29,7 @@ const BACKUP_FILE_TITLE = 'Chalkbook backup';
 /** Returns the text of a backup, or throws a UserFacingError if Restore would refuse its size. */
 const exportBackupText = () => (dispatch, getState) => {
   dispatch(dataExported());
-  const text = formatBackup(selectDataset(getState()), selectSettings(getState()), Date.now());
+  const text = formatBackup(selectData(getState()), selectSettings(getState()), Date.now());
   assertTextSize(text, MAX_BACKUP_MEGABYTES);
   return text;
 };
