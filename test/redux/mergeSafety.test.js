@@ -32,6 +32,30 @@ function setVault({ store }, value) {
   store.dispatch(editEntry(MEET_ID, MAYA_ID, { values: { [VAULT_ID]: value } }));
 }
 
+describe('a correction that two devices make and a third overrules', () => {
+  let thirdDevice;
+
+  beforeEach(async () => {
+    const secondDevice = await createSeededStore(DATASET);
+    thirdDevice = await createSeededStore(DATASET);
+    setVault(device, 9300);
+    setVault(secondDevice, 9300);
+    setVault(thirdDevice, 9700);
+    await mergeDevice(secondDevice, device);
+    await mergeDevice(thirdDevice, secondDevice);
+  });
+
+  test('is not reported again on the first device', async () => {
+    expect((await mergeDevice(device, thirdDevice)).conflicts).toEqual([]);
+  });
+
+  test('leaves the first and third devices with equal rows', async () => {
+    await mergeDevice(device, thirdDevice);
+
+    expect(listLiveDeviceRows(device, 'scores')).toEqual(listLiveDeviceRows(thirdDevice, 'scores'));
+  });
+});
+
 describe('a score that is cleared and retyped', () => {
   let otherDevice;
 

@@ -99,11 +99,16 @@ function mergeRows(tableName, row, other, createdAt) {
 export const mergeDuplicate = (tableName, row, duplicate) =>
   areEqual(row, duplicate) ? row : mergeRows(tableName, row, duplicate);
 
-/** Records the losing value as replaced, so that the disagreement is reported only once. */
+/**
+ * Records the losing value as replaced, so that a disagreement is reported only once. That includes
+ * an equal value that was typed at another time, which a third device may overrule.
+ */
 function mergeReplacedTimes(score, versions) {
+  const isWinner = (version) =>
+    version.value === score.value && getValueTime(version) === getValueTime(score);
   const times = versions.flatMap((version) => [
     ...(version.replacedTimes ?? []),
-    ...(version.value === score.value ? [] : [getValueTime(version)]),
+    ...(isWinner(version) ? [] : [getValueTime(version)]),
   ]);
   const replacedTimes = times.length > 0 ? listUnique(times).sort(compareValues) : undefined;
   return patchRow(score, { replacedTimes });
