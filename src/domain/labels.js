@@ -1,3 +1,5 @@
+import { groupBy, listUnique } from './collections';
+
 // Display names shared by screens and exports. `t` is i18next's translate function: built-in rows
 // are translated by id, and custom rows keep the name that the user typed.
 
@@ -9,6 +11,17 @@ export const formatGymnastName = (gymnast) => `${gymnast.firstName} ${gymnast.la
 
 export const formatTeamName = (team, tables) =>
   `${tables.schools[team.schoolId].name} ${team.name}`;
+
+/** Returns a Map by team id. A school with only one team among `entries` needs no team name. */
+export function buildTeamLabels(entries, tables) {
+  const teams = listUnique(entries.map((entry) => tables.teams[entry.teamId]));
+  const teamsBySchoolId = groupBy(teams, (team) => team.schoolId);
+  const formatLabel = (team) =>
+    teamsBySchoolId.get(team.schoolId).length > 1
+      ? formatTeamName(team, tables)
+      : tables.schools[team.schoolId].name;
+  return new Map(teams.map((team) => [team.id, formatLabel(team)]));
+}
 
 /** `item` is an event, a level or a meet type. */
 export const formatItemName = (item, t) =>

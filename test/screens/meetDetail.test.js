@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createRow } from '../../src/domain';
 import { buildDataset, MEET_ID, patchDataset } from '../support/buildDataset';
 import { launchApp, openMeet, pressButton, pressControl, typeText } from '../support/renderApp';
@@ -22,6 +22,15 @@ test('a past meet’s event tiles show the best score in place of a count', asyn
   await launchMeet(buildMeet({ date: PAST_DATE }));
   expect(getButton(/^Vault/)).toHaveTextContent('VaultBest9.250');
   expect(screen.queryByText(/\d of \d/)).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['only the school if that tells the teams apart', { school: 'Ridgeview' }, 'Ridgeview'],
+  ['the team if its school has two', { team: 'JV' }, 'Northgate JV'],
+  ['the level if levels differ', { levelId: 'level-5' }, 'Northgate Varsity · Level 5'],
+])('a gymnast’s row names %s', async (_description, fields, expectedCaption) => {
+  await launchMeet(buildDataset({ gymnasts: { 'Ann Lee': fields }, meets: [{ scores: SCORES }] }));
+  expect(within(getButton(/Ann Lee/)).getByText(expectedCaption)).toBeOnTheScreen();
 });
 
 test('a meet lists everyone if its only unscored gymnast has scratched every event', async () => {
@@ -63,7 +72,7 @@ describe('a hosted meet', () => {
 
   test('finds a gymnast by her number, and shows her division', () => {
     typeText('Name or number', '12');
-    expect(getButton(/Northgate Varsity/)).toHaveTextContent(/12.*Maya Alvarez.*Junior A/);
+    expect(getButton(/Northgate/)).toHaveTextContent(/12.*Maya Alvarez.*Junior A/);
   });
 });
 

@@ -17,6 +17,7 @@ import {
   listPendingRoutines,
 } from '../../domain';
 import { selectEntry, selectMeetSheet } from '../../redux';
+import { selectTeamLabels } from './entryList';
 
 /** "Beam, Floor": the line-ups in which `entry` is still to go. */
 const formatPendingLineups = (entry, sheet, t) =>
@@ -39,6 +40,7 @@ function EntryRow({ meet, gymnastId, onPress }) {
   const pendingLineups = useSelector((state) =>
     formatPendingLineups(entry, selectMeetSheet(state, meet.id), t),
   );
+  const teamLabel = useSelector((state) => selectTeamLabels(state, meet.id)?.get(entry.teamId));
   const tables = useAffiliationTables(entry);
   return (
     <GymnastRow
@@ -46,7 +48,7 @@ function EntryRow({ meet, gymnastId, onPress }) {
       affiliation={entry}
       title={formatScoringName(entry, meet)}
       description={joinDetails([
-        formatTeamAndLevel(entry, tables, t),
+        teamLabel ?? formatTeamAndLevel(entry, tables, t),
         meet.isHosted && entry.division,
         pendingLineups,
       ])}

@@ -1,14 +1,16 @@
-import { weakMapMemoize } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 import {
+  buildTeamLabels,
   filterByQuery,
   filterEntries,
   findEntryWithNumber,
   formatGymnastName,
   groupEntriesByStatus,
+  hasMixedLevels,
   isAwaitingFirstScore,
   isMeetInProgress,
 } from '../../domain';
-import { selectMeetSheet } from '../../redux';
+import { selectMeetSheet, selectTables } from '../../redux';
 
 export const NO_FILTERS = { status: 'all', teamId: null, levelId: null, query: '' };
 
@@ -55,3 +57,9 @@ export function selectListedGymnasts(state, meetId, filters) {
   const { status, entriesByStatus } = selectFilteredEntries(state, meetId, filters);
   return entriesByStatus[status].map((entry) => entry.gymnast);
 }
+
+/** The result of buildTeamLabels, or null if the rows must also name their level. */
+export const selectTeamLabels = createSelector(
+  [selectMeetSheet, selectTables],
+  ({ entries }, tables) => (hasMixedLevels(entries) ? null : buildTeamLabels(entries, tables)),
+);

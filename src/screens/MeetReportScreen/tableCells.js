@@ -1,29 +1,16 @@
 import {
   buildEventCodes,
+  buildTeamLabels,
   formatEntryNumber,
   formatGymnastName,
   formatLevelCode,
-  formatTeamName,
-  groupBy,
   hasMixedLevels,
   joinDetails,
   listReportEvents,
-  listUnique,
   mapValues,
 } from '../../domain';
 import { wrapNameAndCaption } from './nameLines';
 import { computeTableLayout, getRowHeight } from './tableLayout';
-
-/** Returns a Map by team id. A school with only one team among `entries` needs no team name. */
-function buildTeamLabels(entries, tables) {
-  const teams = listUnique(entries.map((entry) => tables.teams[entry.teamId]));
-  const teamsBySchoolId = groupBy(teams, (team) => team.schoolId);
-  const formatLabel = (team) =>
-    teamsBySchoolId.get(team.schoolId).length > 1
-      ? formatTeamName(team, tables)
-      : tables.schools[team.schoolId].name;
-  return new Map(teams.map((team) => [team.id, formatLabel(team)]));
-}
 
 function listRowCells(table, rows, levelCodes, tables) {
   const { section, layout } = table;
