@@ -18,8 +18,8 @@ const INITIAL_CELL_COUNT = 5;
 function useTableCells(report, width, display) {
   const fontScale = useCompactFontScale();
   // Wrapping every name of a large meet must not delay the first rows.
-  const maxRowCount = useDeferredValue(Infinity, INITIAL_CELL_COUNT);
-  const cells = listTableCells(report, { width, fontScale, maxRowCount }, display);
+  const maxCellCount = useDeferredValue(Infinity, INITIAL_CELL_COUNT);
+  const cells = listTableCells(report, { width, fontScale, maxCellCount }, display);
   const layouts = computeCellLayouts(cells, (cell) => cell.height);
   const headers = layouts
     .filter(({ index }) => !cells[index].row)

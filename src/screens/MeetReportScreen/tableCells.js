@@ -36,18 +36,19 @@ function listRowCells(table, rows, levelCodes, tables) {
 }
 
 /**
- * One list cell for the header and for the first `maxRowCount` rows of each section of `report`.
+ * One list cell for each header and each row of `report`, up to `maxCellCount`.
  * Only a row's cell has a `row`.
  */
-export function listTableCells(report, { width, fontScale, maxRowCount }, { tables, t }) {
+export function listTableCells(report, { width, fontScale, maxCellCount }, { tables, t }) {
   const eventCodes = buildEventCodes(listReportEvents(report), t);
   const levelCodes = mapValues(tables.levels, (level) => formatLevelCode(level, t));
-  return report.sections.flatMap((section, index) => {
+  const cells = report.sections.flatMap((section, index) => {
     const layout = computeTableLayout(section, width, fontScale);
     const table = { index, section, layout, eventCodes };
     return [
       { key: String(index), table, height: layout.headerHeight },
-      ...listRowCells(table, section.rows.slice(0, maxRowCount), levelCodes, tables),
+      ...listRowCells(table, section.rows.slice(0, maxCellCount), levelCodes, tables),
     ];
   });
+  return cells.slice(0, maxCellCount);
 }
