@@ -18,14 +18,11 @@ function ResultTotal({ result: { rank, total, isPartial } }) {
   );
 }
 
-/**
- * A row that opens `meet`, and shows its result once it is over. `preloads` does not suit a long
- * list, where most touches start a scroll. Other props go to MeetRow.
- */
-export default function MeetResultRow({ meet, preloads = false, ...rowProps }) {
+/** A row that opens `meet`, and shows its result once it is over. Other props go to MeetRow. */
+export default function MeetResultRow({ meet, ...rowProps }) {
   const { t } = useI18n();
   const today = useToday();
-  const { openMeet, preloadMeet } = useMeetOpener();
+  const openMeet = useMeetOpener();
   // The first render skips the result, so that ranking a large meet does not delay the list.
   const isPainted = useDeferredValue(true, false);
   const result = useSelector((state) =>
@@ -41,7 +38,6 @@ export default function MeetResultRow({ meet, preloads = false, ...rowProps }) {
   const sharedProps = {
     meet,
     showsYear: isDistantMeet(meet, today),
-    onPreload: preloads ? () => preloadMeet(meet.id) : undefined,
     onPress: () => openMeet(meet.id),
     ...rowProps,
   };

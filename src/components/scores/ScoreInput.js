@@ -9,8 +9,7 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme';
-import { useIsPreloaded } from '../hooks';
-import { useCompactFontScale, useFocusedKey } from '../ui';
+import { useCompactFontScale, useFocusedKey, useIsPreloaded } from '../ui';
 
 // `content` is what the longest valid text needs at the default font scale.
 const WIDTHS = { regular: { min: 96, content: 83 }, small: { min: 52, content: 42 } };
@@ -42,8 +41,8 @@ export default function ScoreInput({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   // On Android, focus() opens no keyboard before the view is attached, which autoFocus waits for.
-  const [isPending] = useState(() => focusRegistry.isPending(focusKey));
-  const autoFocus = !useIsPreloaded() && isPending;
+  const [wasPendingOnMount] = useState(() => focusRegistry.isPending(focusKey));
+  const autoFocus = !useIsPreloaded() && wasPendingOnMount;
   // The footer acts on this field even while the keyboard is closed.
   const isCurrent = useFocusedKey(focusRegistry, (key) => key === focusKey);
 
@@ -69,7 +68,7 @@ export default function ScoreInput({
   return (
     <View>
       <TextInput
-        // autoFocus applies only on mount, so the input remounts when a preloaded screen opens.
+        // A preloaded screen must not take the focus, so this remounts when that screen opens.
         key={autoFocus}
         ref={inputRef}
         value={value}

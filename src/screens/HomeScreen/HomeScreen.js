@@ -16,13 +16,16 @@ import FirstSteps from './FirstSteps';
 import FollowedGymnasts from './FollowedGymnasts';
 import Shortcuts from './Shortcuts';
 import TodayCard from './TodayCard';
+import useMeetPreloader from './useMeetPreloader';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useI18n();
   const meets = useSelector(selectMeets);
   const hasGymnasts = useSelector((state) => selectGymnasts(state).length > 0);
   const today = useToday();
+  const preloadMeet = useMeetPreloader();
   const { todayMeets, nextMeet, recentMeets } = buildMeetSchedule(meets, today);
+  const getMeetProps = (meet) => ({ meet, onPreload: () => preloadMeet(meet.id) });
 
   const fileActions = [
     {
@@ -51,19 +54,19 @@ export default function HomeScreen({ navigation }) {
         {!hasGymnasts && <FirstSteps />}
         {hasGymnasts && meets.length === 0 && <NoMeetsYet />}
         {todayMeets.map((meet) => (
-          <TodayCard key={meet.id} meet={meet} />
+          <TodayCard key={meet.id} {...getMeetProps(meet)} />
         ))}
         <FollowedGymnasts />
         <Shortcuts />
         {nextMeet && (
           <CardGroup title={t('home.nextMeet')}>
-            <MeetResultRow preloads meet={nextMeet} />
+            <MeetResultRow {...getMeetProps(nextMeet)} />
           </CardGroup>
         )}
         {recentMeets.length > 0 && (
           <CardGroup title={t('home.recentMeets')}>
             {recentMeets.map((meet) => (
-              <MeetResultRow key={meet.id} preloads meet={meet} />
+              <MeetResultRow key={meet.id} {...getMeetProps(meet)} />
             ))}
           </CardGroup>
         )}

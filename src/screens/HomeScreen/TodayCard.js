@@ -39,11 +39,11 @@ function RoutineProgress({ meetId }) {
   );
 }
 
-export default function TodayCard({ meet }) {
+export default function TodayCard({ meet, onPreload }) {
   const { t } = useI18n();
   const styles = useStyles();
   const today = useToday();
-  const { openMeet, preloadMeet } = useMeetOpener();
+  const openMeet = useMeetOpener();
   const scoreboards = useSelector((state) => selectScoreboards(state, meet.id, today));
   const isInProgress = useSelector((state) => selectIsMeetInProgress(state, meet.id, today));
   const result = useSelector((state) => selectMeetResult(state, meet.id, today));
@@ -71,7 +71,7 @@ export default function TodayCard({ meet }) {
         {...getActionProps(hasStarted, isInProgress, t)}
         buttonColor="gold"
         textColor="onMedal"
-        onPreload={() => preloadMeet(meet.id)}
+        onPreload={onPreload}
         onPress={() => openMeet(meet.id)}
       />
     </Panel>

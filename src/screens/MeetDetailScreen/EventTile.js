@@ -8,6 +8,7 @@ import {
   ScoreText,
   Tile,
   useI18n,
+  useScreenPreloader,
   useStableNavigation,
 } from '../../components';
 import { formatEventShortName, formatScore } from '../../domain';
@@ -24,6 +25,7 @@ export default function EventTile({ page, event, distinctName, showsBest }) {
   const eventPage = { ...page, eventId: event.id };
   const { t } = useI18n();
   const navigation = useStableNavigation();
+  const preloadScreen = useScreenPreloader();
   const { scoredCount, expectedCount, bestValue } = useSelector(
     (state) => selectEventProgress(state, eventPage),
     shallowEqual,
@@ -35,7 +37,7 @@ export default function EventTile({ page, event, distinctName, showsBest }) {
     <Tile
       label={`${distinctName}, ${showsBest ? formatBest(bestValue, t) : counts}`}
       style={styles.tile}
-      onPreload={() => navigation.preload('EventScoring', eventPage)}
+      onPreload={() => preloadScreen('EventScoring', eventPage)}
       onPress={() => navigation.navigate('EventScoring', eventPage)}
     >
       <EventIcon event={event} size={28} />

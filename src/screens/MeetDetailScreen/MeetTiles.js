@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ActionTiles, useI18n, useStableNavigation } from '../../components';
+import { ActionTiles, useI18n, useScreenPreloader, useStableNavigation } from '../../components';
 import { selectMeetSheet } from '../../redux';
 
 const REPORT_TILE = { routeName: 'MeetReport', icon: 'table', labelKey: 'report.title' };
@@ -21,6 +21,7 @@ const HOSTING_TILES = [
 export default function MeetTiles({ meet }) {
   const { t } = useI18n();
   const navigation = useStableNavigation();
+  const preloadScreen = useScreenPreloader();
   const entryCount = useSelector((state) => selectMeetSheet(state, meet.id).entries.length);
   const tiles = [
     REPORT_TILE,
@@ -31,7 +32,7 @@ export default function MeetTiles({ meet }) {
   const actions = tiles.map(({ routeName, icon, labelKey }) => ({
     icon,
     label: t(labelKey),
-    onPreload: () => navigation.preload(routeName, { meetId: meet.id }),
+    onPreload: () => preloadScreen(routeName, { meetId: meet.id }),
     onPress: () => navigation.navigate(routeName, { meetId: meet.id }),
   }));
   return <ActionTiles actions={actions} />;

@@ -58,7 +58,7 @@ export default function MeetFormScreen({ navigation, route: { params = {} } }) {
   const sheet = useSelector((state) => params.id && selectMeetSheet(state, params.id));
   const scoredTeamIds = sheet ? listScoredTeamIds(sheet) : [];
   const dispatch = useDispatch();
-  const { openMeet } = useMeetOpener();
+  const openMeet = useMeetOpener();
   const [initialTopN] = useState(form.values.topN);
   const teamField = form.getFieldProps('teamIds');
 

@@ -1,15 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import useIsPreloaded from './useIsPreloaded';
 
 // Longer than the pause between two keys, so that a total is spoken once per score.
 const LIVE_DEBOUNCE_MS = 700;
 
 /**
- * Has the screen reader speak `message` when it appears. Later changes to it, such as a countdown,
+ * Has the screen reader speak `text` when it appears. Later changes to it, such as a countdown,
  * are not spoken. Set `isLive` for the text of an `aria-live` view: Android speaks each change to
  * that by itself, and this does the same on iOS, which has no live regions.
  */
-export default function useAnnouncement(message, { isLive = false } = {}) {
+export default function useAnnouncement(text, { isLive = false } = {}) {
+  const message = useIsPreloaded() ? null : text;
   const hasAlert = !isLive && Boolean(message);
   const announceAlert = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
 
