@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { use, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import {
@@ -9,7 +9,7 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme';
-import { useCompactFontScale, useFocusedKey, useIsPreloaded } from '../ui';
+import { IsPreloadedContext, useCompactFontScale, useFocusedKey } from '../ui';
 
 // `content` is what the longest valid text needs at the default font scale.
 const WIDTHS = { regular: { min: 96, content: 83 }, small: { min: 52, content: 42 } };
@@ -42,7 +42,7 @@ export default function ScoreInput({
   const [isFocused, setIsFocused] = useState(false);
   // On Android, focus() opens no keyboard before the view is attached, which autoFocus waits for.
   const [wasPendingOnMount] = useState(() => focusRegistry.isPending(focusKey));
-  const autoFocus = !useIsPreloaded() && wasPendingOnMount;
+  const autoFocus = wasPendingOnMount && !use(IsPreloadedContext);
   // The footer acts on this field even while the keyboard is closed.
   const isCurrent = useFocusedKey(focusRegistry, (key) => key === focusKey);
 

@@ -1,13 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import {
   ChipTabs,
+  IsPreloadedContext,
   LeaveGuard,
   LineupPickerDialog,
   Screen,
   useI18n,
-  useIsPreloaded,
   useRow,
 } from '../../components';
 import { formatDistinctEventName, formatItemName } from '../../domain';
@@ -24,7 +24,7 @@ import useScoringFocus from './useScoringFocus';
 
 function useKeepAwake(tag) {
   const { screen } = useServices();
-  const isPreloaded = useIsPreloaded();
+  const isPreloaded = use(IsPreloadedContext);
   useEffect(() => {
     if (isPreloaded) return undefined;
     screen.keepAwake(tag);

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-import useIsPreloaded from './useIsPreloaded';
+import IsPreloadedContext from './IsPreloadedContext';
 
 // Longer than the pause between two keys, so that a total is spoken once per score.
 const LIVE_DEBOUNCE_MS = 700;
@@ -11,7 +11,7 @@ const LIVE_DEBOUNCE_MS = 700;
  * that by itself, and this does the same on iOS, which has no live regions.
  */
 export default function useAnnouncement(text, { isLive = false } = {}) {
-  const message = useIsPreloaded() ? null : text;
+  const message = text && !use(IsPreloadedContext) ? text : null;
   const hasAlert = !isLive && Boolean(message);
   const announceAlert = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(message));
 
