@@ -3,18 +3,21 @@ import { OTHER_PIN, SAMPLE_PIN } from '../../dev/sample/samplePins';
 import { readBackup, TABLE_NAMES } from '../../src/domain';
 import { selectEntry, selectSettings, selectTeamStandings, verifyPassword } from '../../src/redux';
 import backupV2 from '../fixtures/backup-v2.json';
+import journalDeviceV2 from '../fixtures/device-v2-journal.json';
 import deviceV2 from '../fixtures/device-v2.json';
 import meetV2 from '../fixtures/meet-v2.json';
 import { MAYA_ID, MEET_ID, VAULT_ID } from '../support/buildDataset';
 import { createFixtureServices, createSeededStore } from '../support/storeHelpers';
 import { exportFile, mergeFile, restoreLatestPoint } from '../support/syncDevices';
 
-// The fixtures hold version 2 without blocks. Never edit them: add a set for each new version.
+// Never edit the fixtures: add a set for each new version.
 
-async function openStoredState() {
-  const services = createFixtureServices(deviceV2);
+async function openFixture(fixture) {
+  const services = createFixtureServices(fixture);
   return { services, store: await loadStore(services) };
 }
+
+const openStoredState = () => openFixture(deviceV2);
 
 const openBackup = () => createSeededStore(readBackup(JSON.stringify(backupV2)).dataset);
 
@@ -30,6 +33,8 @@ test('the backup fixture has a row in every table', () => {
 
 describe.each([
   ['stored state', openStoredState, backupV2],
+  // Maya's current vault score is only in the journal.
+  ['stored state with a journal', () => openFixture(journalDeviceV2), backupV2],
   ['backup file', openBackup, backupV2],
   ['meet file', openMeetFile, meetV2],
 ])('version 2 of the %s', (_description, openDevice, expectedFile) => {
