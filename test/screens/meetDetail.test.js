@@ -72,7 +72,7 @@ describe('a hosted meet', () => {
 
   test('finds a gymnast by her number, and shows her division', () => {
     typeText('Name or number', '12');
-    expect(getButton(/Northgate/)).toHaveTextContent(/12.*Maya Alvarez.*Junior A/);
+    expect(getButton(/Northgate · Junior A/)).toHaveTextContent(/12.*Maya Alvarez.*Junior A/);
   });
 });
 

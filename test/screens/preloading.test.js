@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, FlatList, TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { buildMeetDataset } from '../support/buildDataset';
 import {
   advanceTime,
   getFocusedLabel,
+  getListProps,
   launchApp,
   openMeet,
   openTab,
@@ -17,9 +18,6 @@ const MAYA_SCORED = buildMeetDataset({ 'Maya Alvarez': [9], 'Tessa Chen': [] });
 
 const countMountedTexts = (text) =>
   screen.queryAllByText(text, { includeHiddenElements: true }).length;
-
-// React creates a new props object for every element that re-renders.
-const getListProps = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
 
 describe('touching a meet on Home', () => {
   beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { FlatList, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { buildMeetDataset } from '../support/buildDataset';
-import { pressButton, typeText } from '../support/renderApp';
+import { getListProps, pressButton, typeText } from '../support/renderApp';
 import { openMaya, openVault } from '../support/scoringHelpers';
 
 const buildUnscoredMeet = (gymnastCount) =>
@@ -17,7 +17,6 @@ const listInputProps = () =>
     .UNSAFE_getAllByType(TextInput)
     .map(({ props }) => props)
     .filter((props) => props.inputMode === 'decimal');
-const getListProps = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
 
 async function listRenderedInputs(performAction) {
   const previousProps = listInputProps();

@@ -78,9 +78,14 @@ export async function pressTwice(name, intervalMs = 0) {
   await finishTransitions();
 }
 
+const getLastList = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+
+/** React creates a new props object whenever the list re-renders. */
+export const getListProps = () => getLastList().props;
+
 /** The list of the top screen mounts only its first few rows until it learns its height. */
 export async function mountMoreRows() {
-  const scrollView = screen.UNSAFE_getAllByType(FlatList).at(-1).findByType(ScrollView);
+  const scrollView = getLastList().findByType(ScrollView);
   fireEvent(scrollView, 'contentSizeChange', 390, 2000);
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 2000 } } });
   await finishTransitions();
