@@ -73,6 +73,14 @@ describe('the scoreboard', () => {
     expect(formatScoreboardText(scoreboard)).toBe('Northgate\u00A08.000 · Westfield\u00A09.000');
   });
 
+  test.each([
+    ['Mount Vernon', 'Mount\u00A0Vernon'],
+    ['Our Lady of the Lakes', 'Our Lady of the Lakes'],
+  ])('allows a line break within "%s" only if the name is long', (name, expectedName) => {
+    const [scoreboard] = listScoreboards(buildSchoolMeet({ Elm: [8], [name]: [9] }));
+    expect(formatScoreboardText(scoreboard)).toBe(`Elm\u00A08.000 · ${expectedName}\u00A09.000`);
+  });
+
   test('names two teams of one school by team', () => {
     const dataset = buildMeetDataset(
       { 'Ann Lee': [8], 'Bo Kim': [9] },

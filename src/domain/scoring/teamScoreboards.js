@@ -108,12 +108,16 @@ function formatInlineName({ name }, teams) {
   );
 }
 
+/** A longer name keeps its spaces, because it may not fit one line. */
+const preventLineBreaks = (name) =>
+  name.length <= MAX_INLINE_NAME_LENGTH ? name.replaceAll(' ', '\u00A0') : name;
+
 /** "Northgate 68.150 · Westfield 67.400". Unequal numbers of counted scores follow in brackets. */
 export const formatScoreboardText = ({ teams, isComparable }) =>
   joinDetails(
     teams.map((team) => {
       const { total, countedScoreCount } = team;
-      const text = `${formatInlineName(team, teams)}\u00A0${formatScore(total)}`;
+      const text = `${preventLineBreaks(formatInlineName(team, teams))}\u00A0${formatScore(total)}`;
       return isComparable || total === null ? text : `${text}\u00A0(${countedScoreCount})`;
     }),
   );
