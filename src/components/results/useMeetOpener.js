@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { getOnlyItem } from '../../domain';
-import { selectMeetSheet } from '../../redux';
+import { selectOnlyEntry } from '../../redux';
 
 /**
  * Returns `openMeet(meetId, { replacesScreen })`. A meet with one gymnast opens on her sheet, with
@@ -12,7 +11,7 @@ export default function useMeetOpener() {
   const store = useStore();
 
   return (meetId, { replacesScreen = false } = {}) => {
-    const onlyEntry = getOnlyItem(selectMeetSheet(store.getState(), meetId).entries);
+    const onlyEntry = selectOnlyEntry(store.getState(), meetId);
     if (replacesScreen) navigation.replace('MeetDetail', { id: meetId });
     else navigation.navigate('MeetDetail', { id: meetId });
     if (onlyEntry) navigation.navigate('ScoreEntry', { meetId, gymnastId: onlyEntry.id });

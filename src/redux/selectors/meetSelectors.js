@@ -7,6 +7,7 @@ import {
   findNearestLevelId,
   getEntry,
   getMeetEvents,
+  getOnlyItem,
   getResultSheet,
   getToday,
   listLiveTeamIds,
@@ -83,6 +84,10 @@ export const selectMeetSheet = createSelector(
     return buildMeetSheet(meet, gymnasts, events, meetRows, getDefaultLevelId, teamIds);
   },
 );
+
+/** Undefined unless the meet lists exactly one gymnast. */
+export const selectOnlyEntry = (state, meetId) =>
+  getOnlyItem(selectMeetSheet(state, meetId).entries);
 
 export const selectMeetProgress = createSelector([selectMeetSheet], computeMeetProgress);
 

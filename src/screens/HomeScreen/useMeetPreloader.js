@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { useScreenPreloader } from '../../components';
-import { selectMeetSheet } from '../../redux';
+import { selectOnlyEntry } from '../../redux';
 
 /** Returns `preloadMeet(meetId)`. The Meets tab does not preload, as most touches there scroll. */
 export default function useMeetPreloader() {
@@ -9,7 +9,7 @@ export default function useMeetPreloader() {
 
   return (meetId) => {
     // An only gymnast's sheet slides in over the meet's page, and a preloaded page starts off screen.
-    if (selectMeetSheet(store.getState(), meetId).entries.length === 1) return;
+    if (selectOnlyEntry(store.getState(), meetId)) return;
     preloadScreen('MeetDetail', { id: meetId });
   };
 }
