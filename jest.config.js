@@ -31,6 +31,8 @@ const createPlatformProject = (platform) => ({
 module.exports = {
   // The first test of a file includes transforming React Native when the cache is cold.
   testTimeout: 120000,
+  // A worker's heap otherwise grows to 3 GB over the screen tests.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
