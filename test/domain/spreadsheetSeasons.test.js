@@ -1,5 +1,5 @@
 import { buildDataset, MAYA_ID } from '../support/buildDataset';
-import { openText, planImport } from '../support/spreadsheetHelpers';
+import { describeGymnasts, openText, planImport } from '../support/spreadsheetHelpers';
 
 const dataset = buildDataset({ gymnasts: { 'Maya Alvarez': {} } });
 const listLines = (dates) => [
@@ -51,4 +51,31 @@ test('a new gymnast gets her latest level, and each entry its own', () => {
     gymnasts: [{ levelId: 'level-4' }],
     entries: [{ levelId: 'level-3' }, { levelId: 'level-4' }, { levelId: 'level-5' }],
   });
+});
+
+describe('a second row for one meet', () => {
+  const LINES = ['Meet,Date,Level,VT', 'State,2025-03-15,3,9.4', 'Cup,2026-12-19,5,9'];
+
+  test.each([',,,9.2', 'Cup,2026-12-19,4,9.2'])(
+    'such as %j is skipped in a file without names',
+    (line) => {
+      const plan = planImport([...LINES, line], { gymnastName: 'Ivy Stone', school: 'Elm' });
+      expect(plan).toMatchObject({
+        dataset: { gymnasts: [{ levelId: 'level-5' }] },
+        skippedRows: [{ line: 4, reasonKey: 'skipReasons.duplicate' }],
+      });
+    },
+  );
+
+  test('with a blank level is not a namesake', () => {
+    const lines = [...LINES, ',,,9.2'].map(
+      (line, index) => `${line},${index ? 'Ivy Stone' : 'Name'}`,
+    );
+    expect(planImport(lines, { school: 'Elm' }).dataset.gymnasts).toHaveLength(1);
+  });
+});
+
+test('the new gymnast of a file without names joins a team named for her gender', () => {
+  const plan = planImport(listLines(['2026-01-10']), { gymnastName: 'Ivy Stone', school: 'Elm' });
+  expect(describeGymnasts(plan.dataset)).toEqual(['Ivy / Stone, Elm, Girls, F, Level 3']);
 });

@@ -26,10 +26,11 @@ function groupRowsByGymnast(rows, getMeet, getNameKey) {
   const getIdentityKey = (row) =>
     `${toNameKey(row.school ?? '')}\n${toNameKey(row.team ?? '')}\n${getNameKey(row)}\n${row.gender}/${row.birthYear}`;
   const groupByLevel = (levelRows) => groupBy(levelRows, (row) => getLevelKey(row.level ?? ''));
+  const hasSeveralLevels = (meetRows) => groupByLevel(meetRows.filter((row) => row.level)).size > 1;
   const hasNamesakes = (namedRows) =>
     namedRows.length > 1 &&
     !namedRows[0].team &&
-    [...groupBy(namedRows, getMeet).values()].some((meetRows) => groupByLevel(meetRows).size > 1);
+    [...groupBy(namedRows, getMeet).values()].some(hasSeveralLevels);
 
   return [...groupBy(rows, getIdentityKey).values()].flatMap((namedRows) =>
     hasNamesakes(namedRows)
@@ -41,10 +42,11 @@ function groupRowsByGymnast(rows, getMeet, getNameKey) {
 /**
  * Returns `{ rows, latestRow, candidates, hasNamesake }` for each gymnast of `rows`. `candidates` are
  * the stored gymnasts that she could be. `defaultSchool`, if any, applies to rows without one.
+ * Unless the file `hasNames`, all its rows are of one gymnast.
  */
 export function matchGymnasts(
   rows,
-  { getMeet, defaultSchool, hasExactNames },
+  { getMeet, defaultSchool, hasNames, hasExactNames },
   { tables, meetIndex },
 ) {
   const getNameKey = hasExactNames ? getExactNameKey : getLooseNameKey;
@@ -59,7 +61,9 @@ export function matchGymnasts(
       .filter(Boolean)
       .map(({ teamId }) => tables.teams[teamId]);
 
-  return groupRowsByGymnast(rows, getMeet, getNameKey).map((group) => {
+  const groups =
+    hasNames || rows.length === 0 ? groupRowsByGymnast(rows, getMeet, getNameKey) : [{ rows }];
+  return groups.map((group) => {
     const latestRow = group.rows.reduce((latest, row) => (row.date > latest.date ? row : latest));
     const namesakes = gymnastsByName.get(getNameKey(latestRow));
     if (!namesakes) return { rows: group.rows, latestRow, candidates: [] };

@@ -3,11 +3,11 @@ import { isIsoDate } from '../dates';
 import { listLiveRows } from '../rows';
 import { GYMNAST_GENDERS, sortRows } from '../tables';
 import { toNameKey } from '../text';
-import { GYMNAST_FIELDS, hasAnyField, hasField, SCORE_FIELDS } from './columnRoles';
+import { GYMNAST_FIELDS, hasAnyField, hasField, NAME_FIELDS, SCORE_FIELDS } from './columnRoles';
 import { toHeaderKey } from './headerKeys';
 import { NEW_MEET } from './meetMatching';
 import { isPlaceholder } from './placeholders';
-import { TEAM_PER_LEVEL } from './sourceGymnasts';
+import { TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
 
 /**
  * Everything that the user can decide about a spreadsheet.
@@ -94,15 +94,18 @@ function suggestRoles({ roles, records }, tables) {
 /** The initial ImportSettings. `meetId` is the meet from whose menu the import was opened. */
 export function createImportSettings(spreadsheet, tables, { meetId, today, topN }) {
   const roles = dropEmptyRoles(suggestRoles(spreadsheet, tables), spreadsheet);
+  const hasScores = hasAnyField(roles, SCORE_FIELDS);
+  const isOfOneGymnast = hasScores && !hasAnyField(roles, NAME_FIELDS);
   return {
     roles,
     gymnastId: null,
     gymnastName: '',
     school: getOnlyItem(listLiveRows(tables.schools))?.name ?? null,
-    team: TEAM_PER_LEVEL,
+    // A single gymnast stays on her team when she moves up.
+    team: isOfOneGymnast ? TEAM_PER_GENDER : TEAM_PER_LEVEL,
     gender: inferGender(roles) ?? GYMNAST_GENDERS[0],
     level: null,
-    meetId: meetId ?? (hasAnyField(roles, SCORE_FIELDS) ? NEW_MEET : null),
+    meetId: meetId ?? (hasScores ? NEW_MEET : null),
     newMeet: { ...suggestMeet(spreadsheet, tables, today), isHosted: false },
     topN,
     dateOrder: null,

@@ -25,18 +25,20 @@ import { createBlankError } from './rowValidation';
  * @property {SourceRow[]} rows
  */
 
-// The control character keeps it apart from every name, since normalizeName removes it.
+// The control character keeps these apart from every name, since normalizeName removes it.
 export const TEAM_PER_LEVEL = '\0teamPerLevel';
+export const TEAM_PER_GENDER = '\0teamPerGender';
 
 /** Like matchGymnasts. The rows of a file without names belong to the gymnast of `settings`. */
 export function matchRows(rows, { layout, settings, getMeet }, data) {
+  const { hasNames, hasExactNames } = layout;
   const matchAll = (namedRows) =>
     matchGymnasts(
       namedRows,
-      { getMeet, defaultSchool: settings.school, hasExactNames: layout.hasExactNames },
+      { getMeet, defaultSchool: settings.school, hasNames, hasExactNames },
       data,
     );
-  if (layout.hasNames) return matchAll(rows);
+  if (hasNames) return matchAll(rows);
 
   const stored = data.tables.gymnasts[settings.gymnastId];
   const { firstName, lastName } = stored ?? splitFullName(normalizeName(settings.gymnastName));
@@ -48,8 +50,14 @@ const formatLevel = weakMapMemoize((level, session, t) =>
   formatItemName(session.findLevel(level) ?? { name: standardizeLevelName(level) }, t),
 );
 
+function getDefaultTeamName({ gender, level }, { settings, session, t }) {
+  if (settings.team === TEAM_PER_LEVEL) return formatLevel(level, session, t);
+  if (settings.team === TEAM_PER_GENDER) return t(`firstSteps.defaultTeamNames.${gender}`);
+  return settings.team;
+}
+
 function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer) {
-  const { settings, session, t } = importer;
+  const { settings, session } = importer;
   const { firstName, lastName, birthYear, teamGender } = latestRow;
   const fields = { firstName, lastName, birthYear, teamGender };
   if (stored) {
@@ -65,9 +73,7 @@ function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, impor
   }
 
   const { school = settings.school, gender = settings.gender, level = settings.level } = latestRow;
-  const defaultTeam =
-    settings.team === TEAM_PER_LEVEL ? formatLevel(level, session, t) : settings.team;
-  const { team = defaultTeam } = latestRow;
+  const { team = getDefaultTeamName({ gender, level }, importer) } = latestRow;
   return { ...fields, school, team, gender, level, hasNamesake };
 }
 

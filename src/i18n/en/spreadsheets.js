@@ -51,6 +51,7 @@ export default {
     forNewGymnasts: 'For new gymnasts',
     whoseScores: 'Whose scores are these?',
     teamPerLevel: 'One per level',
+    teamPerGender: 'Girls or Boys',
     noMeet: 'No meet',
     noMeetHint: 'Import only the roster',
     newMeet: 'New meet',

@@ -52,6 +52,7 @@ export default {
     forNewGymnasts: 'Para las altas',
     whoseScores: '¿De quién son las notas?',
     teamPerLevel: 'Uno por nivel',
+    teamPerGender: 'Femenino o Masculino',
     noMeet: 'Sin torneo',
     noMeetHint: 'Importar solo la plantilla',
     newMeet: 'Torneo nuevo',

@@ -13,6 +13,7 @@ import {
   NEW_MEET,
   SCORE_FIELDS,
   sortRows,
+  TEAM_PER_GENDER,
   TEAM_PER_LEVEL,
   validateFullName,
 } from '../../domain';
@@ -71,6 +72,7 @@ function buildTeamRow(form) {
   );
   const options = [
     { value: TEAM_PER_LEVEL, label: t('csv.teamPerLevel') },
+    { value: TEAM_PER_GENDER, label: t('csv.teamPerGender') },
     ...listUnique(teams.map(({ name }) => name)).map(toNameOption),
   ];
   return buildNameRow('team', 'teams', options, form);
