@@ -79,3 +79,22 @@ test('the new gymnast of a file without names joins a team named for her gender'
   const plan = planImport(listLines(['2026-01-10']), { gymnastName: 'Ivy Stone', school: 'Elm' });
   expect(describeGymnasts(plan.dataset)).toEqual(['Ivy / Stone, Elm, Girls, F, Level 3']);
 });
+
+describe('a row without a date', () => {
+  const importMeetNames = (name) =>
+    planImport(['Meet,VT', 'Pumpkin,9', `${name},9.3`], {
+      dataset,
+      gymnastId: MAYA_ID,
+    }).dataset.meets.map((meet) => meet.name);
+
+  test.each(['Average', 'Best', 'Season High', 'PB', 'Avg.', 'Mejor nota'])(
+    'named %j is no meet',
+    (name) => {
+      expect(importMeetNames(name)).toEqual(['Pumpkin']);
+    },
+  );
+
+  test.each(['Varsity 1', 'Best of the West'])('named %j is a meet', (name) => {
+    expect(importMeetNames(name)).toEqual(['Pumpkin', name]);
+  });
+});

@@ -14,6 +14,10 @@ const LABEL_WORDS =
   'junior|varsity|jv|girls|boys|mejor|nota|media|equipo|\\d+';
 const LABEL_PATTERN = new RegExp(`^(?!\\d)((${LABEL_WORDS})[.:]?( |$))+$`, 'i');
 
+// Narrower than LABEL_PATTERN, because a meet may be named "Varsity 1".
+const STATISTIC_PATTERN =
+  /^((season|personal|career) )?(bests?|highs?|highest|low|lowest|max|min|avg|mean|pb|pr|mejor|media|m[aá]xim[ao])( (scores?|nota|marca))?[.:]?$/i;
+
 // Captures the level in "Xcel Gold", "LEVEL 3 GIRLS" or "Level 4 - Saturday".
 const HEADING_PATTERN = /^(\p{L}+(?: ?\w+)??)(?: (?:girls|boys|women|men))?(?::.*| [-–—·(].*)?$/iu;
 const STANDARD_LEVEL_PATTERN = /^(Level \d+|Xcel \w+|Elite)$/;
@@ -35,7 +39,10 @@ export const isSummary = ({ fields }) => fields.some((field) => SUMMARY_PATTERN.
 /** False for a heading, a note or a total, even if its text is in a name column. */
 export function hasGymnast(cells, { fields }, layout) {
   if (layout.isRosterExport) return EXPORTED_GYMNAST_FIELDS.some((field) => cells[field]);
-  if (!layout.hasNames) return Boolean(cells.date) || !isSummary({ fields });
+  if (!layout.hasNames) {
+    const isStatistic = isSummary({ fields }) || STATISTIC_PATTERN.test(cells.meet ?? '');
+    return Boolean(cells.date) || !isStatistic;
+  }
   const name = joinName(cells);
   if (name === '' || SUMMARY_PATTERN.test(name) || LABEL_PATTERN.test(name)) return false;
   // "Total, 12" has its count in the name column.
