@@ -98,3 +98,28 @@ describe('a row without a date', () => {
     expect(importMeetNames(name)).toEqual(['Pumpkin', name]);
   });
 });
+
+describe('results without a level', () => {
+  const importResults = (date, answers) =>
+    planImport(['Meet,Date,VT', `Cup,${date},9`], {
+      dataset,
+      gymnastId: MAYA_ID,
+      now: new Date(2027, 1, 1, 12).getTime(),
+      ...answers,
+    });
+
+  test('name the level assumed for a past meet', () => {
+    expect(importResults('2026-01-10').assumedLevels).toMatchObject([{ id: 'level-7' }]);
+  });
+
+  test('assume no level for today’s meet', () => {
+    expect(importResults('2027-02-01').assumedLevels).toEqual([]);
+  });
+
+  test('take the chosen level, which leaves the roster as it is', () => {
+    expect(importResults('2026-01-10', { resultLevelId: 'level-6' }).dataset).toMatchObject({
+      gymnasts: [{ levelId: 'level-7' }],
+      entries: [{ levelId: 'level-6' }],
+    });
+  });
+});

@@ -32,11 +32,11 @@ export function openText(content, { dataset = INITIAL_DATASET, fileName, ...answ
 }
 
 /** Like openText. Returns the ImportPlan, with the `dataset` that results from it. */
-export function planImport(content, options) {
+export function planImport(content, { now = 5000, ...options } = {}) {
   const { data, spreadsheet, settings, questions } = openText(content, options);
   const storedRows = Object.values(toDataset(data)).flat();
   let idCount = storedRows.filter(({ id }) => id?.startsWith('new-')).length;
-  const context = { now: 5000, createId: () => `new-${++idCount}` };
+  const context = { now, createId: () => `new-${++idCount}` };
   const request = { spreadsheet, settings: keepAskedAnswers(settings, questions) };
   const plan = planSpreadsheet(request, data, { context, t });
   return { ...plan, dataset: toDataset(plan.mergePlan.data) };

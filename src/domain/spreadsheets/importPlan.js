@@ -1,10 +1,12 @@
+import { toIsoDate } from '../dates';
 import { createImportSession, filterRosterTree, listRosterGymnasts } from '../roster';
 import { concatChanges } from '../rows';
+import { listEntryLevels } from '../scoring';
 import { planMerge } from '../sync';
 import { hasField } from './columnRoles';
 import { resolveDivisions } from './divisions';
 import { buildLayout } from './layout';
-import { importEntries, importMeets } from './meetImport';
+import { importEntries, importMeets, listAssumedEntries } from './meetImport';
 import { createMeetMatcher } from './meetMatching';
 import { coversSeveralTeams, getRankKey, listUnexplainedRankKeys } from './reportRanks';
 import { buildSourceTree, hasOtherLevel, importRoster } from './rosterImport';
@@ -21,6 +23,7 @@ import { listSourceGymnasts } from './sourceGymnasts';
  * @property {object[]} notes The same, for rows that are imported all the same.
  * @property {object[]} emptyRows The rows without a gymnast that the user can include.
  * @property {SourceGymnast[]} levelChanges Stored gymnasts whom the file has at another level.
+ * @property {object[]} assumedLevels The levels of past results for which the file has none.
  * @property {SourceGymnast[]} namesakes New gymnasts whose name another team of the school has.
  * @property {number} filledCount The rows that take their school or team from the row above.
  * @property {number} zeroCount
@@ -83,9 +86,18 @@ export function planSpreadsheet({ spreadsheet, settings }, data, { context, t })
 
   const importedMeets = importMeets(importRoster(selectedSchools, importer), importer);
   const isWholeFile = excludedIds.size === 0 && skippedRows.length === 0;
+  const { mergePlan, reportRanks } = planEntries(importedMeets, { ...importer, isWholeFile }, data);
+  const assumedEntries = listAssumedEntries(
+    importedMeets,
+    data,
+    mergePlan.data,
+    toIsoDate(context.now),
+  );
   return {
     ...details,
-    ...planEntries(importedMeets, { ...importer, isWholeFile }, data),
+    mergePlan,
+    reportRanks,
+    assumedLevels: listEntryLevels(assumedEntries, mergePlan.data.tables),
     schools,
     skippedRows,
     emptyRows: layout.isRosterExport ? [] : emptyRows,

@@ -30,6 +30,7 @@ import { TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
  * In the preview:
  * @property {string[]} excludedIds Nodes of the file's roster tree to leave out.
  * @property {number[]} includedLines Rows without a gymnast whose school and team are created.
+ * @property {string | null} resultLevelId That of new entries without a level, instead of the nearest.
  * @property {boolean} updatesLevels
  * @property {boolean} keepsZeros
  * @property {boolean} [keepsRanks] Overrides the default of ImportPlan's `reportRanks`.
@@ -111,6 +112,7 @@ export function createImportSettings(spreadsheet, tables, { meetId, today, topN 
     dateOrder: null,
     excludedIds: [],
     includedLines: [],
+    resultLevelId: null,
     updatesLevels: false,
     // The app writes a zero only for a routine that scored one.
     keepsZeros: spreadsheet.isReport,

@@ -9,6 +9,7 @@ import {
 } from '../rows';
 import {
   buildExpectedEventRows,
+  findEntryRow,
   findNearestLevelId,
   getEntry,
   getMeetEvents,
@@ -131,7 +132,7 @@ export function importMeets(importedRows, importer) {
  * Returns the change sets that record the entries of `importedMeets`. A rank is stored only if
  * `isOfficial(meetId, gymnastId, columnId)`.
  */
-export function importEntries(importedMeets, { session, context }, data, isOfficial) {
+export function importEntries(importedMeets, { session, settings, context }, data, isOfficial) {
   const events = listLiveRows(session.tables.events);
   const storedMeets = listLiveRows(data.tables.meets);
 
@@ -148,8 +149,12 @@ export function importEntries(importedMeets, { session, context }, data, isOffic
       : listNearbyMeets(meet, storedMeets, toIsoDate(context.now));
 
     const entryChanges = sources.map((source) => {
-      const entry = getEntry(source.gymnast, meetRows, meetEvents, (gymnast) =>
-        findNearestLevelId(gymnast, nearbyMeets, data.meetIndex),
+      const entry = getEntry(
+        source.gymnast,
+        meetRows,
+        meetEvents,
+        (gymnast) =>
+          settings.resultLevelId ?? findNearestLevelId(gymnast, nearbyMeets, data.meetIndex),
       );
       return importEntry(
         source,
@@ -159,4 +164,18 @@ export function importEntries(importedMeets, { session, context }, data, isOffic
     });
     return [{ expectedEvents }, ...entryChanges];
   });
+}
+
+/** The new entry rows of `importedData`, in past meets, of stored gymnasts whom the file gives no level. */
+export function listAssumedEntries(importedMeets, data, importedData, today) {
+  const findEntry = ({ meetIndex }, meet, gymnast) =>
+    findEntryRow(meetIndex[meet.id] ?? EMPTY_MEET_ROWS, gymnast.id);
+  return importedMeets
+    .filter(({ meet }) => meet.date < today)
+    .flatMap(({ meet, sources }) =>
+      sources
+        .filter(({ row, gymnast }) => !row.level && gymnast.id in data.tables.gymnasts)
+        .filter(({ gymnast }) => !findEntry(data, meet, gymnast))
+        .map(({ gymnast }) => findEntry(importedData, meet, gymnast)),
+    );
 }

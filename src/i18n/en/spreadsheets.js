@@ -73,6 +73,8 @@ export default {
     nothingNew: 'There is nothing new to import.',
     allUsed: 'All of them are used',
     unusedColumns: 'Not used: {{names}}',
+    resultLevel: 'Level of these results',
+    nearestLevel: 'As at the nearest meet, or in the roster',
     filledTitle: 'Merged cells',
     filledCount_one: '{{count}} row takes its school, team, level or division from a row above',
     filledCount_other: '{{count}} rows take their school, team, level or division from a row above',

@@ -74,6 +74,8 @@ export default {
     nothingNew: 'No hay nada nuevo que importar.',
     allUsed: 'Se usan todas',
     unusedColumns: 'No se usan: {{names}}',
+    resultLevel: 'Nivel de estos resultados',
+    nearestLevel: 'El del torneo más cercano o de la plantilla',
     filledTitle: 'Celdas combinadas',
     filledCount_one:
       '{{count}} fila toma la escuela, el equipo, el nivel o la categoría de una fila anterior',

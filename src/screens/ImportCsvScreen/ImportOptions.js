@@ -1,12 +1,15 @@
 import { AppIcon, CardGroup, CheckRow, ListRow, useI18n } from '../../components';
 import { formatGymnastName, formatNameList, listUnusedHeaders } from '../../domain';
+import { buildResultLevelRow } from './questionRows';
+import SelectRow from './SelectRow';
 
 const MAX_LISTED_NAMES = 8;
 
 /** How the file was read, and the choices that change it. `onChange` receives the changed settings. */
 export default function ImportOptions({ spreadsheet, settings, plan, onChange, onEditColumns }) {
   const { t } = useI18n();
-  const { levelChanges, namesakes, filledCount, zeroCount, reportRanks } = plan;
+  const { assumedLevels, levelChanges, namesakes, filledCount, zeroCount, reportRanks } = plan;
+  const { tables } = plan.mergePlan.data;
   const formatNames = (names) => formatNameList(names, MAX_LISTED_NAMES, t);
   const unusedNames = formatNames(listUnusedHeaders({ spreadsheet, settings }));
 
@@ -28,6 +31,9 @@ export default function ImportOptions({ spreadsheet, settings, plan, onChange, o
         }
         onPress={onEditColumns}
       />
+      {assumedLevels.length > 0 && (
+        <SelectRow {...buildResultLevelRow(assumedLevels, { settings, onChange, tables, t })} />
+      )}
       {filledCount > 0 && (
         <ListRow
           wraps

@@ -78,11 +78,26 @@ function buildTeamRow(form) {
   return buildNameRow('team', 'teams', options, form);
 }
 
-function buildLevelRow(form) {
-  const options = listSortedRows('levels', form.tables)
+const listLevelOptions = (valueName, { tables, t }) =>
+  listSortedRows('levels', tables)
     .filter((level) => !level.hidden)
-    .map((level) => ({ value: level.name, label: formatItemName(level, form.t) }));
-  return buildNameRow('level', 'levels', options, form);
+    .map((level) => ({ value: level[valueName], label: formatItemName(level, t) }));
+
+const buildLevelRow = (form) =>
+  buildNameRow('level', 'levels', listLevelOptions('name', form), form);
+
+/** For the preview. `assumedLevels` are those of an ImportPlan. */
+export function buildResultLevelRow(assumedLevels, form) {
+  const { settings, onChange, t } = form;
+  const automaticOption = { value: null, label: t('csv.nearestLevel') };
+  return {
+    title: t('csv.resultLevel'),
+    description: t('csv.missingTitle'),
+    label: assumedLevels.map((level) => formatItemName(level, t)).join(', '),
+    value: settings.resultLevelId,
+    getOptions: () => [automaticOption, ...listLevelOptions('id', form)],
+    onChange: (resultLevelId) => onChange({ resultLevelId }),
+  };
 }
 
 function buildGenderRow({ settings, onChange, t }) {
