@@ -1,4 +1,4 @@
-import { buildDataset, MAYA_ID } from '../support/buildDataset';
+import { buildDataset, buildMeetDataset, MAYA_ID } from '../support/buildDataset';
 import { describeGymnasts, openText, planImport } from '../support/spreadsheetHelpers';
 
 const dataset = buildDataset({ gymnasts: { 'Maya Alvarez': {} } });
@@ -122,4 +122,12 @@ describe('results without a level', () => {
       entries: [{ levelId: 'level-6' }],
     });
   });
+});
+
+test.each([
+  ['2027-01-20', ['Maya Alvarez (Level 7 → Level 3)']],
+  ['2026-01-20', []],
+])('results of %s, beside a meet of 2027-01-09, offer the level changes %j', (date, expected) => {
+  const options = { dataset: buildMeetDataset({ 'Maya Alvarez': [9] }), gymnastId: MAYA_ID };
+  expect(planImport(listLines([date]), options).levelChanges).toEqual(expected);
 });

@@ -11,7 +11,7 @@ import { createMeetMatcher } from './meetMatching';
 import { coversSeveralTeams, getRankKey, listUnexplainedRankKeys } from './reportRanks';
 import { buildSourceTree, hasOtherLevel, importRoster } from './rosterImport';
 import { readRows } from './rowReader';
-import { listSourceGymnasts } from './sourceGymnasts';
+import { formatLevelChange, listSourceGymnasts } from './sourceGymnasts';
 
 /**
  * What importing a spreadsheet would do. Nothing changes until its `mergePlan` is applied.
@@ -22,7 +22,7 @@ import { listSourceGymnasts } from './sourceGymnasts';
  * @property {object[]} skippedRows `{ line, name, reasonKey, params }` for each invalid row.
  * @property {object[]} notes The same, for rows that are imported all the same.
  * @property {object[]} emptyRows The rows without a gymnast that the user can include.
- * @property {SourceGymnast[]} levelChanges Stored gymnasts whom the file has at another level.
+ * @property {string[]} levelChanges "Maya Alvarez (Level 7 → Level 8)" for each that the file implies.
  * @property {object[]} assumedLevels The levels of past results for which the file has none.
  * @property {SourceGymnast[]} namesakes New gymnasts whose name another team of the school has.
  * @property {number} filledCount The rows that take their school or team from the row above.
@@ -82,7 +82,9 @@ export function planSpreadsheet({ spreadsheet, settings }, data, { context, t })
     .filter((id) => !excludedIds.has(id));
   const selectedSchools = filterRosterTree(schools, selectedIds);
   const gymnasts = listRosterGymnasts(selectedSchools);
-  const levelChanges = gymnasts.filter((gymnast) => hasOtherLevel(gymnast, session));
+  const levelChanges = gymnasts
+    .filter((gymnast) => hasOtherLevel(gymnast, session))
+    .map((gymnast) => formatLevelChange(gymnast, importer));
 
   const importedMeets = importMeets(importRoster(selectedSchools, importer), importer);
   const isWholeFile = excludedIds.size === 0 && skippedRows.length === 0;

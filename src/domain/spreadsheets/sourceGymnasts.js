@@ -1,6 +1,8 @@
 import { weakMapMemoize } from 'reselect';
 import { formatGymnastName, formatItemName } from '../labels';
 import { standardizeLevelName } from '../roster';
+import { listLiveRows } from '../rows';
+import { findEntryRow } from '../scoring';
 import { normalizeName, toNameKey } from '../text';
 import { matchGymnasts } from './gymnastMatching';
 import { splitFullName } from './nameText';
@@ -18,7 +20,7 @@ import { createBlankError } from './rowValidation';
  * @property {string} team
  * @property {'F' | 'M' | 'Mixed'} [teamGender]
  * @property {'F' | 'M'} gender
- * @property {string} [level] That of her latest meet. A stored gymnast may have none.
+ * @property {string} [level] That of her latest meet, unless a later one is stored.
  * @property {number} [birthYear]
  * @property {boolean} [hasNamesake] She is new, but another team of her school has that name.
  * @property {number} line That of her first row.
@@ -50,25 +52,40 @@ const formatLevel = weakMapMemoize((level, session, t) =>
   formatItemName(session.findLevel(level) ?? { name: standardizeLevelName(level) }, t),
 );
 
+export function formatLevelChange({ stored, level }, { session, t }) {
+  const storedLevel = formatItemName(session.tables.levels[stored.levelId], t);
+  return `${formatGymnastName(stored)} (${storedLevel} → ${formatLevel(level, session, t)})`;
+}
+
 function getDefaultTeamName({ gender, level }, { settings, session, t }) {
   if (settings.team === TEAM_PER_LEVEL) return formatLevel(level, session, t);
   if (settings.team === TEAM_PER_GENDER) return t(`firstSteps.defaultTeamNames.${gender}`);
   return settings.team;
 }
 
-function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer) {
+const listLaterMeetRows = weakMapMemoize(({ tables, meetIndex }, date) =>
+  listLiveRows(tables.meets)
+    .filter((meet) => meet.date > date && meet.id in meetIndex)
+    .map((meet) => meetIndex[meet.id]),
+);
+
+const hasLaterEntry = (gymnast, meet, data) =>
+  listLaterMeetRows(data, meet.date).some((meetRows) => findEntryRow(meetRows, gymnast.id));
+
+function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer, data) {
   const { settings, session } = importer;
   const { firstName, lastName, birthYear, teamGender } = latestRow;
   const fields = { firstName, lastName, birthYear, teamGender };
   if (stored) {
     const team = session.tables.teams[stored.teamId];
+    const meet = importer.getMeet(latestRow);
     return {
       ...fields,
       stored,
       school: (latestRow.team && latestRow.school) ?? session.tables.schools[team.schoolId].name,
       team: latestRow.team ?? team.name,
       gender: stored.gender,
-      level: latestRow.level,
+      level: meet && hasLaterEntry(stored, meet, data) ? undefined : latestRow.level,
     };
   }
 
@@ -120,7 +137,7 @@ export function listSourceGymnasts(rows, importer, data) {
 
   for (const match of matchRows(rows, importer, data)) {
     const matchError = validateMatch(match, importer);
-    const gymnast = matchError ? undefined : completeGymnast(match, importer);
+    const gymnast = matchError ? undefined : completeGymnast(match, importer, data);
     const validRows = match.rows.filter((row) => {
       const error =
         matchError ?? validateEvents(row, gymnast, importer) ?? validateUniqueness(row, gymnast);

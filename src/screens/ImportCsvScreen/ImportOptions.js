@@ -59,9 +59,7 @@ export default function ImportOptions({ spreadsheet, settings, plan, onChange, o
       {levelChanges.length > 0 && (
         <CheckRow
           title={t('csv.updateLevels', { count: levelChanges.length })}
-          description={formatNames(
-            levelChanges.map((gymnast) => `${formatGymnastName(gymnast)} (${gymnast.level})`),
-          )}
+          description={formatNames(levelChanges)}
           {...getToggleProps('updatesLevels', settings.updatesLevels)}
         />
       )}
