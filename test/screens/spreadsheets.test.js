@@ -152,3 +152,17 @@ test('a season asks for the gymnast and the order of day and month', async () =>
     date: '2026-10-03',
   });
 });
+
+test('says so if every row is skipped', async () => {
+  await pickLines(ROSTER_HEADER, 'Acme,A,,Fox,M,5');
+  expect(screen.getByText('No row could be read. The reasons are below.')).toBeOnTheScreen();
+});
+
+test('stores past results at the level chosen in the preview', async () => {
+  await pickLines('Name,Meet,Date,VT', 'Maya Alvarez,State,2026-03-14,9');
+  await selectOption('Level 7, Level of these results', 'Level 6');
+  await screen.findByRole('button', { name: 'Level 6, Level of these results' });
+  await pressButton('Import');
+  const { entries } = await loadStoredDataset(services);
+  expect(entries.map(({ levelId }) => levelId).sort()).toEqual(['level-6', 'level-7']);
+});

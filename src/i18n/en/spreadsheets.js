@@ -70,6 +70,7 @@ export default {
     newGymnasts: 'New gymnasts',
     newScores: 'New scores',
     otherAdditions: 'Adds {{counts}}.',
+    nothingRead: 'No row could be read. The reasons are below.',
     nothingNew: 'There is nothing new to import.',
     allUsed: 'All of them are used',
     unusedColumns: 'Not used: {{names}}',

@@ -71,6 +71,7 @@ export default {
     newGymnasts: 'Altas',
     newScores: 'Notas',
     otherAdditions: 'Añade {{counts}}.',
+    nothingRead: 'No se pudo leer ninguna fila. Abajo están los motivos.',
     nothingNew: 'No hay nada nuevo que importar.',
     allUsed: 'Se usan todas',
     unusedColumns: 'No se usan: {{names}}',

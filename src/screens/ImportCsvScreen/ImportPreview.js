@@ -72,7 +72,7 @@ export default function ImportPreview({
         sections={sections}
         header={
           <>
-            <ImportSummary mergePlan={mergePlan} />
+            <ImportSummary plan={plan} />
             <ImportOptions {...previewProps} />
             <RowMessages plan={plan} settings={settings} onChange={onChange} />
           </>

@@ -18,8 +18,9 @@ export function buildImportNotice(mergePlan, t) {
     : { messageKey: 'notices.imported' };
 }
 
-export default function ImportSummary({ mergePlan }) {
+export default function ImportSummary({ plan: { mergePlan, schools, skippedRows } }) {
   const { t } = useI18n();
+  const isEveryRowSkipped = schools.length === 0 && skippedRows.length > 0;
   const { gymnasts, scores, ...otherCounts } = countAddedRows(mergePlan);
   const counts = formatRowCounts(otherCounts, t);
   const stats = [
@@ -35,7 +36,9 @@ export default function ImportSummary({ mergePlan }) {
   return (
     <Panel>
       {mergePlan.isIdentical ? (
-        <Caption variant="bodyLarge">{t('csv.nothingNew')}</Caption>
+        <Caption variant="bodyLarge">
+          {t(isEveryRowSkipped ? 'csv.nothingRead' : 'csv.nothingNew')}
+        </Caption>
       ) : (
         <StatRow color="primary" stats={stats.length > 0 ? stats : [addedStat]} />
       )}
