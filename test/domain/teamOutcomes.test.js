@@ -162,4 +162,15 @@ describe('a meet’s result', () => {
     const dataset = buildMeetDataset({ 'Ann Lee': [8, 8, 8, 8], 'Bo Kim': [9, 9, 9, 9] });
     expect(describeResult(dataset)).toEqual(['Bo Kim · Level 7', 36000]);
   });
+
+  test.each([{ gender: 'M' }, { levelId: 'level-4' }])(
+    'has both All Arounds if one gymnast has %j',
+    (fields) => {
+      const dataset = buildMeetDataset(
+        { 'Ann Lee': [8, 8, 8, 8], 'Bo Kim': [9, 9, 9, 9] },
+        { gymnasts: { 'Bo Kim': fields } },
+      );
+      expect(describeResult(dataset)).toEqual(['Bo 36.000 · Ann 32.000', null]);
+    },
+  );
 });

@@ -1,4 +1,4 @@
-import { getOnlyItem } from '../collections';
+import { getOnlyItem, groupBy } from '../collections';
 import { formatGymnastName, formatItemName, joinDetails } from '../labels';
 import { ALL_AROUND } from './allAround';
 import { listPublishedEntries } from './entryRanks';
@@ -10,6 +10,8 @@ import {
   listTeamsWithTotal,
   listWinners,
 } from './teamOutcomes';
+
+const MAX_BEST_ENTRY_COUNT = 3;
 
 /**
  * The one result by which a list shows a finished meet. It has either `gymnasts` or `teamNames`.
@@ -66,9 +68,16 @@ function buildTeamsResult(standingsList, tables) {
   };
 }
 
+/** All Arounds are comparable only within one gender and level. */
+function listBestEntries(entries) {
+  const sortedEntries = sortByValue(entries, (entry) => entry.allAround.total);
+  const groups = groupBy(sortedEntries, (entry) => `${entry.gymnast.gender}/${entry.levelId}`);
+  return [...groups.values()].map(([bestEntry]) => bestEntry).slice(0, MAX_BEST_ENTRY_COUNT);
+}
+
 /**
  * Returns the MeetResult of the followed gymnasts or the only gymnast, or else of the teams, or else
- * of the best All Around. Returns null if the meet has no result.
+ * of the best All Arounds. Returns null if the meet has no result.
  */
 export function buildMeetResult(sheet, standingsList, followedGymnasts, tables) {
   const entries = sheet.scoredEntries.filter((entry) => entry.allAround.total !== null);
@@ -80,8 +89,7 @@ export function buildMeetResult(sheet, standingsList, followedGymnasts, tables) 
 
   const teamsResult = buildTeamsResult(standingsList, tables);
   if (teamsResult) return teamsResult;
-  const [bestEntry] = sortByValue(entries, (entry) => entry.allAround.total);
-  return bestEntry ? buildGymnastResult([bestEntry], sheet, tables) : null;
+  return entries.length > 0 ? buildGymnastResult(listBestEntries(entries), sheet, tables) : null;
 }
 
 function formatTeamsResult({ teamNames, hasWon, margin, teamCount }, t) {
