@@ -1,8 +1,8 @@
 import { listUnique } from '../collections';
 import { updateRow } from '../rows';
+import { XCEL_LEVEL_NAMES } from '../tables';
 import { toNameKey } from '../text';
 import { createImportSession } from './importSession';
-import { XCEL_LEVEL_NAMES } from './levelNames';
 
 /** The sets of list items that Settings adds with one tap. */
 export const LIST_PRESETS = {

@@ -1,8 +1,8 @@
 import { buildMap, mapValues } from '../collections';
-import { createRow, listLiveRows, updateRow } from '../rows';
+import { listLiveRows, updateRow } from '../rows';
 import { TABLES } from '../tables';
 import { getLevelKey, standardizeLevelName } from './levelNames';
-import { createTableRow } from './rowChanges';
+import { createTableRow, getLastSortOrder } from './rowChanges';
 
 /** Events and gymnasts of one name can differ in gender. */
 const getMatchKey = (tableName, row) =>
@@ -35,15 +35,14 @@ export function createImportSession(tables, context) {
   const findRow = (tableName, fields) => rowsByKey[tableName].get(getMatchKey(tableName, fields));
 
   // Only the first new item of a sorted list scans the table for its sort order.
-  function addRow(tableName, fields) {
-    const sortOrder = lastSortOrders[tableName];
-    const row =
-      sortOrder === undefined
-        ? createTableRow(tableName, fields, workingTables, context)
-        : createRow(tableName, { sortOrder: sortOrder + 1, ...fields }, context);
-    lastSortOrders[tableName] = row.sortOrder;
-    return putRow(tableName, row);
+  function takeNextSortOrder(tableName) {
+    lastSortOrders[tableName] ??= getLastSortOrder(tables[tableName]);
+    lastSortOrders[tableName] += 1;
+    return lastSortOrders[tableName];
   }
+
+  const addRow = (tableName, fields) =>
+    putRow(tableName, createTableRow(tableName, fields, workingTables, context, takeNextSortOrder));
 
   const findOrCreateRow = (tableName, fields) =>
     findRow(tableName, fields) ?? addRow(tableName, fields);

@@ -1,22 +1,11 @@
 import { weakMapMemoize } from 'reselect';
 import { INITIAL_DATASET, listItemNames } from '../rows';
+import { formatXcelName, XCEL_DIVISIONS_BY_CODE } from '../tables';
 import { toNameKey } from '../text';
 
 const NUMBERED_LEVEL_PATTERN =
   /^(?:(?:l|lv|lvl|level|n|nivel|dp|jo)[ .-]*)?0*(\d{1,2})(?:[.,]0+)?$/;
 const XCEL_PREFIX_PATTERN = /^(?:e?xcel|x)[ -]+/;
-const XCEL_DIVISIONS_BY_CODE = {
-  xb: 'Bronze',
-  xs: 'Silver',
-  xg: 'Gold',
-  xp: 'Platinum',
-  xd: 'Diamond',
-  xsa: 'Sapphire',
-};
-
-const formatXcelName = (division) => `Xcel ${division}`;
-
-export const XCEL_LEVEL_NAMES = Object.values(XCEL_DIVISIONS_BY_CODE).map(formatXcelName);
 
 const STANDARD_NAMES = new Map([
   ...INITIAL_DATASET.levels.flatMap((level) =>

@@ -1,13 +1,32 @@
-import { createRow, updateRow } from '../rows';
-import { TABLES } from '../tables';
+import { createRow, listLiveRows, updateRow } from '../rows';
+import { compareLevelOrders, getLevelOrder, TABLES } from '../tables';
 import { predictTeamGender } from './rosterTree';
 
-const getNextSortOrder = (rowsById) =>
-  Object.values(rowsById).reduce((max, row) => Math.max(max, row.sortOrder), 0) + 1;
+export const getLastSortOrder = (rowsById) =>
+  Object.values(rowsById).reduce((max, row) => Math.max(max, row.sortOrder), 0);
 
-/** Like createRow, and puts an item of a sorted list at its end. */
-export function createTableRow(tableName, fields, tables, context) {
-  const sortOrder = TABLES[tableName].fields.sortOrder && getNextSortOrder(tables[tableName]);
+function findNextHigherLevel(level, levelsById) {
+  if (getLevelOrder(level.name) < 0) return undefined;
+  return listLiveRows(levelsById)
+    .filter((other) => compareLevelOrders(other, level) > 0)
+    .sort(compareLevelOrders)[0];
+}
+
+/**
+ * Like createRow, and puts an item of a sorted list at its end. A level such as JV instead shares the
+ * sort order of the next higher one, and so comes just before it.
+ */
+export function createTableRow(
+  tableName,
+  fields,
+  tables,
+  context,
+  getNextSortOrder = () => getLastSortOrder(tables[tableName]) + 1,
+) {
+  if (!TABLES[tableName].fields.sortOrder) return createRow(tableName, fields, context);
+  const higherLevel =
+    tableName === 'levels' ? findNextHigherLevel(fields, tables.levels) : undefined;
+  const sortOrder = higherLevel?.sortOrder ?? getNextSortOrder(tableName);
   return createRow(tableName, { sortOrder, ...fields }, context);
 }
 

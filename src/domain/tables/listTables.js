@@ -7,6 +7,7 @@ import {
   makeOptional,
 } from './fields';
 import { combineGenders, EVENT_GENDERS } from './genders';
+import { compareLevelOrders } from './levelOrder';
 import { compareNames } from './ordering';
 
 const ITEM_FIELDS = {
@@ -22,9 +23,6 @@ const SORT_ORDER = createIntegerField({
 
 const getNameKey = (item) => toNameKey(item.name);
 
-const compareSortOrders = (left, right) =>
-  left.sortOrder - right.sortOrder || compareNames(left, right);
-
 /** The custom lists of Settings. */
 export const LIST_TABLES = {
   events: {
@@ -39,12 +37,15 @@ export const LIST_TABLES = {
     areDistinct: (event, other, namesakes) =>
       event.gender !== other.gender && namesakes.every(({ gender }) => gender !== 'Both'),
     combineDuplicates: (events) => ({ gender: combineGenders(events, 'Both') }),
-    compareRows: compareSortOrders,
+    compareRows: (left, right) => left.sortOrder - right.sortOrder || compareNames(left, right),
   },
   levels: {
     fields: { ...ITEM_FIELDS, sortOrder: SORT_ORDER },
     getUniqueKey: getNameKey,
-    compareRows: compareSortOrders,
+    compareRows: (left, right) =>
+      left.sortOrder - right.sortOrder ||
+      compareLevelOrders(left, right) ||
+      compareNames(left, right),
   },
   meetTypes: {
     fields: ITEM_FIELDS,
