@@ -1,4 +1,10 @@
-import { getRoleKey, isSelfContained, listUnusedHeaders, validateRoles } from '../../src/domain';
+import {
+  getRoleKey,
+  isSelfContained,
+  LEVEL_PER_TEAM,
+  listUnusedHeaders,
+  validateRoles,
+} from '../../src/domain';
 import { buildDataset, MAYA_ID, patchDataset } from '../support/buildDataset';
 import { describeGymnasts, openText, planImport } from '../support/spreadsheetHelpers';
 
@@ -209,6 +215,28 @@ describe('matching', () => {
     const plan = planImport([HEADER, 'Leo Sol,Northgate,Varsity,M,7'], { dataset: STORED });
     expect(plan.mergePlan.changed).toMatchObject([
       { tableName: 'teams', previousRow: { gender: 'F' }, row: { gender: 'Mixed' } },
+    ]);
+  });
+});
+
+describe('a roster with teams but no levels', () => {
+  const LINES = ['Name,School,Team', 'Ivy Stone,Elm,Varsity', 'Bo Kim,Elm,JV'];
+
+  test('takes its levels from the teams Varsity and JV', () => {
+    expect(describeGymnasts(planImport(LINES).dataset)).toEqual([
+      'Ivy / Stone, Elm, Varsity, F, Varsity',
+      'Bo / Kim, Elm, JV, F, JV',
+    ]);
+  });
+
+  test('suggests no level beside a stored Varsity at Level 7', () => {
+    expect(openText(LINES, { dataset: STORED }).settings.level).toBeNull();
+  });
+
+  test('skips a row whose team is too long to name a level', () => {
+    const lines = [...LINES, `Cy Dunn,Elm,${'x'.repeat(31)}`];
+    expect(planImport(lines, { level: LEVEL_PER_TEAM }).skippedRows).toMatchObject([
+      { line: 4, reasonKey: 'skipReasons.tooLong' },
     ]);
   });
 });

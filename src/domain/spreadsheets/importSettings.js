@@ -1,13 +1,14 @@
-import { getOnlyItem } from '../collections';
+import { getOnlyItem, listUnique } from '../collections';
 import { isIsoDate } from '../dates';
+import { getLevelKey, standardizeLevelName } from '../roster';
 import { listLiveRows } from '../rows';
-import { GYMNAST_GENDERS, sortRows } from '../tables';
+import { getLevelOrder, GYMNAST_GENDERS, sortRows } from '../tables';
 import { toNameKey } from '../text';
 import { GYMNAST_FIELDS, hasAnyField, hasField, NAME_FIELDS, SCORE_FIELDS } from './columnRoles';
 import { toHeaderKey } from './headerKeys';
 import { NEW_MEET } from './meetMatching';
 import { isPlaceholder } from './placeholders';
-import { TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
+import { LEVEL_PER_TEAM, TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
 
 /**
  * Everything that the user can decide about a spreadsheet.
@@ -19,9 +20,9 @@ import { TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
  * @property {string | null} gymnastId Whose scores a file without names holds,
  * @property {string} gymnastName or her name if she is new.
  * @property {string | null} school A name.
- * @property {string} team A name or TEAM_PER_LEVEL.
+ * @property {string} team A name, TEAM_PER_LEVEL or TEAM_PER_GENDER.
  * @property {'F' | 'M'} gender
- * @property {string | null} level A name.
+ * @property {string | null} level A name or LEVEL_PER_TEAM.
  * @property {string | null} meetId An id, NEW_MEET, or null to import only the roster.
  * @property {{ name, date, isHosted }} newMeet
  * @property {number} topN That of each new meet.
@@ -92,6 +93,21 @@ function suggestRoles({ roles, records }, tables) {
   return replaceRole(roles, teamIndex, { field: 'school' });
 }
 
+/**
+ * True if every team of the file is named after a level. A roster that lacks such a level has its
+ * Varsity at another one, which a new team must share to be ranked against it.
+ */
+function areTeamsLevels(roles, { records }, tables) {
+  const teamIndex = roles.findIndex((role) => role?.field === 'team');
+  const teamNames = listUnique(records.map(({ fields }) => fields[teamIndex])).filter(Boolean);
+  const levelKeys = listLiveRows(tables.levels).map(({ name }) => getLevelKey(name));
+  const isRosterEmpty = listLiveRows(tables.gymnasts).length === 0;
+  const isLevel = (name) =>
+    levelKeys.includes(getLevelKey(name)) ||
+    (isRosterEmpty && getLevelOrder(standardizeLevelName(name)) >= 0);
+  return teamNames.length > 0 && teamNames.every(isLevel);
+}
+
 /** The initial ImportSettings. `meetId` is the meet from whose menu the import was opened. */
 export function createImportSettings(spreadsheet, tables, { meetId, today, topN }) {
   const roles = dropEmptyRoles(suggestRoles(spreadsheet, tables), spreadsheet);
@@ -105,7 +121,7 @@ export function createImportSettings(spreadsheet, tables, { meetId, today, topN 
     // A single gymnast stays on her team when she moves up.
     team: isOfOneGymnast ? TEAM_PER_GENDER : TEAM_PER_LEVEL,
     gender: inferGender(roles) ?? GYMNAST_GENDERS[0],
-    level: null,
+    level: areTeamsLevels(roles, spreadsheet, tables) ? LEVEL_PER_TEAM : null,
     meetId: meetId ?? (hasScores ? NEW_MEET : null),
     newMeet: { ...suggestMeet(spreadsheet, tables, today), isHosted: false },
     topN,
@@ -122,10 +138,12 @@ export function createImportSettings(spreadsheet, tables, { meetId, today, topN 
 /** Gives one column `role`, and updates the settings that follow from the roles. */
 export function assignRole(settings, columnIndex, role) {
   const roles = replaceRole(settings.roles, columnIndex, role);
+  const keepsLevel = settings.level !== LEVEL_PER_TEAM || hasField(roles, 'team');
   return {
     ...settings,
     roles,
     gender: inferGender(roles) ?? settings.gender,
+    level: keepsLevel ? settings.level : null,
     meetId: settings.meetId ?? (hasAnyField(roles, SCORE_FIELDS) ? NEW_MEET : null),
     excludedIds: [],
     includedLines: [],

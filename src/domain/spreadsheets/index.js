@@ -13,5 +13,5 @@ export * from './importQuestions';
 export { assignRole, createImportSettings } from './importSettings';
 export { NEW_MEET } from './meetMatching';
 export * from './rosterCsvExport';
-export { TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
+export { LEVEL_PER_TEAM, TEAM_PER_GENDER, TEAM_PER_LEVEL } from './sourceGymnasts';
 export * from './spreadsheetReader';

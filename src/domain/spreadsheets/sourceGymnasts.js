@@ -3,6 +3,7 @@ import { formatGymnastName, formatItemName } from '../labels';
 import { standardizeLevelName } from '../roster';
 import { listLiveRows } from '../rows';
 import { findEntryRow } from '../scoring';
+import { getMaxLength } from '../tables';
 import { normalizeName, toNameKey } from '../text';
 import { matchGymnasts } from './gymnastMatching';
 import { splitFullName } from './nameText';
@@ -30,6 +31,7 @@ import { createBlankError } from './rowValidation';
 // The control character keeps these apart from every name, since normalizeName removes it.
 export const TEAM_PER_LEVEL = '\0teamPerLevel';
 export const TEAM_PER_GENDER = '\0teamPerGender';
+export const LEVEL_PER_TEAM = '\0levelPerTeam';
 
 /** Like matchGymnasts. The rows of a file without names belong to the gymnast of `settings`. */
 export function matchRows(rows, { layout, settings, getMeet }, data) {
@@ -89,7 +91,8 @@ function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, impor
     };
   }
 
-  const { school = settings.school, gender = settings.gender, level = settings.level } = latestRow;
+  const defaultLevel = settings.level === LEVEL_PER_TEAM ? latestRow.team : settings.level;
+  const { school = settings.school, gender = settings.gender, level = defaultLevel } = latestRow;
   const { team = getDefaultTeamName({ gender, level }, importer) } = latestRow;
   return { ...fields, school, team, gender, level, hasNamesake };
 }
@@ -103,6 +106,10 @@ function validateMatch({ latestRow, candidates }, { layout, settings }) {
   );
   if (blankField) return createBlankError(blankField, layout);
   if (!(latestRow.school ?? settings.school)) return { reasonKey: 'errors.schoolRequired' };
+  const maxLength = getMaxLength('levels', 'name');
+  if (!latestRow.level && settings.level === LEVEL_PER_TEAM && latestRow.team.length > maxLength) {
+    return { reasonKey: 'skipReasons.tooLong', params: { column: layout.headers.team, maxLength } };
+  }
   return (latestRow.level ?? settings.level) ? undefined : { reasonKey: 'errors.levelRequired' };
 }
 

@@ -52,6 +52,7 @@ export default {
     whoseScores: 'Whose scores are these?',
     teamPerLevel: 'One per level',
     teamPerGender: 'Girls or Boys',
+    levelPerTeam: 'One per team',
     noMeet: 'No meet',
     noMeetHint: 'Import only the roster',
     newMeet: 'New meet',

@@ -53,6 +53,7 @@ export default {
     whoseScores: '¿De quién son las notas?',
     teamPerLevel: 'Uno por nivel',
     teamPerGender: 'Femenino o Masculino',
+    levelPerTeam: 'Uno por equipo',
     noMeet: 'Sin torneo',
     noMeetHint: 'Importar solo la plantilla',
     newMeet: 'Torneo nuevo',

@@ -8,6 +8,7 @@ import {
   GYMNAST_GENDERS,
   hasAnyField,
   hasField,
+  LEVEL_PER_TEAM,
   listLiveRows,
   listUnique,
   NEW_MEET,
@@ -83,8 +84,14 @@ const listLevelOptions = (valueName, { tables, t }) =>
     .filter((level) => !level.hidden)
     .map((level) => ({ value: level[valueName], label: formatItemName(level, t) }));
 
-const buildLevelRow = (form) =>
-  buildNameRow('level', 'levels', listLevelOptions('name', form), form);
+function buildLevelRow(form) {
+  const teamOption = { value: LEVEL_PER_TEAM, label: form.t('csv.levelPerTeam') };
+  const options = [
+    ...(hasField(form.settings.roles, 'team') ? [teamOption] : []),
+    ...listLevelOptions('name', form),
+  ];
+  return buildNameRow('level', 'levels', options, form);
+}
 
 /** For the preview. `assumedLevels` are those of an ImportPlan. */
 export function buildResultLevelRow(assumedLevels, form) {
