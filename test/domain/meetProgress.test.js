@@ -58,6 +58,11 @@ describe('typed totals', () => {
     expect(isInProgress(addTotals(withoutRoster, eventCount))).toBe(expected);
   });
 
+  test('are not awaited from a team without entries in a hosted meet', () => {
+    const dataset = patchDataset(withoutRoster, 'meets', MEET_ID, { isHosted: true });
+    expect(isInProgress(dataset)).toBe(false);
+  });
+
   test('stand for the routines of the team’s listed gymnasts', () => {
     expect(computeMeetProgress(buildSheet(addTotals(withRoster, 3)))).toEqual({
       scoredCount: 4,

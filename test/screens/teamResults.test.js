@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDataset } from '../support/buildDataset';
+import { buildDataset, patchDataset } from '../support/buildDataset';
 import { DUAL_DATASET } from '../support/dualDataset';
 import { launchApp, openMeet, pressButton, selectMenuItem, typeText } from '../support/renderApp';
 import { loadStoredDataset } from '../support/storeHelpers';
@@ -172,5 +172,35 @@ describe('an opponent added by name', () => {
     await pressButton('Edit totals');
     await pressButton('Remove totals');
     expect(screen.getByLabelText('Scoreboard')).toHaveTextContent(/^Elm Park0 scores–/);
+  });
+});
+
+describe('finishing a meet that awaits only a team without gymnasts', () => {
+  let services;
+  const loadTeamIds = async () => (await loadStoredDataset(services)).meets[0].teamIds;
+
+  beforeEach(async () => {
+    const dataset = buildDataset({
+      gymnasts: { 'Tessa Chen': { school: 'Westfield' } },
+      meets: [{ scores: { 'Maya Alvarez': [9, 9, 9, 9] } }],
+    });
+    services = await launchApp(patchDataset(dataset, 'gymnasts', 'tessa-chen', { deleted: true }));
+    await openMeet();
+    await selectMenuItem('Winter Classic', 'Finish meet');
+  });
+
+  test('names the team', () => {
+    expect(screen.getByText(/^Westfield Varsity has no gymnasts or totals/)).toBeOnTheScreen();
+  });
+
+  test('removes the team', async () => {
+    await pressButton('Finish meet');
+    expect(await loadTeamIds()).toEqual(['northgate-varsity']);
+  });
+
+  test('can be undone', async () => {
+    await pressButton('Finish meet');
+    await pressButton('Undo');
+    expect(await loadTeamIds()).toEqual(['northgate-varsity', 'westfield-varsity']);
   });
 });

@@ -86,21 +86,29 @@ function createNoShowPredicate({ meet, scoredEntries }) {
     (scoredEntriesByTeam.get(getTeamKey(entry)) ?? []).length >= meet.topN;
 }
 
-/** True if a team without gymnasts has no typed totals yet, or lacks one on a required event. */
-function isAwaitingTotals(teamId, sheet) {
-  const records = listTeamRecords(sheet).filter((record) => record.teamId === teamId);
+/** The teams with neither gymnasts nor typed totals. A hosted meet awaits only its entries. */
+export function listAwaitedTeamIds(sheet) {
+  if (sheet.meet.isHosted) return [];
+  return listRosterlessTeamIds(sheet).filter(
+    (teamId) => !listTeamRecords(sheet).some((record) => record.teamId === teamId),
+  );
+}
+
+/** True if a team without gymnasts has typed totals, but not on every required event. */
+function hasPartialTotals(teamId, sheet) {
   const lacksTotal = ({ gender, teamTotals }) =>
     sheet.meetEvents[gender].some(
       ({ event, isRequired }) => isRequired && !teamTotals.some((row) => row.eventId === event.id),
     );
-  return records.length === 0 || records.some(lacksTotal);
+  return listTeamRecords(sheet).some((record) => record.teamId === teamId && lacksTotal(record));
 }
 
 const isAwaitingResults = weakMapMemoize((sheet) => {
   const isNoShow = createNoShowPredicate(sheet);
   return (
     sheet.entries.some((entry) => hasPendingRoutine(entry, sheet) && !isNoShow(entry)) ||
-    listRosterlessTeamIds(sheet).some((teamId) => isAwaitingTotals(teamId, sheet))
+    listAwaitedTeamIds(sheet).length > 0 ||
+    listRosterlessTeamIds(sheet).some((teamId) => hasPartialTotals(teamId, sheet))
   );
 });
 

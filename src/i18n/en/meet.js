@@ -18,6 +18,10 @@ export default {
     finish: 'Finish meet',
     finished: 'Meet finished',
     finishTitle: 'Finish this meet?',
+    finishTeamsMessage_one:
+      '{{names}} has no gymnasts or totals here, and will be taken out of this meet.',
+    finishTeamsMessage_other:
+      'These teams have no gymnasts or totals here, and will be taken out of this meet: {{names}}.',
     finishMessage_one:
       '{{count}} routine has no score. It becomes a scratch, or the gymnast is marked absent. You can still add the score later.',
     finishMessage_other:

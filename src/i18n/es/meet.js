@@ -18,6 +18,10 @@ export default {
     finish: 'Terminar torneo',
     finished: 'Torneo terminado',
     finishTitle: '¿Terminar este torneo?',
+    finishTeamsMessage_one:
+      '{{names}} no tiene aquí gimnastas ni totales, y se quitará de este torneo.',
+    finishTeamsMessage_other:
+      'Estos equipos no tienen aquí gimnastas ni totales, y se quitarán de este torneo: {{names}}.',
     finishMessage_one:
       'Hay {{count}} rutina sin nota. Quedará como retirada o ausencia. Podrás añadir la nota más tarde.',
     finishMessage_other:

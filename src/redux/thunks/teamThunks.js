@@ -8,10 +8,11 @@ import {
   removeRow,
 } from '../../domain';
 import { noticeShown } from '../NoticeSlice';
-import { selectMeetRows, selectMeetSheet } from '../selectors/meetSelectors';
+import { selectMeet, selectMeetRows, selectMeetSheet } from '../selectors/meetSelectors';
 import { selectTables } from '../selectors/tableSelectors';
 import { commitChanges, createWriteContext } from './commitChanges';
 import { editEntriesWithUndo } from './entryThunks';
+import { updateFields } from './rowThunks';
 
 /** See buildTeamRowChanges. `key` includes `meetId`, `teamId` and `gender`. */
 export const editTeamRow = (tableName, key, fields) =>
@@ -59,4 +60,12 @@ export const finishMeet = (meetId) => (dispatch, getState) => {
   const edits = buildFinishingEdits(selectMeetSheet(getState(), meetId));
   const undoRows = dispatch(editEntriesWithUndo(meetId, edits));
   dispatch(noticeShown({ messageKey: 'meetDetail.finished', undoRows }));
+};
+
+/** Finishes a meet that awaits only the totals of `teamIds`, by removing those teams from it. */
+export const finishWithoutTeams = (meetId, teamIds) => (dispatch, getState) => {
+  const meet = selectMeet(getState(), meetId);
+  const remainingIds = meet.teamIds.filter((teamId) => !teamIds.includes(teamId));
+  dispatch(updateFields('meets', meetId, { teamIds: remainingIds }));
+  dispatch(noticeShown({ messageKey: 'meetDetail.finished', undoRows: { meets: [meet] } }));
 };

@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppDialog, RowMenu, useAsyncAction, useI18n } from '../../components';
-import { countPendingRoutines } from '../../domain';
-import { finishMeet, selectMeetSheet, shareMeetFile } from '../../redux';
+import { RowMenu, useAsyncAction, useI18n } from '../../components';
+import { countPendingRoutines, listAwaitedTeamIds } from '../../domain';
+import { selectMeetSheet, shareMeetFile } from '../../redux';
+import FinishDialog from './FinishDialog';
 
-/** "Finish meet" is offered while a meet that has started has routines that it would drop. */
+/** "Finish meet" is offered while a meet that has started has routines or teams that it would drop. */
 export default function MeetMenu({ meet, isPast, lateEntryAction }) {
   const { t } = useI18n();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const pendingCount = useSelector((state) => {
+  const canFinish = useSelector((state) => {
     const sheet = selectMeetSheet(state, meet.id);
-    return sheet.scoredEntries.length > 0 && !isPast ? countPendingRoutines(sheet) : 0;
+    if (isPast || sheet.scoredEntries.length === 0) return false;
+    return countPendingRoutines(sheet) > 0 || listAwaitedTeamIds(sheet).length > 0;
   });
   const [isFinishing, setIsFinishing] = useState(false);
   const sendMeet = useAsyncAction(() => dispatch(shareMeetFile(meet.id)));
 
-  function confirmFinish() {
-    setIsFinishing(false);
-    dispatch(finishMeet(meet.id));
-  }
-
   const actions = [
-    pendingCount > 0 && {
+    canFinish && {
       icon: 'flag-checkered',
       label: t('meetDetail.finish'),
       onPress: () => setIsFinishing(true),
@@ -50,14 +47,7 @@ export default function MeetMenu({ meet, isPast, lateEntryAction }) {
   return (
     <>
       <RowMenu isInHeader tableName="meets" row={meet} extraActions={actions} />
-      {isFinishing && (
-        <AppDialog
-          title={t('meetDetail.finishTitle')}
-          message={t('meetDetail.finishMessage', { count: pendingCount })}
-          confirmAction={{ label: t('meetDetail.finish'), onPress: confirmFinish }}
-          onDismiss={() => setIsFinishing(false)}
-        />
-      )}
+      {isFinishing && <FinishDialog meetId={meet.id} onDismiss={() => setIsFinishing(false)} />}
     </>
   );
 }
