@@ -130,3 +130,24 @@ describe('touching a tile of a meet', () => {
     expect(screen.getByRole('button', { name: /Maya Alvarez/ })).toHaveTextContent(/9\.500/);
   });
 });
+
+describe('a screen that has just opened', () => {
+  beforeEach(async () => {
+    await launchApp(MAYA_SCORED);
+    await openMeet();
+    await touchButton('Line-ups');
+    fireEvent.press(screen.getByRole('button', { name: 'Line-ups' }));
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    await advanceTime(150);
+    await pressButton(/^Add Tessa Chen/);
+    expect(screen.getByRole('button', { name: /^Add Tessa Chen/ })).toBeOnTheScreen();
+  });
+
+  test('takes a later tap', async () => {
+    await advanceTime(400);
+    await pressButton(/^Add Tessa Chen/);
+    expect(screen.queryByRole('button', { name: /^Add Tessa Chen/ })).toBeNull();
+  });
+});

@@ -2,7 +2,7 @@ export { default as useAffiliationTables } from './useAffiliationTables';
 export { default as useAsyncAction, waitForPaint } from './useAsyncAction';
 export { default as useDeferredSelector } from './useDeferredSelector';
 export { default as useDisplayReader } from './useDisplayReader';
-export { default as useDoubleTapGuard } from './useDoubleTapGuard';
+export { default as useDoubleTapGuard, DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 export { default as useLockout } from './useLockout';
 export { default as useNewRowListener } from './useNewRowListener';
 export { default as useRow } from './useRow';

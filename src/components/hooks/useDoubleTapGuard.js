@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 import { selectDraftEditCount } from '../../redux';
 import useStableNavigation from './useStableNavigation';
 
-const DOUBLE_TAP_INTERVAL_MS = 333;
+export const DOUBLE_TAP_INTERVAL_MS = 333;
 
 /**
  * `isDoubleTap()` is true while the screen is closing, and just after `recordTap()` unless a score
