@@ -1,6 +1,6 @@
 import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   ChipTabs,
   IsPreloadedContext,
@@ -11,7 +11,7 @@ import {
   useRow,
 } from '../../components';
 import { formatDistinctEventName, formatItemName } from '../../domain';
-import { addToLineup, selectPageEvents } from '../../redux';
+import { selectPageEvents } from '../../redux';
 import { useServices } from '../../services';
 import { CENTERED_COLUMN, SPACING } from '../../theme';
 import LineupAction from './LineupAction';
@@ -38,7 +38,6 @@ export default function EventScoringScreen({ route }) {
   const { meetId, eventId, teamId = null, levelId = null } = route.params;
   const page = { meetId, eventId, teamId, levelId };
   const { t } = useI18n();
-  const dispatch = useDispatch();
   const listRef = useRef(null);
   const focus = useScoringFocus(page, listRef);
   const event = useRow('events', eventId);
@@ -47,11 +46,6 @@ export default function EventScoringScreen({ route }) {
   const [substitution, setSubstitution] = useState(null);
   useKeepAwake(route.key);
   const { focusRegistry } = focus;
-
-  function addSubstitute({ lineupKey, replacedId }, gymnastId) {
-    dispatch(addToLineup(meetId, lineupKey, gymnastId, replacedId));
-    focus.focusGymnast(gymnastId);
-  }
 
   return (
     <Screen
@@ -87,7 +81,7 @@ export default function EventScoringScreen({ route }) {
           title={t('eventScoring.addSubstitute')}
           meetId={meetId}
           lineupKey={substitution.lineupKey}
-          onChange={(gymnastId) => addSubstitute(substitution, gymnastId)}
+          onChange={(gymnastId) => focus.addSubstitute(substitution, gymnastId)}
           onDismiss={() => setSubstitution(null)}
         />
       )}

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import {
   AddRow,
@@ -83,6 +84,21 @@ function useCells(page) {
   return listCells(sections.map(toListSection));
 }
 
+/** The list props that mount the row at `initialIndex`, and keep it mounted so that it stays focused. */
+function useInitialRowProps(initialIndex, rowCount) {
+  const screenRowCount = Math.ceil(useSafeAreaFrame().height / INPUT_ROW_HEIGHT);
+  // After initialScrollIndex, FlatList waits for a scroll event, which a short list never sends.
+  if (initialIndex < INITIAL_ROW_COUNT || rowCount <= screenRowCount) {
+    return { initialNumToRender: Math.max(INITIAL_ROW_COUNT, initialIndex + 1) };
+  }
+  return {
+    initialNumToRender: INITIAL_ROW_COUNT,
+    initialScrollIndex: initialIndex - 1,
+    // At the end of its content, FlatList treats only one batch of rows as visible.
+    maxToRenderPerBatch: screenRowCount,
+  };
+}
+
 /** Every prop goes to each cell, and must keep its identity between renders. */
 export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubstitute }) {
   const scrollProps = useScrollProps();
@@ -92,6 +108,8 @@ export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubs
   const [initialIndex] = useState(() =>
     findCellIndex(cells, parseFocusKey(focusRegistry.getFocusedKey())?.gymnastId),
   );
+
+  const initialRowProps = useInitialRowProps(initialIndex, cells.length);
 
   useImperativeHandle(ref, () => ({
     scrollToGymnast(gymnastId) {
@@ -108,7 +126,7 @@ export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubs
       {...VIRTUALIZATION_PROPS}
       // Every mounted field checks its draft on each keystroke.
       windowSize={2}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      {...initialRowProps}
       ref={listRef}
       data={cells}
       renderItem={({ item }) => (
@@ -122,7 +140,6 @@ export default function ScoringList({ ref, page, focusRegistry, onSubmit, onSubs
       )}
       renderScrollComponent={renderScrollView}
       getItemLayout={(_cells, index) => layouts[index]}
-      initialScrollIndex={initialIndex < INITIAL_ROW_COUNT ? 0 : initialIndex - 1}
       contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
       keyboardShouldPersistTaps="always"
     />

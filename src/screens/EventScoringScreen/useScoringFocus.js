@@ -8,6 +8,7 @@ import {
 } from '../../components';
 import { findEntryByNumber, findFirstItem } from '../../domain';
 import {
+  addToLineup,
   draftFinalized,
   draftsDiscarded,
   saveScoreDraft,
@@ -85,6 +86,14 @@ export default function useScoringFocus(page, listRef) {
   function focusGymnast(gymnastId) {
     const isMounted = focusRegistry.focusInput(toFocusKey({ ...page, gymnastId }));
     if (!isMounted) listRef.current.scrollToGymnast(gymnastId);
+  }
+
+  function addSubstitute({ lineupKey, replacedId }, gymnastId) {
+    const getSectionId = () => selectGymnastSection(store.getState(), page, gymnastId)?.id;
+    const previousSectionId = getSectionId();
+    dispatch(addToLineup(page.meetId, lineupKey, gymnastId, replacedId));
+    if (getSectionId() === previousSectionId) focusGymnast(gymnastId);
+    else focusRegistry.focusOnMount(toFocusKey({ ...page, gymnastId }));
   }
 
   function revealError(routineKey) {
@@ -181,6 +190,7 @@ export default function useScoringFocus(page, listRef) {
     lastGymnastId,
     numberText,
     setNumberText,
+    addSubstitute,
     focusGymnast,
     focusNext,
     focusPrevious,

@@ -28,6 +28,12 @@ function createFocusRegistry(initialKey = null) {
     return Boolean(input);
   }
 
+  /** For an input that the next render mounts, or remounts elsewhere. */
+  function focusOnMount(key) {
+    setFocusedKey(key);
+    pendingKey = key;
+  }
+
   /** Focuses the input that is `offset` positions from the focused one in `keys`, if there is one. */
   function moveFocus(keys, offset) {
     const key = keys[keys.indexOf(focusedKey) + offset];
@@ -52,6 +58,7 @@ function createFocusRegistry(initialKey = null) {
 
   return {
     focusInput,
+    focusOnMount,
     moveFocus,
     clearFocus,
     registerInput,
