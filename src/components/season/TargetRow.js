@@ -11,6 +11,8 @@ export default function TargetRow({ target, isReached = false, ...rowProps }) {
   const event = useRow('events', target.eventId);
   return (
     <ListRow
+      wraps
+
       leading={<AppIcon name={isReached ? 'flag-checkered' : TABLE_ICONS.targets} />}
       title={formatTarget(target, event && formatEventShortName(event, t), t)}
       onPress={() => navigation.navigate('TargetForm', { id: target.id })}

@@ -15,6 +15,7 @@ import {
   formatTicks,
 } from './chartScales';
 import { buildMarkStyle, getOpacity } from './markStyle';
+import { positionTargetLabels } from './targetLabels';
 import TargetLines from './TargetLines';
 
 function ValueAxis({ ticks, labels, layout: { left, width, getY } }) {
@@ -53,7 +54,12 @@ export default function LineChart({ points, targets, formatSegment, width }) {
   return (
     <ChartFrame points={points} layout={layout} formatSegment={formatSegment}>
       <ValueAxis ticks={ticks} labels={tickLabels} layout={layout} />
-      <TargetLines hasLabels targets={targets} points={points} layout={layout} />
+      <TargetLines targets={targets} points={points} layout={layout} />
+      {positionTargetLabels(targets, points, layout).map(({ id, text, x, y }) => (
+        <ChartLabel key={id} x={x} y={y} color="success">
+          {text}
+        </ChartLabel>
+      ))}
       {lines.map((lineData) => (
         <VictoryLine
           key={lineData[0].x}
