@@ -58,3 +58,9 @@ export const sortByText = (items, getText) =>
     .map((item) => ({ item, key: toSortKey(getText(item)) }))
     .sort((left, right) => compareValues(left.key, right.key))
     .map(({ item }) => item);
+
+const MAX_UNBROKEN_LENGTH = 16;
+
+/** Keeps a short `name` on one line. A longer one keeps its spaces, because it may not fit one. */
+export const preventLineBreaks = (name) =>
+  name.length <= MAX_UNBROKEN_LENGTH ? name.replaceAll(' ', '\u00A0') : name;

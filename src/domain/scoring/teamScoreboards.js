@@ -1,5 +1,5 @@
 import { formatItemName, joinDetails } from '../labels';
-import { compareText } from '../text';
+import { compareText, preventLineBreaks } from '../text';
 import { formatScore } from './scoreText';
 import {
   formatShortTeamName,
@@ -107,10 +107,6 @@ function formatInlineName({ name }, teams) {
       .join(' ') || name
   );
 }
-
-/** A longer name keeps its spaces, because it may not fit one line. */
-const preventLineBreaks = (name) =>
-  name.length <= MAX_INLINE_NAME_LENGTH ? name.replaceAll(' ', '\u00A0') : name;
 
 /** "Northgate 68.150 · Westfield 67.400". Unequal numbers of counted scores follow in brackets. */
 export const formatScoreboardText = ({ teams, isComparable }) =>

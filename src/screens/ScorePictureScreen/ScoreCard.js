@@ -8,6 +8,7 @@ import {
   formatOrdinal,
   formatScore,
   joinDetails,
+  preventLineBreaks,
 } from '../../domain';
 import { CARD_RADIUS, createStyleHook, SPACING } from '../../theme';
 import CardEvents from './CardEvents';
@@ -56,6 +57,7 @@ export default function ScoreCard({ entry, isNewBest, width, ref }) {
   const tables = useAffiliationTables(entry);
   const name = formatGymnastName(entry.gymnast);
   const school = tables.schools[tables.teams[entry.teamId].schoolId];
+  const levelName = formatItemName(tables.levels[entry.levelId], t);
   const scale = width / DESIGN_SIZE.width;
   const metrics = {
     width,
@@ -76,7 +78,7 @@ export default function ScoreCard({ entry, isNewBest, width, ref }) {
             {name}
           </CardText>
           <CardText variant="bodyLarge" color="onHeaderMuted" numberOfLines={2}>
-            {joinDetails([school.name, formatItemName(tables.levels[entry.levelId], t)])}
+            {joinDetails([school.name, preventLineBreaks(levelName)])}
           </CardText>
         </View>
         {entry.allAround.total !== null && <AllAround entry={entry} isNewBest={isNewBest} />}
