@@ -234,7 +234,7 @@ describe('a roster with teams but no levels', () => {
   });
 
   test('skips a row whose team is too long to name a level', () => {
-    const lines = [...LINES, `Cy Dunn,Elm,${'x'.repeat(31)}`];
+    const lines = [...LINES, 'Cy Dunn,Elm,Saturday Morning Development Squad'];
     expect(planImport(lines, { level: LEVEL_PER_TEAM }).skippedRows).toMatchObject([
       { line: 4, reasonKey: 'skipReasons.tooLong' },
     ]);
