@@ -42,10 +42,14 @@ const listSourceEntries = (importedRows, session) =>
     const [{ row, gymnast, teamId }] = gymnastRows;
     const routines = gymnastRows
       .flatMap((gymnastRow) => gymnastRow.row.routines)
-      .map((routine) => ({
-        ...routine,
-        eventId: importEvent(routine.event, gymnast, session).id,
-        teamId: routine.team && importTeam(routine.team, gymnast, session).id,
+      .map(({ event, team, value, rank, order, isScratched, isExhibition }) => ({
+        eventId: importEvent(event, gymnast, session).id,
+        teamId: team && importTeam(team, gymnast, session).id,
+        value,
+        rank,
+        order,
+        isScratched,
+        isExhibition,
       }));
     return { row, gymnast, teamId, routines };
   });

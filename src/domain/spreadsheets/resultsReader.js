@@ -91,9 +91,10 @@ export function readResults(fields, cells, layout) {
     if (cell.value === 0) results.zeroCount += 1;
     if (cell.value === 0 && !layout.keepsZeros) continue;
     const rank = readRank(eventRank) ?? cell.rank;
-    const routine = { ...cell, event, rank, order: readRank(order)?.position };
-    if (routine.value !== undefined || routine.isScratched || routine.rank || routine.order) {
-      results.routines.push(routine);
+    const { value, isScratched, isExhibition } = cell;
+    const position = readRank(order)?.position;
+    if (value !== undefined || isScratched || rank || position) {
+      results.routines.push({ event, value, rank, order: position, isScratched, isExhibition });
     }
   }
 
