@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import {
   ActionButton,
   HeaderAction,
@@ -53,12 +54,13 @@ export default function MeetReportScreen({ route }) {
 
   const updateOptions = (changed) => setOptions({ ...options, ...changed });
 
-  const openScoreEntry = (gymnastId) =>
+  const openScoreEntry = useLatestCallback((gymnastId) =>
     navigation.navigate('ScoreEntry', {
       meetId,
       gymnastId,
       gymnastIds: listReportRows(report).map(({ id }) => id),
-    });
+    }),
+  );
 
   const closeDialog = () => setOpenDialog(null);
   const buildReports = () => [buildResultsSheet(sheet, tables, { ...options, today: getToday() })];

@@ -1,5 +1,6 @@
 import { useDeferredValue, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import {
   computeCellLayouts,
   useCompactFontScale,
@@ -14,6 +15,8 @@ import useTableScroll from './useTableScroll';
 
 // The first frame starts the screen's transition, during which the other rows mount.
 const INITIAL_CELL_COUNT = 5;
+// The least that the app bar, the chips, the table's header and the footer take.
+const BARS_HEIGHT = 240;
 
 function useTableCells(report, width, display) {
   const fontScale = useCompactFontScale();
@@ -25,6 +28,14 @@ function useTableCells(report, width, display) {
     .filter(({ index }) => !cells[index].row)
     .map(({ index, offset }) => ({ table: cells[index].table, offset }));
   return { cells, layouts, headers };
+}
+
+/** A sort scrolls to the top of its table, so the rows further down can follow in a later frame. */
+function DeferredRow({ cell, ...rowProps }) {
+  const { height } = useSafeAreaFrame();
+  const deferredCell = useDeferredValue(cell);
+  const isNearTop = cell.tableOffset < height - BARS_HEIGHT;
+  return <TableRow cell={isNearTop ? cell : deferredCell} {...rowProps} />;
 }
 
 export default function ReportTable({
@@ -51,7 +62,7 @@ export default function ReportTable({
 
   const renderCell = ({ item: cell }) =>
     cell.row ? (
-      <TableRow cell={cell} display={display} onPress={onRowPress} />
+      <DeferredRow cell={cell} display={display} onPress={onRowPress} />
     ) : (
       <TableHeader table={cell.table} display={display} onSortChange={sortTable} />
     );

@@ -19,6 +19,7 @@ function listRowCells(table, rows, levelCodes, tables) {
   const namesLevel = hasMixedLevels(section.entries);
   const namesDivision = section.groups.length > 1;
 
+  let endOffset = 0;
   return rows.map((row, index) => {
     const groupLabel = [namesLevel && levelCodes[row.levelId], namesDivision && row.division]
       .filter(Boolean)
@@ -30,8 +31,17 @@ function listRowCells(table, rows, levelCodes, tables) {
       layout,
     );
     const height = getRowHeight(layout, nameLines.length + captionLines.length);
+    endOffset += height;
     // Keyed by index, so that a sort updates the mounted rows instead of replacing them.
-    return { key: `${table.index}/${index}`, table, row, nameLines, captionLines, height };
+    return {
+      key: `${table.index}/${index}`,
+      table,
+      row,
+      nameLines,
+      captionLines,
+      height,
+      tableOffset: endOffset - height,
+    };
   });
 }
 
