@@ -77,12 +77,14 @@ const hasLaterEntry = (gymnast, meet, data) =>
 function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, importer, data) {
   const { settings, session } = importer;
   const { firstName, lastName, birthYear, teamGender } = latestRow;
-  const fields = { firstName, lastName, birthYear, teamGender };
   if (stored) {
     const team = session.tables.teams[stored.teamId];
     const meet = importer.getMeet(latestRow);
     return {
-      ...fields,
+      firstName,
+      lastName,
+      birthYear,
+      teamGender,
       stored,
       school: (latestRow.team && latestRow.school) ?? session.tables.schools[team.schoolId].name,
       team: latestRow.team ?? team.name,
@@ -94,7 +96,7 @@ function completeGymnast({ latestRow, candidates: [stored], hasNamesake }, impor
   const defaultLevel = settings.level === LEVEL_PER_TEAM ? latestRow.team : settings.level;
   const { school = settings.school, gender = settings.gender, level = defaultLevel } = latestRow;
   const { team = getDefaultTeamName({ gender, level }, importer) } = latestRow;
-  return { ...fields, school, team, gender, level, hasNamesake };
+  return { firstName, lastName, birthYear, teamGender, school, team, gender, level, hasNamesake };
 }
 
 /** A new gymnast needs a school, a gender and a level, from her row or from `settings`. */
