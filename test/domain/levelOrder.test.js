@@ -1,4 +1,5 @@
-import { buildFormChanges, indexDataset, sortRows } from '../../src/domain';
+import { buildFormChanges, buildTeamStandings, indexDataset, sortRows } from '../../src/domain';
+import { buildSheet } from '../support/domainHelpers';
 import { planImport } from '../support/spreadsheetHelpers';
 
 const importLevels = (names) =>
@@ -43,4 +44,14 @@ test('JV, added in a form after Varsity, is listed before it', () => {
     context,
   );
   expect(listCustomNames([...dataset.levels, ...levels])).toEqual(['JV', 'Varsity']);
+});
+
+test('team results start with Varsity after an import that lists it first', () => {
+  const { dataset } = planImport([
+    'Name,School,Team,Level,Beam',
+    'Zoe Young,Elm,Varsity,Varsity,9',
+    'Ann Lee,Elm,JV,JV,9',
+  ]);
+  const [standings] = buildTeamStandings(buildSheet(dataset), indexDataset(dataset).tables);
+  expect(standings.teams).toMatchObject([{ name: 'Elm Varsity' }]);
 });

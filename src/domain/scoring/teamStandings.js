@@ -119,7 +119,11 @@ export function rankTeamRecords(teamRecords, sheet, tables, levelFilter = null) 
   const ranksAllTogether = sheet.meet.ranksLevelsTogether && !levelFilter;
 
   // Varsity comes before JV.
-  const getTopLevelOrder = ({ levelIds }) => tables.levels[levelIds.at(-1)]?.sortOrder ?? null;
+  const sortedLevels = sortRows(
+    'levels',
+    listUnique(records.flatMap(({ levelIds }) => levelIds)).map((id) => tables.levels[id]),
+  );
+  const getTopLevelOrder = ({ levelIds }) => sortedLevels.indexOf(tables.levels[levelIds.at(-1)]);
 
   return GYMNAST_GENDERS.flatMap((gender) => {
     const genderRecords = records.filter((record) => record.gender === gender);
