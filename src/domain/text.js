@@ -59,7 +59,7 @@ export const sortByText = (items, getText) =>
     .sort((left, right) => compareValues(left.key, right.key))
     .map(({ item }) => item);
 
-const MAX_UNBROKEN_LENGTH = 16;
+const MAX_UNBROKEN_LENGTH = 20;
 
 /** Keeps a short `name` on one line. A longer one keeps its spaces, because it may not fit one. */
 export const preventLineBreaks = (name) =>
