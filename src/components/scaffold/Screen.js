@@ -10,7 +10,11 @@ export default function Screen({ title, subtitle, actions, headerContent, footer
   const styles = useStyles();
   const isOpening = useIsOpening();
   return (
-    <View style={[styles.screen, isOpening && styles.opening]}>
+    <View
+      // Fabric would otherwise reparent the children when pointerEvents changes, which blurs an input.
+      collapsable={false}
+      style={[styles.screen, isOpening && styles.opening]}
+    >
       <ScreenHeader title={title} subtitle={subtitle} actions={actions}>
         {headerContent}
       </ScreenHeader>

@@ -12,7 +12,6 @@ export default function TargetRow({ target, isReached = false, ...rowProps }) {
   return (
     <ListRow
       wraps
-
       leading={<AppIcon name={isReached ? 'flag-checkered' : TABLE_ICONS.targets} />}
       title={formatTarget(target, event && formatEventShortName(event, t), t)}
       onPress={() => navigation.navigate('TargetForm', { id: target.id })}
